@@ -1,0 +1,30 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+/** Owns nothing and is bound by row-level security. Every connection rests in this role. */
+export const RESTRICTED_ROLE = 'ministry_app';
+
+/** The transaction-local setting from which the policies learn who is asking. */
+export const CALLER_SETTING = 'app.user_id';
+
+export type Transaction = PgDatabase<PgQueryResultHKT>;
+
+/** One statement that the engine prepares once per connection. */
+export interface PreparedCall {
+  name: string;
+  /** Selects one text value. It sets the caller itself, so that a request is one round trip. */
+  text: string;
+}
+
+/** What both engines offer. A promise resolves only after its commit has reached the disk. */
+export interface Database {
+  /** A transaction in the restricted role, with this user as the caller. */
+  asUser<Result>(userId: string, work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** A transaction as the tables' owner, for work that comes before or outside any membership. */
+  asOwner<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** Runs one statement in the restricted role. */
+  call(statement: PreparedCall, parameters: readonly (string | null)[]): Promise<string | null>;
+  close(): Promise<void>;
+}
+
+/** The database cannot be reached, or cannot write, for now. */
+export class DatabaseUnavailableError extends Error {}

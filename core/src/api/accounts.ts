@@ -1,0 +1,94 @@
+import * as z from 'zod';
+import {
+  codeField,
+  emailField,
+  knownPasswordField,
+  nameField,
+  newPasswordField,
+  tokenField,
+} from '../fields';
+import { emptyReply, type Endpoint } from './endpoint';
+import { membership } from './joining';
+
+export const LOCALES = ['ko', 'en'] as const;
+export type Locale = (typeof LOCALES)[number];
+
+const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokens>;
+
+const me = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  locale: z.enum(LOCALES),
+  remindersOn: z.boolean(),
+  memberships: z.array(membership),
+});
+export type Me = z.infer<typeof me>;
+
+const refreshTokenBody = z.object({ refreshToken: tokenField });
+
+export const accountEndpoints = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers once the database does',
+    open: true,
+    reply: z.object({ status: z.literal('ok') }),
+  },
+  register: {
+    method: 'POST',
+    path: '/auth/register',
+    summary: 'Create an account',
+    open: true,
+    body: z.object({
+      displayName: nameField,
+      email: emailField,
+      password: newPasswordField,
+      locale: z.enum(LOCALES).optional(),
+    }),
+    reply: tokens,
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/session',
+    summary: 'Sign in',
+    open: true,
+    body: z.object({ email: emailField, password: knownPasswordField }),
+    reply: tokens,
+  },
+  refresh: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Trade a refresh token for new tokens',
+    open: true,
+    body: refreshTokenBody,
+    reply: tokens,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End one sign-in',
+    open: true,
+    body: refreshTokenBody,
+    reply: emptyReply,
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/password-reset',
+    summary: "Set a new password with the operator's one-time code",
+    open: true,
+    body: z.object({ email: emailField, code: codeField, password: newPasswordField }),
+    reply: emptyReply,
+  },
+  getMe: { method: 'GET', path: '/me', summary: 'The account and its memberships', reply: me },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change the name, language or reminder setting',
+    body: z
+      .object({ displayName: nameField, locale: z.enum(LOCALES), remindersOn: z.boolean() })
+      .partial(),
+    reply: me,
+  },
+} as const satisfies Record<string, Endpoint>;

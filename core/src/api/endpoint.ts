@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { idField, tokenField } from '../fields';
+import { LIMITS } from '../limits';
+
+export const API_PREFIX = '/api';
+export const DEVICE_ID_HEADER = 'x-device-id';
+/** On every API answer, as ISO 8601, so that the app can correct a wrong phone clock. */
+export const SERVER_TIME_HEADER = 'x-server-time';
+
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  /** Needs no access token. */
+  open?: true;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  reply: z.ZodType;
+}
+
+export const idParams = z.object({ id: idField });
+
+export const emptyReply = z.object({});
+
+export const pageSize = (usual: number): z.ZodDefault<z.ZodCoercedNumber<number>> =>
+  z.coerce.number<number>().int().min(1).max(LIMITS.largestPage).default(usual);
+
+export const pageQuery = z.object({
+  cursor: tokenField.optional(),
+  limit: pageSize(LIMITS.listPage),
+});
+
+export const nextCursor = z.string().nullable();

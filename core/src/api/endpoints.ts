@@ -1,0 +1,36 @@
+import type * as z from 'zod';
+import { accountEndpoints } from './accounts';
+import { adminEndpoints } from './admin';
+import { briefingEndpoints } from './briefings';
+import { joiningEndpoints } from './joining';
+import { recordEndpoints } from './records';
+
+/** The whole API. The server registers its routes from this table, and the app calls through it. */
+export const endpoints = {
+  ...accountEndpoints,
+  ...joiningEndpoints,
+  ...recordEndpoints,
+  ...briefingEndpoints,
+  ...adminEndpoints,
+};
+
+type Endpoints = typeof endpoints;
+type RequestPart = 'params' | 'query' | 'body';
+
+export type EndpointName = keyof Endpoints;
+
+/** What a caller sends. */
+export type RequestOf<Name extends EndpointName> = {
+  [Part in keyof Endpoints[Name] & RequestPart]: z.input<Endpoints[Name][Part]>;
+};
+
+/** What the server has after validation. */
+export type ParsedRequestOf<Name extends EndpointName> = {
+  [Part in keyof Endpoints[Name] & RequestPart]: z.output<Endpoints[Name][Part]>;
+};
+
+export type ReplyOf<Name extends EndpointName> = z.output<Endpoints[Name]['reply']>;
+
+export function fillPath(path: string, params: Record<string, string> = {}): string {
+  return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+}

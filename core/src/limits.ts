@@ -1,0 +1,22 @@
+/** Text lengths are in code points. */
+export const LIMITS = {
+  memo: 2000,
+  briefing: 1000,
+  comment: 1000,
+  guardianNote: 300,
+  name: 60,
+  email: 254,
+  passwordMin: 8,
+  passwordMax: 128,
+  pinDigits: 4,
+  codeLength: 8,
+  earliestYear: 1900,
+  latestYear: 2200,
+  timelinePage: 12,
+  listPage: 50,
+  largestPage: 200,
+  classesPerDepartment: 200,
+  studentsPerClass: 500,
+  staffPerClass: 50,
+  requestBytes: 64 * 1024,
+} as const;

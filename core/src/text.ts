@@ -1,0 +1,27 @@
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Keyboards and pasted messages bring full-width digits, spaces, hyphens and lower case. */
+export function tidyCode(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(/[\s\u200b-\u2015\u2212-]/g, '')
+    .toUpperCase();
+}
+
+export function tidyName(typed: string): string {
+  return typed.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** PostgreSQL cannot hold NUL, and UTF-8 cannot hold half of a surrogate pair. */
+export function isStorable(text: string): boolean {
+  return !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
+}
+
+const nameCollator = new Intl.Collator('ko', { numeric: true });
+
+/** Korean dictionary order, with "Class 2" before "Class 10" and the id settling namesakes. */
+export function byName(a: { id: string; name: string }, b: { id: string; name: string }): number {
+  return nameCollator.compare(a.name, b.name) || (a.id < b.id ? -1 : 1);
+}
