@@ -1,0 +1,66 @@
+import { randomBytes } from 'node:crypto';
+import { PGlite } from '@electric-sql/pglite';
+import pg from 'pg';
+import type { Database } from '../src/db/database';
+import { adoptPglite } from '../src/db/engines/embedded';
+import { openPostgres } from '../src/db/engines/postgres';
+
+export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+
+export async function runSql(url: string | undefined, text: string) {
+  const client = new pg.Client(url);
+  await client.connect();
+  try {
+    return (await client.query(text)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+/** An empty database on the PostgreSQL that TEST_DATABASE_URL names. */
+export async function createScratchDatabase() {
+  const name = `ministry_test_${randomBytes(6).toString('hex')}`;
+  await runSql(POSTGRES_URL, `create database ${name}`);
+  const url = new URL(POSTGRES_URL ?? '');
+  url.pathname = name;
+  return { name, url: url.href, drop: () => runSql(POSTGRES_URL, `drop database ${name} (force)`) };
+}
+
+async function migratedImage() {
+  const pglite = await PGlite.create();
+  const database = await adoptPglite(pglite);
+  const image = await pglite.dumpDataDir('none');
+  await database.close();
+  return image;
+}
+
+// Loading an image takes a fraction of the time that a first boot does.
+let image: Promise<Blob> | undefined;
+
+const embedded = {
+  name: 'embedded',
+  async open() {
+    image ??= migratedImage();
+    return adoptPglite(await PGlite.create({ loadDataDir: await image }));
+  },
+};
+
+const postgres = {
+  name: 'PostgreSQL',
+  async open() {
+    const { url, drop } = await createScratchDatabase();
+    const database = await openPostgres({ url });
+    return {
+      ...database,
+      async close() {
+        await database.close();
+        await drop();
+      },
+    };
+  },
+};
+
+/** Each `open` gives a fresh, migrated database, which `close` throws away. */
+export const ENGINES: { name: string; open(): Promise<Database> }[] = POSTGRES_URL
+  ? [embedded, postgres]
+  : [embedded];

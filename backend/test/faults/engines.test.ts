@@ -1,0 +1,58 @@
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { CALLER_SETTING, RESTRICTED_ROLE, type Database } from '../../src/db/database';
+import { ENGINES } from '../engines';
+
+const USER = '00000000-0000-4000-8000-000000000001';
+const WHO = `current_user || ':' || coalesce(current_setting('${CALLER_SETTING}', true), '')`;
+const who = { name: 'who', text: `select ${WHO}` };
+const half = { name: 'half', text: 'select (10 / $1::int)::text' };
+
+describe.each(ENGINES)('the $name engine', ({ open }) => {
+  let db: Database;
+  const numbers = async () =>
+    ((await db.asOwner((tx) => tx.execute(sql`select n from numbers`))) as any).rows;
+
+  beforeAll(async () => {
+    db = await open();
+    await db.asOwner((tx) => tx.execute(sql`create table numbers (n int primary key)`));
+  });
+  afterAll(() => db.close());
+
+  test('rests in the restricted role, with no caller, after every kind of work', async () => {
+    const inside: any = await db.asUser(USER, (tx) => tx.execute(sql.raw(`select ${WHO} as who`)));
+    expect(inside.rows).toEqual([{ who: `${RESTRICTED_ROLE}:${USER}` }]);
+    expect(await db.call(who, [])).toBe(`${RESTRICTED_ROLE}:`);
+    await expect(db.asOwner((tx) => tx.execute(sql`select 1 / 0`))).rejects.toThrow();
+    expect(await db.call(who, [])).toBe(`${RESTRICTED_ROLE}:`);
+    await expect(db.call({ name: 'peek', text: 'table numbers' }, [])).rejects.toMatchObject({
+      code: '42501',
+    });
+  });
+
+  test('gives each of many calls its own answer, failed ones among them', async () => {
+    const divisors = Array.from({ length: 60 }, (_, index) => ['0', '5', 'x', '2'][index % 4]);
+    const answers = await Promise.all(
+      divisors.map((divisor) => db.call(half, [divisor]).catch((error) => error.code)),
+    );
+    expect(answers).toEqual(divisors.map((_, index) => ['22012', '2', '22P02', '5'][index % 4]));
+  });
+
+  test('keeps nothing of a transaction that throws', async () => {
+    const work = db.asOwner(async (tx) => {
+      await tx.execute(sql`insert into numbers values (1)`);
+      throw new Error('changed my mind');
+    });
+    await expect(work).rejects.toThrow('changed my mind');
+    expect(await numbers()).toEqual([]);
+  });
+
+  test('does not confirm a transaction whose error was swallowed', async () => {
+    const work = db.asOwner(async (tx) => {
+      await tx.execute(sql`insert into numbers values (2)`);
+      await tx.execute(sql`insert into numbers values (${2})`).catch(() => undefined);
+    });
+    await expect(work).rejects.toThrow('rolled back');
+    expect(await numbers()).toEqual([]);
+  });
+});

@@ -1,0 +1,11 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@/': fileURLToPath(new URL('mobile/', import.meta.url)) } },
+  test: {
+    include: ['{core/test,backend/test,mobile/test/unit,e2e/simulation}/**/*.test.ts'],
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
