@@ -59,3 +59,9 @@ export function isWeekKey(text: string): boolean {
     addDays(text, 0) === text
   );
 }
+
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+export function weeksBetween(earlier: WeekKey, later: WeekKey): number {
+  return (calendarDate(later).getTime() - calendarDate(earlier).getTime()) / WEEK_MS;
+}

@@ -1,0 +1,145 @@
+import type { Me, Membership, WeekRecord } from '@ministry-records/core';
+import { hashKey, QueryClient, QueryObserver, type QueryKey } from '@tanstack/react-query';
+import { SignedInApi, type TokenVault } from './api/signed-in-api';
+import type { Transport } from './api/transport';
+import { departmentOfKey, ME_KEY, offlineKeys } from './cache/cache-keys';
+import { cacheWorth } from './cache/cache-worth';
+import { DiskCache, wipeCaches } from './cache/disk-cache';
+import { Courier, type Schedule } from './records/courier';
+import { Drafts } from './records/drafts';
+import { Outbox } from './records/outbox';
+import { OutboxDisk } from './records/outbox-disk';
+import { RecordBook, type DepartmentRecord } from './records/record-book';
+import { toRequest } from './records/record-write';
+import { succeeds, type Storage } from './storage';
+
+/** What the phone lends an account. Tests hand in one that fails in every way. */
+export interface Device {
+  storage: Storage;
+  vault: TokenVault;
+  transport: Transport;
+  now: () => number;
+  schedule: Schedule;
+  newId: () => string;
+}
+
+const FRESH_FOR_MS = 15_000;
+
+export const isOpenTo = (membership: Membership): boolean =>
+  membership.status === 'active' && !membership.departmentArchived;
+
+const confirmedKey = ({ departmentId, weekKey, studentId }: DepartmentRecord): QueryKey =>
+  offlineKeys.confirmed(departmentId, weekKey, studentId);
+
+/** All that belongs to one signed-in user. The next user gets a new one and shares none of it. */
+export class Account {
+  readonly api: SignedInApi;
+  readonly outbox: Outbox;
+  readonly drafts: Drafts;
+  readonly courier: Courier;
+  readonly records: RecordBook;
+  readonly me: QueryObserver<Me>;
+  readonly queries = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        staleTime: FRESH_FOR_MS,
+        gcTime: Infinity,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  private readonly diskCache: DiskCache;
+  private openDepartmentIds: string[] = [];
+
+  constructor(
+    accessToken: string,
+    private readonly device: Device,
+    onRefreshRefused: () => void,
+  ) {
+    const { storage, now } = device;
+    this.api = new SignedInApi(accessToken, {
+      ...device,
+      onRefreshRefused,
+      onForbidden: () => void this.rereadMe(),
+    });
+    const { userId } = this.api;
+    this.me = new QueryObserver<Me>(this.queries, {
+      queryKey: ME_KEY,
+      queryFn: () => this.api.call('getMe', {}),
+      staleTime: 0,
+    });
+    this.diskCache = new DiskCache(storage, userId, this.queries, () =>
+      cacheWorth(this.queries.getQueryData(ME_KEY), now()),
+    );
+    this.outbox = new Outbox(new OutboxDisk(storage, userId), device.newId);
+    this.drafts = new Drafts(storage, userId, this.outbox);
+    this.courier = new Courier({
+      outbox: this.outbox,
+      send: (write) => this.api.call('putRecord', toRequest(write)),
+      onConfirmed: (record) => this.records.confirm(record),
+      schedule: device.schedule,
+    });
+    this.records = new RecordBook({
+      outbox: this.outbox,
+      drafts: this.drafts,
+      now,
+      confirmed: {
+        get: (address) =>
+          this.queries.getQueryCache().get<WeekRecord>(hashKey(confirmedKey(address)))?.state.data,
+        put: (record) => this.keepConfirmed(record),
+      },
+    });
+  }
+
+  /** Reads the phone's disk. It needs no network, and rejects rather than overlook unsent writes. */
+  async open(): Promise<void> {
+    await wipeCaches(this.device.storage, this.api.userId);
+    await this.diskCache.open();
+    await this.outbox.load();
+    await this.drafts.load();
+    this.me.subscribe(() => this.followMemberships());
+    this.followMemberships();
+  }
+
+  async rereadMe(): Promise<void> {
+    await this.me.refetch();
+  }
+
+  /** Wipes the cache. Unsent writes stay on disk for this user's next sign-in. */
+  async close(): Promise<void> {
+    this.api.end();
+    this.courier.stop();
+    this.me.destroy();
+    await this.diskCache.close();
+    this.queries.clear();
+    await succeeds(wipeCaches(this.device.storage));
+  }
+
+  private async keepConfirmed(record: WeekRecord): Promise<void> {
+    if (!this.openDepartmentIds.includes(record.departmentId)) return;
+    this.queries.setQueryData(confirmedKey(record), record);
+    await this.diskCache.settled();
+  }
+
+  private followMemberships(): void {
+    const me = this.queries.getQueryData<Me>(ME_KEY);
+    if (!me) return;
+    const before = this.openDepartmentIds;
+    const open = me.memberships.filter(isOpenTo).map(({ departmentId }) => departmentId);
+    this.openDepartmentIds = open;
+    this.outbox.setDepartments(open);
+
+    const isLost = (key: QueryKey): boolean => {
+      const departmentId = departmentOfKey(key);
+      return departmentId !== undefined && !open.includes(departmentId);
+    };
+    this.diskCache.forget(isLost);
+    if (before.some((departmentId) => !open.includes(departmentId))) {
+      // Resetting, unlike removing, also empties the screens that show these queries.
+      void this.queries.resetQueries({ predicate: ({ queryKey }) => isLost(queryKey) });
+    }
+  }
+}

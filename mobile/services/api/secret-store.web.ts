@@ -1,0 +1,2 @@
+// Browsers have no keychain, and expo-secure-store rejects there.
+export { default as secretStore } from '@react-native-async-storage/async-storage';

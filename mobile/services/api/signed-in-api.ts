@@ -1,0 +1,102 @@
+import type { EndpointName, ReplyOf, RequestOf, Tokens } from '@ministry-records/core';
+import { succeeds } from '../storage';
+import { ApiError, failureCode } from './api-error';
+import { readClaims } from './claims';
+import type { Transport } from './transport';
+
+export interface TokenVault {
+  read(): Promise<Tokens | null>;
+  write(tokens: Tokens): Promise<void>;
+  clear(): Promise<void>;
+}
+
+interface SignedInOptions {
+  transport: Transport;
+  vault: TokenVault;
+  now: () => number;
+  onRefreshRefused: () => void;
+  onForbidden: () => void;
+}
+
+/** One user's calls. After `end`, nothing more is sent and late replies are dropped. */
+export class SignedInApi {
+  readonly userId: string;
+  private refreshing: Promise<void> | undefined;
+  private ended = false;
+
+  constructor(
+    private accessToken: string,
+    private readonly options: SignedInOptions,
+  ) {
+    this.userId = readClaims(accessToken).userId;
+  }
+
+  async call<Name extends EndpointName>(
+    name: Name,
+    request: RequestOf<Name>,
+  ): Promise<ReplyOf<Name>> {
+    if (readClaims(this.accessToken).expiresAt <= this.options.now()) await this.refresh();
+    const tokenUsed = this.accessToken;
+    try {
+      return await this.send(name, request);
+    } catch (error) {
+      if (failureCode(error) !== 'unauthenticated') throw error;
+      if (tokenUsed === this.accessToken) await this.refresh();
+      return this.send(name, request);
+    }
+  }
+
+  end(): void {
+    this.ended = true;
+  }
+
+  private async send<Name extends EndpointName>(
+    name: Name,
+    request: RequestOf<Name>,
+  ): Promise<ReplyOf<Name>> {
+    this.requireLive();
+    try {
+      return await this.options
+        .transport(name, request, this.accessToken)
+        .finally(() => this.requireLive());
+    } catch (error) {
+      if (error instanceof ApiError && error.status === 403) this.options.onForbidden();
+      throw error;
+    }
+  }
+
+  private refresh(): Promise<void> {
+    this.refreshing ??= this.tradeRefreshToken().finally(() => (this.refreshing = undefined));
+    return this.refreshing;
+  }
+
+  /**
+   * The refresh token always comes from the vault, never from memory. One stays good until its
+   * successor is used, so a failed write, or a second browser tab, cannot strand this phone.
+   */
+  private async tradeRefreshToken(): Promise<void> {
+    const { vault, transport } = this.options;
+    const stored = await vault.read();
+    this.requireLive();
+    if (!stored || readClaims(stored.accessToken).userId !== this.userId) this.giveUp();
+
+    const tokens = await transport('refresh', { body: { refreshToken: stored.refreshToken } })
+      .finally(() => this.requireLive())
+      .catch((error: unknown) => {
+        if (failureCode(error) === 'refresh_refused') this.giveUp();
+        throw error;
+      });
+    this.accessToken = tokens.accessToken;
+    await succeeds(vault.write(tokens));
+  }
+
+  private giveUp(): never {
+    this.end();
+    this.options.onRefreshRefused();
+    throw new ApiError('session_ended');
+  }
+
+  private requireLive(): void {
+    if (this.ended) throw new ApiError('session_ended');
+  }
+}

@@ -1,0 +1,10 @@
+import { secretStore } from './secret-store';
+import type { TokenVault } from './signed-in-api';
+
+const KEY = 'tokens';
+
+export const tokenVault: TokenVault = {
+  read: async () => JSON.parse((await secretStore.getItem(KEY)) ?? 'null'),
+  write: (tokens) => secretStore.setItem(KEY, JSON.stringify(tokens)),
+  clear: () => secretStore.removeItem(KEY),
+};

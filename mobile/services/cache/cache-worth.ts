@@ -1,0 +1,26 @@
+import { addWeeks, weekKeyAt, type Me } from '@ministry-records/core';
+import type { QueryKey } from '@tanstack/react-query';
+import { departmentOfKey, ME_KEY, offlineKeys } from './cache-keys';
+
+const WORTH = { older: 0, department: 1, ownWork: 2, account: 3 };
+
+/** When the disk cache is full, what is worth least goes first. Undefined means never kept. */
+export type WorthOf = (key: QueryKey) => number | undefined;
+
+export function cacheWorth(me: Me | undefined, now: number): WorthOf {
+  const departments = new Map(
+    me?.memberships.map(({ departmentId, classId, timezone }) => [
+      departmentId,
+      { ownClassId: classId, lastWeek: addWeeks(weekKeyAt(now, timezone), -1) },
+    ]),
+  );
+  return (key) => {
+    if (key[0] === ME_KEY[0]) return WORTH.account;
+    const [, , kind, weekKey, subjectId] = key as string[];
+    const department = departments.get(departmentOfKey(key) ?? '');
+    if (!department || !kind || !weekKey || !(kind in offlineKeys)) return undefined;
+    if (kind === 'timeline' || weekKey < department.lastWeek) return WORTH.older;
+    const isAnotherClass = kind === 'roster' && subjectId !== department.ownClassId;
+    return isAnotherClass ? WORTH.department : WORTH.ownWork;
+  };
+}

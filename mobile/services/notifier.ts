@@ -1,0 +1,12 @@
+/** The seam for push delivery. */
+export interface Notifier {
+  /** Resolves to this phone's push token, or to null when it cannot get pushes. */
+  register(): Promise<string | null>;
+  /** Calls the handler when there may be something new. Returns a way to stop. */
+  onReceive(handler: () => void): () => void;
+}
+
+/** No push vendor: the in-app list is read again whenever the app comes to the foreground. */
+export function createPollingNotifier(onForeground: Notifier['onReceive']): Notifier {
+  return { register: async () => null, onReceive: onForeground };
+}

@@ -1,0 +1,89 @@
+import type { Attendance, RecordState, WeekRecord } from '@ministry-records/core';
+import { Observable } from '../observable';
+import type { Drafts } from './drafts';
+import type { Outbox, OutboxEntry } from './outbox';
+import { stampAfter, type RecordAddress, type RecordPlace } from './record-write';
+
+/** The text that an edit starts from. */
+export interface MemoBase {
+  memo: string;
+  /** The stamp of the server's memo that this text descends from. */
+  seenMemoUpdatedAt: string | null;
+}
+
+export interface RecordView extends RecordState, MemoBase {
+  /** Where the unsent memo stands, if there is one. */
+  memoDisk: OutboxEntry['disk'] | undefined;
+}
+
+export type DepartmentRecord = RecordAddress & { departmentId: string };
+
+interface RecordBookOptions {
+  outbox: Outbox;
+  drafts: Drafts;
+  now: () => number;
+  /** The server's replies to our writes, which a roster fetched earlier would not show. */
+  confirmed: {
+    get: (address: DepartmentRecord) => WeekRecord | undefined;
+    /** Takes effect at once, and resolves when the disk has been tried. */
+    put: (record: WeekRecord) => Promise<void>;
+  };
+}
+
+/** Reads and edits records as the teacher sees them: the newest answer under her unsent writes. */
+export class RecordBook extends Observable {
+  constructor(private readonly options: RecordBookOptions) {
+    super();
+    options.outbox.subscribe(() => this.announce());
+  }
+
+  async confirm(record: WeekRecord): Promise<void> {
+    const { confirmed } = this.options;
+    if ((confirmed.get(record)?.revision ?? 0) > record.revision) return;
+    await confirmed.put(record);
+    this.announce();
+  }
+
+  view(address: DepartmentRecord, answer: RecordState): RecordView {
+    const { outbox, confirmed } = this.options;
+    const reply = confirmed.get(address);
+    const known = reply && reply.revision > answer.revision ? reply : answer;
+    const mark = outbox.waitingFor(address, 'attendance')?.write;
+    const queuedMemo = outbox.waitingFor(address, 'memo');
+    const memo = queuedMemo?.write;
+    return {
+      attendance: mark?.field === 'attendance' ? mark.value : known.attendance,
+      attendanceUpdatedAt: mark?.updatedAt ?? known.attendanceUpdatedAt,
+      memo: memo?.value ?? known.memo,
+      memoUpdatedAt: memo?.updatedAt ?? known.memoUpdatedAt,
+      seenMemoUpdatedAt: memo?.field === 'memo' ? memo.seenMemoUpdatedAt : known.memoUpdatedAt,
+      memoDisk: queuedMemo?.disk,
+      replacedMemos: known.replacedMemos,
+      revision: known.revision,
+    };
+  }
+
+  /** Resolves to whether the mark reached the phone's disk. */
+  mark(place: RecordPlace, answer: RecordState, value: Attendance): Promise<boolean> {
+    const updatedAt = stampAfter(this.view(place, answer).attendanceUpdatedAt, this.options.now());
+    return this.options.outbox.add({ ...place, field: 'attendance', value, updatedAt });
+  }
+
+  /** Keeps the text as a draft, or drops the draft when the text is back to where it began. */
+  async type(
+    place: RecordPlace,
+    answer: RecordState,
+    base: MemoBase,
+    value: string,
+  ): Promise<void> {
+    const { drafts, now } = this.options;
+    if (value === base.memo) return drafts.discard(place);
+    await drafts.keep({
+      ...place,
+      field: 'memo',
+      value,
+      updatedAt: stampAfter(this.view(place, answer).memoUpdatedAt, now()),
+      seenMemoUpdatedAt: base.seenMemoUpdatedAt,
+    });
+  }
+}

@@ -1,0 +1,61 @@
+import {
+  ATTENDANCE_STATES,
+  recordIdOf,
+  type RequestOf,
+  type WeekKey,
+} from '@ministry-records/core';
+import * as z from 'zod';
+
+// These schemas are the format on the phone's disk. Every later release must still read it.
+
+const recordPlace = z.object({
+  departmentId: z.string(),
+  classId: z.string(),
+  studentId: z.string(),
+  studentName: z.string(),
+  weekKey: z.string(),
+});
+
+/** Which record an edit is for, with enough to name it when the cache is gone. */
+export type RecordPlace = z.infer<typeof recordPlace>;
+
+const attendanceWrite = recordPlace.extend({
+  field: z.literal('attendance'),
+  value: z.enum(ATTENDANCE_STATES),
+  updatedAt: z.string(),
+});
+
+export const memoWrite = recordPlace.extend({
+  field: z.literal('memo'),
+  value: z.string(),
+  updatedAt: z.string(),
+  seenMemoUpdatedAt: z.string().nullable(),
+});
+
+export const recordWrite = z.discriminatedUnion('field', [attendanceWrite, memoWrite]);
+
+export type MemoWrite = z.infer<typeof memoWrite>;
+export type RecordWrite = z.infer<typeof recordWrite>;
+export type RecordField = RecordWrite['field'];
+
+export interface RecordAddress {
+  studentId: string;
+  weekKey: WeekKey;
+}
+
+export function idOf({ studentId, weekKey }: RecordAddress): string {
+  return recordIdOf(studentId, weekKey);
+}
+
+export function toRequest(write: RecordWrite): RequestOf<'putRecord'> {
+  const change =
+    write.field === 'memo'
+      ? { memo: write.value, seenMemoUpdatedAt: write.seenMemoUpdatedAt }
+      : { attendance: write.value };
+  return { params: { recordId: idOf(write) }, body: { ...change, updatedAt: write.updatedAt } };
+}
+
+/** Now, but always later than the value being replaced, whatever the phone's clock says. */
+export function stampAfter(replaced: string | null, now: number): string {
+  return new Date(replaced === null ? now : Math.max(now, Date.parse(replaced) + 1)).toISOString();
+}
