@@ -1,0 +1,19 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { MemberFrame } from '@/components/navigation/member-frame';
+import { useRostersKeptOnPhone } from '@/hooks/rosters';
+
+// A screen opened by a link still has Home behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MemberLayout(): ReactElement {
+  useRostersKeptOnPhone();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <MemberFrame routeName={route.name}>{children}</MemberFrame>
+      )}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import '../global.css';
+import { SplashScreen, Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { AppProviders } from '@/components/navigation/app-providers';
+import { useStanding } from '@/hooks/account';
+import { useLaunch } from '@/hooks/launch';
+
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** A link to a screen whose guard is shut lands on the first open one, so no step can be skipped. */
+function GuardedScreens(): ReactElement {
+  const standing = useStanding();
+  const { account, me, membership } = standing;
+  const isWaiting = me?.memberships.some(({ status }) => status === 'pending') ?? false;
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <AppProviders standing={standing}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={membership !== null}>
+          <Stack.Screen name="(member)" />
+        </Stack.Protected>
+        <Stack.Protected guard={isWaiting}>
+          <Stack.Screen name="(auth)/waiting" />
+        </Stack.Protected>
+        <Stack.Protected guard={me !== null}>
+          <Stack.Screen name="(auth)/pin" />
+        </Stack.Protected>
+        <Stack.Protected guard={account !== null && me === null}>
+          <Stack.Screen name="(auth)/connecting" />
+        </Stack.Protected>
+        <Stack.Protected guard={account === null}>
+          <Stack.Screen name="(auth)/welcome" />
+        </Stack.Protected>
+      </Stack>
+    </AppProviders>
+  );
+}
+
+export default function RootLayout(): ReactElement | null {
+  return useLaunch() ? <GuardedScreens /> : null;
+}

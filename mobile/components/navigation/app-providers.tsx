@@ -1,0 +1,41 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DialogHost } from '@/components/ui/dialog-host';
+import { ToastHost } from '@/components/ui/toast-host';
+import { AccountContext, MeContext, MembershipContext, type Standing } from '@/hooks/account';
+import { useColors } from '@/hooks/colors';
+
+const signedOutQueries = new QueryClient({
+  defaultOptions: { mutations: { networkMode: 'always', gcTime: 0 } },
+});
+
+export function AppProviders({
+  standing,
+  children,
+}: {
+  standing: Standing;
+  children: ReactNode;
+}): ReactElement {
+  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const colors = useColors();
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.ground } }}>
+        <QueryClientProvider client={standing.account?.queries ?? signedOutQueries}>
+          <StatusBar style="auto" />
+          <AccountContext value={standing.account}>
+            <MeContext value={standing.me}>
+              <MembershipContext value={standing.membership}>{children}</MembershipContext>
+            </MeContext>
+          </AccountContext>
+          <DialogHost />
+          <ToastHost />
+        </QueryClientProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,19 @@
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <View className="flex-1 justify-center bg-ground">
+      <EmptyState icon={CircleAlert} title={t('common.crashed')} hint={t('common.crashedHint')}>
+        <Button label={t('common.retry')} onPress={retry} />
+      </EmptyState>
+    </View>
+  );
+}

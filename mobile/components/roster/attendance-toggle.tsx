@@ -1,0 +1,57 @@
+import { NEXT_ATTENDANCE, type RosterStudent } from '@ministry-records/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useAccount } from '@/hooks/account';
+import { markStudent, thisWeekOf, useRecords, type RosterHeading } from '@/hooks/records';
+import { feelTap } from '@/lib/haptics';
+import { ATTENDANCE_LOOK } from './attendance-look';
+
+interface AttendanceToggleProps {
+  roster: RosterHeading & { canEdit: boolean };
+  student: RosterStudent;
+  /** The name that a screen reader says, which tells namesakes apart. */
+  name: string;
+}
+
+export function AttendanceToggle({ roster, student, name }: AttendanceToggleProps): ReactElement {
+  const { t } = useTranslation();
+  const { records } = useAccount();
+  const attendance = useRecords(() => thisWeekOf(records, roster, student).attendance);
+  const { icon, tone, frame } = ATTENDANCE_LOOK[attendance];
+  const state = t(`records.attendance.${attendance}`);
+
+  function cycle(): void {
+    feelTap();
+    // Read afresh: a quick second tap can come before the first has been drawn.
+    const current = thisWeekOf(records, roster, student).attendance;
+    void markStudent(records, roster, student, NEXT_ATTENDANCE[current]);
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('records.toggleLabel', { name, state })}
+      aria-live="polite"
+      accessibilityHint={t('records.toggleHint', {
+        state: t(`records.attendance.${NEXT_ATTENDANCE[attendance]}`),
+      })}
+      disabled={!roster.canEdit}
+      onPress={cycle}
+      className={`min-h-16 w-24 items-center justify-center rounded-card active:opacity-70 ${roster.canEdit ? frame : 'border border-solid border-transparent bg-card'}`}
+    >
+      <Icon as={icon} tone={tone} />
+      <Text
+        variant="label"
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="web:text-[15px]"
+      >
+        {state}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { cardSlice, LIST_PROPS } from '@/components/ui/paged-list';
+import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
+import { ScrollBody } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useMembership } from '@/hooks/account';
+import { useDateWords } from '@/hooks/dates';
+import type { ShownRoster } from '@/services/cache/cached-weeks';
+import { displayNames } from './display-names';
+import { StatusStrip } from './status-strip';
+import { StudentRow } from './student-row';
+
+function NoStudents({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  if (useMembership().role === 'teacher')
+    return <EmptyState icon={Users} title={t('records.roster.empty')} />;
+  return (
+    <EmptyState icon={Users} title={t('records.roster.emptyForMinister')}>
+      <Button
+        label={t('records.roster.addStudents')}
+        onPress={() => router.push(`/admin/class/${classId}`)}
+      />
+    </EmptyState>
+  );
+}
+
+export function RosterList({
+  roster,
+  onRefresh,
+}: {
+  roster: ShownRoster;
+  onRefresh: () => unknown;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { day } = useDateWords();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const { students, derivedFrom } = roster;
+  const names = useMemo(() => displayNames(students), [students]);
+  if (students.length === 0) {
+    return (
+      <ScrollBody onRefresh={onRefresh}>
+        <NoStudents classId={roster.classId} />
+      </ScrollBody>
+    );
+  }
+  return (
+    <FlashList
+      {...LIST_PROPS}
+      contentContainerStyle={{ ...LIST_PROPS.contentContainerStyle, paddingTop: 0 }}
+      data={students}
+      keyExtractor={(student) => student.id}
+      refreshControl={refreshControl}
+      renderItem={({ item, index }) => (
+        <StudentRow
+          roster={roster}
+          student={item}
+          name={names[index] ?? item.name}
+          className={cardSlice(index, students.length)}
+        />
+      )}
+      ListHeaderComponent={<StatusStrip roster={roster} names={names} />}
+      ListFooterComponent={
+        derivedFrom ? (
+          <Text variant="small" tone="quiet" className="p-3 text-center">
+            {t('records.roster.derived', { date: day(derivedFrom) })}
+          </Text>
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+/** Takes the height of `largest` whatever it shows, so that the rows below never move. */
+export function Steady({
+  largest,
+  children,
+}: {
+  largest: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View>
+      <View aria-hidden className="opacity-0 web:invisible">
+        {largest}
+      </View>
+      <View className="absolute inset-0 justify-center overflow-hidden">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { progress, type Tally } from '@ministry-records/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+const LOOKS = {
+  attendance: { track: 'bg-well', present: 'bg-present', absent: 'bg-absent' },
+  progress: { track: 'bg-well', present: 'bg-action', absent: 'bg-action' },
+  night: { track: 'bg-glass', present: 'bg-gold', absent: 'bg-gold' },
+};
+
+export function TallyBar({
+  counts,
+  look,
+}: {
+  counts: Tally;
+  look: keyof typeof LOOKS;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { recorded, total } = progress(counts);
+  const { track, present, absent } = LOOKS[look];
+  return (
+    <View
+      role="progressbar"
+      aria-label={t('records.roster.progress', { recorded, total })}
+      aria-valuemin={0}
+      aria-valuenow={recorded}
+      aria-valuemax={total}
+      className={`h-2 flex-row overflow-hidden rounded-full ${track}`}
+    >
+      <View className={present} style={{ flexGrow: counts.present }} />
+      <View className={absent} style={{ flexGrow: counts.absent }} />
+      <View style={{ flexGrow: counts.unrecorded }} />
+    </View>
+  );
+}
+
+export function progressText(counts: Tally): string {
+  const { recorded, total } = progress(counts);
+  return `${recorded}/${total}`;
+}

@@ -1,0 +1,59 @@
+import type { Roster } from '@ministry-records/core';
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { displayNames } from '@/components/roster/display-names';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+
+const SIDES = {
+  previous: { step: -1, icon: ChevronLeft, layout: 'flex-row' },
+  next: { step: 1, icon: ChevronRight, layout: 'flex-row-reverse' },
+} as const;
+
+/** Steps through the class in place, so that Back still leads to the roster. */
+export function StudentPager({
+  roster,
+  studentId,
+}: {
+  roster: Roster;
+  studentId: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { students, classId, weekKey } = roster;
+  const index = students.findIndex(({ id }) => id === studentId);
+  const names = displayNames(students);
+
+  function neighbour(side: keyof typeof SIDES): ReactElement {
+    const { step, icon, layout } = SIDES[side];
+    const student = students[index + step];
+    const name = names[index + step];
+    if (!student) return <View className="flex-1 px-3" />;
+    return (
+      <Pressable
+        role="button"
+        aria-label={t(`records.student.${side}`, { name })}
+        onPress={() => router.setParams({ id: student.id, classId, week: weekKey })}
+        className={`min-h-14 flex-1 items-center gap-1 px-3 active:opacity-60 ${layout}`}
+      >
+        <Icon as={icon} tone="action" />
+        <Text variant="strong" tone="action" numberOfLines={1} className="shrink">
+          {name}
+        </Text>
+      </Pressable>
+    );
+  }
+
+  return (
+    <View className="min-h-14 flex-row items-center border-t border-line bg-card">
+      {neighbour('previous')}
+      <Text variant="small" tone="quiet">
+        {t('records.student.position', { number: index + 1, total: students.length })}
+      </Text>
+      {neighbour('next')}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const MARKS = { radio: [Circle, CircleCheck], checkbox: [Square, SquareCheck] } as const;
+
+const CHOSEN = { action: 'border-action bg-action-soft', brand: 'border-brand bg-brand-soft' };
+
+interface ChoiceProps {
+  title: string;
+  detail?: string;
+  checked: boolean;
+  onPress: () => void;
+  role?: keyof typeof MARKS;
+  tone?: keyof typeof CHOSEN;
+  /** Takes the place of the radio or checkbox mark. */
+  icon?: LucideIcon;
+  disabled?: boolean;
+}
+
+export function Choice(props: ChoiceProps): ReactElement {
+  const {
+    title,
+    detail,
+    checked,
+    onPress,
+    role = 'radio',
+    tone = 'action',
+    icon,
+    disabled,
+  } = props;
+  return (
+    <Pressable
+      role={role}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`min-h-14 flex-row items-center gap-3 rounded-input border px-4 py-2 active:opacity-70 ${checked ? CHOSEN[tone] : 'border-line bg-card'}`}
+    >
+      <View className="flex-1">
+        <Text variant={checked ? 'strong' : 'body'}>{title}</Text>
+        {detail ? (
+          <Text variant="small" tone="quiet">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      <Icon as={icon ?? MARKS[role][checked ? 1 : 0]} tone={checked ? tone : 'quiet'} />
+    </Pressable>
+  );
+}

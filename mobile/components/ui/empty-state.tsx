@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  hint?: string;
+  /** What to do next, usually a button. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
+  return (
+    <View className="items-center gap-3 px-6 py-10">
+      <View className="h-20 w-20 items-center justify-center rounded-full bg-well">
+        <Icon as={icon} tone="quiet" size={36} />
+      </View>
+      <Text variant="heading" className="max-w-full text-center">
+        {title}
+      </Text>
+      {hint ? (
+        <Text tone="quiet" className="max-w-full text-center">
+          {hint}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface ListRowProps {
+  title: string;
+  detail?: string;
+  icon?: LucideIcon;
+  tone?: 'action' | 'danger';
+  unread?: boolean;
+  /** Takes the chevron's place. In a row with onPress, it must not be a control itself. */
+  trailing?: ReactNode;
+  /** Shown under the title and detail. */
+  children?: ReactNode;
+  onPress?: () => void;
+}
+
+const ROW = '-mt-[1px] min-h-16 flex-row items-center gap-3 border-t border-line px-4 py-3';
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, detail, icon, tone = 'action', unread, trailing, children, onPress } = props;
+  const { t } = useTranslation();
+  const isDanger = tone === 'danger';
+  const content = (
+    <>
+      {icon && (
+        <View
+          className={`h-10 w-10 items-center justify-center rounded-full ${isDanger ? 'bg-danger-soft' : 'bg-action-soft'}`}
+        >
+          <Icon as={icon} tone={tone} size={20} />
+        </View>
+      )}
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" tone={isDanger ? 'danger' : 'ink'}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" tone="quiet" numberOfLines={3}>
+            {detail}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {unread && (
+        <View
+          role="img"
+          aria-label={t('common.unread')}
+          className="h-2.5 w-2.5 rounded-full bg-action"
+        />
+      )}
+      {trailing ?? (onPress && !unread && <Icon as={ChevronRight} tone="quiet" size={20} />)}
+    </>
+  );
+  return onPress ? (
+    <Pressable role="button" onPress={() => onPress()} className={`${ROW} active:bg-well`}>
+      {content}
+    </Pressable>
+  ) : (
+    <View className={ROW}>{content}</View>
+  );
+}

@@ -1,0 +1,55 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Lock from 'lucide-react-native/icons/lock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { failureMessage } from '@/hooks/messages';
+import { failureCode } from '@/services/api/api-error';
+import { Button } from './button';
+import { Card } from './card';
+import { EmptyState } from './empty-state';
+
+export interface Loadable {
+  error: unknown;
+  refetch: () => unknown;
+}
+
+function Skeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card role="progressbar" aria-label={t('common.loading')} className="gap-5 p-4">
+      {[0, 1, 2].map((row) => (
+        <View key={row} className="gap-2">
+          <View className="h-4 w-1/2 rounded-full bg-well" />
+          <View className="h-3 w-3/4 rounded-full bg-well" />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+/** Stands in for data that is not here: a skeleton while it loads, else why not and a retry. */
+export function LoadState({
+  query,
+  offlineTitle,
+}: {
+  query: Loadable;
+  offlineTitle?: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  if (!query.error) return <Skeleton />;
+  const message = failureMessage(query.error);
+  const code = failureCode(query.error);
+  const explanation =
+    code === 'offline'
+      ? { icon: WifiOff, title: offlineTitle ?? message, hint: t('common.offlineHint') }
+      : code === 'no_access'
+        ? { icon: Lock, title: message, hint: t('common.noAccessHint') }
+        : { icon: CircleAlert, title: message };
+  return (
+    <EmptyState {...explanation}>
+      <Button variant="outline" label={t('common.retry')} onPress={query.refetch} />
+    </EmptyState>
+  );
+}

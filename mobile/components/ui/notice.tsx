@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { failureMessage } from '@/hooks/messages';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const GROUNDS = { action: 'bg-action-soft', absent: 'bg-absent-soft', danger: 'bg-danger-soft' };
+
+interface NoticeProps {
+  text: string;
+  tone?: keyof typeof GROUNDS;
+  icon?: LucideIcon;
+}
+
+export function Notice({ text, tone = 'action', icon }: NoticeProps): ReactElement {
+  const isAlert = tone === 'danger';
+  return (
+    <View
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? 'assertive' : undefined}
+      className={`flex-row items-center gap-2.5 rounded-input p-3 ${GROUNDS[tone]}`}
+    >
+      <Icon as={icon ?? (isAlert ? CircleAlert : Info)} tone={tone} size={20} />
+      <Text variant="small" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** Why a request failed, or nothing when it did not. */
+export function FailureNotice({ error }: { error: unknown }): ReactElement | null {
+  return error ? <Notice tone="danger" text={failureMessage(error)} /> : null;
+}

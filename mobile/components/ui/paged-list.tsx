@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from './button';
+import { LoadState, type Loadable } from './load-state';
+import { FailureNotice } from './notice';
+import { usePullToRefresh } from './pull-to-refresh';
+
+/** The part of an infinite query that a list needs. */
+export interface Pageable extends Loadable {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface PagedListProps<Item> {
+  query: Pageable;
+  /** Undefined until the first page has come. */
+  items: Item[] | undefined;
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+  header?: ReactElement;
+  /** Draws the rows as one card. */
+  grouped?: boolean;
+}
+
+export const LIST_PROPS = {
+  contentContainerStyle: { padding: 16 },
+  keyboardShouldPersistTaps: 'handled',
+  maintainVisibleContentPosition: { disabled: true },
+} as const;
+
+/** The classes that make a virtualised row look like part of one card. */
+export function cardSlice(index: number, count: number): string {
+  return `overflow-hidden bg-card ${index === 0 ? 'rounded-t-card' : ''} ${index === count - 1 ? 'rounded-b-card' : ''} ${index > 0 ? 'border-t border-line' : ''}`;
+}
+
+export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
+  const { query, items, keyOf, renderItem, empty, header, grouped = true } = props;
+  const { t } = useTranslation();
+  const refreshControl = usePullToRefresh(query.refetch);
+  const canLoadMore = query.hasNextPage && !query.isFetching;
+  return (
+    <FlashList
+      {...LIST_PROPS}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <View className={grouped ? cardSlice(index, items?.length ?? 0) : 'pb-3'}>
+          {renderItem(item)}
+        </View>
+      )}
+      refreshControl={refreshControl}
+      onEndReached={() => canLoadMore && !query.error && query.fetchNextPage()}
+      ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
+      ListEmptyComponent={items ? empty : <LoadState query={query} />}
+      ListFooterComponent={
+        <View className="gap-2 pt-3">
+          {items && <FailureNotice error={query.error} />}
+          {query.hasNextPage ? (
+            <Button
+              variant="plain"
+              label={t('common.showMore')}
+              busy={query.isFetching}
+              onPress={query.fetchNextPage}
+            />
+          ) : (
+            items &&
+            Boolean(query.error) && (
+              <Button variant="plain" label={t('common.retry')} onPress={query.refetch} />
+            )
+          )}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/lib/navigation';
+import { IconButton } from './button';
+import { usePullToRefresh } from './pull-to-refresh';
+import { Text } from './text';
+
+export const COLUMN = 'w-full max-w-column self-center';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** A tab's own screen has no Back. */
+  isTab?: boolean;
+  /** Sits at the end of the header. */
+  action?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  isTab,
+  action,
+  footer,
+  children,
+}: ScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ground">
+      <View className="bg-card" style={{ paddingTop: insets.top }}>
+        <View
+          className={`${COLUMN} min-h-14 flex-row items-center py-1 pr-2 ${isTab ? 'pl-5' : 'pl-1'}`}
+        >
+          {!isTab && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />}
+          <View className="flex-1">
+            <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="small" tone="quiet" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {action}
+        </View>
+      </View>
+      <View className={`${COLUMN} flex-1`}>{children}</View>
+      {footer ? (
+        <View className="border-t border-line bg-card">
+          <View className={COLUMN}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScrollBodyProps {
+  children: ReactNode;
+  onRefresh?: () => unknown;
+}
+
+export function ScrollBody({ children, onRefresh }: ScrollBodyProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToRefresh(onRefresh)}
+      contentContainerClassName="grow gap-3 p-4"
+    >
+      {children}
+    </ScrollView>
+  );
+}

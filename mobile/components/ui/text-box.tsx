@@ -1,0 +1,60 @@
+import { createInput } from '@gluestack-ui/core/input/creator';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps, type ViewProps } from 'react-native';
+import { useColors } from '@/hooks/colors';
+
+function Frame({
+  states,
+  className,
+  ...props
+}: ViewProps & { states?: { focus?: boolean; invalid?: boolean } }): ReactElement {
+  const border = states?.invalid
+    ? 'border-danger'
+    : states?.focus
+      ? 'border-action'
+      : 'border-outline';
+  return (
+    <View
+      className={`flex-row overflow-hidden rounded-input bg-card ${states?.focus ? 'border-2 p-0' : 'border p-[1px]'} ${border} ${className}`}
+      {...props}
+    />
+  );
+}
+
+function Entry(props: TextInputProps): ReactElement {
+  return (
+    <TextInput
+      {...props}
+      placeholderTextColor={useColors().quiet}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      className="min-h-12 min-w-0 flex-1 px-3 py-2.5 font-regular text-base text-ink web:outline-none"
+    />
+  );
+}
+
+const Base = createInput({ Root: Frame, Input: Entry, Icon: View, Slot: View });
+
+export interface TextBoxProps extends TextInputProps {
+  label: string;
+  invalid?: boolean;
+  /** Shown inside the frame, after the text. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** The bare frame and input. `label` is for screen readers; TextField also shows it. */
+export function TextBox({
+  label,
+  invalid,
+  trailing,
+  className = '',
+  ref,
+  ...input
+}: TextBoxProps): ReactElement {
+  return (
+    <Base isInvalid={invalid} className={className}>
+      <Base.Input {...input} aria-label={label} ref={ref as Ref<never>} />
+      {trailing}
+    </Base>
+  );
+}

@@ -1,0 +1,103 @@
+import { countCodePoints } from '@ministry-records/core';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { problemMessage } from '@/hooks/messages';
+import { IconButton } from './button';
+import { Text } from './text';
+import { TextBox, type TextBoxProps } from './text-box';
+
+export function Counter({ text, limit }: { text: string; limit: number }): ReactElement {
+  const { t } = useTranslation();
+  const length = countCodePoints(text);
+  const excess = length - limit;
+  return (
+    <Text variant="small" tone={excess > 0 ? 'danger' : 'quiet'} className="text-right">
+      {excess > 0 && `${t('common.overLimit', { excess })} · `}
+      {`${length.toLocaleString('en')} / ${limit.toLocaleString('en')}`}
+    </Text>
+  );
+}
+
+interface TextFieldProps extends Omit<TextBoxProps, 'invalid' | 'trailing'> {
+  error?: string;
+  hint?: string;
+  /** Shows a counter. Text past the limit is never cut: maxLength would break Hangul. */
+  limit?: number;
+}
+
+export function TextField({
+  error,
+  hint,
+  limit,
+  secureTextEntry,
+  ...box
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <View className="gap-1.5">
+      <Text variant="label" tone="quiet">
+        {box.label}
+      </Text>
+      <TextBox
+        className={box.multiline ? 'min-h-32' : ''}
+        {...box}
+        invalid={Boolean(error)}
+        secureTextEntry={secureTextEntry && !revealed}
+        trailing={
+          secureTextEntry && (
+            <IconButton
+              icon={revealed ? EyeOff : Eye}
+              tone="quiet"
+              label={t(revealed ? 'common.hidePassword' : 'common.showPassword')}
+              onPress={() => setRevealed(!revealed)}
+            />
+          )
+        }
+      />
+      {error ? (
+        <Text role="alert" variant="small" tone="danger">
+          {error}
+        </Text>
+      ) : (
+        hint && (
+          <Text variant="small" tone="quiet">
+            {hint}
+          </Text>
+        )
+      )}
+      {limit !== undefined && <Counter text={box.value ?? ''} limit={limit} />}
+    </View>
+  );
+}
+
+interface FormFieldProps<Values extends FieldValues, Parsed> extends TextFieldProps {
+  control: Control<Values, unknown, Parsed>;
+  name: FieldPath<Values>;
+}
+
+/** A TextField in a react-hook-form form whose resolver is one of core's schemas. */
+export function FormField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Values, Parsed>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error?.message && problemMessage(error.message)}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Icon } from './icon';
+import { Text } from './text';
+
+function bubble(
+  icon: LucideIcon,
+  { text1, isVisible }: ToastConfigParams<unknown>,
+): ReactElement | null {
+  // A hidden toast must leave the page, or its text would outlive a sign-out.
+  if (!isVisible) return null;
+  return (
+    <View
+      role="alert"
+      className="mx-14 max-w-form flex-row items-center gap-2 rounded-card bg-banner px-4 py-3"
+    >
+      <Icon as={icon} tone="snow" size={18} />
+      <Text variant="label" tone="snow" className="shrink">
+        {text1}
+      </Text>
+    </View>
+  );
+}
+
+const LOOKS: ToastConfig = {
+  success: (toast) => bubble(Check, toast),
+  error: (toast) => bubble(CircleAlert, toast),
+};
+
+export function ToastHost(): ReactElement {
+  return <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + 6} />;
+}

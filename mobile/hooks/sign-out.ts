@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { ask } from '@/stores/dialog';
+import { session } from '@/stores/session';
+import { useAccount } from './account';
+
+/** Asks first what to do with unsent writes, if there are any. */
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation();
+  const { outbox, drafts } = useAccount();
+  return async () => {
+    const count = outbox.size + drafts.size;
+    if (count === 0) return session.signOut('keep');
+    const answer = await ask({
+      title: t('common.signOut.unsent', { count }),
+      message: t('common.signOut.unsentHint'),
+      choices: [
+        { answer: 'keep', label: t('common.signOut.keep') },
+        { answer: 'discard', label: t('common.signOut.discard'), destructive: true },
+      ],
+    });
+    if (answer) await session.signOut(answer);
+  };
+}

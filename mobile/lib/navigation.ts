@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+
+/** A screen opened by a link has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function goHome(): void {
+  router.dismissTo('/');
+}
+
+export function openRoster(classId: string, week?: string): void {
+  router.push({ pathname: '/class/[id]', params: week ? { id: classId, week } : { id: classId } });
+}
+
+export function openStudent(id: string, from?: { classId: string; weekKey: string }): void {
+  const params = from ? { id, classId: from.classId, week: from.weekKey } : { id };
+  router.push({ pathname: '/student/[id]', params });
+}

@@ -1,0 +1,7 @@
+export * from './admin';
+export * from './briefings';
+export * from './common';
+export * from './home';
+export * from './records';
+export * from './settings';
+export * from './sign-up';

@@ -1,0 +1,3 @@
+import type * as en from '../en/admin';
+
+export const admin: typeof en.admin = {};

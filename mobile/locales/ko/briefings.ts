@@ -1,0 +1,3 @@
+import type * as en from '../en/briefings';
+
+export const briefings: typeof en.briefings = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/sign-up';
+
+export const signUp: typeof en.signUp = {};

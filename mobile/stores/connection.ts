@@ -1,0 +1,33 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { onForeground } from '@/services/foreground';
+
+const PROBE_EVERY_MS = 5000;
+
+/** Online means that our server answered the last request, whatever the phone's radio says. */
+export const useConnection = create<{ online: boolean }>(() => ({ online: true }));
+
+export function setOnline(online: boolean): void {
+  if (online !== useConnection.getState().online) useConnection.setState({ online });
+}
+
+export function onReconnect(handler: () => void): () => void {
+  return useConnection.subscribe(({ online }) => online && handler());
+}
+
+/** `probe` asks our server for anything; the answer, or its absence, comes through `setOnline`. */
+export function watchConnection(probe: () => void): () => void {
+  // NetInfo's own reachability check would call a third party.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener((report) =>
+    useConnection.subscribe(({ online }) => report(online)),
+  );
+  focusManager.setEventListener((report) => onForeground(() => report()));
+  const stopListening = NetInfo.addEventListener(probe);
+  const timer = setInterval(() => useConnection.getState().online || probe(), PROBE_EVERY_MS);
+  return () => {
+    stopListening();
+    clearInterval(timer);
+  };
+}

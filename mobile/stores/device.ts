@@ -1,0 +1,35 @@
+import { API_PREFIX } from '@ministry-records/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { randomUUID } from '@/lib/random-uuid';
+import type { Device } from '@/services/account';
+import { tokenVault } from '@/services/api/token-vault';
+import { createTransport } from '@/services/api/transport';
+import { ServerClock } from '@/services/server-clock';
+import { setOnline } from './connection';
+import { usePreferences } from './preferences';
+
+const clock = new ServerClock(() => Date.now(), {
+  get: () => usePreferences.getState().clockOffset,
+  set: (clockOffset) => usePreferences.setState({ clockOffset }),
+});
+
+/** This phone. `device.now` is the only clock that the app reads. */
+export const device: Device = {
+  storage: AsyncStorage,
+  vault: tokenVault,
+  transport: createTransport({
+    // The web build is served by the API's own server.
+    baseURL: Platform.OS === 'web' ? API_PREFIX : Constants.expoConfig?.extra?.apiUrl,
+    deviceId: () => usePreferences.getState().deviceId,
+    clock,
+    onReachability: setOnline,
+  }),
+  now: clock.now,
+  newId: randomUUID,
+  schedule: (task, pauseMs) => {
+    const timer = setTimeout(task, pauseMs);
+    return () => clearTimeout(timer);
+  },
+};
