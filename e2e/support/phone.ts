@@ -1,0 +1,49 @@
+import { expect } from '@playwright/test';
+
+export const MINISTER = 'minister@example.org';
+export const TEACHER = 'teacher@example.org';
+export const SUBSTITUTE = 'substitute@example.org';
+export const YOUTH_MINISTER = 'youth@example.org';
+
+/** Opens the app already signed in, for tests that are not about signing in. */
+export async function openAs(page, server, email, path = '/') {
+  const person = await server.as(email);
+  await page.goto('/api/health');
+  await page.evaluate(
+    (tokens) => localStorage.setItem('tokens', tokens),
+    JSON.stringify(person.tokens),
+  );
+  await page.goto('/');
+  await expect(page.getByRole('tab')).toHaveCount(4);
+  if (path !== '/') await page.goto(path);
+  return person;
+}
+
+/** Cuts the API but not the page itself, which on a phone is installed. */
+export async function loseSignal(page) {
+  await page.context().route('**/api/**', (route) => route.abort('internetdisconnected'));
+}
+
+export async function regainSignal(page) {
+  await page.context().unroute('**/api/**');
+}
+
+export async function setVisibility(page, state) {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  }, state);
+}
+
+export async function comeToForeground(page) {
+  await setVisibility(page, 'hidden');
+  await setVisibility(page, 'visible');
+}
+
+/** Screens behind the top one stay in the page, hidden. */
+export const shown = (page, text, options = { exact: true }) =>
+  page.getByText(text, options).filter({ visible: true });
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+export const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));

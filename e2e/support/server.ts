@@ -1,0 +1,72 @@
+import { endpoints, fillPath } from '@ministry-records/core';
+import { fileURLToPath } from 'node:url';
+import { DEMO } from '../../backend/src/cli/demo-data';
+import { startServer } from '../../backend/src/cli/start-server';
+import { openEmbedded } from '../../backend/src/db/engines/embedded';
+
+/** Sunday 10 January 2027, 11:00 in Seoul. Browsers keep the real time, so the app must correct it. */
+export const START = Date.parse('2027-01-10T02:00:00Z');
+export const THIS_WEEK = '2027-01-10';
+export const LAST_WEEK = '2027-01-03';
+export const MINUTE = 60_000;
+export const DAY = 24 * 60 * MINUTE;
+
+export const SECRET = 'a secret that only the browser tests use, long enough';
+
+const webRoot = process.env.WEB_ROOT ?? fileURLToPath(new URL('../../dist/web', import.meta.url));
+
+/** The real server and embedded database, in this process so that a test can move its clock. */
+export async function launchServer(dataDir: string) {
+  let offset = START + MINUTE - Date.now();
+  const clock = () => Date.now() + offset;
+  const open = async (port) => {
+    const context = { db: await openEmbedded({ dataDir }), clock, secret: SECRET };
+    const http = await startServer({ ...context, host: '127.0.0.1', port, webRoot, logger: false });
+    return { context, http };
+  };
+  let running = await open(0);
+  const { url } = running.http;
+  const stop = async () => {
+    await running.http.close();
+    await running.context.db.close();
+  };
+
+  async function call(name, request = {}, accessToken?) {
+    const { method, path } = endpoints[name];
+    const query = new URLSearchParams(request.query);
+    const response = await fetch(`${url}/api${fillPath(path, request.params)}?${query}`, {
+      method,
+      headers: {
+        ...(request.body && { 'content-type': 'application/json' }),
+        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      },
+      body: request.body && JSON.stringify(request.body),
+    });
+    const reply = await response.json();
+    if (!response.ok) throw new Error(`${name}: ${response.status} ${reply.code}`);
+    return reply;
+  }
+
+  /** A person at the API. Sign in again after moving the clock past the token's 15 minutes. */
+  async function as(email, password = DEMO.password) {
+    const tokens = await call('signIn', { body: { email, password } });
+    const callAs = (name, request?) => call(name, request, tokens.accessToken);
+    const me = await callAs('getMe');
+    return { call: callAs, tokens, me, membership: me.memberships[0] };
+  }
+
+  return {
+    url,
+    call,
+    as,
+    stop,
+    now: clock,
+    context: () => running.context,
+    advance: (ms) => void (offset += ms),
+    setTime: (iso) => void (offset = Date.parse(iso) - Date.now()),
+    async restart() {
+      await stop();
+      running = await open(Number(new URL(url).port));
+    },
+  };
+}
