@@ -70,6 +70,8 @@ export const codeField = z
 
 export const tokenField = upTo(2000);
 
+export const deviceIdField = upTo(LIMITS.deviceId);
+
 export const birthYearField = z
   .int(FIELD_PROBLEMS.year)
   .min(LIMITS.earliestYear, FIELD_PROBLEMS.year)

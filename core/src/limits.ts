@@ -15,8 +15,11 @@ export const LIMITS = {
   timelinePage: 12,
   listPage: 50,
   largestPage: 200,
+  departmentsPerChurch: 500,
   classesPerDepartment: 200,
   studentsPerClass: 500,
   staffPerClass: 50,
+  commentsPerBriefing: 500,
+  deviceId: 100,
   requestBytes: 64 * 1024,
 } as const;

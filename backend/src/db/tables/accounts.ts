@@ -1,0 +1,65 @@
+import { LOCALES } from '@ministry-records/core';
+import { bigint, boolean, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+
+export const locale = pgEnum('locale', LOCALES);
+
+export const users = pgTable('users', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  email: text('email').notNull().unique(),
+  passwordHash: text('password_hash').notNull(),
+  /** Tokens carry this, so that a password reset ends them at once. */
+  passwordVersion: integer('password_version').notNull().default(1),
+  displayName: text('display_name').notNull(),
+  locale: locale('locale').notNull().default('ko'),
+  remindersOn: boolean('reminders_on').notNull().default(true),
+  createdAt: instant('created_at').notNull(),
+}).enableRLS();
+
+/** One chain of refresh tokens. */
+export const signIns = pgTable(
+  'sign_ins',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id),
+    passwordVersion: integer('password_version').notNull(),
+    /** Only this token and its direct successors are still good. */
+    lastUsedHash: text('last_used_hash'),
+  },
+  (table) => [index('sign_ins_user').on(table.userId)],
+).enableRLS();
+
+export const refreshTokens = pgTable(
+  'refresh_tokens',
+  {
+    hash: text('hash').primaryKey(),
+    signInId: uuid('sign_in_id')
+      .notNull()
+      .references(() => signIns.id, { onDelete: 'cascade' }),
+    parentHash: text('parent_hash'),
+    expiresAt: instant('expires_at').notNull(),
+  },
+  (table) => [
+    index('refresh_tokens_sign_in').on(table.signInId),
+    index('refresh_tokens_expiry').on(table.expiresAt),
+  ],
+).enableRLS();
+
+export const passwordResets = pgTable('password_resets', {
+  userId: uuid('user_id')
+    .primaryKey()
+    .references(() => users.id),
+  codeHash: text('code_hash').notNull(),
+  expiresAt: instant('expires_at').notNull(),
+}).enableRLS();
+
+/** Recent wrong PINs, codes and passwords, by account, device or email. */
+export const attempts = pgTable('attempts', {
+  subject: text('subject').primaryKey(),
+  /** Milliseconds since 1970, oldest first. */
+  failedAt: bigint('failed_at', { mode: 'number' }).array().notNull(),
+  lockedUntil: instant('locked_until'),
+  expiresAt: instant('expires_at').notNull(),
+}).enableRLS();

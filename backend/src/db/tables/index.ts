@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './briefings';
+export * from './churches';
+export * from './rosters';

@@ -1,0 +1,80 @@
+import {
+  DEVICE_ID_HEADER,
+  deviceIdField,
+  endpoints,
+  errorBody,
+  type Endpoint,
+  type EndpointName,
+} from '@ministry-records/core';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { Context } from '../context';
+import type { CallerContext } from '../services/caller';
+import { Refusal } from '../services/refusal';
+import { MINUTE } from '../services/time';
+import { accessTokenReader } from '../services/tokens';
+import { handlers } from './handlers';
+
+/** Requests a minute from one address. A whole church may share one, on its Wi-Fi. */
+const ADDRESS_LIMITS: Partial<Record<EndpointName, number>> = {
+  register: 300,
+  signIn: 300,
+  refresh: 1200,
+  signOut: 300,
+  resetPassword: 60,
+  verifyPin: 600,
+  redeemInvite: 120,
+  regeneratePin: 120,
+};
+
+/** The types of `handlers` tie each one to its endpoint, which a loop over them all cannot say. */
+type AnyHandler = (context: Context, request: FastifyRequest) => Promise<unknown>;
+
+function schemaOf(name: EndpointName, endpoint: Endpoint): FastifySchema {
+  const { summary, params, query, body, reply, open } = endpoint;
+  return {
+    operationId: name,
+    summary,
+    security: open ? [] : [{ accessToken: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { 200: reply, default: errorBody },
+  };
+}
+
+function deviceIdOf(request: FastifyRequest): string {
+  const { data, error } = deviceIdField.safeParse(request.headers[DEVICE_ID_HEADER] ?? '');
+  if (error) {
+    throw new Refusal('invalid_input', { message: `X-Device-Id: ${error.issues[0]?.message}` });
+  }
+  return data;
+}
+
+export function registerEndpoints(api: FastifyInstance, context: Context): void {
+  const readAccessToken = accessTokenReader(context);
+  api.decorateRequest('callerContext', null);
+
+  async function requireSignIn(request: FastifyRequest): Promise<void> {
+    const [, token = ''] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+    request.setDecorator<CallerContext>('callerContext', {
+      ...context,
+      ...(await readAccessToken(token)),
+      deviceId: deviceIdOf(request),
+    });
+  }
+
+  for (const name of Object.keys(endpoints) as EndpointName[]) {
+    const endpoint: Endpoint = endpoints[name];
+    const handler = handlers[name] as unknown as AnyHandler;
+    const max = ADDRESS_LIMITS[name];
+    api.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      schema: schemaOf(name, endpoint),
+      config: { rateLimit: max ? { max, timeWindow: MINUTE } : false },
+      onRequest: endpoint.open ? [] : [requireSignIn],
+      handler: (request) =>
+        handler(endpoint.open ? context : request.getDecorator('callerContext'), request),
+    });
+  }
+}

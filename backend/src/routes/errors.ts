@@ -1,0 +1,38 @@
+import { ERROR_STATUS, LIMITS, type ErrorBody } from '@ministry-records/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { describeFailure, refusalFor } from '../services/failures';
+import { Refusal } from '../services/refusal';
+
+/** Fastify's own errors carry a status. Their messages may quote the request, so ours are used. */
+function refusalOfRequest(error: FastifyError): Refusal | undefined {
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    const field = issue.instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
+    return new Refusal('invalid_input', { message: `${field}: ${issue.message}` });
+  }
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) {
+    return new Refusal('too_large', {
+      message: `A body holds at most ${LIMITS.requestBytes} bytes.`,
+    });
+  }
+  if (statusCode === 415) {
+    return new Refusal('invalid_input', { message: 'Send the body as application/json.' });
+  }
+  if (statusCode === 429) return new Refusal('too_many_requests');
+  return statusCode < 500 ? new Refusal('invalid_input') : undefined;
+}
+
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { code, message, lockedUntil } = refusalOfRequest(error) ?? refusalFor(error);
+  const status = ERROR_STATUS[code];
+  if (status >= 500) {
+    const { method, routeOptions } = request;
+    request.log.error({ method, route: routeOptions.url, failure: describeFailure(error) }, code);
+  }
+  void reply.code(status).send({ code, message, lockedUntil } satisfies ErrorBody);
+}

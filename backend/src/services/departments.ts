@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS, type Department, type Membership, type ReplyOf } from '@ministry-records/core';
+import { eq, sql } from 'drizzle-orm';
+import type { Transaction } from '../db/database';
+import { departments } from '../db/tables';
+import { departmentDetails, memberDetails } from '../db/views';
+import { asCaller, callFunction, evaluate, type CallerContext } from './caller';
+import { pageByName, type PageQuery } from './paging';
+import { found } from './refusal';
+import { hasChanges, sameAsSent, type BodyOf } from './requests';
+
+function readDepartment(tx: Transaction, id: string): Promise<Department[]> {
+  return tx.select().from(departmentDetails).where(eq(departmentDetails.id, id));
+}
+
+export function createDepartment(
+  context: CallerContext,
+  { id = randomUUID(), churchId, name }: BodyOf<'createDepartment'>,
+): Promise<Department> {
+  return asCaller(context, async (tx) => {
+    await evaluate(
+      tx,
+      sql`found_department(${id}, ${churchId}, ${name}, ${LIMITS.departmentsPerChurch})`,
+    );
+    return sameAsSent(await readDepartment(tx, id), { churchId, name });
+  });
+}
+
+export function getDepartment(context: CallerContext, id: string): Promise<Department> {
+  return asCaller(context, async (tx) => found(await readDepartment(tx, id)));
+}
+
+export function updateDepartment(
+  context: CallerContext,
+  id: string,
+  changes: BodyOf<'updateDepartment'>,
+): Promise<Department> {
+  return asCaller(context, async (tx) => {
+    if (hasChanges(changes)) {
+      await tx.update(departments).set(changes).where(eq(departments.id, id));
+    }
+    return found(await readDepartment(tx, id));
+  });
+}
+
+export async function listMembers(
+  context: CallerContext,
+  departmentId: string,
+  query: PageQuery,
+): Promise<ReplyOf<'listMembers'>> {
+  const all = await asCaller(context, async (tx) => {
+    await evaluate(tx, sql`require_minister(${departmentId})`);
+    return tx.select().from(memberDetails).where(eq(memberDetails.departmentId, departmentId));
+  });
+  const { items, nextCursor } = pageByName(all, query, ({ id, displayName, status }) => ({
+    group: status === 'pending' ? 0 : 1,
+    id,
+    name: displayName,
+  }));
+  return { members: items.map(({ departmentId: _, ...member }) => member), nextCursor };
+}
+
+export function approveMembership(context: CallerContext, id: string): Promise<Membership> {
+  return callFunction(context, 'approve_membership', id);
+}
+
+export async function endMembership(context: CallerContext, id: string): Promise<void> {
+  await callFunction(context, 'end_membership', id);
+}

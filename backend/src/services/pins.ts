@@ -1,0 +1,144 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { byName, LIMITS, type JoinOffer, type Named } from '@ministry-records/core';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Transaction } from '../db/database';
+import { churches, classes, departmentPins, departments } from '../db/tables';
+import { beginAttempt, countFailure, joiningThrottle, unlessRefused } from './attempts';
+import { evaluate, onBehalfOfCaller, type CallerContext } from './caller';
+import { staffOf, studentCount } from './classes';
+import { found, Refusal } from './refusal';
+import type { BodyOf } from './requests';
+import { keyedHash, randomPin } from './secrets';
+import { timeOf } from './time';
+import { issueTicket } from './tokens';
+
+interface PinHolder extends Named {
+  archived: boolean;
+  pin: typeof departmentPins.$inferSelect | null;
+}
+
+function departmentsOf(tx: Transaction, churchId: string): Promise<PinHolder[]> {
+  const { id, name, archived } = departments;
+  return tx
+    .select({ id, name, archived, pin: departmentPins })
+    .from(departments)
+    .leftJoin(departmentPins, eq(departmentPins.departmentId, id))
+    .where(eq(departments.churchId, churchId));
+}
+
+function holderOf(context: Context, holders: PinHolder[], digits: string): PinHolder | undefined {
+  return holders.find(
+    ({ pin }) => pin?.hash === keyedHash(context, 'pin', `${pin?.salt}${digits}`),
+  );
+}
+
+const nameOnly = ({ id, name }: Named): Named => ({ id, name });
+
+export async function searchChurches(context: CallerContext, search = ''): Promise<Named[]> {
+  const active = await onBehalfOfCaller(context, (tx) =>
+    tx
+      .select({ id: churches.id, name: churches.name })
+      .from(churches)
+      .where(eq(churches.active, true)),
+  );
+  const fold = (text: string): string => text.normalize('NFKC').replaceAll(' ', '').toLowerCase();
+  const wanted = fold(search);
+  return active
+    .filter(({ name }) => fold(name).includes(wanted))
+    .sort(byName)
+    .slice(0, LIMITS.listPage);
+}
+
+/** Locks the church's row, so that its wrong PINs are counted in the order they were tried. */
+async function churchOfPin(tx: Transaction, churchId?: string): Promise<Named | undefined> {
+  const candidates = await tx
+    .select({ id: churches.id, name: churches.name })
+    .from(churches)
+    .where(and(eq(churches.active, true), churchId ? eq(churches.id, churchId) : undefined))
+    .orderBy(churches.id)
+    .limit(2)
+    .for('no key update');
+  if (candidates.length > 1) throw new Refusal('church_required');
+  return candidates[0];
+}
+
+async function classesOnOffer(
+  tx: Transaction,
+  departmentId: string,
+): Promise<JoinOffer['classes']> {
+  const hasTeacher = sql<boolean>`cardinality(${staffOf('teacher')}) > 0`;
+  const offered = await tx
+    .select({ id: classes.id, name: classes.name, studentCount, hasTeacher })
+    .from(classes)
+    .where(and(eq(classes.departmentId, departmentId), eq(classes.archived, false)));
+  return offered.sort(byName);
+}
+
+export async function verifyPin(
+  context: CallerContext,
+  { pin, churchId }: BodyOf<'verifyPin'>,
+): Promise<JoinOffer> {
+  const throttle = joiningThrottle(context);
+  const outcome = await onBehalfOfCaller(context, async (tx) => {
+    await beginAttempt(context, tx, throttle);
+    const church = await churchOfPin(tx, churchId);
+    if (!church) return countFailure(context, tx, throttle, 'pin_not_recognised');
+
+    const open = (await departmentsOf(tx, church.id)).filter(({ archived }) => !archived);
+    const department = holderOf(context, open, pin);
+    if (!department?.pin) {
+      await tx
+        .update(churches)
+        .set({ wrongPinCount: sql`${churches.wrongPinCount} + 1` })
+        .where(eq(churches.id, church.id));
+      return countFailure(context, tx, throttle, 'pin_not_recognised');
+    }
+    return {
+      ticket: { departmentId: department.id, pinIssueId: department.pin.issueId },
+      church,
+      department: nameOnly(department),
+      departments: open.map(nameOnly).sort(byName),
+      classes: await classesOnOffer(tx, department.id),
+    };
+  });
+  const { ticket, ...offer } = unlessRefused(outcome);
+  return { ...offer, joinTicket: await issueTicket(context, ticket) };
+}
+
+/** Draws until the PIN differs from every one in the church, the department's own included. */
+export function regeneratePin(
+  context: CallerContext,
+  departmentId: string,
+  draw: () => string = randomPin,
+): Promise<string> {
+  return onBehalfOfCaller(context, async (tx) => {
+    await evaluate(tx, sql`administer(${departmentId})`);
+    const church = found(
+      await tx
+        .select({ id: churches.id, wrongPinCount: churches.wrongPinCount })
+        .from(churches)
+        .innerJoin(departments, eq(departments.churchId, churches.id))
+        .where(eq(departments.id, departmentId))
+        .for('no key update', { of: churches }),
+    );
+    const holders = await departmentsOf(tx, church.id);
+    let pin = draw();
+    while (holderOf(context, holders, pin)) pin = draw();
+
+    const salt = randomBytes(16).toString('base64url');
+    const issue = {
+      issueId: randomUUID(),
+      salt,
+      hash: keyedHash(context, 'pin', `${salt}${pin}`),
+      issuedAt: timeOf(context),
+      wrongPinCountAtIssue: church.wrongPinCount,
+      memberRemoved: false,
+    };
+    await tx
+      .insert(departmentPins)
+      .values({ departmentId, ...issue })
+      .onConflictDoUpdate({ target: departmentPins.departmentId, set: issue });
+    return pin;
+  });
+}

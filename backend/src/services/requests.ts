@@ -1,0 +1,26 @@
+import type { EndpointName, ParsedRequestOf } from '@ministry-records/core';
+import { found } from './refusal';
+
+type PartOf<Name extends EndpointName, Part extends string> =
+  ParsedRequestOf<Name> extends Record<Part, infer Parsed> ? Parsed : never;
+
+export type BodyOf<Name extends EndpointName> = PartOf<Name, 'body'>;
+export type QueryOf<Name extends EndpointName> = PartOf<Name, 'query'>;
+export type ParamsOf<Name extends EndpointName> = PartOf<Name, 'params'>;
+
+/** An UPDATE must set something, while a PATCH may be empty. */
+export function hasChanges(changes: object): boolean {
+  return Object.values(changes).some((value) => value !== undefined);
+}
+
+/**
+ * The row under an id that the client chose. It is either new or from an earlier try of the same
+ * request; if it says anything else, answering with it would pass for saving what was sent.
+ */
+export function sameAsSent<Row>(rows: Row[], sent: Partial<NoInfer<Row>>): Row {
+  const fields = Object.keys(sent) as (keyof Row)[];
+  return found(
+    rows.filter((row) => fields.every((field) => row[field] === sent[field])),
+    'id_taken',
+  );
+}

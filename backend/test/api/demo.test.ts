@@ -1,0 +1,71 @@
+import { tally } from '@ministry-records/core';
+import { beforeAll, expect, test } from 'vitest';
+import { DEMO, seedDemo } from '../../src/cli/demo-data';
+import { newPerson } from '../support/people';
+import { first, onEachEngine, THIS_WEEK } from '../support/server';
+
+onEachEngine((server) => {
+  beforeAll(() => seedDemo(server.context));
+
+  async function signIn(email: string) {
+    const tokens = await server.client().ok('signIn', { body: { email, password: DEMO.password } });
+    const client = server.client({ authorization: `Bearer ${tokens.accessToken}` });
+    return { client, membership: first((await client.ok('getMe')).memberships) };
+  }
+
+  test('PIN 4821 needs no church, and leads to five unrecorded students with earlier memos', async () => {
+    const person = await newPerson(server);
+    const offer = await person.ok('verifyPin', { body: { pin: DEMO.pin } });
+    expect(offer.departments.map(({ name }) => name)).toEqual(['중고등부', '초등부']);
+    expect(offer.classes).toMatchObject([
+      { name: '기쁨반', studentCount: 5, hasTeacher: false },
+      { name: '사랑반', studentCount: 3, hasTeacher: true },
+      { name: '소망반', studentCount: 12, hasTeacher: true },
+    ]);
+
+    const classId = first(offer.classes).id;
+    await person.ok('join', { body: { joinTicket: offer.joinTicket, classId } });
+    const { students } = await person.roster(classId);
+    expect(students.map(({ name }) => name)).toEqual([
+      '김하은',
+      '박서준',
+      '이도윤',
+      '정민준',
+      '최지우',
+    ]);
+    expect(tally(students.map(({ record }) => record.attendance)).unrecorded).toBe(5);
+    expect(first(students).lastWeek).toMatchObject({
+      attendance: 'absent',
+      memo: 'Grandma in hospital',
+    });
+
+    const [haeun, seojun] = await Promise.all(
+      students.map(({ id }) => person.ok('getTimeline', { params: { id }, query: {} })),
+    );
+    expect(haeun?.entries).toHaveLength(3);
+    expect(seojun?.nextBefore).not.toBeNull();
+  });
+
+  test('the teacher has a partly recorded class and one unread reply', async () => {
+    const { client, membership } = await signIn(DEMO.accounts.teacher);
+    const params = { id: membership.departmentId, weekKey: THIS_WEEK };
+    const { classes } = await client.ok('getOverview', { params });
+    expect(classes.filter(({ canEdit }) => canEdit)).toMatchObject([
+      { id: membership.classId, name: '소망반', present: 6, absent: 1, unrecorded: 5 },
+    ]);
+    const { briefings } = await client.ok('listBriefings', { query: { only: 'unreadReplies' } });
+    expect(briefings).toMatchObject([{ studentName: '임건우', unread: true }]);
+  });
+
+  test('the substitute may record in two classes, and the youth minister in her own', async () => {
+    const editable = async (email: string) => {
+      const { client, membership } = await signIn(email);
+      const params = { id: membership.departmentId, weekKey: THIS_WEEK };
+      const { rosters } = await client.ok('listRosters', { params });
+      return rosters.filter(({ canEdit }) => canEdit).map(({ className }) => className);
+    };
+    expect(await editable(DEMO.accounts.substitute)).toEqual(['사랑반', '소망반']);
+    expect(await editable(DEMO.accounts.youth)).toEqual(['믿음반']);
+    expect(await editable(DEMO.accounts.minister)).toHaveLength(3);
+  });
+});
