@@ -24,14 +24,18 @@ function GuardedScreens(): ReactElement {
         <Stack.Protected guard={isWaiting}>
           <Stack.Screen name="(auth)/waiting" />
         </Stack.Protected>
-        <Stack.Protected guard={me !== null}>
+        <Stack.Protected guard={me !== null && (membership !== null || !isWaiting)}>
           <Stack.Screen name="(auth)/pin" />
+          <Stack.Screen name="(auth)/pick" />
+          <Stack.Screen name="(auth)/invite" />
         </Stack.Protected>
         <Stack.Protected guard={account !== null && me === null}>
           <Stack.Screen name="(auth)/connecting" />
         </Stack.Protected>
         <Stack.Protected guard={account === null}>
           <Stack.Screen name="(auth)/welcome" />
+          <Stack.Screen name="(auth)/create-account" />
+          <Stack.Screen name="(auth)/reset-password" />
         </Stack.Protected>
       </Stack>
     </AppProviders>

@@ -11,6 +11,7 @@ import { device } from '@/stores/device';
 import { dismissDialog } from '@/stores/dialog';
 import { loadPreferences } from '@/stores/preferences';
 import { session } from '@/stores/session';
+import { usePinMemory } from '@/stores/sign-up';
 import { applyLanguage, followLanguage } from './language';
 
 const FONT_FILES = {
@@ -41,7 +42,7 @@ export function useLaunch(): boolean {
   const [launch, setLaunch] = useState<'reading' | 'ready' | Error>('reading');
 
   useEffect(() => {
-    loadPreferences()
+    Promise.all([loadPreferences(), usePinMemory.persist.rehydrate()])
       .then(applyLanguage)
       .then(() => session.resume())
       .then(

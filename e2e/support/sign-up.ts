@@ -1,0 +1,55 @@
+import { expect } from '@playwright/test';
+import { DEMO } from '../../backend/src/cli/demo-data';
+import { button } from './phone';
+
+export const NEWCOMER = { name: '한미경', email: 'new@example.org', password: 'a-good-password' };
+
+/** Screens behind the top one stay in the page, hidden. */
+export const field = (page, label) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+export const expectHome = (page) =>
+  expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
+
+/** From a closed app to the screen after Create account. */
+export async function createAccount(page, person = {}) {
+  const { name, email, password } = { ...NEWCOMER, ...person };
+  await page.goto('/');
+  await button(page, 'Create account').click();
+  await field(page, 'Name').fill(name);
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Create account').click();
+  await expect(button(page, 'I have a minister invite code')).toBeVisible();
+}
+
+/** On Welcome, or with no page open yet. It does not wait for the outcome. */
+export async function signIn(page, email, password = DEMO.password) {
+  if (page.url() === 'about:blank') await page.goto('/');
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+/** Taps the keypad. It does not wait for the verdict. */
+export async function enterPin(page, pin = DEMO.pin) {
+  for (const digit of pin) await button(page, digit).click();
+}
+
+/** On Department & Class Pick. It does not wait for the outcome. */
+export async function joinClass(page, className = '기쁨반') {
+  await page.getByRole('radio', { name: className }).click();
+  await button(page, `Join ${className}`).click();
+}
+
+/** On PIN Entry. Give a department name when the code has no department. */
+export async function redeemInvite(page, code, departmentName?) {
+  await button(page, 'I have a minister invite code').click();
+  await field(page, 'Invite code').fill(code);
+  await button(page, 'Continue').click();
+  if (!departmentName) return;
+  await field(page, 'Department name').fill(departmentName);
+  await button(page, 'Create department').click();
+}

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useContext, useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChurchList } from '@/components/sign-up/church-list';
+import { Frame } from '@/components/sign-up/frame';
+import { SignOutLink } from '@/components/sign-up/heading';
+import { PinPad } from '@/components/sign-up/pin-pad';
+import { Button } from '@/components/ui/button';
+import { LoadState } from '@/components/ui/load-state';
+import { Notice } from '@/components/ui/notice';
+import { MembershipContext } from '@/hooks/account';
+import { usePinChurch } from '@/hooks/sign-up/churches';
+import { goBack } from '@/lib/navigation';
+import { useSignUpSteps } from '@/stores/sign-up';
+
+export default function PinScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isMember = useContext(MembershipContext) !== null;
+  const place = usePinChurch();
+  const prompt = useSignUpSteps((steps) => steps.prompt);
+  useEffect(() => () => useSignUpSteps.setState({ prompt: null }), []);
+
+  const subtitle =
+    prompt && 'departmentName' in prompt
+      ? t('signUp.pin.subtitleFor', { name: prompt.departmentName })
+      : t('signUp.pin.subtitle');
+  const isChoosing = place.step === 'choose';
+  return (
+    <Frame
+      step={1}
+      title={t(isChoosing ? 'signUp.church.title' : 'signUp.pin.title')}
+      subtitle={isChoosing ? t('signUp.church.subtitle') : subtitle}
+      onBack={isMember ? goBack : undefined}
+      corner={!isMember && <SignOutLink />}
+      links={
+        <Button
+          variant="plain"
+          tone="brand"
+          label={t('signUp.pin.haveInvite')}
+          onPress={() => router.navigate('/invite')}
+        />
+      }
+    >
+      {place.step === 'loading' && <LoadState query={{ error: null, refetch: place.reread }} />}
+      {place.step === 'noChurch' && (
+        <>
+          <Notice text={t('signUp.church.none')} />
+          <Button tone="brand" label={t('common.retry')} onPress={place.reread} />
+        </>
+      )}
+      {isChoosing && <ChurchList />}
+      {place.step === 'enter' && <PinPad place={place} />}
+    </Frame>
+  );
+}

@@ -1,0 +1,57 @@
+import { countCodePoints, LIMITS } from '@ministry-records/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Church from 'lucide-react-native/icons/church';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { LoadState } from '@/components/ui/load-state';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { mayHaveMore, rememberChurch, useChurches } from '@/hooks/sign-up/churches';
+
+export function ChurchList(): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const isTooLong = countCodePoints(typed) > LIMITS.name;
+  const query = useChurches(isTooLong ? '' : typed);
+  const churches = query.data;
+  return (
+    <>
+      <TextField
+        label={t('signUp.church.search')}
+        value={typed}
+        onChangeText={setTyped}
+        error={isTooLong ? t('problems.tooLong') : undefined}
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      {/* Tall enough that the field holds still while the list narrows. */}
+      <View className="min-h-64 gap-2">
+        {!churches && <LoadState query={query} />}
+        {churches?.map((church) => (
+          <Pressable
+            key={church.id}
+            role="button"
+            onPress={() => {
+              Keyboard.dismiss();
+              rememberChurch(church);
+            }}
+            className="min-h-14 flex-row items-center gap-3 rounded-input border border-line px-4 py-2 active:bg-well"
+          >
+            <Icon as={Church} tone="brand" size={20} />
+            <Text variant="strong" className="flex-1">
+              {church.name}
+            </Text>
+            <Icon as={ChevronRight} tone="quiet" size={20} />
+          </Pressable>
+        ))}
+        {churches && (churches.length === 0 || mayHaveMore(churches)) && (
+          <Text role="status" tone="quiet" className="py-4 text-center">
+            {t(churches.length === 0 ? 'signUp.church.noMatch' : 'signUp.church.more')}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}

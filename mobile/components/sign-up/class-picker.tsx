@@ -1,0 +1,110 @@
+import type { JoinOffer } from '@ministry-records/core';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Choice } from '@/components/ui/choice';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { returnToPin, useClassPick } from '@/hooks/sign-up/class-pick';
+import type { Admission } from '@/stores/sign-up';
+import { Frame } from './frame';
+import { MainAction } from './main-action';
+
+/** More than this many would push the classes off the screen. */
+const OTHER_DEPARTMENTS_SHOWN = 2;
+
+function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={title} className="gap-2">
+      <Text variant="label" tone="quiet">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+function Departments({ offer: { department, departments } }: { offer: JoinOffer }): ReactElement {
+  const { t } = useTranslation();
+  const others = departments.filter(({ id }) => id !== department.id);
+  const [showsOthers, setShowsOthers] = useState(others.length <= OTHER_DEPARTMENTS_SHOWN);
+  return (
+    <Group title={t('signUp.pick.department')}>
+      <Choice tone="brand" title={department.name} checked onPress={() => undefined} />
+      {showsOthers ? (
+        others.map(({ id, name }) => (
+          <Choice
+            key={id}
+            title={name}
+            detail={t('signUp.pick.needsPin')}
+            icon={Lock}
+            checked={false}
+            onPress={() => returnToPin({ departmentName: name })}
+          />
+        ))
+      ) : (
+        <Button
+          variant="plain"
+          tone="brand"
+          label={t('signUp.pick.moreDepartments')}
+          onPress={() => setShowsOthers(true)}
+        />
+      )}
+    </Group>
+  );
+}
+
+export function ClassPicker({ admission }: { admission: Admission }): ReactElement {
+  const { t } = useTranslation();
+  const { offer } = admission;
+  const { classes, classId, choose, confirm, busy, error } = useClassPick(admission);
+  const chosen = classes.find(({ id }) => id === classId);
+  const label = chosen
+    ? t('signUp.pick.join', { name: chosen.name })
+    : classId === null
+      ? t('signUp.pick.joinWithoutClass', { name: offer.department.name })
+      : t('signUp.pick.chooseFirst');
+  return (
+    <Frame
+      step={2}
+      title={t('signUp.pick.title')}
+      subtitle={offer.church.name}
+      onBack={returnToPin}
+      action={
+        <MainAction
+          label={label}
+          submit={confirm}
+          busy={busy}
+          error={error}
+          disabled={classId === undefined}
+        />
+      }
+    >
+      <Departments offer={offer} />
+      <Group title={t('signUp.pick.class')}>
+        {classes.length === 0 && <Notice text={t('signUp.pick.noClasses')} />}
+        {classes.map(({ id, name, studentCount, hasTeacher }) => (
+          <Choice
+            key={id}
+            tone="brand"
+            title={name}
+            detail={[
+              t('signUp.pick.students', { count: studentCount }),
+              t(hasTeacher ? 'signUp.pick.hasTeacher' : 'signUp.pick.noTeacher'),
+            ].join(' · ')}
+            checked={id === classId}
+            onPress={() => choose(id)}
+          />
+        ))}
+        <Choice
+          tone="brand"
+          title={t('signUp.pick.noClass')}
+          checked={classId === null}
+          onPress={() => choose(null)}
+        />
+      </Group>
+    </Frame>
+  );
+}

@@ -1,0 +1,75 @@
+import { LIMITS } from '@ministry-records/core';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Animated, Platform, TextInput, View } from 'react-native';
+import { Text } from '@/components/ui/text';
+import type { PinEntry } from '@/hooks/sign-up/pin-entry';
+import { catchStrayKeys } from '@/hooks/sign-up/stray-keys';
+
+const PLACES = Array.from({ length: LIMITS.pinDigits }, (_, place) => place);
+const SWINGS = [-10, 10, -6, 6, 0];
+
+function useShake(refusals: number): Animated.Value {
+  const [offset] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    if (refusals === 0) return;
+    const useNativeDriver = Platform.OS !== 'web';
+    const swings = SWINGS.map((toValue) =>
+      Animated.timing(offset, { toValue, duration: 55, useNativeDriver }),
+    );
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+      if (!isReduced) Animated.sequence(swings).start();
+    });
+  }, [offset, refusals]);
+  return offset;
+}
+
+export function PinBoxes({ entry }: { entry: PinEntry }): ReactElement {
+  const { digits, problem, lockedFor, refusals, change } = entry;
+  const { t } = useTranslation();
+  const translateX = useShake(refusals);
+  const field = useRef<TextInput>(null);
+  useFocusEffect(
+    useCallback(() => {
+      const focusField = (): void => field.current?.focus();
+      focusField();
+      return catchStrayKeys(focusField);
+    }, []),
+  );
+
+  function borderAt(place: number): string {
+    if (lockedFor) return 'border border-line';
+    if (problem && !digits) return 'border border-danger';
+    return place === digits.length ? 'border-2 border-brand' : 'border border-outline';
+  }
+
+  return (
+    <View className="self-center">
+      <Animated.View aria-hidden testID="pin-boxes" style={{ transform: [{ translateX }] }}>
+        <View className="flex-row gap-2.5">
+          {PLACES.map((place) => (
+            <View
+              key={place}
+              className={`min-h-15 w-14 items-center justify-center rounded-card ${borderAt(place)}`}
+            >
+              <Text variant="title">{digits[place] ?? ' '}</Text>
+            </View>
+          ))}
+        </View>
+      </Animated.View>
+      {/* Unseen over the boxes, for a hardware keyboard, Paste and screen readers. iOS sends no
+          touches to a view that is wholly transparent. */}
+      <TextInput
+        ref={field}
+        aria-label={t('signUp.pin.field')}
+        value={digits}
+        onChangeText={change}
+        inputMode="none"
+        autoComplete="off"
+        autoCorrect={false}
+        className="absolute inset-0 text-base text-transparent opacity-[0.02] web:outline-none"
+      />
+    </View>
+  );
+}

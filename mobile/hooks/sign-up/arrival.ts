@@ -1,0 +1,62 @@
+import type { Me, Membership } from '@ministry-records/core';
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+import { useAccount, useMe } from '@/hooks/account';
+import { feelSuccess } from '@/lib/haptics';
+import { ME_KEY } from '@/services/cache/cache-keys';
+import { chooseDepartment } from '@/stores/preferences';
+
+const isAmong = (memberships: Membership[], { id, status, role }: Membership): boolean =>
+  memberships.some((held) => held.id === id && held.status === status && held.role === role);
+
+/**
+ * Leaves sign-up for Home, or for the waiting screen, with no step left behind Back. It does so
+ * when handed a membership, and also when one turns up by itself: after an approval or a lost reply.
+ */
+export function useArrival(): (membership: Membership) => void {
+  const account = useAccount();
+  const { memberships } = useMe();
+  const navigation = useNavigation();
+  const [joined, setJoined] = useState<Membership | null>(null);
+
+  const enter = useCallback((membership: Membership) => {
+    if (membership.status === 'active') chooseDepartment(membership.departmentId);
+    setJoined(membership);
+  }, []);
+
+  useFocusEffect(
+    useCallback(() => {
+      const before = account.me.getCurrentResult().data?.memberships ?? [];
+      return account.me.subscribe(({ data }) => {
+        const gained = data?.memberships.find((membership) => !isAmong(before, membership));
+        if (gained) enter(gained);
+      });
+    }, [account, enter]),
+  );
+
+  // The guards open only once `me` holds the membership.
+  useEffect(() => {
+    if (!joined || !isAmong(memberships, joined)) return;
+    const names = [
+      ...(memberships.some(({ status }) => status === 'active') ? ['(member)'] : []),
+      ...(joined.status === 'pending' ? ['(auth)/waiting'] : []),
+    ];
+    const routes = names.map((name) => ({ name }));
+    navigation.dispatch({ type: 'RESET', payload: { index: routes.length - 1, routes } });
+  }, [joined, memberships, navigation]);
+
+  return (membership) => {
+    feelSuccess();
+    enter(membership);
+    // The reply is proof enough, so a signal lost just now strands nobody.
+    account.queries.setQueryData<Me>(
+      ME_KEY,
+      (me) =>
+        me && {
+          ...me,
+          memberships: [...me.memberships.filter(({ id }) => id !== membership.id), membership],
+        },
+    );
+    void account.rereadMe();
+  };
+}

@@ -1,0 +1,82 @@
+import type { JoinOffer, Membership } from '@ministry-records/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useAccount } from '@/hooks/account';
+import { failureMessage } from '@/hooks/messages';
+import type { Account } from '@/services/account';
+import { ApiError, failureCode, type FailureCode } from '@/services/api/api-error';
+import { useSignUpSteps, type Admission, type PinPrompt } from '@/stores/sign-up';
+import { useArrival } from './arrival';
+import { usePinLock } from './pin-lock';
+import { useSubmission } from './submission';
+
+const NEEDS_PIN_AGAIN: FailureCode[] = ['pin_changed', 'ticket_invalid', 'no_access'];
+
+export function returnToPin(prompt: PinPrompt | null = null): void {
+  useSignUpSteps.setState({ prompt });
+  router.dismissTo('/pin');
+}
+
+async function renewTicket({ api }: Account, { pin, offer }: Admission): Promise<string> {
+  const renewed = await api
+    .call('verifyPin', { body: { pin, churchId: offer.church.id } })
+    .catch((error: unknown) => {
+      if (failureCode(error) !== 'pin_not_recognised') throw error;
+    });
+  if (renewed?.department.id !== offer.department.id) throw new ApiError('pin_changed');
+  return renewed.joinTicket;
+}
+
+/** Someone who was called away for ten minutes need not type the PIN again. */
+function join(account: Account, admission: Admission, classId: string | null): Promise<Membership> {
+  const send = (joinTicket: string): Promise<Membership> =>
+    account.api.call('join', { body: { joinTicket, classId } });
+  return send(admission.offer.joinTicket).catch(async (error: unknown) => {
+    if (failureCode(error) !== 'ticket_expired') throw error;
+    return send(await renewTicket(account, admission));
+  });
+}
+
+interface ClassPick {
+  classes: JoinOffer['classes'];
+  /** Null is "No class yet", and undefined is no choice so far. */
+  classId: string | null | undefined;
+  choose: (classId: string | null) => void;
+  confirm: () => void;
+  busy: boolean;
+  error: unknown;
+}
+
+export function useClassPick(admission: Admission): ClassPick {
+  const account = useAccount();
+  const arrive = useArrival();
+  const { noteLock } = usePinLock();
+  const [classes, setClasses] = useState(admission.offer.classes);
+  const [chosenId, setChosenId] = useState<string | null>();
+  const classId = classes.length === 0 ? null : chosenId;
+
+  const { submit, busy, error, forgetError } = useSubmission(
+    async (id: string | null) => arrive(await join(account, admission, id).catch(noteLock)),
+    (failure) => {
+      const code = failureCode(failure);
+      if (code === 'pin_locked') returnToPin();
+      if (NEEDS_PIN_AGAIN.includes(code)) returnToPin({ problem: failureMessage(failure) });
+      if (code !== 'class_archived') return;
+      setClasses(classes.filter(({ id }) => id !== classId));
+      setChosenId(undefined);
+    },
+  );
+
+  return {
+    classes,
+    classId,
+    choose: (id) => {
+      if (busy) return;
+      forgetError();
+      setChosenId(id);
+    },
+    confirm: () => classId !== undefined && submit(classId),
+    busy,
+    error,
+  };
+}

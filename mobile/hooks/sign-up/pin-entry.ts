@@ -1,0 +1,100 @@
+import { FIELD_PROBLEMS, LIMITS, tidyCode, type JoinOffer } from '@ministry-records/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useMe } from '@/hooks/account';
+import { failureMessage, problemMessage } from '@/hooks/messages';
+import { feelSuccess } from '@/lib/haptics';
+import { showToast } from '@/lib/toast';
+import { failureCode } from '@/services/api/api-error';
+import { useSignUpSteps } from '@/stores/sign-up';
+import { useArrival } from './arrival';
+import type { PinChurch } from './churches';
+import { usePinLock } from './pin-lock';
+import { useSubmission } from './submission';
+
+export interface PinEntry {
+  digits: string;
+  busy: boolean;
+  problem: string | null;
+  lockedFor: string | null;
+  /** Goes up with each wrong PIN. */
+  refusals: number;
+  /** Takes the field's whole new text, from a key of ours, a keyboard or a paste. */
+  change: (text: string) => void;
+  /** Present when the PIN got no verdict, and so is still in the boxes. */
+  retry: (() => void) | undefined;
+}
+
+/** A whole PIN pasted after a few digits replaces them, and typing after a whole PIN starts anew. */
+function digitsMeant(text: string, before: string): string {
+  const digits = tidyCode(text).replace(/\D/g, '');
+  const added = digits.startsWith(before) ? digits.slice(before.length) : '';
+  const startsAnew = added && [added.length, before.length].includes(LIMITS.pinDigits);
+  return startsAnew ? added : digits;
+}
+
+export function usePinEntry({ church, reread }: PinChurch): PinEntry {
+  const { t } = useTranslation();
+  const { api } = useAccount();
+  const { memberships } = useMe();
+  const arrive = useArrival();
+  const { timeLeft, noteLock } = usePinLock();
+  const prompt = useSignUpSteps((steps) => steps.prompt);
+  const [digits, setDigits] = useState('');
+  const [problem, setProblem] = useState<string | null>(null);
+  const [refusals, setRefusals] = useState(0);
+
+  function admit(pin: string, offer: JoinOffer): void {
+    setDigits('');
+    const held = memberships.find(({ departmentId }) => departmentId === offer.department.id);
+    if (held) {
+      showToast('success', t('signUp.pin.alreadyIn', { name: held.departmentName }));
+      return arrive(held);
+    }
+    feelSuccess();
+    useSignUpSteps.setState({ admission: { pin, offer }, prompt: null });
+    router.push('/pick');
+  }
+
+  const { submit, busy } = useSubmission(
+    async (pin: string) => {
+      setProblem(null);
+      const body = { pin, churchId: church?.id };
+      admit(pin, await api.call('verifyPin', { body }).catch(noteLock));
+    },
+    (error) => {
+      const code = failureCode(error);
+      if (code === 'church_required') reread();
+      if (code !== 'pin_locked') setProblem(failureMessage(error));
+      if (code !== 'pin_locked' && code !== 'pin_not_recognised') return;
+      setDigits('');
+      setRefusals((count) => count + 1);
+    },
+  );
+
+  const promptedProblem = prompt && 'problem' in prompt ? prompt.problem : null;
+  const isWhole = digits.length === LIMITS.pinDigits;
+  const isChecking = busy || (isWhole && !problem);
+
+  function change(text: string): void {
+    if (isChecking || timeLeft) return;
+    const meant = digitsMeant(text, digits);
+    if (meant === digits) return;
+    if (promptedProblem) useSignUpSteps.setState({ prompt: null });
+    const isTooLong = meant.length > LIMITS.pinDigits;
+    setDigits(isTooLong ? '' : meant);
+    setProblem(isTooLong ? problemMessage(FIELD_PROBLEMS.pin) : null);
+    if (meant.length === LIMITS.pinDigits) submit(meant);
+  }
+
+  return {
+    digits,
+    busy: isChecking,
+    problem: problem ?? promptedProblem,
+    lockedFor: timeLeft,
+    refusals,
+    change,
+    retry: isWhole && !isChecking ? () => submit(digits) : undefined,
+  };
+}

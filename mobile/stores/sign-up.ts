@@ -1,0 +1,43 @@
+import type { JoinOffer, Named } from '@ministry-records/core';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { preferenceStorage } from './preferences';
+import { session } from './session';
+
+/** A right PIN and what it opened. The PIN is kept to renew a ticket that expires. */
+export interface Admission {
+  pin: string;
+  offer: JoinOffer;
+}
+
+/** Why someone was sent back to PIN Entry. */
+export type PinPrompt = { departmentName: string } | { problem: string };
+
+interface SignUpSteps {
+  /** What was typed on Welcome, for the two forms that it leads to. */
+  email: string;
+  admission: Admission | null;
+  prompt: PinPrompt | null;
+}
+
+const FIRST_STEP: SignUpSteps = { email: '', admission: null, prompt: null };
+
+/** What one step hands to the next. It is in memory only: never in a link or on disk. */
+export const useSignUpSteps = create<SignUpSteps>(() => FIRST_STEP);
+
+session.subscribe(() => useSignUpSteps.setState(FIRST_STEP));
+
+interface PinMemory {
+  church: Named | null;
+  /** Only for the countdown; the server does the refusing. `until` is on the server's clock. */
+  lock: { userId: string; until: number } | null;
+}
+
+/** What PIN Entry remembers across a restart. */
+export const usePinMemory = create<PinMemory>()(
+  persist((): PinMemory => ({ church: null, lock: null }), {
+    name: 'pin-entry',
+    storage: preferenceStorage,
+    skipHydration: true,
+  }),
+);
