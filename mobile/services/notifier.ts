@@ -1,3 +1,6 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { departmentKey } from './cache/cache-keys';
+
 /** The seam for push delivery. */
 export interface Notifier {
   /** Resolves to this phone's push token, or to null when it cannot get pushes. */
@@ -9,4 +12,19 @@ export interface Notifier {
 /** No push vendor: the in-app list is read again whenever the app comes to the foreground. */
 export function createPollingNotifier(onForeground: Notifier['onReceive']): Notifier {
   return { register: async () => null, onReceive: onForeground };
+}
+
+const NEWS = 'news';
+
+/** Briefings and notifications: the queries that a notifier's signal makes stale. */
+export function newsKey(departmentId: string, ...rest: unknown[]): QueryKey {
+  return departmentKey(departmentId, NEWS, ...rest);
+}
+
+/** Rereads the news on screen at each signal, and the rest when next shown. Returns a way to stop. */
+export function listenForNews(notifier: Notifier, queries: QueryClient): () => void {
+  void notifier.register();
+  return notifier.onReceive(
+    () => void queries.invalidateQueries({ predicate: ({ queryKey }) => queryKey[2] === NEWS }),
+  );
 }

@@ -1,6 +1,7 @@
 export * from './admin';
 export * from './briefings';
 export * from './common';
+export * from './forms';
 export * from './home';
 export * from './records';
 export * from './settings';

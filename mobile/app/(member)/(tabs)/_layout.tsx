@@ -1,7 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { UnlessArchived } from '@/components/admin/unless-archived';
 import { TabBar } from '@/components/navigation/tab-bar';
+import { useNotifier } from '@/hooks/notifications';
 
 export default function TabsLayout(): ReactElement {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  useNotifier();
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <UnlessArchived>{children}</UnlessArchived>}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
 }

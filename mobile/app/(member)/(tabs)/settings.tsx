@@ -1,0 +1,44 @@
+import { router, useFocusEffect } from 'expo-router';
+import User from 'lucide-react-native/icons/user';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AdminRow } from '@/components/admin/admin-row';
+import { DepartmentChoices } from '@/components/settings/department-choices';
+import { LeaveRow, SignOutRow } from '@/components/settings/exit-rows';
+import { LanguageChoices } from '@/components/settings/language-choices';
+import { ReminderToggle } from '@/components/settings/reminder-toggle';
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { useAccount, useMe, useMembership } from '@/hooks/account';
+
+export default function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { displayName, email } = useMe();
+  const { role } = useMembership();
+  // A pending join may have been approved meanwhile.
+  useFocusEffect(useCallback(() => void account.rereadMe(), [account]));
+  return (
+    <Screen isTab title={t('settings.title')}>
+      <ScrollBody onRefresh={() => account.rereadMe()}>
+        <Card>
+          <ListRow
+            icon={User}
+            title={displayName}
+            detail={email}
+            onPress={() => router.push('/your-name')}
+          />
+          {role === 'minister' && <AdminRow />}
+        </Card>
+        <LanguageChoices />
+        <ReminderToggle />
+        <DepartmentChoices />
+        <Card>
+          <SignOutRow />
+          <LeaveRow />
+        </Card>
+      </ScrollBody>
+    </Screen>
+  );
+}

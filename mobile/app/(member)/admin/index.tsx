@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ClassSections } from '@/components/admin/class-sections';
+import { AccessRows, DepartmentRows } from '@/components/admin/department-rows';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { useMembership } from '@/hooks/account';
+import { useDepartmentRefresh } from '@/hooks/department-refresh';
+
+export default function AdminScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('admin.title')} subtitle={useMembership().departmentName}>
+      <ScrollBody onRefresh={useDepartmentRefresh()}>
+        <AccessRows />
+        <ClassSections />
+        <DepartmentRows />
+      </ScrollBody>
+    </Screen>
+  );
+}

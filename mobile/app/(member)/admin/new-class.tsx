@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NameForm } from '@/components/forms/name-form';
+import { useCreateClass } from '@/hooks/classes';
+
+export default function NewClassScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <NameForm
+      title={t('admin.classes.add')}
+      label={t('admin.classes.name')}
+      change={useCreateClass()}
+      toInput={(name) => ({ name })}
+      next={({ id }) => router.replace(`/admin/class/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NameForm } from '@/components/forms/name-form';
+import { useMe } from '@/hooks/account';
+import { useUpdateProfile } from '@/hooks/profile';
+
+export default function YourNameScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <NameForm
+      title={t('settings.name.title')}
+      label={t('settings.name.label')}
+      hint={t('settings.name.hint')}
+      name={useMe().displayName}
+      change={useUpdateProfile()}
+      toInput={(displayName) => ({ displayName })}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui/list-row';
+import { toastFailure } from '@/hooks/messages';
+import { confirmDestructive } from '@/stores/dialog';
+
+interface ArchiveRowProps {
+  kind: 'department' | 'classes' | 'students';
+  subject: { name: string; archived: boolean };
+  update: (change: { archived: boolean }) => Promise<unknown>;
+  onArchived?: () => void;
+}
+
+/** Archives after asking, or restores at once. */
+export function ArchiveRow({ kind, subject, update, onArchived }: ArchiveRowProps): ReactElement {
+  const { t } = useTranslation();
+
+  async function toggle(): Promise<void> {
+    if (subject.archived) return void (await update({ archived: false }));
+    const isSure = await confirmDestructive(
+      t(`admin.${kind}.archiveTitle`, { name: subject.name }),
+      t(`admin.${kind}.archiveHint`),
+      t('admin.archive'),
+    );
+    if (isSure) await update({ archived: true }).then(onArchived);
+  }
+
+  return (
+    <ListRow
+      icon={subject.archived ? ArchiveRestore : Archive}
+      tone={subject.archived ? 'action' : 'danger'}
+      title={t(`admin.${kind}.${subject.archived ? 'restore' : 'archive'}`)}
+      onPress={() => toggle().catch(toastFailure)}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { DepartmentClass } from '@ministry-records/core';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { LoadState } from '@/components/ui/load-state';
+import { useClasses } from '@/hooks/classes';
+
+export function ClassSections(): ReactElement {
+  const { t } = useTranslation();
+  const classes = useClasses();
+  if (!classes.data) return <LoadState query={classes} />;
+
+  const row = ({ id, name, archived, studentCount }: DepartmentClass): ReactElement => (
+    <ListRow
+      key={id}
+      title={name}
+      detail={archived ? undefined : t('admin.classes.students', { count: studentCount })}
+      onPress={() => router.push(`/admin/class/${id}`)}
+    />
+  );
+  const archivedRows = classes.data.filter(({ archived }) => archived).map(row);
+  return (
+    <>
+      <Section title={t('admin.classes.title')}>
+        <ListRow
+          icon={Plus}
+          title={t('admin.classes.add')}
+          onPress={() => router.push('/admin/new-class')}
+        />
+        {classes.data.filter(({ archived }) => !archived).map(row)}
+      </Section>
+      {archivedRows.length > 0 && (
+        <Section title={t('admin.classes.archivedTitle')}>{archivedRows}</Section>
+      )}
+    </>
+  );
+}

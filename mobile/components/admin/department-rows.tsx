@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Section } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { useMembership } from '@/hooks/account';
+import { useDepartment, useUpdateDepartment } from '@/hooks/departments';
+import { goHome } from '@/lib/navigation';
+import { ArchiveRow } from './archive-row';
+import { PinState } from './pin-state';
+
+/** Who is in the department, and how others get in. */
+export function AccessRows(): ReactElement {
+  const { t } = useTranslation();
+  const { data: department } = useDepartment();
+  const count = department?.pendingCount ?? 0;
+  return (
+    <Card>
+      <ListRow
+        icon={KeyRound}
+        title={t('admin.pin.title')}
+        onPress={() => router.push('/admin/pin')}
+      >
+        {department && <PinState department={department} />}
+        {department?.pinGuard && (
+          <Text variant="label" tone="absent">
+            {t('admin.pin.guarded')}
+          </Text>
+        )}
+      </ListRow>
+      <ListRow
+        icon={Users}
+        title={t('admin.members.title')}
+        detail={count > 0 ? t('admin.members.waiting', { count }) : undefined}
+        unread={count > 0}
+        onPress={() => router.push('/admin/members')}
+      />
+    </Card>
+  );
+}
+
+export function DepartmentRows(): ReactElement {
+  const { t } = useTranslation();
+  const { departmentName, departmentArchived } = useMembership();
+  return (
+    <Section title={t('admin.department.title')}>
+      <ListRow
+        icon={Pencil}
+        title={t('admin.department.rename')}
+        onPress={() => router.push('/admin/rename')}
+      />
+      <ListRow
+        icon={Plus}
+        title={t('admin.department.create')}
+        onPress={() => router.push('/admin/new-department')}
+      />
+      <ArchiveRow
+        kind="department"
+        subject={{ name: departmentName, archived: departmentArchived }}
+        update={useUpdateDepartment().mutateAsync}
+        onArchived={goHome}
+      />
+    </Section>
+  );
+}

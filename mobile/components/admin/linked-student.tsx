@@ -1,0 +1,18 @@
+import type { Student } from '@ministry-records/core';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadingScreen } from '@/components/forms/loading-screen';
+import { useStudent } from '@/hooks/students';
+
+/** Shows a page once the student in the link is known. */
+export function LinkedStudent({
+  page: Page,
+}: {
+  page: (props: { student: Student }) => ReactElement;
+}): ReactElement {
+  const { t } = useTranslation();
+  const student = useStudent(useLocalSearchParams<{ id: string }>().id);
+  if (!student.data) return <LoadingScreen title={t('admin.students.edit')} query={student} />;
+  return <Page student={student.data} />;
+}

@@ -1,0 +1,71 @@
+import type { Member } from '@ministry-records/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { useMembership } from '@/hooks/account';
+import { useDateWords } from '@/hooks/dates';
+import { useApproveMembership, useEndMembership } from '@/hooks/members';
+import { toastFailure } from '@/hooks/messages';
+import { showToast } from '@/lib/toast';
+import { confirmDestructive } from '@/stores/dialog';
+
+function MemberActions({ member }: { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const approve = useApproveMembership();
+  const end = useEndMembership();
+  const ending = member.status === 'pending' ? 'decline' : 'remove';
+
+  async function askAndEnd(): Promise<void> {
+    const isSure = await confirmDestructive(
+      t(`admin.members.${ending}Title`, { name: member.displayName }),
+      t(`admin.members.${ending}Hint`),
+      t(`admin.members.${ending}`),
+    );
+    if (isSure) end.mutate(member.id, { onError: toastFailure });
+  }
+
+  return (
+    <View role="group" aria-label={member.displayName} className="flex-row flex-wrap gap-2 pt-2">
+      {member.status === 'pending' && (
+        <Button
+          variant="outline"
+          label={t('admin.members.approve')}
+          busy={approve.isPending}
+          onPress={() =>
+            approve.mutate(member.id, {
+              onSuccess: () => showToast('success', t('admin.members.approved')),
+              onError: toastFailure,
+            })
+          }
+        />
+      )}
+      <Button
+        variant="outline"
+        tone="danger"
+        label={t(`admin.members.${ending}`)}
+        busy={end.isPending}
+        onPress={askAndEnd}
+      />
+    </View>
+  );
+}
+
+export function MemberRow({ member }: { member: Member }): ReactElement {
+  const { displayName: name, email, role, className, status, joinedAt } = member;
+  const { t } = useTranslation();
+  const date = useDateWords().day(joinedAt);
+  const isOwn = member.id === useMembership().id;
+  const since = t(status === 'pending' ? 'admin.members.asked' : 'admin.members.joined', { date });
+  return (
+    <ListRow title={isOwn ? t('admin.members.you', { name }) : name} detail={email}>
+      <Text variant="small" tone={status === 'pending' ? 'absent' : 'quiet'}>
+        {[t(`settings.roles.${role}`), className, since].filter(Boolean).join(' · ')}
+      </Text>
+      {/* The list reuses rows, and one member's request must not show on another. */}
+      {!isOwn && <MemberActions key={member.id} member={member} />}
+    </ListRow>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Section } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { useClasses } from '@/hooks/classes';
+import { useDepartment } from '@/hooks/departments';
+import { AdminRow } from './admin-row';
+
+function SetupSteps(): ReactElement | null {
+  const { t } = useTranslation();
+  const needsPin = useDepartment().data?.pinUpdatedAt === null;
+  const classes = useClasses().data?.filter(({ archived }) => !archived);
+  const needsStudents = classes?.every(({ studentCount }) => studentCount === 0);
+  const firstClass = classes?.[0];
+  if (!needsStudents && !needsPin) return null;
+  return (
+    <Section title={t('admin.setup.title')}>
+      {classes?.length === 0 && (
+        <ListRow
+          icon={Plus}
+          title={t('admin.setup.addClass')}
+          detail={t('admin.setup.addClassHint')}
+          onPress={() => router.push('/admin/new-class')}
+        />
+      )}
+      {needsStudents && firstClass && (
+        <ListRow
+          icon={UserPlus}
+          title={t('admin.setup.addStudents', { name: firstClass.name })}
+          onPress={() => router.push(`/admin/class/${firstClass.id}/add-students`)}
+        />
+      )}
+      {needsPin && (
+        <ListRow
+          icon={KeyRound}
+          title={t('admin.setup.issuePin')}
+          detail={t('admin.setup.issuePinHint')}
+          onPress={() => router.push('/admin/pin')}
+        />
+      )}
+    </Section>
+  );
+}
+
+/** On a minister's Home: what is waiting to be done, and the way into Admin. */
+export function MinisterPrompts(): ReactElement {
+  const { t } = useTranslation();
+  const count = useDepartment().data?.pendingCount ?? 0;
+  return (
+    <>
+      <SetupSteps />
+      <Card>
+        {count > 0 && (
+          <ListRow
+            icon={UserCheck}
+            title={t('admin.members.waiting', { count })}
+            unread
+            onPress={() => router.push('/admin/members')}
+          />
+        )}
+        <AdminRow />
+      </Card>
+    </>
+  );
+}

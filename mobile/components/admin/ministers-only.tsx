@@ -1,0 +1,18 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { useMembership } from '@/hooks/account';
+
+export function MinistersOnly({ children }: { children: ReactElement }): ReactElement {
+  const { t } = useTranslation();
+  if (useMembership().role === 'minister') return children;
+  return (
+    <Screen title={t('admin.title')}>
+      <ScrollBody>
+        <EmptyState icon={Lock} title={t('errors.no_access')} hint={t('admin.ministersOnly')} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import Archive from 'lucide-react-native/icons/archive';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DepartmentChoices } from '@/components/settings/department-choices';
+import { SignOutRow } from '@/components/settings/exit-rows';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { useMembership } from '@/hooks/account';
+import { useUpdateDepartment } from '@/hooks/departments';
+import { toastFailure } from '@/hooks/messages';
+
+/** Takes the place of a screen while the department is archived. */
+export function UnlessArchived({ children }: { children: ReactElement }): ReactElement {
+  const { t } = useTranslation();
+  const { departmentName, churchName, departmentArchived } = useMembership();
+  const update = useUpdateDepartment();
+  if (!departmentArchived) return children;
+  return (
+    <Screen isTab title={departmentName} subtitle={churchName}>
+      <ScrollBody>
+        <EmptyState
+          icon={Archive}
+          title={t('admin.department.isArchived')}
+          hint={t('admin.department.isArchivedHint')}
+        >
+          <Button
+            label={t('admin.department.restore')}
+            busy={update.isPending}
+            onPress={() => update.mutate({ archived: false }, { onError: toastFailure })}
+          />
+        </EmptyState>
+        <DepartmentChoices />
+        <Card>
+          <SignOutRow />
+        </Card>
+      </ScrollBody>
+    </Screen>
+  );
+}

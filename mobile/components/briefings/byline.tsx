@@ -1,0 +1,25 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+
+export function Byline({ text, isUrgent }: { text: string; isUrgent: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      {isUrgent && (
+        <View className="flex-row items-center gap-1 rounded-full bg-danger-soft px-2 py-0.5">
+          <Icon as={TriangleAlert} tone="danger" size={14} />
+          <Text variant="label" tone="danger">
+            {t('briefings.priority.urgent')}
+          </Text>
+        </View>
+      )}
+      <Text variant="small" tone="quiet" className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { endpoints, LIMITS, type Named } from '@ministry-records/core';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SubmitBar } from '@/components/forms/submit-bar';
+import { Choice } from '@/components/ui/choice';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { FormField } from '@/components/ui/text-field';
+import { useSendBriefing } from '@/hooks/briefings';
+import { useLeaveGuard } from '@/hooks/leave-guard';
+import { showToast } from '@/lib/toast';
+
+const briefingForm = endpoints.createBriefing.body.pick({ priority: true, body: true });
+
+export function ComposeForm({ student }: { student: Named }): ReactElement {
+  const { t } = useTranslation();
+  const send = useSendBriefing();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(briefingForm),
+    defaultValues: { priority: 'normal' as const, body: '' },
+  });
+  const { value: chosen, onChange: choose } = useController({ control, name: 'priority' }).field;
+  const leave = useLeaveGuard(Boolean(formState.dirtyFields.body));
+
+  function finish(): void {
+    showToast('success', t('briefings.compose.sent'));
+    leave();
+  }
+  const submit = handleSubmit((values) =>
+    send.mutate({ ...values, studentId: student.id }, { onSuccess: finish }),
+  );
+
+  return (
+    <Screen
+      title={t('briefings.compose.title')}
+      subtitle={student.name}
+      footer={<SubmitBar label={t('briefings.compose.send')} change={send} onPress={submit} />}
+    >
+      <ScrollBody>
+        <FormField
+          control={control}
+          name="body"
+          label={t('briefings.compose.body')}
+          hint={t('briefings.compose.audience')}
+          limit={LIMITS.briefing}
+          multiline
+          className="h-44"
+          readOnly={send.isPending}
+        />
+        <View role="radiogroup" aria-label={t('briefings.priority.label')} className="gap-2">
+          {briefingForm.shape.priority.options.map((priority) => (
+            <Choice
+              key={priority}
+              title={t(`briefings.priority.${priority}`)}
+              checked={priority === chosen}
+              disabled={send.isPending}
+              onPress={() => choose(priority)}
+            />
+          ))}
+        </View>
+        <Text variant="small" tone="quiet">
+          {t('briefings.compose.noPush')}
+        </Text>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import type { BriefingComment } from '@ministry-records/core';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button, IconButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useMembership } from '@/hooks/account';
+import { useSetBriefingStatus, type Thread } from '@/hooks/briefings';
+import { useDateWords } from '@/hooks/dates';
+import { toastFailure } from '@/hooks/messages';
+import { openStudent } from '@/lib/navigation';
+import { Byline } from './byline';
+import { CommentBox } from './comment-box';
+
+function Comment({ comment }: { comment: BriefingComment }): ReactElement {
+  const { ago } = useDateWords();
+  const isOwn = comment.authorId === useMembership().userId;
+  return (
+    <View className={`gap-1 rounded-card p-4 ${isOwn ? 'ml-8 bg-action-soft' : 'mr-8 bg-card'}`}>
+      <Byline text={`${comment.authorName} · ${ago(comment.createdAt)}`} isUrgent={false} />
+      <Text selectable>{comment.body}</Text>
+    </View>
+  );
+}
+
+function StatusButton({ thread }: { thread: Thread }): ReactElement {
+  const { t } = useTranslation();
+  const setStatus = useSetBriefingStatus(thread.id);
+  const isOpen = thread.status === 'open';
+  return (
+    <Button
+      variant="outline"
+      icon={isOpen ? CircleCheck : RotateCcw}
+      label={t(isOpen ? 'briefings.thread.close' : 'briefings.thread.reopen')}
+      busy={setStatus.isPending}
+      onPress={() => setStatus.mutate(isOpen ? 'closed' : 'open', { onError: toastFailure })}
+    />
+  );
+}
+
+interface ThreadPageProps {
+  thread: Thread;
+  onRefresh: () => unknown;
+}
+
+export function ThreadPage({ thread, onRefresh }: ThreadPageProps): ReactElement {
+  const { t } = useTranslation();
+  const { day } = useDateWords();
+  const { role } = useMembership();
+  const scroll = useRef<ScrollView>(null);
+  // The newest comment is what the reader came for when it is unread, or is her own.
+  const followsEnd = useRef(false);
+  const showEnd = (): void => {
+    followsEnd.current ||= thread.unread && thread.comments.length > 0;
+    if (followsEnd.current) scroll.current?.scrollToEnd({ animated: false });
+  };
+  return (
+    <Screen
+      title={thread.studentName}
+      subtitle={`${t('briefings.thread.title')} · ${t(`briefings.status.${thread.status}`)}`}
+      action={
+        <IconButton
+          icon={NotebookText}
+          tone="action"
+          label={t('briefings.thread.openStudent')}
+          onPress={() => openStudent(thread.studentId)}
+        />
+      }
+      footer={<CommentBox briefingId={thread.id} onSent={() => (followsEnd.current = true)} />}
+    >
+      <ScrollView
+        ref={scroll}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={usePullToRefresh(onRefresh)}
+        onContentSizeChange={showEnd}
+        contentContainerClassName="gap-3 p-4"
+      >
+        <Card className="gap-2 p-4">
+          <Byline
+            text={`${thread.authorName} · ${day(thread.createdAt)}`}
+            isUrgent={thread.priority === 'urgent'}
+          />
+          <Text selectable>{thread.body}</Text>
+        </Card>
+        {thread.comments.map((comment) => (
+          <Comment key={comment.id} comment={comment} />
+        ))}
+        {thread.comments.length === 0 && (
+          <Text tone="quiet" className="py-3 text-center">
+            {t('briefings.thread.noComments')}
+          </Text>
+        )}
+        {thread.status === 'closed' && (
+          <Notice icon={CircleCheck} text={t('briefings.thread.closedHint')} />
+        )}
+        {role === 'minister' && <StatusButton thread={thread} />}
+      </ScrollView>
+    </Screen>
+  );
+}

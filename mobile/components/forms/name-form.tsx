@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { nameField } from '@ministry-records/core';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { FormField } from '@/components/ui/text-field';
+import type { Change } from '@/hooks/changes';
+import { useLeaveGuard } from '@/hooks/leave-guard';
+import { goBack } from '@/lib/navigation';
+import { SubmitBar } from './submit-bar';
+
+const nameForm = z.object({ name: nameField });
+
+interface NameFormProps<Input, Reply> {
+  title: string;
+  label: string;
+  hint?: string;
+  submitLabel?: string;
+  name?: string;
+  change: Change<Input, Reply>;
+  toInput: (name: string) => NoInfer<Input>;
+  /** Where to go once saved, if not back. */
+  next?: (reply: Reply) => void;
+}
+
+/** A screen that names or renames one thing. */
+export function NameForm<Input, Reply>(props: NameFormProps<Input, Reply>): ReactElement {
+  const { title, label, hint, submitLabel, name = '', change, toInput, next = goBack } = props;
+  const { t } = useTranslation();
+  const form = useForm({ resolver: zodResolver(nameForm), defaultValues: { name } });
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const submit = form.handleSubmit((values) =>
+    change.mutate(toInput(values.name), { onSuccess: (reply) => leave(() => next(reply)) }),
+  );
+  return (
+    <Screen
+      title={title}
+      footer={
+        <SubmitBar label={submitLabel ?? t('common.save')} change={change} onPress={submit} />
+      }
+    >
+      <ScrollBody>
+        <FormField
+          control={form.control}
+          name="name"
+          label={label}
+          hint={hint}
+          autoFocus
+          readOnly={change.isPending}
+          returnKeyType="done"
+          onSubmitEditing={() => submit()}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Membership } from '@ministry-records/core';
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldGroup } from '@/components/forms/field-group';
+import { Button } from '@/components/ui/button';
+import { Choice } from '@/components/ui/choice';
+import { useMe, useMembership } from '@/hooks/account';
+import { chooseDepartment } from '@/stores/preferences';
+
+function DepartmentChoice({ membership }: { membership: Membership }): ReactElement {
+  const { departmentId, departmentName, churchName, departmentArchived, role } = membership;
+  const { t } = useTranslation();
+  const isShown = departmentId === useMembership().departmentId;
+  const isPending = membership.status === 'pending';
+  const standing = isPending
+    ? t('settings.departments.pending')
+    : t(departmentArchived ? 'settings.departments.archived' : `settings.roles.${role}`);
+  return (
+    <Choice
+      title={departmentName}
+      detail={`${churchName} · ${standing}`}
+      checked={isShown}
+      icon={isPending ? Clock : undefined}
+      disabled={isPending}
+      onPress={() => {
+        chooseDepartment(departmentId);
+        router.navigate('/');
+      }}
+    />
+  );
+}
+
+export function DepartmentChoices(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FieldGroup title={t('settings.departments.title')}>
+        {useMe().memberships.map((membership) => (
+          <DepartmentChoice key={membership.id} membership={membership} />
+        ))}
+      </FieldGroup>
+      <Button
+        variant="plain"
+        icon={Plus}
+        label={t('settings.departments.join')}
+        onPress={() => router.push('/pin')}
+      />
+    </>
+  );
+}

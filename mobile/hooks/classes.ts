@@ -1,0 +1,41 @@
+import type { DepartmentClass, RequestOf } from '@ministry-records/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { ApiError } from '@/services/api/api-error';
+import { departmentKey } from '@/services/cache/cache-keys';
+import { useAccount, useMembership } from './account';
+import { useChange, useCreation, type Change } from './changes';
+import { useDepartmentRefresh } from './department-refresh';
+import type { WeekAnswer } from './rosters';
+
+export function useClasses(): UseQueryResult<DepartmentClass[]> {
+  const { api } = useAccount();
+  const { departmentId: id } = useMembership();
+  return useQuery({
+    queryKey: departmentKey(id, 'classes'),
+    queryFn: async () => (await api.call('listClasses', { params: { id } })).classes,
+  });
+}
+
+export function useClass(id: string): WeekAnswer<DepartmentClass> {
+  const { data: classes, error, isFetching, refetch } = useClasses();
+  const data = classes?.find((candidate) => candidate.id === id);
+  const isMissing = !data && !isFetching;
+  return { data, error: error ?? (isMissing ? new ApiError('not_found') : null), refetch };
+}
+
+export function useCreateClass(): Change<{ name: string }, DepartmentClass> {
+  const { api } = useAccount();
+  const { departmentId } = useMembership();
+  return useCreation(
+    (fields) => api.call('createClass', { body: { ...fields, departmentId } }),
+    useDepartmentRefresh(),
+  );
+}
+
+export function useUpdateClass(id: string): Change<RequestOf<'updateClass'>['body']> {
+  const { api } = useAccount();
+  return useChange(
+    (body) => api.call('updateClass', { params: { id }, body }),
+    useDepartmentRefresh(),
+  );
+}

@@ -1,0 +1,43 @@
+import type { Department, RequestOf } from '@ministry-records/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { departmentKey } from '@/services/cache/cache-keys';
+import { chooseDepartment } from '@/stores/preferences';
+import { useAccount, useMembership } from './account';
+import { useChange, useCreation, type Change } from './changes';
+import { useDepartmentRefresh } from './department-refresh';
+
+export function useDepartment(): UseQueryResult<Department> {
+  const { api } = useAccount();
+  const { departmentId: id } = useMembership();
+  return useQuery({
+    queryKey: departmentKey(id, 'details'),
+    queryFn: () => api.call('getDepartment', { params: { id } }),
+  });
+}
+
+export function useCreateDepartment(): Change<{ name: string }, Department> {
+  const account = useAccount();
+  const { churchId } = useMembership();
+  return useCreation(async (fields) => {
+    const created = await account.api.call('createDepartment', { body: { ...fields, churchId } });
+    // It can be shown only once its membership is known.
+    await account.rereadMe();
+    return created;
+  }, useDepartmentRefresh());
+}
+
+export function useUpdateDepartment(): Change<RequestOf<'updateDepartment'>['body']> {
+  const { api } = useAccount();
+  const { departmentId: id } = useMembership();
+  return useChange((body) => {
+    // Otherwise archiving would drop the minister into another department without a word.
+    chooseDepartment(id);
+    return api.call('updateDepartment', { params: { id }, body });
+  }, useDepartmentRefresh());
+}
+
+export function useIssuePin(): Change<undefined, { pin: string }> {
+  const { api } = useAccount();
+  const { departmentId: id } = useMembership();
+  return useChange(() => api.call('regeneratePin', { params: { id } }), useDepartmentRefresh());
+}
