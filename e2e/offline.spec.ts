@@ -1,0 +1,172 @@
+import {
+  button,
+  comeToForeground,
+  loseSignal,
+  MINISTER,
+  openAs,
+  regainSignal,
+  shown,
+  storedText,
+} from './support/phone';
+import {
+  continueRecording,
+  HAEUN,
+  lastWeekMemo,
+  memoField,
+  memoStatus,
+  openJoyRoster,
+  recordOf,
+  row,
+  strip,
+  toggle,
+  waitForOfflineCopy,
+  writeMemo,
+} from './support/records';
+import { DAY } from './support/server';
+import { expect, test } from './support/test';
+
+const BANNER = 'Offline – changes will sync';
+
+test('check 9: changes made in airplane mode reach a second device', async ({
+  page,
+  newPhone,
+  server,
+}) => {
+  const { classId } = await openJoyRoster(page, server);
+  const before = await toggle(page, HAEUN).boundingBox();
+  await page.context().setOffline(true);
+
+  await toggle(page, HAEUN).tap();
+  await expect(shown(page, BANNER)).toBeVisible();
+  expect(await toggle(page, HAEUN).boundingBox()).toEqual(before);
+  await row(page, HAEUN).click();
+  await writeMemo(page, '지하에서 쓴 메모');
+  await expect(memoStatus(page)).toHaveText('Will sync');
+  expect((await recordOf(server, HAEUN)).memo).toBe('');
+
+  await page.context().setOffline(false);
+  await expect(memoStatus(page)).toHaveText('Saved');
+  await expect(shown(page, BANNER)).toHaveCount(0);
+  const second = await newPhone();
+  await openAs(second, server, MINISTER, `/class/${classId}`);
+  await expect(toggle(second, HAEUN)).toHaveText('Present');
+  await expect(row(second, HAEUN)).toContainText('지하에서 쓴 메모');
+});
+
+test("a week later, with no signal and an expired token, the roster opens with last week's memos", async ({
+  page,
+  server,
+}) => {
+  await openJoyRoster(page, server);
+  await waitForOfflineCopy(page);
+  await row(page, HAEUN).click();
+  await writeMemo(page, '다음 주에 생일');
+  await expect(memoStatus(page)).toHaveText('Saved');
+
+  await loseSignal(page);
+  server.advance(7 * DAY);
+  await page.clock.setSystemTime(Date.now() + 7 * DAY);
+  await page.goto('/');
+  await expect(shown(page, 'Week of Sunday, Jan 17')).toBeVisible();
+  await expect(page.getByTestId('home-progress')).toContainText('0/5');
+  await continueRecording(page);
+  await toggle(page, HAEUN).tap();
+  await row(page, HAEUN).click();
+  await expect(lastWeekMemo(page)).toContainText('다음 주에 생일');
+  await writeMemo(page, '축하해 줬어요');
+  await expect(memoStatus(page)).toHaveText('Will sync');
+
+  await page.reload();
+  await expect(memoField(page)).toHaveValue('축하해 줬어요');
+  await page.goto('/');
+  await continueRecording(page);
+  for (let weeks = 0; weeks < 3; weeks++) await button(page, 'Previous week').click();
+  await expect(shown(page, 'This week is not on this phone yet')).toBeVisible();
+
+  await regainSignal(page);
+  await expect(strip(page)).toBeVisible();
+  await expect
+    .poll(() => recordOf(server, HAEUN, '2027-01-17'))
+    .toMatchObject({ attendance: 'present', memo: '축하해 줬어요' });
+});
+
+test('a refused write waits in Not saved, to be copied, retried or discarded', async ({
+  page,
+  server,
+}) => {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  const { classId } = await openJoyRoster(page, server);
+  const minister = await server.as(MINISTER);
+  const { classes } = await minister.call('listClasses', {
+    params: { id: minister.membership.departmentId },
+  });
+  const assign = (teacherUserIds) =>
+    minister.call('updateClass', { params: { id: classId }, body: { teacherUserIds } });
+  await loseSignal(page);
+  await row(page, HAEUN).click();
+  await writeMemo(page, '잃으면 안 되는 글');
+  await toggle(page, HAEUN).tap();
+  await assign([]);
+  await regainSignal(page);
+
+  await page.getByRole('button', { name: '2 changes not saved' }).click();
+  await expect(shown(page, 'Only the class’s teachers', { exact: false })).toHaveCount(2);
+  await button(page, 'Copy').first().click();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('잃으면 안 되는 글');
+  await button(page, 'Discard').last().click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+
+  await page.reload();
+  await assign(classes.find(({ id }) => id === classId).teacherUserIds);
+  await button(page, 'Retry').click();
+  await expect(shown(page, 'Nothing is waiting here')).toBeVisible();
+  await expect
+    .poll(() => recordOf(server, HAEUN))
+    .toMatchObject({ attendance: 'unrecorded', memo: '잃으면 안 되는 글' });
+});
+
+test('a server fault and a full disk are both said aloud, and neither loses the text', async ({
+  page,
+  server,
+}) => {
+  await openJoyRoster(page, server);
+  await row(page, HAEUN).click();
+  await page.route('**/api/records/**', (route) =>
+    route.fulfill({
+      status: 500,
+      headers: { 'x-server-time': new Date(server.now()).toISOString() },
+      json: { code: 'server_error', message: '' },
+    }),
+  );
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('full', 'QuotaExceededError');
+    };
+  });
+  await writeMemo(page, '그래도 남는 글');
+  await expect(memoStatus(page)).toHaveText('Not saved on this phone');
+  await expect(memoField(page)).toHaveValue('그래도 남는 글');
+  await expect(
+    page.getByRole('button', { name: 'The server is not answering properly' }),
+  ).toBeVisible();
+
+  await page.unroute('**/api/records/**');
+  await expect(memoStatus(page)).toHaveText('Saved');
+  expect((await recordOf(server, HAEUN)).memo).toBe('그래도 남는 글');
+});
+
+test('removal empties the open screen and the cache on coming to the foreground', async ({
+  page,
+  server,
+}) => {
+  await openJoyRoster(page, server);
+  await waitForOfflineCopy(page);
+  await row(page, HAEUN).click();
+  const { membership } = await server.as('teacher@example.org');
+  await (await server.as(MINISTER)).call('endMembership', { params: { id: membership.id } });
+
+  await comeToForeground(page);
+  await expect(page).toHaveURL(/\/pin/);
+  await expect(page.locator('body')).not.toContainText(HAEUN);
+  await expect.poll(() => storedText(page)).not.toMatch(/김하은|Grandma/);
+});

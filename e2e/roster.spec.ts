@@ -1,0 +1,180 @@
+import {
+  button,
+  comeToForeground,
+  MINISTER,
+  openAs,
+  shown,
+  TEACHER,
+  YOUTH_MINISTER,
+} from './support/phone';
+import {
+  assignJoyClass,
+  HAEUN,
+  openJoyRoster,
+  recordOf,
+  rosterOf,
+  row,
+  strip,
+  toggle,
+} from './support/records';
+import { LAST_WEEK, THIS_WEEK } from './support/server';
+import { expect, test } from './support/test';
+
+test('check 3: three single taps and a double tap give 75% and 4/5', async ({ page, server }) => {
+  const { students } = await openJoyRoster(page, server);
+  const names = students.map(({ name }) => name);
+  await expect(strip(page)).toContainText('–');
+  const places = () => Promise.all(names.map((name) => toggle(page, name).boundingBox()));
+  const before = await places();
+
+  for (const name of [...names.slice(0, 4), names[3]]) await toggle(page, name).tap();
+
+  for (const text of [
+    '75%',
+    '4/5',
+    '3 present',
+    '1 absent',
+    '1 unrecorded',
+    `No record yet: ${names[4]}`,
+  ]) {
+    await expect(strip(page)).toContainText(text);
+  }
+  expect(await places()).toEqual(before);
+  await expect
+    .poll(async () => (await rosterOf(server)).students.map(({ record }) => record.attendance))
+    .toEqual(['present', 'present', 'present', 'absent', 'unrecorded']);
+
+  await toggle(page, names[3]).tap();
+  await expect(toggle(page, names[3])).toHaveText('Unrecorded');
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('home-progress')).toContainText('3/5');
+});
+
+test('check 6: arrows and swipes reach last week and never pass this one', async ({
+  page,
+  server,
+}) => {
+  await openJoyRoster(page, server);
+  await button(page, 'Previous week').click();
+  await expect(shown(page, 'Sunday, Jan 3')).toBeVisible();
+  await expect(toggle(page, HAEUN)).toHaveText('Absent');
+  await expect(row(page, HAEUN)).toContainText('Grandma in hospital');
+
+  await button(page, 'Next week').click();
+  await expect(button(page, 'Next week')).toBeDisabled();
+  await button(page, 'Next week').click({ force: true });
+  await expect(shown(page, 'Sunday, Jan 10')).toBeVisible();
+
+  const touch = await page.context().newCDPSession(page);
+  async function swipe(from, to) {
+    const at = (type, x) =>
+      touch.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: 520 }] : [] });
+    await at('touchStart', from);
+    for (let step = 1; step <= 8; step++) await at('touchMove', from + ((to - from) * step) / 8);
+    await at('touchEnd');
+  }
+  await swipe(320, 80);
+  await swipe(80, 320);
+  await expect(shown(page, 'Sunday, Jan 3')).toBeVisible();
+  await expect(toggle(page, HAEUN)).toHaveText('Absent');
+  await swipe(80, 320);
+  await expect(shown(page, 'Sunday, Dec 27, 2026')).toBeVisible();
+  await page.getByRole('button', { name: 'Go to this week' }).click();
+  await expect(toggle(page, HAEUN)).toHaveText('Unrecorded');
+
+  await page.goto(page.url().replace(THIS_WEEK, '2027-01-17'));
+  await expect(shown(page, 'Sunday, Jan 10')).toBeVisible();
+});
+
+test("check 8: a link to another department's student or class shows No access", async ({
+  page,
+  server,
+}) => {
+  const youth = await server.as(YOUTH_MINISTER);
+  const { rosters } = await youth.call('listRosters', {
+    params: { id: youth.membership.departmentId, weekKey: THIS_WEEK },
+  });
+  const { classId, students } = rosters[0];
+  const teacher = await openAs(page, server, TEACHER);
+  const student = `/student/${students[0].id}`;
+
+  for (const path of [
+    student,
+    `${student}?classId=${classId}`,
+    `${student}?classId=${teacher.membership.classId}`,
+    `/class/${classId}`,
+  ]) {
+    await page.goto(path);
+    await expect(shown(page, 'No access')).toBeVisible();
+    await expect(page.locator('body')).not.toContainText(students[0].name);
+  }
+});
+
+test('Mark the rest present leaves absences alone, and Undo takes back only its own marks', async ({
+  page,
+  server,
+}) => {
+  const { students } = await openJoyRoster(page, server);
+  const [first, second, , , last] = students.map(({ name }) => name);
+  for (const name of [first, first, second]) await toggle(page, name).tap();
+  const before = await toggle(page, last).boundingBox();
+
+  await button(page, 'Mark the rest present').tap();
+  await expect(strip(page)).toContainText('80%');
+  expect(await toggle(page, last).boundingBox()).toEqual(before);
+  await toggle(page, last).tap();
+  await button(page, 'Undo').tap();
+
+  await expect
+    .poll(async () => (await rosterOf(server)).students.map(({ record }) => record.attendance))
+    .toEqual(['absent', 'present', 'unrecorded', 'unrecorded', 'absent']);
+});
+
+test("the week turns over at the church's midnight, also on a phone in Los Angeles", async ({
+  newPhone,
+  server,
+}) => {
+  await assignJoyClass(server);
+  const page = await newPhone({ timezoneId: 'America/Los_Angeles' });
+  server.setTime('2027-01-10T14:50:00Z');
+  await openAs(page, server, TEACHER);
+  await expect(shown(page, 'Week of Sunday, Jan 10')).toBeVisible();
+  await expect(page.getByText('Last Sunday')).toHaveCount(0);
+
+  server.setTime('2027-01-10T14:59:58Z');
+  await comeToForeground(page);
+  await expect(shown(page, 'Week of Sunday, Jan 17')).toBeVisible();
+  await page.getByRole('button', { name: 'Last Sunday, Jan 10' }).click();
+  await toggle(page, HAEUN).tap();
+  await expect
+    .poll(async () => (await recordOf(server, HAEUN, THIS_WEEK)).attendance)
+    .toBe('present');
+  expect((await recordOf(server, HAEUN, LAST_WEEK)).attendance).toBe('absent');
+});
+
+test('Home shows a minister every class, and tells a teacher with no class what to do', async ({
+  page,
+  newPhone,
+  server,
+}) => {
+  const minister = await openAs(page, server, MINISTER);
+  await expect(page.getByRole('progressbar', { name: /recorded/ })).toHaveCount(3);
+
+  const { classId, students } = await rosterOf(server, '소망반');
+  const namesakes = students.filter((a) => students.some((b) => a !== b && a.name === b.name));
+  await page.getByRole('button', { name: /^소망반/ }).click();
+  await page.setViewportSize({ width: 390, height: 1800 });
+  expect(namesakes).toHaveLength(2);
+  for (const { name, birthYear } of namesakes)
+    await expect(row(page, `${name} (${birthYear})`)).toBeVisible();
+
+  await minister.call('updateClass', { params: { id: classId }, body: { teacherUserIds: [] } });
+  const empty = await minister.call('createClass', {
+    body: { departmentId: minister.membership.departmentId, name: 'New' },
+  });
+  const phone = await newPhone();
+  await openAs(phone, server, TEACHER);
+  await expect(shown(phone, 'You have no class yet')).toBeVisible();
+  await phone.goto(`/class/${empty.id}`);
+  await expect(shown(phone, 'No students yet. Ask your minister to add them.')).toBeVisible();
+});

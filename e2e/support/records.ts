@@ -1,0 +1,61 @@
+import { expect } from '@playwright/test';
+import { button, MINISTER, openAs, TEACHER } from './phone';
+import { THIS_WEEK } from './server';
+
+export const JOY_CLASS = '기쁨반';
+export const HAEUN = '김하은';
+
+export async function rosterOf(server, className = JOY_CLASS, weekKey = THIS_WEEK) {
+  const minister = await server.as(MINISTER);
+  const params = { id: minister.membership.departmentId, weekKey };
+  const { rosters } = await minister.call('listRosters', { params });
+  return rosters.find((roster) => roster.className === className);
+}
+
+export async function recordOf(server, name, weekKey = THIS_WEEK) {
+  const { students } = await rosterOf(server, JOY_CLASS, weekKey);
+  return students.find((student) => student.name === name).record;
+}
+
+/** Makes the demo's teacher the teacher of the class of five, and of no other. */
+export async function assignJoyClass(server) {
+  const [minister, teacher] = [await server.as(MINISTER), await server.as(TEACHER)];
+  const assign = (id, teacherUserIds) =>
+    minister.call('updateClass', { params: { id }, body: { teacherUserIds } });
+  const roster = await rosterOf(server);
+  await assign(teacher.membership.classId, []);
+  await assign(roster.classId, [teacher.me.id]);
+  return roster;
+}
+
+export async function continueRecording(page) {
+  await button(page, 'Continue recording').click();
+  await expect(strip(page)).toBeVisible();
+}
+
+export async function openJoyRoster(page, server) {
+  const roster = await assignJoyClass(server);
+  await openAs(page, server, TEACHER);
+  await expect(page.getByTestId('home-progress')).toContainText('0/5');
+  await continueRecording(page);
+  return roster;
+}
+
+/** Waits until the department's rosters for this week and last are on the phone's disk. */
+export async function waitForOfflineCopy(page) {
+  const rosterKeys = () =>
+    Object.keys(localStorage).filter((key) => key.includes('"roster"')).length;
+  await expect.poll(() => page.evaluate(rosterKeys)).toBeGreaterThanOrEqual(6);
+}
+
+export const strip = (page) => page.getByTestId('status-strip').filter({ visible: true });
+export const toggle = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}: `) });
+export const row = (page, name) => page.getByRole('link', { name });
+export const memoField = (page) => page.getByRole('textbox');
+export const memoStatus = (page) => page.getByTestId('memo-status');
+export const lastWeekMemo = (page) => page.getByTestId('last-week');
+
+export async function writeMemo(page, text) {
+  await memoField(page).fill(text);
+  await page.getByRole('heading').click();
+}
