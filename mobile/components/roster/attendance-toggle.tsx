@@ -40,16 +40,10 @@ export function AttendanceToggle({ roster, student, name }: AttendanceToggleProp
       })}
       disabled={!roster.canEdit}
       onPress={cycle}
-      className={`min-h-16 w-24 items-center justify-center rounded-card active:opacity-70 ${roster.canEdit ? frame : 'border border-solid border-transparent bg-card'}`}
+      className={`min-h-16 w-26 items-center justify-center rounded-card active:opacity-70 ${roster.canEdit ? frame : 'border border-solid border-transparent bg-card'}`}
     >
       <Icon as={icon} tone={tone} />
-      <Text
-        variant="label"
-        tone={tone}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        className="web:text-[15px]"
-      >
+      <Text variant="label" tone={tone} numberOfLines={1} adjustsFontSizeToFit capped>
         {state}
       </Text>
     </Pressable>

@@ -1,7 +1,7 @@
 import type { Roster, RosterStudent } from '@ministry-records/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { lastWeekOf, thisWeekOf, useRecords } from '@/hooks/records';
 import { openStudent } from '@/lib/navigation';
@@ -26,11 +26,16 @@ export const StudentRow = memo(function StudentRow({
   className,
 }: StudentRowProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const [lastMemo, thisMemo] = useRecords((records): [string, string] => [
-    lastWeekOf(records, roster, student).memo,
-    thisWeekOf(records, roster, student).memo,
-  ]);
+  const { lastMemo, lastAttendance, thisMemo } = useRecords((records) => {
+    const lastWeek = lastWeekOf(records, roster, student);
+    return {
+      lastMemo: preview(lastWeek.memo),
+      lastAttendance: lastWeek.attendance,
+      thisMemo: preview(thisWeekOf(records, roster, student).memo),
+    };
+  });
+  const lastMark =
+    lastAttendance === 'unrecorded' ? '–' : t(`records.attendance.${lastAttendance}`);
   return (
     <View className={`flex-row items-center pr-3 ${className}`}>
       <Pressable
@@ -38,20 +43,19 @@ export const StudentRow = memo(function StudentRow({
         onPress={() => openStudent(student.id, roster)}
         className="flex-1 py-2.5 pl-4 pr-2 active:opacity-60"
       >
-        {/* Always as tall as a name and two lines, so that a memo arriving moves no row. */}
-        <View className="justify-center web:!min-h-[4.25rem]" style={{ minHeight: 68 * fontScale }}>
-          <Text variant="heading">{name}</Text>
-          {lastMemo ? (
-            <Text variant="small" tone="recall" numberOfLines={1}>
-              {t('records.roster.lastWeekMemo', { memo: preview(lastMemo) })}
-            </Text>
-          ) : null}
-          {thisMemo || roster.canEdit ? (
-            <Text variant="small" tone={thisMemo ? 'ink' : 'action'} numberOfLines={1}>
-              {thisMemo ? preview(thisMemo) : t('records.roster.addMemo')}
-            </Text>
-          ) : null}
-        </View>
+        <Text variant="heading">{name}</Text>
+        {/* Both lines are always there, so that a memo arriving moves no row. */}
+        <Text capped variant="small" tone={lastMemo ? 'recall' : 'quiet'} numberOfLines={1}>
+          {t('records.roster.lastWeekMemo', { memo: lastMemo || lastMark })}
+        </Text>
+        <Text
+          capped
+          variant="small"
+          tone={thisMemo ? 'ink' : roster.canEdit ? 'action' : 'quiet'}
+          numberOfLines={1}
+        >
+          {thisMemo || t(roster.canEdit ? 'records.roster.addMemo' : 'records.student.noMemo')}
+        </Text>
       </Pressable>
       <AttendanceToggle roster={roster} student={student} name={name} />
     </View>

@@ -52,16 +52,16 @@ export function WeekPager({ weekKey, onChange, children }: WeekPagerProps): Reac
             onPress={() => onChange(currentWeek)}
             className="min-h-12 flex-1 justify-center active:opacity-60"
           >
-            <Text variant="strong" aria-live="polite" className="text-center">
+            <Text capped variant="strong" aria-live="polite" className="text-center">
               {t('records.week.sunday', { date: day(weekKey) })}
             </Text>
-            <Text variant="small" tone="quiet" className="text-center">
+            <Text capped variant="small" tone="quiet" className="text-center">
               {isCurrent ? (
                 t('records.week.thisWeek')
               ) : (
                 <>
                   {`${weeks === 1 ? t('records.week.lastWeek') : t('records.week.weeksAgo', { weeks })} · `}
-                  <Text variant="label" tone="action">
+                  <Text capped variant="label" tone="action">
                     {t('records.week.backToThis')}
                   </Text>
                 </>

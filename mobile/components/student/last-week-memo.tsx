@@ -33,13 +33,13 @@ export function LastWeekMemo({ roster, student, className }: LastWeekMemoProps):
         contentContainerClassName="gap-0.5 px-3 py-2.5"
       >
         <View className="flex-row flex-wrap items-center gap-x-1">
-          <Text variant="label" tone="recall" className="max-w-full grow">
+          <Text capped variant="label" tone="recall" className="max-w-full grow">
             {t('records.student.lastWeek', { date: day(lastWeek) })}
           </Text>
           {(isKnown || attendance !== 'unrecorded') && (
             <View className="flex-row items-center gap-1">
               <Icon as={ATTENDANCE_LOOK[attendance].icon} tone="recall" size={16} />
-              <Text variant="label" tone="recall">
+              <Text capped variant="label" tone="recall">
                 {t(`records.attendance.${attendance}`)}
               </Text>
             </View>

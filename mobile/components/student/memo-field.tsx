@@ -47,7 +47,7 @@ const StatusLine = memo(function StatusLine({
       {status && (
         <>
           <Icon as={STATUS_LOOK[status].icon} tone={STATUS_LOOK[status].tone} size={16} />
-          <Text variant="label" tone={STATUS_LOOK[status].tone} className="shrink">
+          <Text capped variant="label" tone={STATUS_LOOK[status].tone} className="shrink">
             {t(`records.memoStatus.${status}`)}
           </Text>
         </>
@@ -78,7 +78,7 @@ export function MemoField({
   return (
     <View className={`gap-1.5 wide:flex-1 ${isCramped ? 'min-h-0 shrink grow' : 'shrink-0 grow'}`}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="strong" className="max-w-full">
+        <Text capped variant="strong" className="max-w-full">
           {label}
         </Text>
         <StatusLine status={editor.status} />

@@ -40,7 +40,7 @@ export function StudentPager({
         className={`min-h-14 flex-1 items-center gap-1 px-3 active:opacity-60 ${layout}`}
       >
         <Icon as={icon} tone="action" />
-        <Text variant="strong" tone="action" numberOfLines={1} className="shrink">
+        <Text capped variant="strong" tone="action" numberOfLines={1} className="shrink">
           {name}
         </Text>
       </Pressable>
@@ -48,9 +48,9 @@ export function StudentPager({
   }
 
   return (
-    <View className="min-h-14 flex-row items-center border-t border-line bg-card">
+    <View className="min-h-14 flex-row items-center border-t border-line bg-card wide:mx-4 wide:mb-4 wide:rounded-card wide:border-t-0">
       {neighbour('previous')}
-      <Text variant="small" tone="quiet">
+      <Text capped variant="small" tone="quiet">
         {t('records.student.position', { number: index + 1, total: students.length })}
       </Text>
       {neighbour('next')}

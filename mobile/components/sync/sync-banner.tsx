@@ -18,7 +18,7 @@ function Words({ icon, text }: { icon: LucideIcon; text: string }): ReactElement
   return (
     <>
       <Icon as={icon} tone="snow" size={16} />
-      <Text variant="small" tone="snow" className="shrink">
+      <Text capped variant="small" tone="snow" className="shrink">
         {text}
       </Text>
     </>

@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { failureCode } from '@/services/api/api-error';
 import { Button } from './button';
 import { LoadState, type Loadable } from './load-state';
-import { FailureNotice } from './notice';
+import { FailureNotice, Notice } from './notice';
 import { usePullToRefresh } from './pull-to-refresh';
 
 /** The part of an infinite query that a list needs. */
@@ -58,7 +60,12 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       ListEmptyComponent={items ? empty : <LoadState query={query} />}
       ListFooterComponent={
         <View className="gap-2 pt-3">
-          {items && <FailureNotice error={query.error} />}
+          {items &&
+            (failureCode(query.error) === 'offline' ? (
+              <Notice icon={WifiOff} text={t('common.restOffline')} />
+            ) : (
+              <FailureNotice error={query.error} />
+            ))}
           {query.hasNextPage ? (
             <Button
               variant="plain"

@@ -36,15 +36,15 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ground">
       <View className="bg-card" style={{ paddingTop: insets.top }}>
         <View
-          className={`${COLUMN} min-h-14 flex-row items-center py-1 pr-2 ${isTab ? 'pl-5' : 'pl-1'}`}
+          className={`${COLUMN} min-h-14 flex-row items-center py-1.5 pr-2 ${isTab ? 'pl-5' : 'pl-1'}`}
         >
           {!isTab && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />}
           <View className="flex-1">
-            <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
+            <Text capped role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="small" tone="quiet" numberOfLines={1}>
+              <Text capped variant="small" tone="quiet" numberOfLines={1}>
                 {subtitle}
               </Text>
             ) : null}

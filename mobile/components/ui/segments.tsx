@@ -26,6 +26,7 @@ export function Segments<Value extends string>({
             className={`min-h-11 flex-1 justify-center rounded-input px-1 active:opacity-70 ${selected ? 'bg-card' : 'bg-transparent'}`}
           >
             <Text
+              capped
               variant={selected ? 'strong' : 'body'}
               tone={selected ? 'ink' : 'quiet'}
               className="text-center"

@@ -15,7 +15,7 @@ export function Counter({ text, limit }: { text: string; limit: number }): React
   const length = countCodePoints(text);
   const excess = length - limit;
   return (
-    <Text variant="small" tone={excess > 0 ? 'danger' : 'quiet'} className="text-right">
+    <Text capped variant="small" tone={excess > 0 ? 'danger' : 'quiet'} className="text-right">
       {excess > 0 && `${t('common.overLimit', { excess })} · `}
       {`${length.toLocaleString('en')} / ${limit.toLocaleString('en')}`}
     </Text>

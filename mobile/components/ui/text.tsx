@@ -11,6 +11,19 @@ const VARIANTS = {
   small: 'font-regular text-sm',
 };
 
+const LARGEST_CAPPED_SCALE = 1.25;
+
+// Browsers have no maxFontSizeMultiplier.
+const CAPPED_ON_WEB: Record<keyof typeof VARIANTS, string> = {
+  display: 'web:!text-[min(1.875rem,37px)] web:!leading-[1.2]',
+  title: 'web:!text-[min(1.5rem,30px)] web:!leading-[1.33]',
+  heading: 'web:!text-[min(1.125rem,22px)] web:!leading-[1.5]',
+  strong: 'web:!text-[min(1rem,20px)] web:!leading-[1.5]',
+  body: 'web:!text-[min(1rem,20px)] web:!leading-[1.5]',
+  label: 'web:!text-[min(0.875rem,17px)] web:!leading-[1.43]',
+  small: 'web:!text-[min(0.875rem,17px)] web:!leading-[1.43]',
+};
+
 // Spelled out, because Tailwind finds classes by reading the source.
 const TONES = {
   ink: 'text-ink',
@@ -32,18 +45,22 @@ export type Tone = keyof typeof TONES;
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
+  /** For bars and controls that do not scroll: at 200% they would leave no room for the content. */
+  capped?: boolean;
 }
 
 export function Text({
   variant = 'body',
   tone = 'ink',
+  capped = false,
   className = '',
   ...props
 }: TextProps): ReactElement {
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      maxFontSizeMultiplier={capped ? LARGEST_CAPPED_SCALE : undefined}
+      className={`${VARIANTS[variant]} ${TONES[tone]} ${capped ? CAPPED_ON_WEB[variant] : ''} ${className}`}
       {...props}
     />
   );

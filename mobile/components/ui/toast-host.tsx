@@ -20,7 +20,7 @@ function bubble(
       className="mx-14 max-w-form flex-row items-center gap-2 rounded-card bg-banner px-4 py-3"
     >
       <Icon as={icon} tone="snow" size={18} />
-      <Text variant="label" tone="snow" className="shrink">
+      <Text capped variant="label" tone="snow" className="shrink">
         {text1}
       </Text>
     </View>

@@ -16,6 +16,7 @@ export const common = {
   overLimit: '{{excess}} over the limit',
   offlineBanner: 'Offline – changes will sync',
   offlineHint: 'This will load when the server can be reached.',
+  restOffline: 'Needs connection for the rest. This is what is on this phone.',
   noAccessHint: 'Only members of that department can open this.',
   pageMissing: 'This page does not exist',
   goHome: 'Go to Home',

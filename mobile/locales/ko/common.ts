@@ -15,6 +15,7 @@ export const common: typeof en.common = {
   overLimit: '{{excess}}자 초과',
   offlineBanner: '오프라인 – 연결되면 동기화돼요',
   offlineHint: '서버에 연결되면 불러올게요.',
+  restOffline: '나머지는 인터넷 연결이 필요해요. 휴대폰에 있는 내용만 보여요.',
   noAccessHint: '그 부서의 교사와 교역자만 볼 수 있어요.',
   pageMissing: '없는 화면이에요',
   goHome: '홈으로',
