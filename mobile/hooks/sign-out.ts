@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ask } from '@/stores/dialog';
 import { session } from '@/stores/session';
 import { useAccount } from './account';
+import { toastFailure } from './messages';
 
 /** Asks first what to do with unsent writes, if there are any. */
 export function useSignOut(): () => Promise<void> {
@@ -9,7 +10,7 @@ export function useSignOut(): () => Promise<void> {
   const { outbox, drafts } = useAccount();
   return async () => {
     const count = outbox.size + drafts.size;
-    if (count === 0) return session.signOut('keep');
+    if (count === 0) return session.signOut('keep').catch(toastFailure);
     const answer = await ask({
       title: t('common.signOut.unsent', { count }),
       message: t('common.signOut.unsentHint'),
@@ -18,6 +19,6 @@ export function useSignOut(): () => Promise<void> {
         { answer: 'discard', label: t('common.signOut.discard'), destructive: true },
       ],
     });
-    if (answer) await session.signOut(answer);
+    if (answer) await session.signOut(answer).catch(toastFailure);
   };
 }

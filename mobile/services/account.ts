@@ -1,16 +1,17 @@
 import type { Me, Membership, WeekRecord } from '@ministry-records/core';
 import { hashKey, QueryClient, QueryObserver, type QueryKey } from '@tanstack/react-query';
+import { failureCode } from './api/api-error';
 import { SignedInApi, type TokenVault } from './api/signed-in-api';
 import type { Transport } from './api/transport';
 import { departmentOfKey, ME_KEY, offlineKeys } from './cache/cache-keys';
 import { cacheWorth } from './cache/cache-worth';
 import { DiskCache, wipeCaches } from './cache/disk-cache';
 import { Courier, type Schedule } from './records/courier';
-import { Drafts } from './records/drafts';
-import { Outbox } from './records/outbox';
-import { OutboxDisk } from './records/outbox-disk';
+import type { Drafts } from './records/drafts';
+import type { Outbox } from './records/outbox';
 import { RecordBook, type DepartmentRecord } from './records/record-book';
-import { toRequest } from './records/record-write';
+import { toRequest, type RecordWrite } from './records/record-write';
+import type { UnsentWork } from './records/unsent-work';
 import { succeeds, type Storage } from './storage';
 
 /** What the phone lends an account. Tests hand in one that fails in every way. */
@@ -52,11 +53,13 @@ export class Account {
     },
   });
   private readonly diskCache: DiskCache;
-  private openDepartmentIds: string[] = [];
+  private stopMakingRoom: (() => void) | undefined;
+  private openDepartmentIds: string[] | undefined;
 
   constructor(
     accessToken: string,
     private readonly device: Device,
+    { outbox, drafts }: UnsentWork,
     onRefreshRefused: () => void,
   ) {
     const { storage, now } = device;
@@ -71,14 +74,18 @@ export class Account {
       queryFn: () => this.api.call('getMe', {}),
       staleTime: 0,
     });
-    this.diskCache = new DiskCache(storage, userId, this.queries, () =>
-      cacheWorth(this.queries.getQueryData(ME_KEY), now()),
+    this.diskCache = new DiskCache(
+      storage,
+      userId,
+      this.queries,
+      () => cacheWorth(this.openMemberships() ?? [], now()),
+      () => outbox.bytes,
     );
-    this.outbox = new Outbox(new OutboxDisk(storage, userId), device.newId);
-    this.drafts = new Drafts(storage, userId, this.outbox);
+    this.outbox = outbox;
+    this.drafts = drafts;
     this.courier = new Courier({
       outbox: this.outbox,
-      send: (write) => this.api.call('putRecord', toRequest(write)),
+      send: (write) => this.send(write),
       onConfirmed: (record) => this.records.confirm(record),
       schedule: device.schedule,
     });
@@ -94,12 +101,11 @@ export class Account {
     });
   }
 
-  /** Reads the phone's disk. It needs no network, and rejects rather than overlook unsent writes. */
+  /** Reads the cache from the phone's disk. It needs no network. */
   async open(): Promise<void> {
-    await wipeCaches(this.device.storage, this.api.userId);
+    await succeeds(wipeCaches(this.device.storage, this.api.userId));
     await this.diskCache.open();
-    await this.outbox.load();
-    await this.drafts.load();
+    this.stopMakingRoom = this.outbox.subscribe(this.diskCache.makeRoom);
     this.me.subscribe(() => this.followMemberships());
     this.followMemberships();
   }
@@ -108,27 +114,48 @@ export class Account {
     await this.me.refetch();
   }
 
-  /** Wipes the cache. Unsent writes stay on disk for this user's next sign-in. */
+  /** Wipes the cache. Unsent writes stay, unseen, for this user's next sign-in. */
   async close(): Promise<void> {
     this.api.end();
     this.courier.stop();
     this.me.destroy();
-    await this.diskCache.close();
+    this.stopMakingRoom?.();
+    this.outbox.setDepartments([]);
+    await Promise.all([
+      this.diskCache.close(),
+      this.outbox.storeWhatFailed(),
+      this.drafts.queueAll(),
+    ]);
     this.queries.clear();
     await succeeds(wipeCaches(this.device.storage));
   }
 
+  private async send(write: RecordWrite): Promise<WeekRecord> {
+    try {
+      return await this.api.call('putRecord', toRequest(write));
+    } catch (error) {
+      // Only the memberships tell a write to hold for a lost department from one refused for good.
+      if (failureCode(error) === 'no_access') {
+        await this.me.refetch({ cancelRefetch: false, throwOnError: true });
+      }
+      throw error;
+    }
+  }
+
   private async keepConfirmed(record: WeekRecord): Promise<void> {
-    if (!this.openDepartmentIds.includes(record.departmentId)) return;
+    if (!this.openDepartmentIds?.includes(record.departmentId)) return;
     this.queries.setQueryData(confirmedKey(record), record);
     await this.diskCache.settled();
   }
 
+  private openMemberships(): Membership[] | undefined {
+    return this.queries.getQueryData<Me>(ME_KEY)?.memberships.filter(isOpenTo);
+  }
+
   private followMemberships(): void {
-    const me = this.queries.getQueryData<Me>(ME_KEY);
-    if (!me) return;
+    const open = this.openMemberships()?.map(({ departmentId }) => departmentId);
+    if (!open) return;
     const before = this.openDepartmentIds;
-    const open = me.memberships.filter(isOpenTo).map(({ departmentId }) => departmentId);
     this.openDepartmentIds = open;
     this.outbox.setDepartments(open);
 
@@ -137,7 +164,8 @@ export class Account {
       return departmentId !== undefined && !open.includes(departmentId);
     };
     this.diskCache.forget(isLost);
-    if (before.some((departmentId) => !open.includes(departmentId))) {
+    // At launch, the disk may still hold a department whose wiping was cut short.
+    if (!before || before.some((departmentId) => !open.includes(departmentId))) {
       // Resetting, unlike removing, also empties the screens that show these queries.
       void this.queries.resetQueries({ predicate: ({ queryKey }) => isLost(queryKey) });
     }

@@ -17,6 +17,11 @@ export async function keysUnder(storage: Storage, prefix: string): Promise<strin
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
+/** On Android an entry is a SQLite row, whose key is stored again in the index. */
+export function bytesOnDisk(key: string, text: string): number {
+  return 2 * key.length + new TextEncoder().encode(text).length;
+}
+
 /** A damaged entry is passed over and left in place, so that it cannot block the others. */
 export async function readUnder<Value>(
   storage: Storage,

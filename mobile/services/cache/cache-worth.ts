@@ -1,4 +1,4 @@
-import { addWeeks, weekKeyAt, type Me } from '@ministry-records/core';
+import { addWeeks, weekKeyAt, type Membership } from '@ministry-records/core';
 import type { QueryKey } from '@tanstack/react-query';
 import { departmentOfKey, ME_KEY, offlineKeys } from './cache-keys';
 
@@ -7,9 +7,9 @@ const WORTH = { older: 0, department: 1, ownWork: 2, account: 3 };
 /** When the disk cache is full, what is worth least goes first. Undefined means never kept. */
 export type WorthOf = (key: QueryKey) => number | undefined;
 
-export function cacheWorth(me: Me | undefined, now: number): WorthOf {
+export function cacheWorth(openMemberships: Membership[], now: number): WorthOf {
   const departments = new Map(
-    me?.memberships.map(({ departmentId, classId, timezone }) => [
+    openMemberships.map(({ departmentId, classId, timezone }) => [
       departmentId,
       { ownClassId: classId, lastWeek: addWeeks(weekKeyAt(now, timezone), -1) },
     ]),

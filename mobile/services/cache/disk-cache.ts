@@ -1,13 +1,14 @@
 import { hashKey, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import * as z from 'zod';
-import { keysUnder, readUnder, succeeds, type Storage } from '../storage';
+import { bytesOnDisk, keysUnder, readUnder, succeeds, type Storage } from '../storage';
 import type { WorthOf } from './cache-worth';
 
-// Android's AsyncStorage holds 6 MB in all and 2 MB a value. The other half is for the outbox.
+// Android's AsyncStorage holds 6 MB in all and 2 MB a value.
 const MOST_BYTES = 3_000_000;
+const MOST_BYTES_WITH_OUTBOX = 5_000_000;
 const MOST_BYTES_A_VALUE = 1_500_000;
 // Evicting well below the bound spares a sort on every later write.
-const BYTES_AFTER_EVICTING = MOST_BYTES * 0.9;
+const SHARE_LEFT_BY_EVICTING = 0.9;
 
 const CACHE_PREFIX = 'cache:';
 
@@ -22,8 +23,6 @@ interface Kept {
   updatedAt: number;
   bytes: number;
 }
-
-const byteLength = (text: string): number => new TextEncoder().encode(text).length;
 
 /** Wipes every cache on this phone, or every one but this user's. */
 export async function wipeCaches(storage: Storage, exceptUserId?: string): Promise<void> {
@@ -47,6 +46,7 @@ export class DiskCache {
     userId: string,
     private readonly queries: QueryClient,
     private readonly currentWorth: () => WorthOf,
+    private readonly outboxBytes: () => number,
   ) {
     this.prefix = `${CACHE_PREFIX}${userId}:`;
   }
@@ -55,7 +55,7 @@ export class DiskCache {
     for (const { key, text, value } of await readUnder(this.storage, this.prefix, storedAnswer)) {
       const { queryKey, updatedAt, data } = value;
       this.queries.setQueryData(queryKey, data, { updatedAt });
-      this.count(key, { queryKey, updatedAt, bytes: byteLength(text) });
+      this.count(key, { queryKey, updatedAt, bytes: bytesOnDisk(key, text) });
     }
     this.unsubscribe = this.queries.getQueryCache().subscribe((event) => {
       if (event.type !== 'updated' || event.action.type !== 'success') return;
@@ -74,6 +74,11 @@ export class DiskCache {
       this.remove([...this.kept].filter(([, kept]) => isLost(kept.queryKey)).map(([key]) => key)),
     );
   }
+
+  /** The outbox is never evicted, so the cache gives way as it grows. */
+  readonly makeRoom = (): void => {
+    if (this.totalBytes > this.mostBytes()) this.inTurn(() => this.evict(this.currentWorth()));
+  };
 
   async close(): Promise<void> {
     this.unsubscribe?.();
@@ -99,20 +104,27 @@ export class DiskCache {
     const key = this.prefix + hashKey(queryKey);
     const updatedAt = state.dataUpdatedAt;
     const text = JSON.stringify({ queryKey, updatedAt, data: state.data });
-    const bytes = byteLength(text);
+    const bytes = bytesOnDisk(key, text);
     if (bytes > MOST_BYTES_A_VALUE) return this.remove([key]);
     this.count(key, { queryKey, updatedAt, bytes });
-    if (this.totalBytes > MOST_BYTES) await this.remove(this.leastWorthKeeping(worthOf));
+    await this.evict(worthOf);
     if (this.kept.has(key)) await this.storage.setItem(key, text);
   }
 
-  private leastWorthKeeping(worthOf: WorthOf): string[] {
+  private mostBytes(): number {
+    return Math.min(MOST_BYTES, MOST_BYTES_WITH_OUTBOX - this.outboxBytes());
+  }
+
+  private async evict(worthOf: WorthOf): Promise<void> {
+    if (this.totalBytes <= this.mostBytes()) return;
+    const bytesWanted = this.mostBytes() * SHARE_LEFT_BY_EVICTING;
     let bytesLeft = this.totalBytes;
-    return [...this.kept]
+    const leastWorthKeeping = [...this.kept]
       .map(([key, kept]) => ({ key, ...kept, worth: worthOf(kept.queryKey) ?? -1 }))
       .sort((a, b) => a.worth - b.worth || a.updatedAt - b.updatedAt)
-      .filter(({ bytes }) => (bytesLeft -= bytes) + bytes > BYTES_AFTER_EVICTING)
+      .filter(({ bytes }) => (bytesLeft -= bytes) + bytes > bytesWanted)
       .map(({ key }) => key);
+    await this.remove(leastWorthKeeping);
   }
 
   private async remove(keys: string[]): Promise<void> {

@@ -51,8 +51,7 @@ export class Courier extends Observable {
 
   private nextEntry(): OutboxEntry | undefined {
     if (this.stopped || this.cancelPause) return undefined;
-    const [first] = this.options.outbox.sendable();
-    return first?.disk === 'writing' ? undefined : first;
+    return this.options.outbox.takeNext();
   }
 
   private async sendAll(): Promise<void> {
@@ -60,6 +59,8 @@ export class Courier extends Observable {
     this.sending = true;
     for (let entry = this.nextEntry(); entry; entry = this.nextEntry()) await this.deliver(entry);
     this.sending = false;
+    // The write that was in trouble may have been held or discarded since.
+    if (!this.cancelPause) this.setTrouble(undefined);
   }
 
   private async deliver(entry: OutboxEntry): Promise<void> {

@@ -1,6 +1,6 @@
 import { memoField } from '@ministry-records/core';
 import { Observable } from '../observable';
-import { readUnder, succeeds, type Storage } from '../storage';
+import { keysUnder, readUnder, succeeds, type Storage } from '../storage';
 import type { Outbox } from './outbox';
 import { idOf, memoWrite, type MemoWrite, type RecordAddress } from './record-write';
 
@@ -27,7 +27,10 @@ export class Drafts extends Observable {
 
   async load(): Promise<void> {
     for (const { value: write } of await readUnder(this.storage, this.prefix, memoWrite)) {
-      this.drafts.set(idOf(write), { write, diskFailed: false });
+      // The app may have stopped after the outbox took its copy and before this one was removed.
+      const wasQueued = this.outbox.stampsFor(write, 'memo').some((at) => at >= write.updatedAt);
+      if (wasQueued) await this.discard(write);
+      else this.drafts.set(idOf(write), { write, diskFailed: false });
     }
     await this.queueAll();
   }
@@ -70,7 +73,9 @@ export class Drafts extends Observable {
     this.drafts.delete(idOf(address));
     this.announce();
     if (!(await added)) return 'diskFailed';
-    if (!this.for(address)) await this.discard(address);
+    // By now the key may hold newer text, which is still being typed or is not yet safe.
+    const newestDisk = this.outbox.waitingFor(address, 'memo')?.disk ?? 'written';
+    if (!this.for(address) && newestDisk === 'written') await this.discard(address);
     return 'stored';
   }
 
@@ -84,6 +89,8 @@ export class Drafts extends Observable {
   }
 
   async discardAll(): Promise<void> {
-    await Promise.all([...this.drafts.values()].map(({ write }) => this.discard(write)));
+    this.drafts.clear();
+    this.announce();
+    await this.storage.multiRemove(await keysUnder(this.storage, this.prefix));
   }
 }

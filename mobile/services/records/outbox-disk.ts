@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { readUnder, succeeds, type Storage } from '../storage';
+import { bytesOnDisk, readUnder, succeeds, type Storage } from '../storage';
 import { recordWrite } from './record-write';
 
 const queuedWrite = z.object({
@@ -15,7 +15,9 @@ export type QueuedWrite = z.infer<typeof queuedWrite>;
 
 /** One storage key per write, so that no write ever rewrites, or can damage, another. */
 export class OutboxDisk {
+  bytes = 0;
   private readonly prefix: string;
+  private readonly bytesByKey = new Map<string, number>();
   private readonly unremovedKeys = new Set<string>();
 
   constructor(
@@ -27,19 +29,32 @@ export class OutboxDisk {
 
   async readAll(): Promise<QueuedWrite[]> {
     const stored = await readUnder(this.storage, this.prefix, queuedWrite);
+    for (const { key, text } of stored) this.count(key, bytesOnDisk(key, text));
     return stored.map(({ value }) => value).sort((a, b) => a.order - b.order);
   }
 
   put(queued: QueuedWrite): Promise<boolean> {
-    return succeeds(this.storage.setItem(this.prefix + queued.id, JSON.stringify(queued)));
+    const key = this.prefix + queued.id;
+    const text = JSON.stringify(queued);
+    this.count(key, bytesOnDisk(key, text));
+    return succeeds(this.storage.setItem(key, text));
   }
 
-  /** What cannot be removed now goes with the next removal. Till then it could only replay. */
+  /** Each removal repeats those not yet done, so that no write outlasts the one that replaced it. */
   async remove(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
     for (const id of ids) this.unremovedKeys.add(this.prefix + id);
     const keys = [...this.unremovedKeys];
-    this.unremovedKeys.clear();
-    if (keys.length === 0 || (await succeeds(this.storage.multiRemove(keys)))) return;
-    for (const key of keys) this.unremovedKeys.add(key);
+    if (!(await succeeds(this.storage.multiRemove(keys)))) return;
+    for (const key of keys) {
+      this.unremovedKeys.delete(key);
+      this.count(key, 0);
+    }
+  }
+
+  private count(key: string, bytes: number): void {
+    this.bytes += bytes - (this.bytesByKey.get(key) ?? 0);
+    if (bytes > 0) this.bytesByKey.set(key, bytes);
+    else this.bytesByKey.delete(key);
   }
 }

@@ -2,7 +2,7 @@ import type { Attendance, RecordState, WeekRecord } from '@ministry-records/core
 import { Observable } from '../observable';
 import type { Drafts } from './drafts';
 import type { Outbox, OutboxEntry } from './outbox';
-import { stampAfter, type RecordAddress, type RecordPlace } from './record-write';
+import { stampAfter, type RecordAddress, type RecordField, type RecordPlace } from './record-write';
 
 /** The text that an edit starts from. */
 export interface MemoBase {
@@ -45,9 +45,8 @@ export class RecordBook extends Observable {
   }
 
   view(address: DepartmentRecord, answer: RecordState): RecordView {
-    const { outbox, confirmed } = this.options;
-    const reply = confirmed.get(address);
-    const known = reply && reply.revision > answer.revision ? reply : answer;
+    const { outbox } = this.options;
+    const known = this.newestAnswer(address, answer);
     const mark = outbox.waitingFor(address, 'attendance')?.write;
     const queuedMemo = outbox.waitingFor(address, 'memo');
     const memo = queuedMemo?.write;
@@ -65,25 +64,40 @@ export class RecordBook extends Observable {
 
   /** Resolves to whether the mark reached the phone's disk. */
   mark(place: RecordPlace, answer: RecordState, value: Attendance): Promise<boolean> {
-    const updatedAt = stampAfter(this.view(place, answer).attendanceUpdatedAt, this.options.now());
+    const updatedAt = this.nextStamp(place, answer, 'attendance');
     return this.options.outbox.add({ ...place, field: 'attendance', value, updatedAt });
   }
 
-  /** Keeps the text as a draft, or drops the draft when the text is back to where it began. */
+  /**
+   * Keeps the text as a draft, or drops the draft when the text is back to where it began.
+   * Resolves to false when a draft did not reach the phone's disk.
+   */
   async type(
     place: RecordPlace,
     answer: RecordState,
     base: MemoBase,
     value: string,
-  ): Promise<void> {
-    const { drafts, now } = this.options;
-    if (value === base.memo) return drafts.discard(place);
-    await drafts.keep({
+  ): Promise<boolean> {
+    const { drafts } = this.options;
+    if (value === base.memo) return drafts.discard(place).then(() => true);
+    return drafts.keep({
       ...place,
       field: 'memo',
       value,
-      updatedAt: stampAfter(this.view(place, answer).memoUpdatedAt, now()),
+      updatedAt: this.nextStamp(place, answer, 'memo'),
       seenMemoUpdatedAt: base.seenMemoUpdatedAt,
     });
+  }
+
+  private newestAnswer(address: DepartmentRecord, answer: RecordState): RecordState {
+    const reply = this.options.confirmed.get(address);
+    return reply && reply.revision > answer.revision ? reply : answer;
+  }
+
+  private nextStamp(place: RecordPlace, answer: RecordState, field: RecordField): string {
+    const { outbox, drafts, now } = this.options;
+    const known = this.newestAnswer(place, answer)[`${field}UpdatedAt`];
+    const drafted = field === 'memo' ? drafts.for(place)?.write.updatedAt : undefined;
+    return stampAfter([known, drafted, ...outbox.stampsFor(place, field)], now());
   }
 }

@@ -55,7 +55,8 @@ export function toRequest(write: RecordWrite): RequestOf<'putRecord'> {
   return { params: { recordId: idOf(write) }, body: { ...change, updatedAt: write.updatedAt } };
 }
 
-/** Now, but always later than the value being replaced, whatever the phone's clock says. */
-export function stampAfter(replaced: string | null, now: number): string {
-  return new Date(replaced === null ? now : Math.max(now, Date.parse(replaced) + 1)).toISOString();
+/** Now, but always later than the values being replaced, whatever the phone's clock says. */
+export function stampAfter(replaced: (string | null | undefined)[], now: number): string {
+  const floors = replaced.map((stamp) => (stamp ? Date.parse(stamp) + 1 : now));
+  return new Date(Math.max(now, ...floors)).toISOString();
 }

@@ -1,0 +1,23 @@
+import type { Storage } from '../storage';
+import { Drafts } from './drafts';
+import { Outbox } from './outbox';
+import { OutboxDisk } from './outbox-disk';
+
+/** What one user has written on this phone that the server does not have yet. */
+export interface UnsentWork {
+  outbox: Outbox;
+  drafts: Drafts;
+}
+
+/** Rejects when the disk cannot be read, rather than overlook a write. */
+export async function loadUnsentWork(
+  storage: Storage,
+  userId: string,
+  newId: () => string,
+): Promise<UnsentWork> {
+  const outbox = new Outbox(new OutboxDisk(storage, userId), newId);
+  const drafts = new Drafts(storage, userId, outbox);
+  await outbox.load();
+  await drafts.load();
+  return { outbox, drafts };
+}
