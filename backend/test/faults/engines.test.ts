@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { CALLER_SETTING, RESTRICTED_ROLE, type Database } from '../../src/db/database';
+import { rowsOf } from '../../src/db/engines/rows';
 import { ENGINES } from '../engines';
 
 const USER = '00000000-0000-4000-8000-000000000001';
@@ -10,8 +11,7 @@ const half = { name: 'half', text: 'select (10 / $1::int)::text' };
 
 describe.each(ENGINES)('the $name engine', ({ open }) => {
   let db: Database;
-  const numbers = async () =>
-    ((await db.asOwner((tx) => tx.execute(sql`select n from numbers`))) as any).rows;
+  const numbers = () => db.asOwner((tx) => rowsOf(tx, 'table numbers'));
 
   beforeAll(async () => {
     db = await open();
@@ -20,8 +20,8 @@ describe.each(ENGINES)('the $name engine', ({ open }) => {
   afterAll(() => db.close());
 
   test('rests in the restricted role, with no caller, after every kind of work', async () => {
-    const inside: any = await db.asUser(USER, (tx) => tx.execute(sql.raw(`select ${WHO} as who`)));
-    expect(inside.rows).toEqual([{ who: `${RESTRICTED_ROLE}:${USER}` }]);
+    const inside = await db.asUser(USER, (tx) => rowsOf(tx, `select ${WHO} as who`));
+    expect(inside).toEqual([{ who: `${RESTRICTED_ROLE}:${USER}` }]);
     expect(await db.call(who, [])).toBe(`${RESTRICTED_ROLE}:`);
     await expect(db.asOwner((tx) => tx.execute(sql`select 1 / 0`))).rejects.toThrow();
     expect(await db.call(who, [])).toBe(`${RESTRICTED_ROLE}:`);

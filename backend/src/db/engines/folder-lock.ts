@@ -11,11 +11,26 @@ export class DataFolderInUseError extends Error {
 }
 
 /** The kernel holds this lock: a stalled process keeps it, and a killed one loses it at once. */
-export function lockDataFolder(dataDir: string): () => void {
+function lockDataFolder(dataDir: string): () => void {
   fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const descriptor = fs.openSync(path.join(dataDir, LOCK_FILE), 'a+', 0o600);
   const unlock = (): void => fs.closeSync(descriptor);
   if (tryLock(descriptor)) return unlock;
   unlock();
   throw new DataFolderInUseError(dataDir);
+}
+
+/** Holds the folder's lock from before `open` until after its result is closed. */
+export async function openUnderLock<Opened extends { close(): Promise<void> }>(
+  dataDir: string,
+  open: () => Promise<Opened>,
+): Promise<Opened> {
+  const unlock = lockDataFolder(dataDir);
+  try {
+    const opened = await open();
+    return { ...opened, close: () => opened.close().finally(unlock) };
+  } catch (error) {
+    unlock();
+    throw error;
+  }
 }

@@ -1,9 +1,10 @@
+import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { PgDialect, type PgSession } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 import { MIGRATIONS_FOLDER } from '../../paths';
-import { RESTRICTED_ROLE } from '../database';
+import { RESTRICTED_ROLE, type Transaction } from '../database';
 
 const MIGRATION_LOCK = "hashtext('ministry-records migrations')";
 const SOURCE = { migrationsFolder: MIGRATIONS_FOLDER };
@@ -24,20 +25,21 @@ const ENSURE_ROLE = `
     end;
   end $$`;
 
-async function refuseNewerSchema(client: pg.PoolClient): Promise<void> {
-  const { rows } = await client.query<{ applied: number }>(
-    'select count(*)::int as applied from drizzle.__drizzle_migrations',
-  );
-  if ((rows[0]?.applied ?? 0) > readMigrationFiles(SOURCE).length) {
-    throw new Error('A newer release has upgraded this database. Run that release or a later one.');
-  }
+export const knownMigrations = (): number => readMigrationFiles(SOURCE).length;
+
+export async function appliedMigrations(db: Transaction): Promise<number> {
+  return db.$count(sql`drizzle.__drizzle_migrations`);
 }
 
-/** Brings the schema up to date. A failure leaves the lock held, so close the connection then. */
-export async function migrateAsOwner(client: pg.PoolClient): Promise<void> {
+/** Applies the first `count` migrations. After a failure, close the connection to free the lock. */
+export async function migrateAsOwner(client: pg.PoolClient, count: number): Promise<void> {
+  const db = drizzle(client);
   await client.query(`select pg_advisory_lock(${MIGRATION_LOCK})`);
   await client.query(ENSURE_ROLE);
-  await migrate(drizzle(client), SOURCE);
-  await refuseNewerSchema(client);
+  const migrations = readMigrationFiles(SOURCE).slice(0, count);
+  await new PgDialect().migrate(migrations, db._.session as PgSession, SOURCE);
+  if ((await appliedMigrations(db)) > count) {
+    throw new Error('A newer release has already upgraded this database, so it was left alone.');
+  }
   await client.query(`select pg_advisory_unlock(${MIGRATION_LOCK})`);
 }

@@ -7,12 +7,12 @@ import {
   type Database,
   type Transaction,
 } from '../database';
-import { migrateAsOwner } from './migrate';
+import { knownMigrations, migrateAsOwner } from './migrate';
 
 /** Connection faults, exhausted resources, shutdowns, I/O errors and a read-only standby. */
 const UNAVAILABLE_STATES = /^(08|53|57P|58|25006)/;
 
-const REST = `set role ${RESTRICTED_ROLE}`;
+const SESSION_SETUP = `set role ${RESTRICTED_ROLE}; set timezone = 'UTC'; set jit = off`;
 
 export interface PooledDatabase extends Database {
   /** Runs a command that no transaction may hold, such as VACUUM, as the tables' owner. */
@@ -32,7 +32,10 @@ function driverError(error: unknown): pg.DatabaseError | undefined {
 }
 
 /** Both engines speak PostgreSQL's protocol to the same driver, so rows and errors look alike. */
-export async function openPooled(config: pg.PoolConfig): Promise<PooledDatabase> {
+export async function openPooled(
+  config: pg.PoolConfig,
+  migrations = knownMigrations(),
+): Promise<PooledDatabase> {
   const losses = new WeakMap<pg.ClientBase, Error>();
   const restingClients = new WeakSet<pg.ClientBase>();
   const pool = new pg.Pool(config);
@@ -61,7 +64,7 @@ export async function openPooled(config: pg.PoolConfig): Promise<PooledDatabase>
   function restricted<Result>(work: (client: pg.PoolClient) => Promise<Result>): Promise<Result> {
     return withConnection(async (client) => {
       if (!restingClients.has(client)) {
-        await client.query(`${REST}; set timezone = 'UTC'; set jit = off`);
+        await client.query(SESSION_SETUP);
         restingClients.add(client);
       }
       return work(client);
@@ -87,10 +90,12 @@ export async function openPooled(config: pg.PoolConfig): Promise<PooledDatabase>
     });
   }
 
-  await withConnection(migrateAsOwner).catch(async (error: unknown) => {
-    await pool.end();
-    throw driverError(error) ?? error;
-  });
+  await withConnection((client) => migrateAsOwner(client, migrations)).catch(
+    async (error: unknown) => {
+      await pool.end();
+      throw driverError(error) ?? error;
+    },
+  );
 
   return {
     asUser: (userId, work) =>

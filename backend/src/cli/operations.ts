@@ -1,0 +1,63 @@
+import { PassThrough, type Writable } from 'node:stream';
+import { json } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Context } from '../context';
+import { DataFolderInUseError } from '../db/engines/folder-lock';
+import {
+  addChurch,
+  addInvite,
+  issuePasswordReset,
+  listChurches,
+  setChurchActive,
+} from '../services/operator';
+import { writeBackup } from './backup-file';
+import { askServer, NobodyListeningError } from './operator-socket';
+import type { Settings } from './settings';
+import { openStore, type Store } from './store';
+
+const SERVICES = { addChurch, addInvite, issuePasswordReset, listChurches, setChurchActive };
+
+type ServiceName = keyof typeof SERVICES;
+type InputOf<Name extends ServiceName> =
+  Parameters<(typeof SERVICES)[Name]> extends [Context, ...infer Input] ? Input : never;
+type ResultOf<Name extends ServiceName> = Awaited<ReturnType<(typeof SERVICES)[Name]>>;
+
+export type Order = { name: 'backup' } | { name: ServiceName; input: unknown[] };
+
+const LOCK_PATIENCE_MS = 20_000;
+
+/** Carries out an order, in whichever process has the database open. */
+export async function perform(store: Store, order: Order, output: Writable): Promise<void> {
+  if (order.name === 'backup') return writeBackup(store, output);
+  const service = SERVICES[order.name] as (context: Context, ...input: unknown[]) => unknown;
+  output.end(JSON.stringify((await service(store.context, ...order.input)) ?? null));
+}
+
+/** Opens the database if it is free, and otherwise goes through the server that holds it. */
+export async function submit(settings: Settings, order: Order, output: Writable): Promise<void> {
+  const giveUpAt = Date.now() + LOCK_PATIENCE_MS;
+  for (;;) {
+    try {
+      const store = await openStore(settings);
+      return await perform(store, order, output).finally(store.close);
+    } catch (error) {
+      if (!(error instanceof DataFolderInUseError) || Date.now() > giveUpAt) throw error;
+    }
+    try {
+      return await askServer(settings.dataDir, order, output);
+    } catch (error) {
+      if (!(error instanceof NobodyListeningError)) throw error;
+    }
+    await sleep(100);
+  }
+}
+
+export async function operate<Name extends ServiceName>(
+  settings: Settings,
+  name: Name,
+  ...input: InputOf<Name>
+): Promise<ResultOf<Name>> {
+  const output = new PassThrough();
+  const [result] = await Promise.all([json(output), submit(settings, { name, input }, output)]);
+  return result as ResultOf<Name>;
+}

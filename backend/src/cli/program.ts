@@ -1,0 +1,138 @@
+import path from 'node:path';
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import type { ChurchListing } from '../services/operator';
+import { backUp } from './backup';
+import { serveDemo } from './demo';
+import { DEMO } from './demo-data';
+import { operate } from './operations';
+import { restore } from './restore';
+import { serve } from './serve';
+import { readSettings, SETTINGS_HELP, type Settings } from './settings';
+
+interface Output {
+  json?: boolean;
+}
+
+const settings = (): Settings => readSettings(process.env);
+
+function report({ json }: Output, result: object, ...lines: string[]): void {
+  console.log(json ? JSON.stringify(result) : lines.join('\n'));
+}
+
+function command(parent: Command, usage: string, description: string): Command {
+  return parent
+    .command(usage)
+    .description(description)
+    .option('--json', 'print the result as JSON');
+}
+
+const inviteLine = (inviteCode: string): string =>
+  `Invite code for a minister (one use, 7 days): ${inviteCode}`;
+
+const churchLines = ({ id, name, timezone, active, departments }: ChurchListing): string[] => [
+  `${id}  ${name}  ${timezone}${active ? '' : '  (inactive)'}`,
+  ...departments.map((part) => `  ${part.id}  ${part.name}${part.archived ? '  (archived)' : ''}`),
+];
+
+const demoLines = (url: string, dataDir: string): string[] => [
+  `The Ministry Records demo is at ${url}`,
+  '',
+  `  Create an account and enter the PIN ${DEMO.pin},`,
+  `  or sign in with the password ${DEMO.password} as:`,
+  `    ${DEMO.accounts.teacher}  (teacher)`,
+  `    ${DEMO.accounts.substitute}  (substitute)`,
+  `    ${DEMO.accounts.minister}  (minister)`,
+  `    ${DEMO.accounts.youth}  (minister of another department, PIN ${DEMO.youthPin})`,
+  '',
+  `Its data is kept in ${dataDir}`,
+  'Set DATA_DIR to that folder to try the other commands on it. Ctrl+C stops the demo.',
+];
+
+function addServerCommands(program: Command): void {
+  command(program, 'serve', 'serve the API at /api and the web app at /').action((output: Output) =>
+    serve(settings(), (url) => report(output, { url }, `Ministry Records is at ${url}`)),
+  );
+  command(program, 'demo', 'serve a sample church, kept in DATA_DIR/demo')
+    .option('--reset', "discard the demo's data and date a new sample from today")
+    .action((options: Output & { reset?: boolean }) =>
+      serveDemo(
+        readSettings({ ...process.env, DATABASE_URL: '', SECRET: '' }),
+        options.reset ?? false,
+        (url, dataDir) => report(options, { url, dataDir, ...DEMO }, ...demoLines(url, dataDir)),
+      ),
+    );
+}
+
+function addChurchCommands(church: Command): void {
+  command(church, 'add <name>', 'register a church, with an invite for its first minister')
+    .requiredOption('--timezone <zone>', 'where its Sundays begin and end, such as Asia/Seoul')
+    .action(async (name: string, { timezone, ...output }: Output & { timezone: string }) => {
+      const added = await operate(settings(), 'addChurch', { name, timezone });
+      report(output, added, `Church id: ${added.churchId}`, inviteLine(added.inviteCode));
+    });
+  command(church, 'list', 'list the churches and their departments').action(
+    async (output: Output) => {
+      const churches = await operate(settings(), 'listChurches');
+      const lines = churches.flatMap(churchLines);
+      report(output, { churches }, lines.join('\n') || 'No churches yet. Use "church add".');
+    },
+  );
+  for (const [usage, description, active] of [
+    ['deactivate <id>', 'shut everyone out of a church, and keep its data', false],
+    ['activate <id>', 'open a deactivated church again', true],
+  ] as const) {
+    command(church, usage, description).action(async (churchId: string, output: Output) => {
+      await operate(settings(), 'setChurchActive', churchId, active);
+      report(output, { churchId, active }, `The church is ${active ? 'active' : 'inactive'}.`);
+    });
+  }
+}
+
+function addCodeCommands(program: Command): void {
+  const invite = program.command('invite').description('invite ministers');
+  command(invite, 'add', 'make a code that turns its holder into a minister')
+    .requiredOption('--church <id>', 'from "church list"')
+    .option('--department <id>', 'without it, the holder names a new department')
+    .action(async (options: Output & { church: string; department?: string }) => {
+      const target = { churchId: options.church, departmentId: options.department };
+      const added = await operate(settings(), 'addInvite', target);
+      report(options, added, inviteLine(added.inviteCode));
+    });
+  const password = program.command('password').description('help someone who forgot a password');
+  command(password, 'reset <email>', 'make a one-time code for setting a new password').action(
+    async (email: string, output: Output) => {
+      const reset = await operate(settings(), 'issuePasswordReset', email);
+      report(output, reset, `Password reset code (one use, 24 hours): ${reset.code}`);
+    },
+  );
+}
+
+function addBackupCommands(program: Command): void {
+  command(program, 'backup <file>', 'write the database and its secret to a new file').action(
+    async (given: string, output: Output) => {
+      const file = path.resolve(given);
+      await backUp(settings(), file);
+      report(output, { file }, `Backed up to ${file}`, 'It holds every memo. Keep it private.');
+    },
+  );
+  command(program, 'restore <file>', 'load a backup into an empty DATA_DIR or DATABASE_URL').action(
+    async (file: string, output: Output) => {
+      const createdAt = await restore(settings(), file);
+      report(output, { createdAt }, `Restored the backup of ${createdAt}.`);
+    },
+  );
+}
+
+export function buildProgram(): Command {
+  const program = new Command('ministry-records')
+    .description('Weekly attendance and care notes for church department teachers.')
+    .version(version)
+    .showHelpAfterError('(add --help for usage)')
+    .addHelpText('afterAll', SETTINGS_HELP);
+  addServerCommands(program);
+  addChurchCommands(program.command('church').description('register and manage churches'));
+  addCodeCommands(program);
+  addBackupCommands(program);
+  return program;
+}

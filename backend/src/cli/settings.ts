@@ -1,0 +1,66 @@
+import path from 'node:path';
+import * as z from 'zod';
+
+const PORT_RULE = 'must be a number from 0 to 65535.';
+
+const proxyList = z
+  .string()
+  .transform((list) => list.split(',').map((entry) => entry.trim()))
+  .refine(
+    (entries) =>
+      entries.every(
+        (entry) => z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(entry).success,
+      ),
+    "must list your proxies' IP addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8.",
+  );
+
+const environment = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z
+    .string()
+    .refine((text) => /^\d+$/.test(text) && Number(text) <= 65535, PORT_RULE)
+    .default('4000'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://USER:PASSWORD@HOST/DATABASE.')
+    .optional(),
+  SECRET: z
+    .string()
+    .min(32, 'must have at least 32 characters. `openssl rand -hex 32` makes one.')
+    .optional(),
+  TRUST_PROXY: proxyList.optional(),
+});
+
+export const SETTINGS_HELP = `
+Settings, read from the environment:
+  HOST          address to listen on (default: 127.0.0.1)
+  PORT          port to listen on (default: 4000)
+  DATA_DIR      folder of the embedded database and its secret (default: ./data)
+  DATABASE_URL  a PostgreSQL database to use in place of the embedded one
+  SECRET        signs tokens and keys PINs; required with DATABASE_URL
+  TRUST_PROXY   addresses of the proxies whose X-Forwarded-For is believed`;
+
+export interface Settings {
+  host: string;
+  port: number;
+  dataDir: string;
+  databaseUrl?: string;
+  secret?: string;
+  trustProxy?: string;
+}
+
+/** An empty variable counts as unset. */
+export function readSettings(variables: NodeJS.ProcessEnv): Settings {
+  const given = environment.parse(
+    Object.fromEntries(Object.entries(variables).filter(([, value]) => value !== '')),
+  );
+  return {
+    host: given.HOST,
+    port: Number(given.PORT),
+    dataDir: path.resolve(given.DATA_DIR),
+    databaseUrl: given.DATABASE_URL,
+    secret: given.SECRET,
+    trustProxy: given.TRUST_PROXY?.join(),
+  };
+}

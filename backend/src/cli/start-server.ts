@@ -1,0 +1,64 @@
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+import { scheduleJobs, type Job } from '../jobs/schedule';
+import { sendDueReminders } from '../jobs/reminders';
+import { buildApi, type ApiOptions } from '../routes/api';
+import { serveWeb } from '../routes/web';
+import { pruneExpired } from '../services/upkeep';
+import { plainMessage } from './plain-message';
+
+export interface ServerOptions extends Context, ApiOptions {
+  host: string;
+  /** 0 takes any free port. */
+  port: number;
+  webRoot: string;
+  extraJobs?: Job[];
+}
+
+export interface RunningServer {
+  url: string;
+  /** Finishes the requests in flight. The database stays open for its owner to close. */
+  close(): Promise<void>;
+}
+
+const DRAIN_LIMIT_MS = 20_000;
+
+async function drain(app: FastifyInstance): Promise<void> {
+  // A kept-alive connection would otherwise hold the server open after its last answer.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const limit = setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(limit);
+}
+
+function urlOf({ address, family, port }: AddressInfo): string {
+  if (address === '0.0.0.0' || address === '::') return `http://127.0.0.1:${port}`;
+  return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { db, clock, secret, host, port, webRoot, extraJobs = [], ...apiOptions } = options;
+  const context = { db, clock, secret };
+  const app = await buildApi(context, apiOptions);
+  app.log.level = 'warn';
+  await app.register(serveWeb, { root: webRoot });
+  await app.listen({ host, port });
+
+  const schedule = scheduleJobs(
+    [
+      { name: 'reminders', when: '* * * * *', run: () => sendDueReminders(context) },
+      { name: 'pruning', when: '17 * * * *', run: () => pruneExpired(context) },
+      ...extraJobs,
+    ],
+    (job, error) => app.log.error({ job: job.name, reason: plainMessage(error) }, 'job failed'),
+  );
+
+  return {
+    url: urlOf(app.server.address() as AddressInfo),
+    close: async () => {
+      await Promise.all([schedule.stop(), drain(app)]);
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { sql } from 'drizzle-orm';
+import type { Transaction } from '../database';
+import { rowsOf } from './rows';
+
+/** Rows of one table. They stay JSON text, since JavaScript would round a bigint. */
+export interface Batch {
+  table: string;
+  rows: string;
+}
+
+const BATCH_ROWS = 500;
+
+const TABLES = `
+  select relname::text as name, (
+    select string_agg(quote_ident(attname), ', ' order by attnum) from pg_attribute
+    where attrelid = pg_class.oid and attnum > 0 and not attisdropped and attgenerated = ''
+  ) as columns
+  from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace order by 1`;
+
+// Rows arrive in no useful order and are already complete, so keys and triggers wait for the end.
+const CHECKS_TO_SUSPEND = `
+  select format('alter table %s drop constraint %I', conrelid::regclass, conname) as suspend,
+    format('alter table %s add constraint %I %s',
+      conrelid::regclass, conname, pg_get_constraintdef(oid)) as resume
+  from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace
+  union all
+  select format('alter table %I disable trigger user', tablename),
+    format('alter table %I enable trigger user', tablename)
+  from pg_tables where schemaname = 'public'`;
+
+const SEQUENCE_CATCH_UPS = `
+  select format('select setval(%L, max(%I)) from %I', sequence, column_name, table_name) as command
+  from information_schema.columns,
+    pg_get_serial_sequence(format('%I.%I', table_schema, table_name), column_name) as sequence
+  where table_schema = 'public' and (is_identity = 'YES' or column_default like 'nextval(%')`;
+
+const listTables = (tx: Transaction): Promise<{ name: string; columns: string }[]> =>
+  rowsOf(tx, TABLES);
+
+/** Every row of every table, a few hundred at a time. */
+export async function* exportRows(tx: Transaction): AsyncGenerator<Batch> {
+  for (const { name } of await listTables(tx)) {
+    await tx.execute(sql`declare exported no scroll cursor for
+      select row_to_json(whole_row)::text as json from ${sql.identifier(name)} whole_row`);
+    for (;;) {
+      const rows = await rowsOf<{ json: string }>(tx, `fetch ${BATCH_ROWS} from exported`);
+      if (rows.length === 0) break;
+      yield { table: name, rows: `[${rows.map(({ json }) => json).join()}]` };
+    }
+    await tx.execute(sql`close exported`);
+  }
+}
+
+/** Fills an empty database whose schema is the one that the rows came from. */
+export async function importRows(tx: Transaction, batches: AsyncIterable<Batch>): Promise<void> {
+  const columnsOf = new Map((await listTables(tx)).map(({ name, columns }) => [name, columns]));
+  const checks = await rowsOf<{ suspend: string; resume: string }>(tx, CHECKS_TO_SUSPEND);
+  for (const { suspend } of checks) await rowsOf(tx, suspend);
+  for (const name of columnsOf.keys()) {
+    const rows = await rowsOf(tx, sql`select from ${sql.identifier(name)} limit 1`);
+    if (rows.length > 0) throw new Error('That database already holds data. Use an empty one.');
+  }
+  for await (const { table, rows } of batches) {
+    const columns = columnsOf.get(table);
+    if (columns === undefined) throw new Error(`The backup holds an unknown table, ${table}.`);
+    await tx.execute(sql`
+      insert into ${sql.identifier(table)} (${sql.raw(columns)}) overriding system value
+      select ${sql.raw(columns)}
+      from json_populate_recordset(null::public.${sql.identifier(table)}, ${rows}::json)`);
+  }
+  for (const { resume } of checks) await rowsOf(tx, resume);
+  for (const { command } of await rowsOf<{ command: string }>(tx, SEQUENCE_CATCH_UPS)) {
+    await rowsOf(tx, command);
+  }
+  for (const name of columnsOf.keys()) await tx.execute(sql`analyze ${sql.identifier(name)}`);
+}

@@ -1,0 +1,116 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { expect, onTestFinished, test } from 'vitest';
+import { createScratchDatabase, POSTGRES_URL, runSql } from '../engines';
+import { MINISTER, setUpClassroom, signUp } from './classroom';
+import type { Installation } from './command';
+import { refusal, createSandbox } from './sandbox';
+
+const sandbox = createSandbox();
+const AWKWARD_MEMO = '줄\n바꿈\r\n\ttab \u2028 \u2029 "\'; drop table users; -- \\N 🙏\nend\n';
+
+const rowLines = (file: string) =>
+  gunzipSync(fs.readFileSync(file)).toString().split('\n').slice(1);
+
+async function backUp(installation: Installation) {
+  const file = sandbox.newPath('backup');
+  await installation.json('backup', file);
+  return file;
+}
+
+async function backUpWhileWriting() {
+  const source = sandbox.install();
+  const { api, stop } = await source.start();
+  const room = await setUpClassroom(source, api, 2);
+  await api.ok('putRecord', room.memoWrite(0, AWKWARD_MEMO), room.token);
+  const briefing = { studentId: room.students[0], priority: 'urgent', body: '심방 요청' } as const;
+  const { id } = await api.ok('createBriefing', { body: briefing }, room.token);
+  await api.ok('addComment', { params: { id }, body: { body: 'first' } }, room.token);
+
+  let file: string | undefined;
+  const backingUp = backUp(source).then((written) => (file = written));
+  for (let count = 1; file === undefined; count += 1) {
+    await Promise.race([
+      backingUp,
+      api.ok('putRecord', room.memoWrite(1, `memo ${count}`), room.token),
+    ]);
+  }
+  await stop();
+
+  async function expectEverythingIn(target: Installation) {
+    expect(rowLines(await backUp(target))).toEqual(rowLines(await backingUp));
+    const restored = (await target.start()).api;
+    expect(await room.memos(restored)).toEqual([AWKWARD_MEMO, expect.stringMatching(/^memo \d+$/)]);
+    expect(await restored.status('signIn', { body: MINISTER })).toBe(200);
+    const newcomer = await signUp(restored, 'new@example.org');
+    expect(await restored.status('verifyPin', { body: { pin: room.pin } }, newcomer)).toBe(200);
+    const roster = { params: { id: room.classId, weekKey: room.weekKey } };
+    expect(await restored.status('getRoster', roster, newcomer)).toBe(403);
+    await restored.ok('addComment', { params: { id }, body: { body: 'second' } }, room.token);
+    await restored.ok('addComment', { params: { id }, body: { body: 'third' } }, room.token);
+    const { comments } = await restored.ok('getBriefing', { params: { id } }, room.token);
+    expect(comments.map(({ body }) => body)).toEqual(['first', 'second', 'third']);
+  }
+  return { source, file, expectEverythingIn };
+}
+
+test('a backup made while serving restores whole, and a damaged one not at all', async () => {
+  const { source, file, expectEverythingIn } = await backUpWhileWriting();
+  expect(fs.statSync(file).mode & 0o777).toBe(0o600);
+  expect(await source.run(['backup', file])).toEqual(refusal(/already exists/));
+  expect(await source.run(['restore', file])).toEqual(refusal(/already holds data/));
+
+  const target = sandbox.install();
+  const whole = fs.readFileSync(file);
+  const text = gunzipSync(whole).toString();
+  for (const [contents, message] of [
+    [Buffer.from('not a backup'), /not a readable backup/],
+    [whole.subarray(0, -20), /not a readable backup/],
+    [gzipSync('something else\n'), /not a backup/],
+    [gzipSync(text.replace(/end\n$/, '')), /not a complete backup/],
+    [gzipSync(text.replace(/"migrations":\d+/, '"migrations":999')), /newer release/],
+  ] as const) {
+    const damaged = sandbox.newPath('damaged');
+    fs.writeFileSync(damaged, contents);
+    expect(await target.run(['restore', damaged])).toEqual(refusal(message));
+  }
+
+  await target.json('restore', file);
+  await expectEverythingIn(target);
+});
+
+test.skipIf(!POSTGRES_URL)(
+  'a backup moves a church to PostgreSQL, under an ordinary owner',
+  async () => {
+    const { source, file, expectEverythingIn } = await backUpWhileWriting();
+    const { name, url, drop } = await createScratchDatabase();
+    onTestFinished(async () => {
+      await drop();
+      await runSql(POSTGRES_URL, `drop role ${name}`);
+    });
+    await runSql(
+      url,
+      `create role ${name} login createrole password 'test'; alter database ${name} owner to ${name}`,
+    );
+    // From PostgreSQL 16, CREATEROLE gives no power over a role that another user made.
+    await runSql(
+      url,
+      `do $$ begin
+    if current_setting('server_version_num')::int >= 160000 then grant ministry_app to ${name}; end if;
+  exception when undefined_object then null; end $$`,
+    );
+
+    const target = sandbox.install({
+      DATABASE_URL: Object.assign(new URL(url), { username: name, password: 'test' }).href,
+      SECRET: fs.readFileSync(path.join(source.variables.DATA_DIR, 'secret'), 'utf8').trim(),
+    });
+    expect(await target.run(['restore', file], { SECRET: 'x'.repeat(32) })).toEqual(
+      refusal(/differs/),
+    );
+    await target.json('restore', file);
+    expect(await target.run(['restore', file])).toEqual(refusal(/already holds data/));
+    await expectEverythingIn(target);
+    expect(fs.existsSync(target.variables.DATA_DIR)).toBe(false);
+  },
+);

@@ -1,0 +1,41 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { DIST } from './dist';
+import { exportApp, filesIn } from './processes';
+
+const WEB_KILOBYTES = 900;
+const PHONE_KILOBYTES = 7000;
+
+function holdToBudget(what: string, folder: string, ending: string, budget: number): void {
+  const files = filesIn(folder).filter((file) => file.endsWith(ending));
+  if (files.length === 0) throw new Error(`There is no ${ending} file in ${folder}.`);
+  const size = Math.ceil(files.reduce((bytes, file) => bytes + fs.statSync(file).size, 0) / 1000);
+  console.log(`${what}: ${size} KB of at most ${budget} KB`);
+  if (size > budget) throw new Error(`${what} is over its budget.`);
+}
+
+export function checkWebSize(): void {
+  holdToBudget('Gzipped web JavaScript', path.join(DIST, 'web'), '.js.gz', WEB_KILOBYTES);
+}
+
+/** These exports also catch imports that only the web accepts. */
+export async function checkPhoneBundles(): Promise<void> {
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'ministry-phone-'));
+  const platforms = ['ios', 'android'];
+  const targets = platforms.flatMap((platform) => ['--platform', platform]);
+  try {
+    if (process.platform === 'linux' && process.arch !== 'x64') {
+      await exportApp(folder, ...targets, '--no-bytecode');
+      console.log("Skipped the bytecode budget: Hermes's compiler does not run on Arm Linux.");
+      return;
+    }
+    await exportApp(folder, ...targets);
+    for (const platform of platforms) {
+      const bundles = path.join(folder, '_expo/static/js', platform);
+      holdToBudget(`Bytecode for ${platform}`, bundles, '.hbc', PHONE_KILOBYTES);
+    }
+  } finally {
+    fs.rmSync(folder, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,54 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { build } from 'esbuild';
+import manifest from '../package.json';
+import { ROOT } from './processes';
+
+// The CommonJS packages in the bundle need `require` for Node's own modules.
+const BANNER = `#!/usr/bin/env node
+import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);`;
+
+/** The licences of the bundled packages, which ask to travel with their code. */
+function noticesFor(inputs: string[]): string {
+  const folders = inputs.flatMap(
+    (file) => /^.*node_modules\/(@[^/]+\/)?[^/]+/.exec(file)?.[0] ?? [],
+  );
+  return [...new Set(folders)]
+    .sort()
+    .map((folder) => {
+      const read = (name: string): string => fs.readFileSync(path.join(ROOT, folder, name), 'utf8');
+      const { name, version, license } = JSON.parse(read('package.json')) as Record<string, string>;
+      const texts = fs
+        .readdirSync(path.join(ROOT, folder))
+        .filter((file) => /^licen[cs]e/i.test(file));
+      return [`== ${name} ${version} (${license})`, ...texts.map(read)].join('\n\n');
+    })
+    .join('\n\n');
+}
+
+/** Writes the command and its migrations into a folder, and gives the command's path. */
+export async function bundleServer(dist: string): Promise<string> {
+  const outfile = path.join(dist, 'bin/ministry-records.js');
+  const { metafile } = await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['backend/src/cli/main.ts'],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(manifest.dependencies),
+    banner: { js: BANNER },
+    metafile: true,
+  });
+  fs.chmodSync(outfile, 0o755);
+  fs.writeFileSync(path.join(dist, 'NOTICES.txt'), noticesFor(Object.keys(metafile.inputs)));
+  const migrations = path.join(dist, 'migrations');
+  fs.rmSync(migrations, { recursive: true, force: true });
+  fs.cpSync(path.join(ROOT, 'backend/migrations'), migrations, {
+    recursive: true,
+    filter: (file) => !file.endsWith('_snapshot.json'),
+  });
+  return outfile;
+}
