@@ -4,6 +4,7 @@ import type * as z from 'zod';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { churches, departments, invites, passwordResets, users } from '../db/tables';
+import { refusalFor } from './failures';
 import { found, Refusal } from './refusal';
 import { keyedHash, randomCode } from './secrets';
 import { DAY, timeOf } from './time';
@@ -46,16 +47,13 @@ async function knownTimeZone(tx: Transaction, typed: string): Promise<string> {
   const unknown = mistake(`Unknown time zone "${name}". Use a name such as Asia/Seoul.`);
   if (!/^(utc|[a-z]+\/[\w/+-]+)$/i.test(name)) throw unknown;
   try {
-    new Intl.DateTimeFormat('en', { timeZone: name }).format(0);
-  } catch {
-    throw unknown;
+    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions();
+    await tx.execute(sql`select now() at time zone ${name}`);
+    // Intl mends the case, but it also swaps some names for older ones.
+    return timeZone.toLowerCase() === name.toLowerCase() ? timeZone : name;
+  } catch (error) {
+    throw refusalFor(error).code === 'unavailable' ? error : unknown;
   }
-  const [zone] = await tx
-    .select({ name: sql<string>`name` })
-    .from(sql`pg_timezone_names`)
-    .where(sql`lower(name) = ${name.toLowerCase()}`);
-  if (!zone) throw unknown;
-  return zone.name;
 }
 
 async function storeInvite(

@@ -1,0 +1,217 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { decodeJwt } from 'jose';
+import { describe, expect, test } from 'vitest';
+import { attempts, refreshTokens, signIns, users } from '../../src/db/tables';
+import { issuePasswordReset } from '../../src/services/operator';
+import { pruneExpired } from '../../src/services/upkeep';
+import { countOf, DAY, first, MINUTE, onEachEngine, times } from '../support/server';
+
+onEachEngine((server) => {
+  const visitor = server.client();
+  const password = 'correct horse';
+  const holding = ({ accessToken }: { accessToken: string }) =>
+    server.client({ authorization: `Bearer ${accessToken}` });
+  const trySignIn = (email: string, typed = password) =>
+    visitor.outcome('signIn', { body: { email, password: typed } });
+  const refresh = ({ refreshToken }: { refreshToken: string }) =>
+    visitor.ok('refresh', { body: { refreshToken } });
+  const tryRefresh = ({ refreshToken }: { refreshToken: string }) =>
+    visitor.outcome('refresh', { body: { refreshToken } });
+
+  async function register(typed = password) {
+    const email = `${randomUUID()}@example.org`;
+    const body = { email, password: typed, displayName: ' 박지영 '.normalize('NFD') };
+    return { email, ...(await visitor.ok('register', { body })) };
+  }
+
+  describe('an account', () => {
+    test('is named by its email, whatever the case and spaces', async () => {
+      const account = await register();
+      const shouted = `  ${account.email.toUpperCase()} `;
+      expect(await trySignIn(shouted)).toBe('ok');
+      const again = { email: shouted, password, displayName: 'Another' };
+      expect(await visitor.outcome('register', { body: again })).toBe('email_taken');
+      expect(await holding(account).ok('getMe')).toMatchObject({
+        id: decodeJwt(account.accessToken).sub,
+        email: account.email,
+        displayName: '박지영',
+        memberships: [],
+      });
+    });
+
+    test('keeps its password as argon2id, and takes it in either Unicode form', async () => {
+      const { email } = await register('주일학교비밀번호');
+      expect(await trySignIn(email, '주일학교비밀번호'.normalize('NFD'))).toBe('ok');
+      const rows = await server.context.db.asOwner((tx) =>
+        tx.select().from(users).where(eq(users.email, email)),
+      );
+      expect(first(rows).passwordHash).toMatch(/^\$argon2id\$/);
+    });
+
+    test.each([
+      [7, 'invalid_input'],
+      [8, 'ok'],
+      [128, 'ok'],
+      [129, 'invalid_input'],
+    ])('with a password of %i characters is answered %s', async (length, outcome) => {
+      const body = {
+        email: `${length}@example.org`,
+        password: '🙏'.repeat(length),
+        displayName: 'A',
+      };
+      expect(await visitor.outcome('register', { body })).toBe(outcome);
+    });
+
+    test('keeps its settings on the server', async () => {
+      const client = holding(await register());
+      const body = { displayName: '지영', locale: 'en', remindersOn: false } as const;
+      await client.ok('updateMe', { body });
+      expect(await client.ok('updateMe', { body: {} })).toMatchObject(body);
+    });
+  });
+
+  describe('wrong passwords', () => {
+    test('get the same answers with or without an account, up to the lock', async () => {
+      const answersFor = async (email: string) => {
+        const answers = [];
+        for (let guess = 0; guess < 10; guess += 1) {
+          answers.push((await visitor.send('signIn', { body: { email, password: 'no' } })).answer);
+        }
+        return answers;
+      };
+      const { email } = await register();
+      const answers = await answersFor(email);
+      expect(await answersFor('nobody@example.org')).toEqual(answers);
+      expect(answers[8].code).toBe('wrong_credentials');
+      expect(answers[9]).toMatchObject({
+        code: 'too_many_requests',
+        lockedUntil: server.time(10 * MINUTE),
+      });
+
+      expect(await trySignIn(email)).toBe('too_many_requests');
+      server.now += 10 * MINUTE;
+      expect(await trySignIn(email)).toBe('ok');
+    });
+
+    test('are stopped by the lock when sent all at once, while right ones all pass', async () => {
+      const { email } = await register();
+      expect(countOf(await times(15, () => trySignIn(email)))).toEqual({ ok: 15 });
+      expect(countOf(await times(30, () => trySignIn(email, 'no')))).toEqual({
+        wrong_credentials: 9,
+        too_many_requests: 21,
+      });
+    });
+  });
+
+  describe('a password reset', () => {
+    const tryReset = (email: string, code: string) =>
+      visitor.outcome('resetPassword', { body: { email, code, password: 'a new password' } });
+
+    test('works once, as typed, and ends every sign-in at once', async () => {
+      const phone = await register();
+      const { email } = phone;
+      const tablet = await visitor.ok('signIn', { body: { email, password } });
+      await holding(phone).ok('getMe');
+
+      const { code } = await issuePasswordReset(server.context, email.toUpperCase());
+      expect(await tryReset(email, ` ${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase())).toBe(
+        'ok',
+      );
+      expect(await tryReset(email, code)).toBe('reset_code_invalid');
+      for (const tokens of [phone, tablet]) {
+        expect(await tryRefresh(tokens)).toBe('refresh_refused');
+        expect(await holding(tokens).outcome('getMe')).toBe('unauthenticated');
+        expect(await holding(tokens).outcome('listBriefings', { query: {} })).toBe(
+          'unauthenticated',
+        );
+      }
+      expect(await trySignIn(email)).toBe('wrong_credentials');
+      const renewed = await visitor.ok('signIn', { body: { email, password: 'a new password' } });
+      await holding(await refresh(renewed)).ok('getMe');
+    });
+
+    test("is refused with another account's code, a replaced code or one a day old", async () => {
+      const [{ email }, other] = [await register(), await register()];
+      const replaced = await issuePasswordReset(server.context, email);
+      const { code } = await issuePasswordReset(server.context, email);
+      expect(await tryReset(other.email, code)).toBe('reset_code_invalid');
+      expect(await tryReset(email, replaced.code)).toBe('reset_code_invalid');
+      server.now += DAY;
+      expect(await tryReset(email, code)).toBe('reset_code_invalid');
+    });
+
+    test('locks after ten wrong codes', async () => {
+      const { email } = await register();
+      const { code } = await issuePasswordReset(server.context, email);
+      await times(10, () => tryReset(email, '00000000'));
+      expect(await tryReset(email, code)).toBe('too_many_requests');
+    });
+  });
+
+  describe('tokens', () => {
+    test('give access for 15 minutes', async () => {
+      const tokens = await register();
+      expect(decodeJwt(tokens.accessToken).exp).toBe((server.now + 15 * MINUTE) / 1000);
+      server.now += 15 * MINUTE - 1;
+      expect(await holding(tokens).outcome('getMe')).toBe('ok');
+      server.now += 1;
+      expect(await holding(tokens).outcome('getMe')).toBe('unauthenticated');
+      expect(await holding(await refresh(tokens)).outcome('getMe')).toBe('ok');
+    });
+
+    test('survive any number of lost replies to a refresh', async () => {
+      const original = await register();
+      await times(3, () => refresh(original));
+      const received = await refresh(original);
+      expect(received.refreshToken).not.toBe(original.refreshToken);
+      await refresh(received);
+      expect(await tryRefresh(await refresh(received))).toBe('ok');
+    });
+
+    test.each(['its parent', 'its sibling'])(
+      'end their chain, and no other, when one is used and then %s',
+      async (reused) => {
+        const parent = await register();
+        const elsewhere = await visitor.ok('signIn', { body: { email: parent.email, password } });
+        const sibling = await refresh(parent);
+        const newest = await refresh(await refresh(parent));
+        expect(await tryRefresh(reused === 'its parent' ? parent : sibling)).toBe(
+          'refresh_refused',
+        );
+        expect(await tryRefresh(newest)).toBe('refresh_refused');
+        expect(await tryRefresh(elsewhere)).toBe('ok');
+      },
+    );
+
+    test('can be refreshed for 90 days from their last use', async () => {
+      const tokens = await register();
+      server.now += 89 * DAY;
+      await refresh(tokens);
+      server.now += 89 * DAY;
+      await pruneExpired(server.context);
+      const latest = await refresh(tokens);
+      server.now += 90 * DAY;
+      expect(await tryRefresh(latest)).toBe('refresh_refused');
+    });
+
+    test('are not stored, and end on signing out', async () => {
+      const tokens = await register();
+      const successor = await refresh(tokens);
+      const stored = await server.context.db.asOwner((tx) => tx.select().from(refreshTokens));
+      expect(JSON.stringify(stored)).not.toContain(tokens.refreshToken);
+
+      await times(2, () => visitor.ok('signOut', { body: { refreshToken: tokens.refreshToken } }));
+      expect(await tryRefresh(successor)).toBe('refresh_refused');
+    });
+
+    test('are pruned once expired, as are old failures', async () => {
+      await trySignIn((await register()).email, 'no');
+      server.now += 1000 * DAY;
+      await pruneExpired(server.context);
+      for (const table of [attempts, refreshTokens, signIns]) {
+        expect(await server.context.db.asOwner(async (tx) => tx.$count(table))).toBe(0);
+      }
+    });
+  });
+});
