@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
+import { holdBrowserExits } from '@/lib/browser-exits';
 import { goBack } from '@/lib/navigation';
 import { confirmDestructive } from '@/stores/dialog';
 
@@ -17,15 +18,14 @@ export function useLeaveGuard(hasUnsaved: boolean): (navigate?: () => void) => v
     const mayLeave =
       isSaved.current ||
       (await confirmDestructive(t('forms.leaveTitle'), t('forms.leaveHint'), t('forms.leave')));
-    if (mayLeave) navigation.dispatch(data.action);
+    // An action meant for an outer stack is dropped there if it names this screen as its source.
+    if (mayLeave) navigation.dispatch({ source: undefined, ...data.action });
   });
 
   useEffect(() => {
     if (!hasUnsaved || Platform.OS !== 'web') return;
-    const askFirst = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', askFirst);
-    return () => window.removeEventListener('beforeunload', askFirst);
-  }, [hasUnsaved]);
+    return holdBrowserExits(navigation.isFocused, goBack);
+  }, [hasUnsaved, navigation]);
 
   return (navigate = goBack) => {
     isSaved.current = true;
