@@ -4,10 +4,12 @@ import { useEffect, type ReactElement } from 'react';
 import { AppProviders } from '@/components/navigation/app-providers';
 import { useStanding } from '@/hooks/account';
 import { useLaunch } from '@/hooks/launch';
+import { watchBrowserExits } from '@/lib/browser-exits';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
 
 void SplashScreen.preventAutoHideAsync();
+watchBrowserExits();
 
 /** A link to a screen whose guard is shut lands on the first open one, so no step can be skipped. */
 function GuardedScreens(): ReactElement {
