@@ -127,7 +127,10 @@ begin
       changed := true;
     end if;
 
-    if writer <> (stored.memo_by || stored.memo_device) and lost.memo not in ('', r.memo) then
+    -- A phone knew its own memo when it wrote over it, but not one that reaches us only now.
+    if (stamp is null or writer <> (stored.memo_by || stored.memo_device))
+      and lost.memo not in ('', r.memo)
+    then
       insert into replaced_memos (student_id, week_key, department_id, memo, author_id, written_at)
       select student, week, r.department_id, lost.memo, lost.author_id, lost.written_at
       where not exists (

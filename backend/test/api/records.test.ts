@@ -150,7 +150,6 @@ onEachEngine((server) => {
       const { teacher, minister, studentId } = await newClassroom(server);
       await teacher.write(studentId, { memo: 'draft', updatedAt: minutesAgo(9) });
       await teacher.write(studentId, { memo: 'fuller', updatedAt: minutesAgo(7) });
-      await teacher.write(studentId, { memo: 'delayed', updatedAt: minutesAgo(8) });
       await minister.write(studentId, {
         memo: 'same',
         updatedAt: minutesAgo(6),
@@ -159,6 +158,13 @@ onEachEngine((server) => {
       await teacher.write(studentId, { memo: 'same', updatedAt: minutesAgo(4) });
       const last = await minister.write(studentId, { memo: '', updatedAt: minutesAgo(5) });
       expect(last).toMatchObject({ memo: 'same', replacedMemos: [] });
+    });
+
+    test('is kept when it is retried after a later memo from the same phone', async () => {
+      const { teacher, studentId } = await newClassroom(server);
+      await teacher.write(studentId, { memo: 'written afresh' });
+      const retried = await teacher.write(studentId, { memo: 'refused', updatedAt: minutesAgo(8) });
+      expect([retried.memo, replaced(retried)]).toEqual(['written afresh', ['refused']]);
     });
 
     test('stays on the timeline under an emptied memo, with the name of an author who has left', async () => {
