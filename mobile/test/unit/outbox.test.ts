@@ -1,0 +1,129 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { launchWork, memo, place } from './support/fixtures';
+import { MemoryDisk, settle } from './support/memory-storage';
+
+async function withRefused(disk: MemoryDisk, write = memo('a', 'refused', 1)) {
+  const work = await launchWork(disk);
+  await work.outbox.add(write);
+  for (const entry of work.outbox.sendable()) await work.outbox.refuse(entry, 'read_only');
+  return work;
+}
+
+test('keeps only the newest unsent edit of a field, at the end of the line', async () => {
+  const disk = new MemoryDisk();
+  const { outbox, waiting } = await launchWork(disk);
+  for (const write of [memo('a', 'old'), memo('b', 'other'), memo('a', 'new', 1)]) {
+    await outbox.add(write);
+  }
+  expect(waiting()).toEqual(['other', 'new']);
+  expect(disk.keys()).toHaveLength(2);
+});
+
+test('a write that may be on its way stays ahead of the edit that follows it', async () => {
+  const { outbox, waiting } = await launchWork(new MemoryDisk());
+  await outbox.add(memo('a', 'sent'));
+  outbox.takeNext();
+  await outbox.add(memo('a', 'newer', 1));
+  expect(waiting()).toEqual(['sent', 'newer']);
+  expect(outbox.waitingFor(place('a'), 'memo')?.write.value).toBe('newer');
+});
+
+test('an edit that the disk refuses leaves the earlier one there, and is stored later', async () => {
+  const disk = new MemoryDisk();
+  const { outbox } = await launchWork(disk);
+  await outbox.add(memo('a', 'old'));
+  disk.failing.add('write');
+  expect(await outbox.add(memo('a', 'new', 1))).toBe(false);
+  expect((await launchWork(disk)).waiting()).toEqual(['old']);
+
+  disk.failing.clear();
+  await outbox.storeWhatFailed();
+  expect((await launchWork(disk)).waiting()).toEqual(['new']);
+});
+
+test('a removal that failed is made up for by the next', async () => {
+  const disk = new MemoryDisk();
+  const { outbox } = await launchWork(disk);
+  await outbox.add(memo('a', 'old'));
+  disk.failing.add('remove');
+  await outbox.add(memo('a', 'new', 1));
+  await settle();
+  disk.failing.clear();
+  await outbox.removeAll();
+  expect(disk.keys()).toEqual([]);
+  expect(outbox.bytes).toBe(0);
+});
+
+test('a refusal survives a restart with its reason', async () => {
+  const disk = new MemoryDisk();
+  await withRefused(disk);
+  const { outbox, waiting } = await launchWork(disk);
+  expect(waiting()).toEqual([]);
+  expect(outbox.refusals()).toMatchObject([{ refusal: 'read_only', write: { value: 'refused' } }]);
+});
+
+test('retrying an old refusal sends it without hiding or dropping a newer edit', async () => {
+  const { outbox, waiting } = await withRefused(new MemoryDisk());
+  await outbox.add(memo('a', 'newer', 2));
+  for (const entry of outbox.refusals()) await outbox.retry(entry);
+  expect(waiting()).toEqual(['newer', 'refused']);
+  expect(outbox.waitingFor(place('a'), 'memo')?.write.value).toBe('newer');
+});
+
+test('the writes of a lost department are hidden and held', async () => {
+  const { outbox, waiting } = await withRefused(new MemoryDisk());
+  await outbox.add(memo('b', 'held'));
+  outbox.setDepartments(['another']);
+  expect([waiting(), outbox.refusals(), outbox.takeNext()]).toEqual([[], [], undefined]);
+  outbox.setDepartments(['primary']);
+  expect(waiting()).toEqual(['held']);
+  expect(outbox.refusals()).toHaveLength(1);
+});
+
+test('a damaged entry is left in place and blocks nothing, but an unreadable disk is an error', async () => {
+  const disk = new MemoryDisk();
+  disk.values.set('outbox:hana:damaged', '{"id":');
+  await (await launchWork(disk)).outbox.add(memo('a', 'fine'));
+  expect((await launchWork(disk)).waiting()).toEqual(['fine']);
+  expect(disk.keys()).toContain('outbox:hana:damaged');
+  disk.failing.add('read');
+  await expect(launchWork(disk)).rejects.toThrow();
+});
+
+test('whatever fails, each field ends on its last stored edit or a later one, in order', async () => {
+  const step = fc.record({
+    action: fc.constantFrom('edit', 'edit', 'edit', 'attempt', 'deliver', 'restart'),
+    student: fc.constantFrom('a', 'b', 'c'),
+    failing: fc.subarray(['write', 'remove'] as const),
+  });
+  const property = fc.asyncProperty(fc.array(step, { size: 'medium' }), async (steps) => {
+    const disk = new MemoryDisk();
+    let { outbox } = await launchWork(disk);
+    const promised = new Map<string, number>();
+    const delivered = new Map<string, number>();
+    async function deliver() {
+      const entry = outbox.takeNext();
+      if (!entry) return false;
+      const { studentId, value } = entry.write;
+      delivered.set(studentId, Math.max(delivered.get(studentId) ?? 0, Number(value)));
+      await outbox.remove(entry);
+      return true;
+    }
+
+    for (const [index, { action, student, failing }] of steps.entries()) {
+      disk.failing = new Set(failing);
+      if (action === 'attempt') outbox.takeNext();
+      else if (action === 'deliver') await deliver();
+      else if (action === 'restart') ({ outbox } = await launchWork(disk));
+      else if (await outbox.add(memo(student, String(index), index))) promised.set(student, index);
+      const line = [...outbox.sendable()].map(({ write }) => Number(write.value));
+      expect(line).toEqual([...line].sort((a, b) => a - b));
+    }
+    while (await deliver());
+    for (const [student, index] of promised) {
+      expect(delivered.get(student)).toBeGreaterThanOrEqual(index);
+    }
+  });
+  await fc.assert(property, { seed: 20270110, numRuns: 300 });
+});
