@@ -82,7 +82,7 @@ test('a minister creates, renames, staffs, archives and restores a class', async
   await listRow(page, 'Add class').click();
   await loseSignal(page);
   await giveName(page, 'Class name', ' 온유반 '.normalize('NFD'));
-  await expect(shown(page, 'Needs connection')).toBeVisible();
+  await expect(shown(page, /^Needs connection\. This is not sent by itself/)).toBeVisible();
   await regainSignal(page);
   await button(page, 'Save').click();
   await expect(heading(page, '온유반')).toBeVisible();

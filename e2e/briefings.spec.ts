@@ -12,7 +12,7 @@ import {
 } from './support/phone';
 import { continueRecording, rosterOf, row, strip } from './support/records';
 import { answer, back, listRow, openTab, unreadDot } from './support/screens';
-import { THIS_WEEK } from './support/server';
+import { MINUTE, THIS_WEEK } from './support/server';
 import { field, loseNextReply } from './support/sign-up';
 import { expect, test } from './support/test';
 
@@ -85,7 +85,7 @@ test('check 7: a reply to an urgent briefing reaches the teacher’s Home, unrea
   await expect(shown(colleague, 'No access')).toBeVisible();
 });
 
-test('a briefing keeps its text through refusals, no signal and a lost reply, and arrives once', async ({
+test('a briefing keeps its text through refusals, Back, a move, no signal and a lost reply, and arrives once', async ({
   page,
   server,
 }) => {
@@ -101,6 +101,16 @@ test('a briefing keeps its text through refusals, no signal and a lost reply, an
   await answer(page, 'Cancel');
   await page.goBack();
   await answer(page, 'Cancel');
+  const minister = await server.as(MINISTER);
+  const { id } = (await rosterOf(server, '소망반')).students[0];
+  await minister.call('updateStudent', {
+    params: { id },
+    body: { classId: (await rosterOf(server)).classId },
+  });
+  const noticesMove = page.waitForResponse(`**/api/students/${id}`);
+  await page.clock.setSystemTime(Date.now() + MINUTE);
+  await comeToForeground(page);
+  await noticesMove;
   await loseSignal(page);
   await button(page, 'Send').click();
   await expect(page.getByRole('alert').filter({ hasText: 'Needs connection' })).toBeVisible();

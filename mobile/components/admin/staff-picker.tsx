@@ -22,7 +22,8 @@ function StaffPicker({ linked, duty }: ClassPageProps & { duty: Duty }): ReactEl
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const assigned = linked[duty];
   const isTicked = (userId: string): boolean => ticks[userId] ?? assigned.includes(userId);
-  const touched = Object.keys(ticks);
+  const members = items?.filter(({ status }) => status === 'active');
+  const touched = members?.map(({ userId }) => userId).filter((id) => id in ticks) ?? [];
   const leave = useLeaveGuard(touched.some((id) => isTicked(id) !== assigned.includes(id)));
 
   function save(): void {
@@ -38,7 +39,7 @@ function StaffPicker({ linked, duty }: ClassPageProps & { duty: Duty }): ReactEl
     >
       <PagedList
         query={query}
-        items={items?.filter(({ status }) => status === 'active')}
+        items={members}
         grouped={false}
         header={<Text tone="quiet">{t('admin.staff.hint')}</Text>}
         keyOf={({ id }) => id}

@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints, LIMITS, type Named } from '@ministry-records/core';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SubmitBar } from '@/components/forms/submit-bar';
 import { Choice } from '@/components/ui/choice';
+import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { FormField } from '@/components/ui/text-field';
 import { useSendBriefing } from '@/hooks/briefings';
 import { useLeaveGuard } from '@/hooks/leave-guard';
@@ -40,30 +42,33 @@ export function ComposeForm({ student }: { student: Named }): ReactElement {
       footer={<SubmitBar label={t('briefings.compose.send')} change={send} onPress={submit} />}
     >
       <ScrollBody>
+        <View
+          role="radiogroup"
+          aria-label={t('briefings.priority.label')}
+          className="flex-row flex-wrap gap-2"
+        >
+          {briefingForm.shape.priority.options.map((priority) => (
+            <View key={priority} className="min-w-[8rem] flex-1">
+              <Choice
+                title={t(`briefings.priority.${priority}`)}
+                checked={priority === chosen}
+                disabled={send.isPending}
+                onPress={() => choose(priority)}
+              />
+            </View>
+          ))}
+        </View>
         <FormField
           control={control}
           name="body"
           label={t('briefings.compose.body')}
-          hint={t('briefings.compose.audience')}
           limit={LIMITS.briefing}
           multiline
           className="h-44"
           readOnly={send.isPending}
         />
-        <View role="radiogroup" aria-label={t('briefings.priority.label')} className="gap-2">
-          {briefingForm.shape.priority.options.map((priority) => (
-            <Choice
-              key={priority}
-              title={t(`briefings.priority.${priority}`)}
-              checked={priority === chosen}
-              disabled={send.isPending}
-              onPress={() => choose(priority)}
-            />
-          ))}
-        </View>
-        <Text variant="small" tone="quiet">
-          {t('briefings.compose.noPush')}
-        </Text>
+        <Notice icon={BellOff} text={t('briefings.compose.noPush')} />
+        <Notice icon={Lock} text={t('briefings.compose.audience')} />
       </ScrollBody>
     </Screen>
   );

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
+import { FailureNotice } from '@/components/ui/notice';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -16,6 +16,7 @@ import { useSetBriefingStatus, type Thread } from '@/hooks/briefings';
 import { useDateWords } from '@/hooks/dates';
 import { toastFailure } from '@/hooks/messages';
 import { openStudent } from '@/lib/navigation';
+import { failureCode } from '@/services/api/api-error';
 import { Byline } from './byline';
 import { CommentBox } from './comment-box';
 
@@ -47,13 +48,16 @@ function StatusButton({ thread }: { thread: Thread }): ReactElement {
 
 interface ThreadPageProps {
   thread: Thread;
+  /** Why the last refresh failed, if it did. */
+  error: unknown;
   onRefresh: () => unknown;
 }
 
-export function ThreadPage({ thread, onRefresh }: ThreadPageProps): ReactElement {
+export function ThreadPage({ thread, error, onRefresh }: ThreadPageProps): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const { role } = useMembership();
+  const isClosed = thread.status === 'closed';
   const scroll = useRef<ScrollView>(null);
   // The newest comment is what the reader came for when it is unread, or is her own.
   const followsEnd = useRef(false);
@@ -93,14 +97,13 @@ export function ThreadPage({ thread, onRefresh }: ThreadPageProps): ReactElement
         {thread.comments.map((comment) => (
           <Comment key={comment.id} comment={comment} />
         ))}
-        {thread.comments.length === 0 && (
-          <Text tone="quiet" className="py-3 text-center">
-            {t('briefings.thread.noComments')}
+        {(isClosed || thread.comments.length === 0) && (
+          <Text tone="quiet" className="p-3 text-center">
+            {t(isClosed ? 'briefings.thread.closedHint' : 'briefings.thread.noComments')}
           </Text>
         )}
-        {thread.status === 'closed' && (
-          <Notice icon={CircleCheck} text={t('briefings.thread.closedHint')} />
-        )}
+        {/* The comment box already says when there is no connection. */}
+        {failureCode(error) !== 'offline' && <FailureNotice error={error} />}
         {role === 'minister' && <StatusButton thread={thread} />}
       </ScrollView>
     </Screen>

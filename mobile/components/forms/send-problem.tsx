@@ -10,8 +10,8 @@ export function SendProblem({ error }: { error: unknown }): ReactElement {
   const { t } = useTranslation();
   const online = useConnection((connection) => connection.online);
   const code = error ? failureCode(error) : undefined;
-  if (!online)
-    return <Notice tone={error ? 'danger' : 'absent'} icon={WifiOff} text={t('errors.offline')} />;
+  if (!online && error) return <Notice tone="danger" icon={WifiOff} text={t('forms.notQueued')} />;
+  if (!online) return <Notice tone="absent" icon={WifiOff} text={t('errors.offline')} />;
   if (code === 'offline') return <Notice tone="danger" text={t('forms.unconfirmed')} />;
   if (code === 'id_taken') return <Notice tone="danger" text={t('forms.earlierArrived')} />;
   return <FailureNotice error={error} />;

@@ -28,8 +28,8 @@ export function LatestNotifications(): ReactElement | null {
       )}
       {query.error && (
         <ListRow
-          title={t('common.retry')}
-          detail={failureMessage(query.error)}
+          title={failureMessage(query.error)}
+          detail={t('common.retry')}
           onPress={query.refetch}
         />
       )}

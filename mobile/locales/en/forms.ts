@@ -2,6 +2,7 @@ export const forms = {
   leaveTitle: 'Leave without saving?',
   leaveHint: 'What you entered here will be lost.',
   leave: 'Discard and leave',
+  notQueued: 'Needs connection. This is not sent by itself, so try again once connected.',
   unconfirmed: 'This may not have arrived. Please try again; it will not be doubled.',
   earlierArrived:
     'Your earlier try arrived after all, without these edits. Try again only if you want this one as well.',

@@ -4,6 +4,7 @@ export const forms: typeof en.forms = {
   leaveTitle: '저장하지 않고 나갈까요?',
   leaveHint: '여기에 입력한 내용이 사라져요.',
   leave: '지우고 나가기',
+  notQueued: '인터넷 연결이 필요해요. 자동으로 보내지지 않으니, 연결되면 다시 눌러 주세요.',
   unconfirmed: '전달되지 않았을 수 있어요. 다시 눌러 주세요. 두 번 등록되지는 않아요.',
   earlierArrived:
     '고치기 전 내용이 이미 전달됐어요. 지금 내용도 따로 보내려면 한 번 더 눌러 주세요.',

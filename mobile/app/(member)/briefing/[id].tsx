@@ -11,5 +11,5 @@ export default function BriefingThreadScreen(): ReactElement {
   const thread = useThread(useLocalSearchParams<{ id: string }>().id);
   if (!thread.data || isRefusal(thread.error))
     return <LoadingScreen title={t('briefings.thread.title')} query={thread} />;
-  return <ThreadPage thread={thread.data} onRefresh={thread.refetch} />;
+  return <ThreadPage thread={thread.data} error={thread.error} onRefresh={thread.refetch} />;
 }
