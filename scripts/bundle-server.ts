@@ -42,6 +42,8 @@ export async function bundleServer(dist: string): Promise<string> {
     banner: { js: BANNER },
     metafile: true,
   });
+  // It is a module wherever the folder is put.
+  fs.writeFileSync(path.join(dist, 'bin/package.json'), '{ "type": "module" }\n');
   fs.chmodSync(outfile, 0o755);
   fs.writeFileSync(path.join(dist, 'NOTICES.txt'), noticesFor(Object.keys(metafile.inputs)));
   const migrations = path.join(dist, 'migrations');

@@ -12,7 +12,6 @@ export function createSandbox() {
   let script = '';
   let count = 0;
   beforeAll(async () => {
-    fs.writeFileSync(path.join(root, 'package.json'), '{"type": "module"}');
     fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(root, 'node_modules'), 'junction');
     script = await bundleServer(path.join(root, 'dist'));
   });
@@ -20,7 +19,6 @@ export function createSandbox() {
 
   const newPath = (name: string) => path.join(root, `${name}-${(count += 1)}`);
   return {
-    root,
     newPath,
     /** With a data folder of its own. Its processes end with the test. */
     install(variables: Variables = {}) {
