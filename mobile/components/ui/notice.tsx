@@ -13,9 +13,10 @@ interface NoticeProps {
   text: string;
   tone?: keyof typeof GROUNDS;
   icon?: LucideIcon;
+  capped?: boolean;
 }
 
-export function Notice({ text, tone = 'action', icon }: NoticeProps): ReactElement {
+export function Notice({ text, tone = 'action', icon, capped }: NoticeProps): ReactElement {
   const isAlert = tone === 'danger';
   return (
     <View
@@ -24,7 +25,7 @@ export function Notice({ text, tone = 'action', icon }: NoticeProps): ReactEleme
       className={`flex-row items-center gap-2.5 rounded-input p-3 ${GROUNDS[tone]}`}
     >
       <Icon as={icon ?? (isAlert ? CircleAlert : Info)} tone={tone} size={20} />
-      <Text variant="small" className="flex-1">
+      <Text variant="small" capped={capped} className="flex-1">
         {text}
       </Text>
     </View>
