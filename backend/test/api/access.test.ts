@@ -1,5 +1,5 @@
 import { endpoints, type EndpointName } from '@ministry-records/core';
-import { expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { newDepartment, newPerson } from '../support/people';
 import { newScene, validRequests } from '../support/requests';
 import { onEachEngine } from '../support/server';
@@ -61,6 +61,9 @@ const ALLOWED: Record<EndpointName, string[]> = {
   updateStudent: MINISTER,
 };
 
+/** These change who the callers are, or the PIN, so each gets a department of its own. */
+const DISTURBING: EndpointName[] = ['join', 'redeemInvite', 'regeneratePin'];
+
 function expectedOutcome(name: EndpointName, kind: string) {
   if (ALLOWED[name].includes(kind)) return 'ok';
   if (kind === 'signed out') return 'unauthenticated';
@@ -95,6 +98,11 @@ onEachEngine((server) => {
     return { scene, callers };
   }
 
+  let cast: Awaited<ReturnType<typeof newCast>>;
+  beforeAll(async () => {
+    cast = await newCast();
+  });
+
   test('the table has every route that the server has', async () => {
     const { paths } = (await server.api.inject('/api/openapi.json')).json();
     const operations = Object.values<object>(paths).flatMap((path) => Object.values(path));
@@ -106,7 +114,7 @@ onEachEngine((server) => {
   test.each(Object.keys(endpoints) as EndpointName[])(
     '%s admits whom it should, and a refusal changes nothing',
     async (name) => {
-      const { scene, callers } = await newCast();
+      const { scene, callers } = DISTURBING.includes(name) ? await newCast() : cast;
       const outcomes: Record<string, string> = {};
       for (const [kind, person] of [
         ['signed out', undefined] as const,
@@ -125,7 +133,7 @@ onEachEngine((server) => {
   );
 
   test('lists without a department are empty for every outsider', async () => {
-    const { callers } = await newCast();
+    const { callers } = cast;
     for (const [kind, person] of Object.entries(callers).filter(([kind]) =>
       OUTSIDERS.includes(kind),
     )) {
