@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { DEMO } from '../../backend/src/cli/demo-data';
 import { button } from './phone';
@@ -12,6 +13,11 @@ export const heading = (page, name) => page.getByRole('heading', { name, exact: 
 
 export const expectHome = (page) =>
   expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+}
 
 /** From a closed app to the screen after Create account. */
 export async function createAccount(page, person = {}) {
@@ -52,4 +58,13 @@ export async function redeemInvite(page, code, departmentName?) {
   if (!departmentName) return;
   await field(page, 'Department name').fill(departmentName);
   await button(page, 'Create department').click();
+}
+
+/** The server gets the next request to this API path, and the phone never hears back. */
+export async function loseNextReply(page, path) {
+  const drop = async (route) => {
+    await route.fetch();
+    await route.abort('connectionreset');
+  };
+  await page.route(`**/api${path}`, drop, { times: 1 });
 }

@@ -1,15 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Frame } from '@/components/sign-up/frame';
 import { SignOutLink } from '@/components/sign-up/heading';
 import { MainAction } from '@/components/sign-up/main-action';
-import { usePolledMe } from '@/hooks/sign-up/approval';
+import { useAccount } from '@/hooks/account';
 
 /** Signed in, but the server has not yet said which department is hers. */
 export default function ConnectingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { error, isFetching, refetch } = usePolledMe();
+  const { error, isFetching, refetch } = useQuery(useAccount().me.options);
   return (
     <Frame
       emblem={NotebookPen}
@@ -17,12 +19,14 @@ export default function ConnectingScreen(): ReactElement {
       subtitle={t('signUp.connecting.subtitle')}
       corner={<SignOutLink />}
     >
-      <MainAction
-        label={t(isFetching ? 'common.loading' : 'common.retry')}
-        submit={refetch}
-        busy={isFetching}
-        error={error}
-      />
+      <View className="gap-3 pb-2">
+        <MainAction
+          label={t(isFetching ? 'common.loading' : 'common.retry')}
+          submit={refetch}
+          busy={isFetching}
+          error={error}
+        />
+      </View>
     </Frame>
   );
 }

@@ -27,6 +27,7 @@ export default function PinScreen(): ReactElement {
   const isChoosing = place.step === 'choose';
   return (
     <Frame
+      key={place.step}
       step={1}
       title={t(isChoosing ? 'signUp.church.title' : 'signUp.pin.title')}
       subtitle={isChoosing ? t('signUp.church.subtitle') : subtitle}

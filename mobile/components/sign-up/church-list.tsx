@@ -40,7 +40,7 @@ export function ChurchList(): ReactElement {
             className="min-h-14 flex-row items-center gap-3 rounded-input border border-line px-4 py-2 active:bg-well"
           >
             <Icon as={Church} tone="brand" size={20} />
-            <Text variant="strong" className="flex-1">
+            <Text variant="strong" className="min-w-0 flex-1">
               {church.name}
             </Text>
             <Icon as={ChevronRight} tone="quiet" size={20} />

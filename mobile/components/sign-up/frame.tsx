@@ -1,28 +1,21 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  ScrollView,
-  TextInput,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '@/components/ui/gradient';
 import { useColors } from '@/hooks/colors';
+import { useRoom } from '@/hooks/sign-up/room';
 import { Heading, type HeadingProps } from './heading';
 
-/** Below this height, as with the keyboard up, the heading shrinks and only the button is pinned. */
-const ROOMY_HEIGHT = 540;
+const MARGIN = 12;
 const ROOM_FOR_LABEL = 36;
 
 interface FrameProps extends HeadingProps {
   children: ReactNode;
   /** The main button. It stays in view, above the keyboard. */
   action?: ReactNode;
-  /** Lesser ways on, at the foot of the card. */
+  /** Lesser ways on, at the foot of the card. They scroll with it when room is short. */
   links?: ReactNode;
 }
 
@@ -30,10 +23,9 @@ interface FrameProps extends HeadingProps {
 export function Frame({ children, action, links, ...heading }: FrameProps): ReactElement {
   const colors = useColors();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const window = useWindowDimensions();
   const isFocused = useIsFocused();
-  const [height, setHeight] = useState(window.height);
-  const isCramped = height / window.fontScale < ROOMY_HEIGHT;
+  const room = useRoom();
+  const { isCramped, measure } = room;
   const pinsLinks = Boolean(action) && !isCramped;
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -62,18 +54,18 @@ export function Frame({ children, action, links, ...heading }: FrameProps): Reac
       {isFocused && <StatusBar style="light" />}
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View
-          onLayout={({ nativeEvent }) =>
-            nativeEvent.layout.height && setHeight(nativeEvent.layout.height)
-          }
           className="flex-1 justify-center"
           style={{
             paddingTop: top,
-            paddingBottom: isCramped ? 8 : Math.max(bottom, 16),
-            paddingLeft: left + 12,
-            paddingRight: right + 12,
+            paddingBottom: Math.max(bottom, MARGIN),
+            paddingLeft: left + MARGIN,
+            paddingRight: right + MARGIN,
           }}
         >
-          <View className="w-full max-w-form flex-1 self-center wide:max-h-[860px]">
+          <View
+            onLayout={measure('screen')}
+            className="w-full max-w-form flex-1 self-center overflow-hidden rounded-b-sheet wide:max-h-[860px]"
+          >
             <ScrollView
               ref={scroller}
               keyboardShouldPersistTaps="handled"
@@ -82,9 +74,10 @@ export function Frame({ children, action, links, ...heading }: FrameProps): Reac
               contentContainerClassName="grow"
             >
               <View ref={content} collapsable={false} className="grow">
-                <Heading {...heading} isCramped={isCramped} />
+                <Heading {...heading} room={room} />
                 <View
-                  className={`gap-3 bg-card px-5 pt-5 ${action ? 'rounded-t-sheet pb-1' : 'rounded-sheet pb-3'}`}
+                  onLayout={measure('card')}
+                  className="gap-3 rounded-t-sheet bg-card px-5 pb-3 pt-5"
                 >
                   {children}
                   {!pinsLinks && links}
@@ -93,7 +86,8 @@ export function Frame({ children, action, links, ...heading }: FrameProps): Reac
             </ScrollView>
             {action ? (
               <View
-                className={`-mt-[1px] gap-2.5 rounded-b-sheet bg-card px-5 pt-3 ${pinsLinks && links ? 'pb-3' : 'pb-5'}`}
+                onLayout={measure('foot')}
+                className={`-mt-[1px] gap-2.5 border-t bg-card px-5 ${isCramped ? 'border-line pb-4 pt-3' : `border-card pt-1 ${links ? 'pb-3' : 'pb-5'}`}`}
               >
                 {action}
                 {pinsLinks && links}

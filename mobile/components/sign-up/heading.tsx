@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useSignOut } from '@/hooks/sign-out';
+import type { Room } from '@/hooks/sign-up/room';
 
 export interface HeadingProps {
   title: string;
@@ -35,46 +36,53 @@ export function SignOutLink(): ReactElement {
   );
 }
 
-export function Heading(props: HeadingProps & { isCramped: boolean }): ReactElement {
-  const { title, subtitle, step, emblem, onBack, corner, isCramped } = props;
+export function Heading(props: HeadingProps & { room: Room }): ReactElement {
+  const { title, subtitle, step, emblem, onBack, corner } = props;
+  const { isCramped, measure } = props.room;
   const { t } = useTranslation();
-  const alignment = emblem ? 'text-center' : '';
+  const isCentred = emblem && !isCramped;
+  const alignment = isCentred ? 'text-center' : '';
+  const hasBar = Boolean(onBack || corner || step);
+  const isTitleInBar = isCramped && Boolean(onBack) && !corner;
+  const titleText = (
+    <Text
+      role="heading"
+      variant={isCramped ? 'heading' : 'display'}
+      tone="snow"
+      className={alignment}
+    >
+      {title}
+    </Text>
+  );
   return (
     <View className="grow">
-      <View className="min-h-14 flex-row items-center">
+      <View
+        onLayout={measure('bar')}
+        className={`flex-row items-center ${hasBar ? 'min-h-14' : 'h-3'}`}
+      >
         {onBack && (
           <IconButton icon={ChevronLeft} tone="snow" label={t('common.back')} onPress={onBack} />
         )}
         <View className={`flex-1 ${onBack ? '' : 'pl-3'}`}>
-          {isCramped ? (
-            <Text role="heading" variant="heading" tone="snow">
-              {title}
-            </Text>
-          ) : (
-            step && <Text tone="snow">{t('signUp.step', { number: step })}</Text>
-          )}
+          {isTitleInBar
+            ? titleText
+            : step && <Text tone="snow">{t('signUp.step', { number: step })}</Text>}
         </View>
         {corner}
       </View>
-      {isCramped ? (
-        <Text variant="small" tone="snow" className="px-3 pb-3">
-          {subtitle}
-        </Text>
-      ) : (
-        <View className={`grow gap-1.5 px-3 ${emblem ? 'justify-center pb-14' : 'pb-4'}`}>
-          {emblem && (
+      <View className={`grow ${isCentred ? 'justify-center' : ''}`}>
+        <View onLayout={measure('title')} className={`px-3 ${isCramped ? 'pb-3' : 'gap-1.5 pb-4'}`}>
+          {isCentred && (
             <View className="mb-3 h-22 w-22 items-center justify-center self-center rounded-sheet border border-glass bg-glass">
               <Icon as={emblem} tone="snow" size={44} />
             </View>
           )}
-          <Text role="heading" variant="display" tone="snow" className={alignment}>
-            {title}
-          </Text>
-          <Text tone="snow" className={alignment}>
+          {!isTitleInBar && titleText}
+          <Text variant={isCramped ? 'small' : 'body'} tone="snow" className={alignment}>
             {subtitle}
           </Text>
         </View>
-      )}
+      </View>
     </View>
   );
 }

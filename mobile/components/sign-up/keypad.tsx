@@ -26,7 +26,7 @@ export function Keypad({ entry }: { entry: PinEntry }): ReactElement {
           feelTap();
           onPress();
         }}
-        className={`${size} flex-1 items-center justify-center rounded-card bg-ground active:bg-well ${lockedFor ? 'opacity-40' : 'opacity-100'}`}
+        className={`${size} flex-1 items-center justify-center rounded-card bg-well active:bg-brand-soft ${lockedFor ? 'opacity-40' : 'opacity-100'}`}
       >
         {face}
       </Pressable>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, Platform, TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import type { PinEntry } from '@/hooks/sign-up/pin-entry';
-import { catchStrayKeys } from '@/hooks/sign-up/stray-keys';
+import { catchStrayKeys } from '@/lib/stray-keys';
 
 const PLACES = Array.from({ length: LIMITS.pinDigits }, (_, place) => place);
 const SWINGS = [-10, 10, -6, 6, 0];

@@ -17,7 +17,7 @@ function ChurchLine({ name, canChange }: { name: string; canChange: boolean }): 
   const label = (
     <>
       <Icon as={Church} tone="brand" size={20} />
-      <Text variant="strong" className="shrink">
+      <Text variant="strong" className="min-w-0 shrink">
         {name}
       </Text>
     </>

@@ -1,5 +1,5 @@
-import type { Me, Membership } from '@ministry-records/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Membership } from '@ministry-records/core';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/account';
@@ -11,11 +11,6 @@ import { useSubmission } from './submission';
 
 const ASK_EVERY_MS = 4000;
 
-/** Keeps asking the server about the account while a screen waits on the answer. */
-export function usePolledMe(): UseQueryResult<Me> {
-  return useQuery({ ...useAccount().me.options, refetchInterval: ASK_EVERY_MS });
-}
-
 interface Approval {
   withdraw: () => Promise<void>;
   busy: boolean;
@@ -26,7 +21,7 @@ interface Approval {
 export function useApproval({ id, departmentName }: Membership): Approval {
   const { t } = useTranslation();
   const account = useAccount();
-  const polled = usePolledMe();
+  const polled = useQuery({ ...account.me.options, refetchInterval: ASK_EVERY_MS });
   const wasWithdrawn = useRef(false);
   useArrival();
 

@@ -42,7 +42,11 @@ export function useArrival(): (membership: Membership) => void {
       ...(joined.status === 'pending' ? ['(auth)/waiting'] : []),
     ];
     const routes = names.map((name) => ({ name }));
-    navigation.dispatch({ type: 'RESET', payload: { index: routes.length - 1, routes } });
+    // Keeping the rest of the stack's state lets a browser drop the steps from its history too.
+    navigation.dispatch((stack) => ({
+      type: 'RESET',
+      payload: { ...stack, index: routes.length - 1, routes },
+    }));
   }, [joined, memberships, navigation]);
 
   return (membership) => {

@@ -1,8 +1,14 @@
-import { FIELD_PROBLEMS, LIMITS, tidyCode, type JoinOffer } from '@ministry-records/core';
-import { router } from 'expo-router';
+import {
+  FIELD_PROBLEMS,
+  LIMITS,
+  tidyCode,
+  type JoinOffer,
+  type Membership,
+} from '@ministry-records/core';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useMe } from '@/hooks/account';
+import { useAccount } from '@/hooks/account';
 import { failureMessage, problemMessage } from '@/hooks/messages';
 import { feelSuccess } from '@/lib/haptics';
 import { showToast } from '@/lib/toast';
@@ -36,8 +42,8 @@ function digitsMeant(text: string, before: string): string {
 
 export function usePinEntry({ church, reread }: PinChurch): PinEntry {
   const { t } = useTranslation();
-  const { api } = useAccount();
-  const { memberships } = useMe();
+  const account = useAccount();
+  const navigation = useNavigation();
   const arrive = useArrival();
   const { timeLeft, noteLock } = usePinLock();
   const prompt = useSignUpSteps((steps) => steps.prompt);
@@ -45,11 +51,24 @@ export function usePinEntry({ church, reread }: PinChurch): PinEntry {
   const [problem, setProblem] = useState<string | null>(null);
   const [refusals, setRefusals] = useState(0);
 
-  function admit(pin: string, offer: JoinOffer): void {
+  /** Asks the server before believing it, since she may have been removed a moment ago. */
+  async function membershipIn(departmentId: string): Promise<Membership | undefined> {
+    const find = (): Membership | undefined =>
+      account.me
+        .getCurrentResult()
+        .data?.memberships.find((held) => held.departmentId === departmentId);
+    if (find()) await account.rereadMe();
+    return find();
+  }
+
+  async function admit(pin: string, offer: JoinOffer): Promise<void> {
+    const held = await membershipIn(offer.department.id);
     setDigits('');
-    const held = memberships.find(({ departmentId }) => departmentId === offer.department.id);
+    // She may have gone back, or on to the invite code, while the server was answering.
+    if (!navigation.isFocused()) return;
     if (held) {
-      showToast('success', t('signUp.pin.alreadyIn', { name: held.departmentName }));
+      if (held.status === 'active')
+        showToast('success', t('signUp.pin.alreadyIn', { name: held.departmentName }));
       return arrive(held);
     }
     feelSuccess();
@@ -61,7 +80,7 @@ export function usePinEntry({ church, reread }: PinChurch): PinEntry {
     async (pin: string) => {
       setProblem(null);
       const body = { pin, churchId: church?.id };
-      admit(pin, await api.call('verifyPin', { body }).catch(noteLock));
+      await admit(pin, await account.api.call('verifyPin', { body }).catch(noteLock));
     },
     (error) => {
       const code = failureCode(error);

@@ -1,0 +1,40 @@
+const { dirname, join } = require('node:path');
+
+const UNCOMPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'nativewind',
+  '@gluestack-ui',
+  '@legendapp',
+  '@shopify/flash-list',
+  'uuid',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/native/**/*.test.tsx'],
+  setupFiles: ['<rootDir>/test/native/support/native-modules.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+  moduleNameMapper: {
+    '\\.(css|otf)$': '<rootDir>/test/native/support/asset.ts',
+    '^@/(.*)$': '<rootDir>/$1',
+    '^lucide-react-native/icons/(.*)$': join(
+      dirname(require.resolve('lucide-react-native')),
+      'icons/$1.js',
+    ),
+    // Node's build, so that requests reach the real server.
+    '^axios$': require.resolve('axios'),
+  },
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/test/native/support/start-server.js',
+  globalTeardown: '<rootDir>/test/native/support/stop-server.js',
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

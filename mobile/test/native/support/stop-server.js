@@ -1,0 +1,6 @@
+const { once } = require('node:events');
+
+module.exports = async () => {
+  globalThis.demoServer.disconnect();
+  await once(globalThis.demoServer, 'exit');
+};
