@@ -120,7 +120,10 @@ test('a briefing keeps its text through refusals, Back, a move, no signal and a 
   await loseNextReply(page, '/briefings');
   await button(page, 'Send').click();
   await expect(shown(page, /may not have arrived/)).toBeVisible();
+  const heldRequest = new Promise((hold) => page.route('**/api/briefings', hold, { times: 1 }));
   await button(page, 'Send').click();
+  await expect(body(page)).not.toBeEditable();
+  await (await heldRequest).continue();
   await expect(button(page, 'Send briefing')).toBeVisible();
   expect(await briefingsAbout(teacher, STUDENT)).toMatchObject([
     { body: '수아가 요즘 말이 없어요.', priority: 'normal' },

@@ -65,7 +65,7 @@ export function ComposeForm({ student }: { student: Named }): ReactElement {
           limit={LIMITS.briefing}
           multiline
           className="h-44"
-          readOnly={send.isPending}
+          editable={!send.isPending}
         />
         <Notice icon={BellOff} text={t('briefings.compose.noPush')} />
         <Notice icon={Lock} text={t('briefings.compose.audience')} />

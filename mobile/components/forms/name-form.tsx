@@ -48,7 +48,7 @@ export function NameForm<Input, Reply>(props: NameFormProps<Input, Reply>): Reac
           label={label}
           hint={hint}
           autoFocus
-          readOnly={change.isPending}
+          editable={!change.isPending}
           returnKeyType="done"
           onSubmitEditing={() => submit()}
         />
