@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { SERVER_TIME_HEADER } from '@ministry-records/core';
-import type { Session } from '@/services/session';
-import { succeeds } from '@/services/storage';
-import type { Gate } from '@/test/unit/support/memory-storage';
+import type { Session } from '../../mobile/services/session';
+import { succeeds } from '../../mobile/services/storage';
+import type { Gate } from '../../mobile/test/unit/support/memory-storage';
 import { PEOPLE, type Church, type Person } from './church';
 import type { Dice } from './dice';
 import { CLOCK_TOLERANCE_MS, type Ledger } from './ledger';

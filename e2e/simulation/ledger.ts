@@ -5,8 +5,8 @@ import {
   type RecordState,
   type WeekRecord,
 } from '@ministry-records/core';
-import { readClaims } from '@/services/api/claims';
-import { idOf, type RecordWrite } from '@/services/records/record-write';
+import { readClaims } from '../../mobile/services/api/claims';
+import { idOf, type RecordWrite } from '../../mobile/services/records/record-write';
 import { PEOPLE, type Person } from './church';
 import type { WireReply, WireRequest } from './wire';
 

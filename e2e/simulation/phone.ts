@@ -1,11 +1,11 @@
 import type { Roster, RosterStudent, WeekKey } from '@ministry-records/core';
-import type { Account } from '@/services/account';
-import { offlineKeys } from '@/services/cache/cache-keys';
-import { deriveRoster } from '@/services/cache/cached-weeks';
-import type { Schedule } from '@/services/records/courier';
-import type { RecordPlace } from '@/services/records/record-write';
-import { Session } from '@/services/session';
-import { MemoryDisk, type Gate } from '@/test/unit/support/memory-storage';
+import type { Account } from '../../mobile/services/account';
+import { offlineKeys } from '../../mobile/services/cache/cache-keys';
+import { deriveRoster } from '../../mobile/services/cache/cached-weeks';
+import type { Schedule } from '../../mobile/services/records/courier';
+import type { RecordPlace } from '../../mobile/services/records/record-write';
+import { Session } from '../../mobile/services/session';
+import { MemoryDisk, type Gate } from '../../mobile/test/unit/support/memory-storage';
 import { THIS_WEEK, type Church } from './church';
 import { connect, type Send } from './wire';
 
@@ -25,7 +25,7 @@ export class Phone {
 
   constructor(
     readonly name: string,
-    private readonly church: Church,
+    protected readonly church: Church,
   ) {}
 
   launch({ send, gate, schedule }: Surroundings): Session {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { settle } from '@/test/unit/support/memory-storage';
+import { settle } from '../../mobile/test/unit/support/memory-storage';
 import { TEACHERS, type Church, type Person } from './church';
 import { Dice } from './dice';
 import { Handset, type World } from './handset';

@@ -6,11 +6,11 @@ import {
   type Roster,
   type RosterStudent,
 } from '@ministry-records/core';
-import type { Account } from '@/services/account';
-import { ME_KEY } from '@/services/cache/cache-keys';
-import type { MemoBase } from '@/services/records/record-book';
-import type { RecordPlace, RecordWrite } from '@/services/records/record-write';
-import { succeeds } from '@/services/storage';
+import type { Account } from '../../mobile/services/account';
+import { ME_KEY } from '../../mobile/services/cache/cache-keys';
+import type { MemoBase } from '../../mobile/services/records/record-book';
+import type { RecordPlace, RecordWrite } from '../../mobile/services/records/record-write';
+import { succeeds } from '../../mobile/services/storage';
 import type { Person } from './church';
 import type { Handset, World } from './handset';
 import type { Edit } from './ledger';

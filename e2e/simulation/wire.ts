@@ -1,7 +1,7 @@
 import type { Endpoint } from '@ministry-records/core';
 import type { AxiosResponse } from 'axios';
-import { createTransport } from '@/services/api/transport';
-import { ServerClock } from '@/services/server-clock';
+import { createTransport } from '../../mobile/services/api/transport';
+import { ServerClock } from '../../mobile/services/server-clock';
 
 export interface WireRequest {
   method: Endpoint['method'];
