@@ -3,7 +3,8 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useAccount, useMembership } from './account';
-import { useChange, useCreation, type Change } from './changes';
+import { useChange, type Change } from './changes';
+import { useDraftSending } from './message-drafts';
 import { useNewsOptions, useNewsRefresh } from './notifications';
 import { usePages, type Pages } from './pages';
 import { requireDepartment } from './rosters';
@@ -46,14 +47,16 @@ export function useThread(id: string): UseQueryResult<Thread> {
   return thread;
 }
 
-export function useSendBriefing(): Change<RequestOf<'createBriefing'>['body']> {
+export function useSendBriefing(studentId: string): Change<Pick<Briefing, 'priority' | 'body'>> {
   const { api } = useAccount();
-  return useCreation((body) => api.call('createBriefing', { body }), useNewsRefresh());
+  return useDraftSending(studentId, (body) =>
+    api.call('createBriefing', { body: { ...body, studentId } }),
+  );
 }
 
 export function useAddComment(id: string): Change<{ body: string }> {
   const { api } = useAccount();
-  return useCreation((body) => api.call('addComment', { params: { id }, body }), useNewsRefresh());
+  return useDraftSending(id, (body) => api.call('addComment', { params: { id }, body }));
 }
 
 export function useSetBriefingStatus(id: string): Change<Briefing['status']> {

@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, type RefObject } from 'react';
 import { failureCode } from '@/services/api/api-error';
 import { device } from '@/stores/device';
 
@@ -20,18 +20,20 @@ export function useChange<Input, Reply>(
 export function useCreation<Input, Reply>(
   send: (input: Input & { id: string }, isRetry: boolean) => Promise<Reply>,
   refresh: () => unknown,
+  keptIdRef?: RefObject<string | undefined>,
 ): Change<Input, Reply> {
-  const unconfirmedId = useRef<string>(undefined);
+  const ownIdRef = useRef<string>(undefined);
+  const idRef = keptIdRef ?? ownIdRef;
   return useChange(async (input: Input) => {
-    const isRetry = unconfirmedId.current !== undefined;
-    unconfirmedId.current ??= device.newId();
+    const isRetry = idRef.current !== undefined;
+    const id = (idRef.current ??= device.newId());
     try {
-      const reply = await send({ ...input, id: unconfirmedId.current }, isRetry);
-      unconfirmedId.current = undefined;
+      const reply = await send({ ...input, id }, isRetry);
+      idRef.current = undefined;
       return reply;
     } catch (error) {
       // An earlier try arrived, and the text has been edited since.
-      if (failureCode(error) === 'id_taken') unconfirmedId.current = undefined;
+      if (failureCode(error) === 'id_taken') idRef.current = undefined;
       throw error;
     }
   }, refresh);

@@ -5,21 +5,39 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { holdBrowserExits } from '@/lib/browser-exits';
 import { goBack } from '@/lib/navigation';
-import { confirmDestructive } from '@/stores/dialog';
+import { ask } from '@/stores/dialog';
 
-/** Asks before the screen closes over unsaved input. Returns the way out once it has been saved. */
-export function useLeaveGuard(hasUnsaved: boolean): (navigate?: () => void) => void {
+/**
+ * Asks before the screen closes over unsaved input. Returns the way out once it has been saved.
+ * A form that has a draft on disk gives `discardDraft`, and may then be left with the draft kept.
+ */
+export function useLeaveGuard(
+  hasUnsaved: boolean,
+  discardDraft?: () => void,
+): (navigate?: () => void) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
+  function askHowToLeave(): Promise<string | null> {
+    const discard = { answer: 'discard', label: t('forms.leave'), destructive: true };
+    return ask(
+      discardDraft
+        ? {
+            title: t('forms.unsentTitle'),
+            message: t('forms.unsentHint'),
+            choices: [{ answer: 'keep', label: t('forms.keepDraft') }, discard],
+          }
+        : { title: t('forms.leaveTitle'), message: t('forms.leaveHint'), choices: [discard] },
+    );
+  }
+
   usePreventRemove(hasUnsaved, async ({ data }) => {
     Keyboard.dismiss();
-    const mayLeave =
-      isSaved.current ||
-      (await confirmDestructive(t('forms.leaveTitle'), t('forms.leaveHint'), t('forms.leave')));
+    const answer = isSaved.current ? 'keep' : await askHowToLeave();
+    if (answer === 'discard') discardDraft?.();
     // An action meant for an outer stack is dropped there if it names this screen as its source.
-    if (mayLeave) navigation.dispatch({ source: undefined, ...data.action });
+    if (answer) navigation.dispatch({ source: undefined, ...data.action });
   });
 
   useEffect(() => {

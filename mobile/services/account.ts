@@ -6,6 +6,7 @@ import type { Transport } from './api/transport';
 import { departmentOfKey, ME_KEY, offlineKeys } from './cache/cache-keys';
 import { cacheWorth } from './cache/cache-worth';
 import { DiskCache, wipeCaches } from './cache/disk-cache';
+import type { MessageDrafts } from './message-drafts';
 import { Courier, type Schedule } from './records/courier';
 import type { Drafts } from './records/drafts';
 import type { Outbox } from './records/outbox';
@@ -37,6 +38,7 @@ export class Account {
   readonly api: SignedInApi;
   readonly outbox: Outbox;
   readonly drafts: Drafts;
+  readonly messages: MessageDrafts;
   readonly courier: Courier;
   readonly records: RecordBook;
   readonly me: QueryObserver<Me>;
@@ -59,7 +61,7 @@ export class Account {
   constructor(
     accessToken: string,
     private readonly device: Device,
-    { outbox, drafts }: UnsentWork,
+    { outbox, drafts, messages }: UnsentWork,
     onRefreshRefused: () => void,
   ) {
     const { storage, now } = device;
@@ -83,6 +85,7 @@ export class Account {
     );
     this.outbox = outbox;
     this.drafts = drafts;
+    this.messages = messages;
     this.courier = new Courier({
       outbox: this.outbox,
       send: (write) => this.send(write),

@@ -52,7 +52,11 @@ export class Session extends Observable {
       const { account } = this;
       if (!account) return;
       if (unsentWrites === 'discard') {
-        await Promise.all([account.drafts.discardAll(), account.outbox.removeAll()]);
+        await Promise.all([
+          account.drafts.discardAll(),
+          account.messages.discardAll(),
+          account.outbox.removeAll(),
+        ]);
       }
       await this.dropTokens(account);
       await this.end(account);

@@ -8,8 +8,9 @@ import { View } from 'react-native';
 import { SendProblem } from '@/components/forms/send-problem';
 import { IconButton } from '@/components/ui/button';
 import { FormField } from '@/components/ui/text-field';
+import { useAccount } from '@/hooks/account';
 import { useAddComment } from '@/hooks/briefings';
-import { useLeaveGuard } from '@/hooks/leave-guard';
+import { useDraftOnDisk } from '@/hooks/message-drafts';
 
 const commentForm = endpoints.addComment.body.pick({ body: true });
 
@@ -24,10 +25,11 @@ interface CommentBoxProps {
 export function CommentBox({ briefingId, onSent }: CommentBoxProps): ReactElement {
   const { t } = useTranslation();
   const add = useAddComment(briefingId);
-  const form = useForm({ resolver: zodResolver(commentForm), defaultValues: { body: '' } });
+  const { body } = useAccount().messages.for(briefingId);
+  const form = useForm({ resolver: zodResolver(commentForm), defaultValues: { body } });
   const text = useWatch({ control: form.control, name: 'body' });
   const hasText = text.trim() !== '';
-  useLeaveGuard(hasText);
+  useDraftOnDisk(briefingId, form.subscribe, hasText);
 
   function clear(sent: string): void {
     // Whatever was typed while it was on its way stays in the box.

@@ -3,7 +3,7 @@ import { endpoints, LIMITS, type Named } from '@ministry-records/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SubmitBar } from '@/components/forms/submit-bar';
@@ -11,29 +11,33 @@ import { Choice } from '@/components/ui/choice';
 import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { FormField } from '@/components/ui/text-field';
+import { useAccount } from '@/hooks/account';
 import { useSendBriefing } from '@/hooks/briefings';
-import { useLeaveGuard } from '@/hooks/leave-guard';
+import { useDraftOnDisk } from '@/hooks/message-drafts';
 import { showToast } from '@/lib/toast';
 
 const briefingForm = endpoints.createBriefing.body.pick({ priority: true, body: true });
 
 export function ComposeForm({ student }: { student: Named }): ReactElement {
   const { t } = useTranslation();
-  const send = useSendBriefing();
-  const { control, formState, handleSubmit } = useForm({
+  const send = useSendBriefing(student.id);
+  const draft = useAccount().messages.for(student.id);
+  const { control, subscribe, handleSubmit } = useForm({
     resolver: zodResolver(briefingForm),
-    defaultValues: { priority: 'normal' as const, body: '' },
+    defaultValues: { priority: draft.priority ?? 'normal', body: draft.body },
   });
   const { value: chosen, onChange: choose } = useController({ control, name: 'priority' }).field;
-  const leave = useLeaveGuard(Boolean(formState.dirtyFields.body));
+  const leave = useDraftOnDisk(
+    student.id,
+    subscribe,
+    useWatch({ control, name: 'body' }).trim() !== '',
+  );
 
   function finish(): void {
     showToast('success', t('briefings.compose.sent'));
     leave();
   }
-  const submit = handleSubmit((values) =>
-    send.mutate({ ...values, studentId: student.id }, { onSuccess: finish }),
-  );
+  const submit = handleSubmit((values) => send.mutate(values, { onSuccess: finish }));
 
   return (
     <Screen

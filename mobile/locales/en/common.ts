@@ -28,7 +28,8 @@ export const common = {
     action: 'Sign out',
     unsent_one: '{{count}} change has not been sent',
     unsent_other: '{{count}} changes have not been sent',
-    unsentHint: 'If you keep them, they are sent the next time you sign in on this phone.',
+    unsentHint:
+      'If you keep them, they wait on this phone until you sign in again. Attendance and memos are then sent by themselves.',
     keep: 'Keep them and sign out',
     discard: 'Discard them and sign out',
   },

@@ -27,7 +27,8 @@ export const common: typeof en.common = {
     action: '로그아웃',
     unsent_one: '아직 보내지 못한 기록이 {{count}}개 있어요',
     unsent_other: '아직 보내지 못한 기록이 {{count}}개 있어요',
-    unsentHint: '남겨 두면 이 휴대폰에서 다시 로그인할 때 보내 드려요.',
+    unsentHint:
+      '남겨 두면 다시 로그인할 때까지 이 휴대폰에 보관해요. 출석과 메모는 그때 자동으로 보내 드려요.',
     keep: '남겨 두고 로그아웃',
     discard: '지우고 로그아웃',
   },

@@ -4,6 +4,9 @@ export const forms: typeof en.forms = {
   leaveTitle: '저장하지 않고 나갈까요?',
   leaveHint: '여기에 입력한 내용이 사라져요.',
   leave: '지우고 나가기',
+  unsentTitle: '아직 보내지 않았어요',
+  unsentHint: '남겨 둔 글은 이 화면에 다시 와서 보낼 수 있어요.',
+  keepDraft: '남겨 두고 나가기',
   notQueued: '인터넷 연결이 필요해요. 자동으로 보내지지 않으니, 연결되면 다시 눌러 주세요.',
   unconfirmed: '전달되지 않았을 수 있어요. 다시 눌러 주세요. 두 번 등록되지는 않아요.',
   earlierArrived:

@@ -1,3 +1,4 @@
+import { MessageDrafts } from '../message-drafts';
 import type { Storage } from '../storage';
 import { Drafts } from './drafts';
 import { Outbox } from './outbox';
@@ -7,6 +8,7 @@ import { OutboxDisk } from './outbox-disk';
 export interface UnsentWork {
   outbox: Outbox;
   drafts: Drafts;
+  messages: MessageDrafts;
 }
 
 /** Rejects when the disk cannot be read, rather than overlook a write. */
@@ -17,7 +19,9 @@ export async function loadUnsentWork(
 ): Promise<UnsentWork> {
   const outbox = new Outbox(new OutboxDisk(storage, userId), newId);
   const drafts = new Drafts(storage, userId, outbox);
+  const messages = new MessageDrafts(storage, userId);
   await outbox.load();
   await drafts.load();
-  return { outbox, drafts };
+  await messages.load();
+  return { outbox, drafts, messages };
 }
