@@ -1,13 +1,18 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { build } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 import manifest from '../package.json';
 import { ROOT } from './processes';
 
 // The CommonJS packages in the bundle need `require` for Node's own modules.
-const BANNER = `#!/usr/bin/env node
-import { createRequire as createBundleRequire } from 'node:module';
+const BANNER = `import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);`;
+
+const LEAVE_MAIN_OUT: Plugin = {
+  name: 'leave-main-out',
+  setup: (bundler) =>
+    bundler.onResolve({ filter: /^\.\/main$/ }, () => ({ path: './main.mjs', external: true })),
+};
 
 /** The licences of the bundled packages, which ask to travel with their code. */
 function noticesFor(inputs: string[]): string {
@@ -30,20 +35,29 @@ function noticesFor(inputs: string[]): string {
 /** Writes the command and its migrations into a folder, and gives the command's path. */
 export async function bundleServer(dist: string): Promise<string> {
   const outfile = path.join(dist, 'bin/ministry-records.js');
-  const { metafile } = await build({
-    absWorkingDir: ROOT,
-    entryPoints: ['backend/src/cli/main.ts'],
+  const common = { absWorkingDir: ROOT, bundle: true, platform: 'node', target: 'node20' } as const;
+  await build({
+    ...common,
+    entryPoints: ['backend/src/cli/launch.ts'],
     outfile,
-    bundle: true,
-    platform: 'node',
+    plugins: [LEAVE_MAIN_OUT],
+    banner: { js: '#!/usr/bin/env node' },
+  });
+  const { metafile } = await build({
+    ...common,
+    entryPoints: ['backend/src/cli/main.ts'],
+    outfile: path.join(dist, 'bin/main.mjs'),
     format: 'esm',
-    target: 'node20',
     external: Object.keys(manifest.dependencies),
     banner: { js: BANNER },
+    // V8 keeps the source in memory. Names stay, for the stack traces in the log.
+    minifyWhitespace: true,
+    lineLimit: 200,
+    legalComments: 'none',
     metafile: true,
   });
-  // It is a module wherever the folder is put.
-  fs.writeFileSync(path.join(dist, 'bin/package.json'), '{ "type": "module" }\n');
+  // The launcher is CommonJS wherever the folder is put.
+  fs.writeFileSync(path.join(dist, 'bin/package.json'), '{ "type": "commonjs" }\n');
   fs.chmodSync(outfile, 0o755);
   fs.writeFileSync(path.join(dist, 'NOTICES.txt'), noticesFor(Object.keys(metafile.inputs)));
   const migrations = path.join(dist, 'migrations');
