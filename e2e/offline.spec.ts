@@ -170,3 +170,30 @@ test('removal empties the open screen and the cache on coming to the foreground'
   await expect(page.locator('body')).not.toContainText(HAEUN);
   await expect.poll(() => storedText(page)).not.toMatch(/김하은|Grandma/);
 });
+
+test('a browser that has opened the app once opens it again in airplane mode', async ({
+  newPhone,
+  server,
+}) => {
+  const page = await newPhone({ serviceWorkers: 'allow' });
+  await openJoyRoster(page, server);
+  await waitForOfflineCopy(page);
+  await page.waitForFunction(
+    async () => (await navigator.serviceWorker.ready).active.state === 'activated',
+  );
+  const context = page.context();
+  const address = page.url();
+  await page.close();
+  await context.setOffline(true);
+
+  const reopened = await context.newPage();
+  await reopened.goto(address);
+  await expect(row(reopened, HAEUN)).toContainText('Grandma in hospital');
+  await expect(shown(reopened, BANNER)).toBeVisible();
+  const kept = await reopened.evaluate(async () => {
+    const cache = await caches.open((await caches.keys())[0]);
+    return (await cache.keys()).map(({ url }) => new URL(url).pathname);
+  });
+  expect(kept.filter((path) => path.endsWith('.otf'))).toHaveLength(2);
+  expect(kept.filter((path) => path.startsWith('/api'))).toEqual([]);
+});

@@ -12,6 +12,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    serviceWorkers: 'block',
     locale: 'en-US',
     timezoneId: 'Asia/Seoul',
     actionTimeout: 15_000,

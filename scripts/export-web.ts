@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { generateSW } from 'workbox-build';
 import { exportApp, filesIn, MOBILE, packageFolder, ROOT } from './processes';
 
 const COMPRESSIBLE = /\.(js|css|otf|ttf|svg|json|ico)$/;
@@ -33,6 +34,23 @@ async function precompress(file: string): Promise<void> {
   fs.writeFileSync(`${file}.br`, brotli);
 }
 
+/** Lets a browser open the app with no signal. It holds the app's own files, and no API answer. */
+async function addServiceWorker(web: string): Promise<void> {
+  const { warnings } = await generateSW({
+    swDest: path.join(web, 'service-worker.js'),
+    globDirectory: web,
+    globPatterns: ['index.html', '**/*.{js,css,otf}'],
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//, /\.\w+$/],
+    inlineWorkboxRuntime: true,
+    skipWaiting: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
 /** Exports the web app into `dist`, unless the one there was made from the same sources. */
 export async function exportWeb(dist: string): Promise<void> {
   const web = path.join(dist, 'web');
@@ -48,6 +66,7 @@ export async function exportWeb(dist: string): Promise<void> {
     path.join(packageFolder('pretendard'), 'dist/LICENSE.txt'),
     path.join(web, 'Pretendard-OFL.txt'),
   );
+  await addServiceWorker(web);
   await Promise.all(
     filesIn(web)
       .filter((file) => COMPRESSIBLE.test(file))
