@@ -24,7 +24,10 @@ export interface Backup extends z.infer<typeof header> {
 }
 
 /** Writes the database as it stands at one moment. */
-export function writeBackup({ context, isDemo }: Store, output: Writable): Promise<void> {
+export function writeBackup(
+  { context, isDemo }: Pick<Store, 'context' | 'isDemo'>,
+  output: Writable,
+): Promise<void> {
   return context.db.asOwner(async (tx) => {
     await tx.execute(sql`set transaction isolation level repeatable read, read only`);
     const first: z.infer<typeof header> = {

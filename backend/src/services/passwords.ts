@@ -5,8 +5,8 @@ import { Refusal } from './refusal';
 const COST = { type: argon2id, memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 } as const;
 const LONGEST_QUEUE = 500;
 
-// Two at a time bounds the memory, and leaves half of Node's thread pool to everything else.
-const slots = pLimit(2);
+// One at a time bounds the memory, and leaves the other cores and threads to everything else.
+const slots = pLimit(1);
 
 /** Runs work that hashes a password, once it is its turn. */
 export async function inHashingSlot<Result>(work: () => Promise<Result>): Promise<Result> {

@@ -1,0 +1,21 @@
+// Run once for each release: npx tsx backend/test/samples/make.ts
+import fs from 'node:fs';
+import { format, resolveConfig } from 'prettier';
+import { version } from '../../../package.json';
+import { writeBackup } from '../../src/cli/backup-file';
+import { seedDemo } from '../../src/cli/demo-data';
+import { openEmbedded } from '../../src/db/engines/embedded';
+import { answersOf, folderFormatOf } from './answers';
+
+const now = Date.now();
+const context = { db: await openEmbedded({}), clock: () => now, secret: 'the secret of a sample' };
+await seedDemo(context);
+
+const backup = fs.createWriteStream(new URL(`${version}.backup`, import.meta.url));
+await writeBackup({ context, isDemo: true }, backup);
+
+const file = new URL(`${version}.json`, import.meta.url);
+const expected = { folderFormat: await folderFormatOf(context), answers: await answersOf(context) };
+const style = { ...(await resolveConfig(file)), parser: 'json' };
+fs.writeFileSync(file, await format(JSON.stringify(expected), style));
+await context.db.close();
