@@ -1,5 +1,12 @@
-import { configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import {
+  configure,
+  fireEvent,
+  getMockContext,
+  renderRouter,
+  screen,
+} from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
+import { findNodeHandle } from 'react-native';
 import { device } from '@/stores/device';
 import { usePreferences } from '@/stores/preferences';
 import { session } from '@/stores/session';
@@ -8,6 +15,11 @@ export const PIN = '4821';
 export const PASSWORD = 'a-good-password';
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// Screens and the renderer load on first use. Compiling them then would outlast a request's timeout.
+const routes = getMockContext('./app');
+routes.keys().forEach((path) => routes(path));
+findNodeHandle(null);
 
 // A real server answers when it likes, so updates cannot all be wrapped in act().
 beforeEach(() => {
