@@ -1,4 +1,4 @@
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { scheduleJobs, type Job } from '../jobs/schedule';
@@ -24,13 +24,24 @@ export interface RunningServer {
 
 const DRAIN_LIMIT_MS = 20_000;
 
-async function drain(app: FastifyInstance): Promise<void> {
-  // A kept-alive connection would otherwise hold the server open after its last answer.
-  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-  const limit = setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT_MS);
-  await app.close();
-  clearInterval(sweep);
-  clearTimeout(limit);
+/** Gives the function that closes the server once its requests have been answered. */
+function prepareToDrain(app: FastifyInstance): () => Promise<void> {
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket) => {
+    sockets.add(socket.on('close', () => sockets.delete(socket)));
+  });
+  // Browsers keep used connections alive and open spare ones. Either would hold the server open.
+  const closeUnused = (): void => {
+    app.server.closeIdleConnections();
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  };
+  return async () => {
+    const sweep = setInterval(closeUnused, 50);
+    const limit = setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT_MS);
+    await app.close();
+    clearInterval(sweep);
+    clearTimeout(limit);
+  };
 }
 
 function urlOf({ address, family, port }: AddressInfo): string {
@@ -44,6 +55,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const app = await buildApi(context, apiOptions);
   app.log.level = 'warn';
   await app.register(serveWeb, { root: webRoot });
+  const drain = prepareToDrain(app);
   await app.listen({ host, port });
 
   const schedule = scheduleJobs(
@@ -58,7 +70,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   return {
     url: urlOf(app.server.address() as AddressInfo),
     close: async () => {
-      await Promise.all([schedule.stop(), drain(app)]);
+      await Promise.all([schedule.stop(), drain()]);
     },
   };
 }

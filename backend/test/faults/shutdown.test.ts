@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import net from 'node:net';
 import { expect, test, vi } from 'vitest';
 import { setUpClassroom } from '../cli/classroom';
 import { wireRequest } from '../cli/http';
@@ -22,7 +23,12 @@ test('SIGTERM finishes the request in flight, and takes no more', async () => {
   });
   await once(request, 'continue');
 
+  const spare = net.connect(Number(new URL(server.url).port), '127.0.0.1').resume();
+  await once(spare, 'connect');
+  await server.api.ok('health', {});
+
   const stopped = server.stop('SIGTERM');
+  await once(spare, 'close');
   await vi.waitFor(() => expect(server.api.status('health', {})).rejects.toThrow(), 10_000);
   const [response] = await once(request.end(body), 'response');
   expect(response.resume().statusCode).toBe(200);
