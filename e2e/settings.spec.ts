@@ -67,7 +67,9 @@ test('a teacher sees a pending join, switches department and leaves; a last mini
   const { id } = await teacher.call('join', { body: { joinTicket, classId: null } });
   await page.reload();
   await expect(radio(page, '중고등부')).toContainText('Waiting for approval');
-  await expect(radio(page, '중고등부')).toBeDisabled();
+  await radio(page, '중고등부').click();
+  await expect(button(page, 'Withdraw request')).toBeVisible();
+  await button(page, 'Back').click();
   await youthMinister.call('approveMembership', { params: { id }, body: { status: 'active' } });
   await openTab(page, 'Home');
   await openTab(page, 'Settings');

@@ -24,8 +24,8 @@ function DepartmentChoice({ membership }: { membership: Membership }): ReactElem
       detail={`${churchName} · ${standing}`}
       checked={isShown}
       icon={isPending ? Clock : undefined}
-      disabled={isPending}
       onPress={() => {
+        if (isPending) return router.push('/waiting');
         chooseDepartment(departmentId);
         router.navigate('/');
       }}

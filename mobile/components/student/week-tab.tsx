@@ -39,16 +39,18 @@ export function WeekTab(props: WeekTabProps): ReactElement {
       contentContainerClassName={isCramped ? 'flex-1 gap-0 p-0' : 'grow gap-3 p-4'}
     >
       {!isCramped && (
-        <Card className="flex-row items-center gap-2 py-3 pl-4 pr-3">
-          <View className="flex-1">
-            <Text variant="strong">{t('records.week.sunday', { date })}</Text>
-            {student.guardianNote ? (
-              <Text variant="small" tone="quiet">
-                {t('records.student.guardianNote', { note: student.guardianNote })}
-              </Text>
-            ) : null}
+        <Card className="gap-1 py-3 pl-4 pr-3">
+          <View className="flex-row items-center gap-2">
+            <Text variant="heading" className="flex-1">
+              {t('records.week.sunday', { date })}
+            </Text>
+            <AttendanceToggle roster={roster} student={student} name={student.name} />
           </View>
-          <AttendanceToggle roster={roster} student={student} name={student.name} />
+          {student.guardianNote ? (
+            <Text variant="small" tone="quiet">
+              {t('records.student.guardianNote', { note: student.guardianNote })}
+            </Text>
+          ) : null}
         </Card>
       )}
       <Card

@@ -47,6 +47,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   return (
     <FlashList
       {...LIST_PROPS}
+      tabIndex={0}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (

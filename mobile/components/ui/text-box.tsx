@@ -54,7 +54,7 @@ export function TextBox({
   return (
     <Base isInvalid={invalid} className={className}>
       <Base.Input {...input} aria-label={label} ref={ref as Ref<never>} />
-      {trailing}
+      {trailing && <View className="justify-center">{trailing}</View>}
     </Base>
   );
 }

@@ -6,7 +6,7 @@ export const settings = {
     title: 'Notifications',
     toggle: 'Sunday reminder',
     detail: 'At 13:00 on Sunday, if your class has unrecorded students',
-    push: 'This app sends no push alerts, so your phone will not ring. Replies, briefings and reminders appear on Home whenever you open it. To get push, ask whoever runs your church’s server to add a push service, then allow notifications in your phone’s settings.',
+    push: 'This app sends no push alerts, so your phone will not ring. Replies, briefings and reminders appear on Home whenever you open it. Push would need a version of the app with a push service, and notifications allowed in your phone’s settings.',
   },
   roles: { teacher: 'Teacher', minister: 'Minister' },
   departments: {
