@@ -13,7 +13,7 @@ test('opens what release 0.1 left on a phone, with no signal', async () => {
   disk.tokens = tokensOf('hana', 'first');
   const session = launchSession(disk);
   await session.resume();
-  const { outbox, queries, records } = accountOf(session);
+  const { outbox, messages, queries, records } = accountOf(session);
 
   expect([...outbox.sendable()].map(({ write }) => write.value)).toEqual([
     'absent',
@@ -23,6 +23,7 @@ test('opens what release 0.1 left on a phone, with no signal', async () => {
   expect(outbox.refusals()).toMatchObject([
     { refusal: 'read_only', write: { value: '거절된 메모' } },
   ]);
+  expect(messages.for('minjun')).toEqual({ body: '심방이 필요합니다', priority: 'urgent' });
   const roster = queries.getQueryData<Roster>(offlineKeys.roster('primary', WEEK, 'lambs'));
   expect(roster?.students.map(({ id, record }) => records.view(place(id), record))).toMatchObject([
     { attendance: 'present', memo: '할머니 퇴원' },
