@@ -22,6 +22,9 @@ export default {
     buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -30,6 +33,7 @@ export default {
     adaptiveIcon: { foregroundImage: './assets/glyph.png', backgroundColor: BRAND_COLOR },
     // Expo's template and libraries ask for these, and the app uses none of them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -9,6 +9,8 @@ import { enterPin, field, NEWCOMER } from './sign-up';
 const wordsOf = (language) =>
   createRequire(import.meta.url)(`../../mobile/locales/${language}/index.ts`);
 
+const MEMOS = { en: 'Visited, better now', ko: '병문안을 다녀왔어요. 많이 좋아지셨대요.' };
+
 const tab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 const rowTitled = (page, name) => page.getByRole('button', { name }).first();
 
@@ -46,7 +48,7 @@ async function signUp(page, server, { signUp: words, common }, stop) {
   await stop('waiting', button(page, words.waiting.withdraw));
 }
 
-async function teach(page, server, { common, home, records, briefings, settings }, stop) {
+async function teach(page, server, { common, home, records, briefings, settings, memo }, stop) {
   const { students } = await assignJoyClass(server);
   await openAs(page, server, TEACHER);
   await stop('home', page.getByRole('img', { name: common.unread }).first());
@@ -54,7 +56,7 @@ async function teach(page, server, { common, home, records, briefings, settings 
   for (const index of [0, 1, 1, 2]) await toggle(page, students[index].name).tap();
   await stop('roster', row(page, HAEUN));
   await row(page, HAEUN).click();
-  await memoField(page).fill('병문안을 다녀왔어요. 많이 좋아지셨대요.');
+  await memoField(page).fill(memo);
   await button(page, records.student.done).click();
   await expect(memoStatus(page)).toHaveText(records.memoStatus.saved);
   await expect(page.getByRole('alert')).toHaveCount(0);
@@ -118,11 +120,16 @@ async function administer(page, server, { common, briefings, admin }, stop) {
 export async function tour(newPhone, server, language, look) {
   for (const leg of [signUp, teach, administer]) {
     const page = await newPhone();
-    await leg(page, server, wordsOf(language), async (name, landmark) => {
-      await expect(landmark).toBeVisible();
-      await page.evaluate(() => document.fonts.ready);
-      await look(page, name);
-    });
+    await leg(
+      page,
+      server,
+      { ...wordsOf(language), memo: MEMOS[language] },
+      async (name, landmark) => {
+        await expect(landmark).toBeVisible();
+        await page.evaluate(() => document.fonts.ready);
+        await look(page, name);
+      },
+    );
     await page.close();
   }
 }

@@ -24,7 +24,7 @@ export function LastWeekMemo({ roster, student, className }: LastWeekMemoProps):
   return (
     <View
       testID="last-week"
-      className={`overflow-hidden rounded-input bg-recall-soft wide:max-h-none wide:flex-1 ${className}`}
+      className={`overflow-hidden rounded-input bg-recall-soft wide:max-h-[720px] wide:flex-1 ${className}`}
     >
       <ScrollView
         nestedScrollEnabled
