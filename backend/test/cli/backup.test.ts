@@ -59,6 +59,7 @@ test('a backup made while serving restores whole, and a damaged one not at all',
   const { source, file, expectEverythingIn } = await backUpWhileWriting();
   expect(fs.statSync(file).mode & 0o777).toBe(0o600);
   expect(await source.run(['backup', file])).toEqual(refusal(/already exists/));
+  expect(await source.run(['backup', `${file}-folder/file`])).toEqual(refusal(/no folder/));
   expect(await source.run(['restore', file])).toEqual(refusal(/already holds data/));
 
   const target = sandbox.install();
