@@ -5,6 +5,8 @@ export default defineConfig({
   resolve: { alias: { '@/': fileURLToPath(new URL('mobile/', import.meta.url)) } },
   test: {
     include: ['{core/test,backend/test,mobile/test/unit,e2e/simulation}/**/*.test.ts'],
+    // The default leaves one core idle, which is half of a small machine.
+    maxWorkers: '100%',
     testTimeout: 300_000,
     hookTimeout: 300_000,
   },
