@@ -28,7 +28,7 @@ export function thisWeekOf(
   roster: RosterHeading,
   student: RosterStudent,
 ): RecordView {
-  return records.view(placeOf(roster, student), student.record);
+  return records.view({ studentId: student.id, weekKey: roster.weekKey }, student.record);
 }
 
 export function lastWeekOf(
@@ -37,7 +37,7 @@ export function lastWeekOf(
   student: RosterStudent,
 ): RecordView {
   const weekKey = addWeeks(roster.weekKey, -1);
-  return records.view({ ...placeOf(roster, student), weekKey }, student.lastWeek);
+  return records.view({ studentId: student.id, weekKey }, student.lastWeek);
 }
 
 const watchNothing = (): (() => void) => () => undefined;

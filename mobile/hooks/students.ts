@@ -102,7 +102,7 @@ export function useTimeline(studentId: string): Timeline {
   const oldestShown = query.error ? '' : (pages?.at(-1)?.nextBefore ?? '');
   const entries = [...answers]
     .map(([weekKey, answer]) => ({
-      ...records.view({ departmentId, studentId, weekKey }, answer),
+      ...records.view({ studentId, weekKey }, answer),
       weekKey,
     }))
     .filter(({ attendance, memo }) => attendance !== 'unrecorded' || memo !== '')

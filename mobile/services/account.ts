@@ -1,16 +1,17 @@
 import type { Me, Membership, WeekRecord } from '@ministry-records/core';
-import { hashKey, QueryClient, QueryObserver, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, QueryObserver, type QueryKey } from '@tanstack/react-query';
 import { failureCode } from './api/api-error';
 import { SignedInApi, type TokenVault } from './api/signed-in-api';
 import type { Transport } from './api/transport';
 import { departmentOfKey, ME_KEY, offlineKeys } from './cache/cache-keys';
 import { cacheWorth } from './cache/cache-worth';
+import { indexConfirmed } from './cache/confirmed-index';
 import { DiskCache, wipeCaches } from './cache/disk-cache';
 import type { MessageDrafts } from './message-drafts';
 import { Courier, type Schedule } from './records/courier';
 import type { Drafts } from './records/drafts';
 import type { Outbox } from './records/outbox';
-import { RecordBook, type DepartmentRecord } from './records/record-book';
+import { RecordBook } from './records/record-book';
 import { toRequest, type RecordWrite } from './records/record-write';
 import type { UnsentWork } from './records/unsent-work';
 import { succeeds, type Storage } from './storage';
@@ -29,9 +30,6 @@ const FRESH_FOR_MS = 15_000;
 
 export const isOpenTo = (membership: Membership): boolean =>
   membership.status === 'active' && !membership.departmentArchived;
-
-const confirmedKey = ({ departmentId, weekKey, studentId }: DepartmentRecord): QueryKey =>
-  offlineKeys.confirmed(departmentId, weekKey, studentId);
 
 /** All that belongs to one signed-in user. The next user gets a new one and shares none of it. */
 export class Account {
@@ -97,8 +95,7 @@ export class Account {
       drafts: this.drafts,
       now,
       confirmed: {
-        get: (address) =>
-          this.queries.getQueryCache().get<WeekRecord>(hashKey(confirmedKey(address)))?.state.data,
+        get: indexConfirmed(this.queries),
         put: (record) => this.keepConfirmed(record),
       },
     });
@@ -146,8 +143,9 @@ export class Account {
   }
 
   private async keepConfirmed(record: WeekRecord): Promise<void> {
-    if (!this.openDepartmentIds?.includes(record.departmentId)) return;
-    this.queries.setQueryData(confirmedKey(record), record);
+    const { departmentId, weekKey, studentId } = record;
+    if (!this.openDepartmentIds?.includes(departmentId)) return;
+    this.queries.setQueryData(offlineKeys.confirmed(departmentId, weekKey, studentId), record);
     await this.diskCache.settled();
   }
 

@@ -16,15 +16,13 @@ export interface RecordView extends RecordState, MemoBase {
   memoDisk: OutboxEntry['disk'] | undefined;
 }
 
-export type DepartmentRecord = RecordAddress & { departmentId: string };
-
 interface RecordBookOptions {
   outbox: Outbox;
   drafts: Drafts;
   now: () => number;
   /** The server's replies to our writes, which a roster fetched earlier would not show. */
   confirmed: {
-    get: (address: DepartmentRecord) => WeekRecord | undefined;
+    get: (address: RecordAddress) => WeekRecord | undefined;
     /** Takes effect at once, and resolves when the disk has been tried. */
     put: (record: WeekRecord) => Promise<void>;
   };
@@ -44,7 +42,7 @@ export class RecordBook extends Observable {
     this.announce();
   }
 
-  view(address: DepartmentRecord, answer: RecordState): RecordView {
+  view(address: RecordAddress, answer: RecordState): RecordView {
     const { outbox } = this.options;
     const known = this.newestAnswer(address, answer);
     const mark = outbox.waitingFor(address, 'attendance')?.write;
@@ -89,7 +87,7 @@ export class RecordBook extends Observable {
     });
   }
 
-  private newestAnswer(address: DepartmentRecord, answer: RecordState): RecordState {
+  private newestAnswer(address: RecordAddress, answer: RecordState): RecordState {
     const reply = this.options.confirmed.get(address);
     return reply && reply.revision > answer.revision ? reply : answer;
   }
