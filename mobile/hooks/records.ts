@@ -8,7 +8,7 @@ import {
 } from '@ministry-records/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { ApiError } from '@/services/api/api-error';
 import type { RecordBook, RecordView } from '@/services/records/record-book';
@@ -54,13 +54,27 @@ export function useRecords<Selected>(
   );
 }
 
+/** React asks for a snapshot several times in one render. */
+function oncePerChange<Selected>(select: (records: RecordBook) => Selected): typeof select {
+  let last: { version: number; selected: Selected } | undefined;
+  return (records) => {
+    const version = records.version();
+    if (last?.version !== version) last = { version, selected: select(records) };
+    return last.selected;
+  };
+}
+
 /** Each student's attendance, in roster order. A screen hidden behind another does no counting. */
 export function useMarks(roster: Roster | undefined): Attendance[] {
-  return useRecords(
-    (records) =>
-      roster?.students.map((student) => thisWeekOf(records, roster, student).attendance) ?? [],
-    useIsFocused(),
+  const select = useMemo(
+    () =>
+      oncePerChange(
+        (records) =>
+          roster?.students.map((student) => thisWeekOf(records, roster, student).attendance) ?? [],
+      ),
+    [roster],
   );
+  return useRecords(select, useIsFocused());
 }
 
 export function useTally(roster: Roster | undefined): Tally | undefined {

@@ -15,17 +15,23 @@ const clock = new ServerClock(() => Date.now(), {
   set: (clockOffset) => usePreferences.setState({ clockOffset }),
 });
 
+const transport = createTransport({
+  // The web build is served by the API's own server.
+  baseURL: Platform.OS === 'web' ? API_PREFIX : Constants.expoConfig?.extra?.apiUrl,
+  deviceId: () => usePreferences.getState().deviceId,
+  clock,
+  onReachability: setOnline,
+});
+
 /** This phone. `device.now` is the only clock that the app reads. */
 export const device: Device = {
   storage: AsyncStorage,
   vault: tokenVault,
-  transport: createTransport({
-    // The web build is served by the API's own server.
-    baseURL: Platform.OS === 'web' ? API_PREFIX : Constants.expoConfig?.extra?.apiUrl,
-    deviceId: () => usePreferences.getState().deviceId,
-    clock,
-    onReachability: setOnline,
-  }),
+  transport: async (...call) => {
+    // Building a request can wait until the tap that caused it has been painted.
+    await new Promise((resolve) => setTimeout(resolve));
+    return transport(...call);
+  },
   now: clock.now,
   newId: randomUUID,
   schedule: (task, pauseMs) => {

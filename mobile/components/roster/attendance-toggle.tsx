@@ -1,13 +1,18 @@
 import { NEXT_ATTENDANCE, type RosterStudent } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Keyboard, Platform, Pressable } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/account';
 import { markStudent, thisWeekOf, useRecords, type RosterHeading } from '@/hooks/records';
 import { feelTap } from '@/lib/haptics';
 import { ATTENDANCE_LOOK } from './attendance-look';
+
+// In a browser, moving the focus from toggle to toggle would cost a sixth of each tap.
+const TAKE_NO_FOCUS = Platform.select<object>({
+  web: { onMouseDown: (event: Event) => event.preventDefault() },
+});
 
 interface AttendanceToggleProps {
   roster: RosterHeading & { canEdit: boolean };
@@ -25,6 +30,7 @@ export function AttendanceToggle({ roster, student, name }: AttendanceToggleProp
 
   function cycle(): void {
     feelTap();
+    Keyboard.dismiss();
     // Read afresh: a quick second tap can come before the first has been drawn.
     const current = thisWeekOf(records, roster, student).attendance;
     void markStudent(records, roster, student, NEXT_ATTENDANCE[current]);
@@ -40,6 +46,7 @@ export function AttendanceToggle({ roster, student, name }: AttendanceToggleProp
       })}
       disabled={!roster.canEdit}
       onPress={cycle}
+      {...TAKE_NO_FOCUS}
       className={`min-h-16 w-26 items-center justify-center rounded-card active:opacity-70 ${roster.canEdit ? frame : 'border border-solid border-transparent bg-card'}`}
     >
       <Icon as={icon} tone={tone} />

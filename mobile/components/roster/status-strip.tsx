@@ -1,6 +1,6 @@
 import { tally, type Attendance, type Roster, type Tally } from '@ministry-records/core';
 import Lock from 'lucide-react-native/icons/lock';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
@@ -48,9 +48,17 @@ function UnrecordedNames({ names }: { names: string[] }): ReactElement {
   );
 }
 
-export function StatusStrip({ roster, names }: { roster: Roster; names: string[] }): ReactElement {
+interface StatusStripProps {
+  roster: Roster;
+  names: string[];
+}
+
+const StripCard = memo(function StripCard({
+  roster,
+  names,
+  marks,
+}: StatusStripProps & { marks: Attendance[] }): ReactElement {
   const { t } = useTranslation();
-  const marks = useMarks(roster);
   const counts = tally(marks);
   const largest = useMemo(
     () => (
@@ -76,4 +84,9 @@ export function StatusStrip({ roster, names }: { roster: Roster; names: string[]
       )}
     </Card>
   );
+});
+
+export function StatusStrip(props: StatusStripProps): ReactElement {
+  // The toggle under the finger paints first, and the figures a frame later.
+  return <StripCard {...props} marks={useDeferredValue(useMarks(props.roster))} />;
 }
