@@ -1,6 +1,7 @@
 import {
   button,
   comeToForeground,
+  failWithServerError,
   loseSignal,
   MINISTER,
   openAs,
@@ -131,13 +132,7 @@ test('a server fault and a full disk are both said aloud, and neither loses the 
 }) => {
   await openJoyRoster(page, server);
   await row(page, HAEUN).click();
-  await page.route('**/api/records/**', (route) =>
-    route.fulfill({
-      status: 500,
-      headers: { 'x-server-time': new Date(server.now()).toISOString() },
-      json: { code: 'server_error', message: '' },
-    }),
-  );
+  await failWithServerError(page, server, '/records/**');
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
       throw new DOMException('full', 'QuotaExceededError');

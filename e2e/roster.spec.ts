@@ -1,6 +1,7 @@
 import {
   button,
   comeToForeground,
+  failWithServerError,
   MINISTER,
   openAs,
   shown,
@@ -17,7 +18,7 @@ import {
   strip,
   toggle,
 } from './support/records';
-import { LAST_WEEK, THIS_WEEK } from './support/server';
+import { LAST_WEEK, MINUTE, THIS_WEEK } from './support/server';
 import { expect, test } from './support/test';
 
 test('check 3: three single taps and a double tap give 75% and 4/5', async ({ page, server }) => {
@@ -177,4 +178,30 @@ test('Home shows a minister every class, and tells a teacher with no class what 
   await expect(shown(phone, 'You have no class yet')).toBeVisible();
   await phone.goto(`/class/${empty.id}`);
   await expect(shown(phone, 'No students yet. Ask your minister to add them.')).toBeVisible();
+});
+
+test('a double tap opens one screen, and a server fault offers a retry over the saved roster', async ({
+  page,
+  server,
+}) => {
+  await openJoyRoster(page, server);
+  await row(page, HAEUN).evaluate((link) => [link.click(), link.click()]);
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(strip(page)).toBeVisible();
+
+  await failWithServerError(page, server, '/classes/**');
+  const retryMessage = shown(page, 'The server had a problem. Please try again.');
+  await button(page, 'Previous week').click();
+  await button(page, 'Previous week').click();
+  await expect(retryMessage).toBeVisible();
+  await expect(strip(page)).toHaveCount(0);
+
+  await page.clock.setSystemTime(Date.now() + MINUTE);
+  await page.getByRole('button', { name: 'Go to this week' }).click();
+  await expect(retryMessage).toBeVisible();
+  await expect(toggle(page, HAEUN)).toBeEnabled();
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(retryMessage).toHaveCount(0);
 });

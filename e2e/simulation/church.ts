@@ -7,7 +7,7 @@ import { startSignIn } from '../../backend/src/services/sign-ins';
 import { users } from '../../backend/src/db/tables';
 import { connect, type Send } from './wire';
 
-export const SUNDAY_MORNING = Date.parse('2027-01-10T01:00:00Z');
+const SUNDAY_MORNING = Date.parse('2027-01-10T01:00:00Z');
 const TIME_ZONE = 'Asia/Seoul';
 export const THIS_WEEK = weekKeyAt(SUNDAY_MORNING, TIME_ZONE);
 

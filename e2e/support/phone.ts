@@ -28,6 +28,16 @@ export async function regainSignal(page) {
   await page.context().unroute('**/api/**');
 }
 
+export async function failWithServerError(page, server, path) {
+  await page.route(`**/api${path}`, (route) =>
+    route.fulfill({
+      status: 500,
+      headers: { 'x-server-time': new Date(server.now()).toISOString() },
+      json: { code: 'server_error', message: '' },
+    }),
+  );
+}
+
 export async function setVisibility(page, state) {
   await page.evaluate((value) => {
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });

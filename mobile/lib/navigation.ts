@@ -10,11 +10,16 @@ export function goHome(): void {
   router.dismissTo('/');
 }
 
+// Screens are opened with navigate, since push would stack two of them on a double tap.
+
 export function openRoster(classId: string, week?: string): void {
-  router.push({ pathname: '/class/[id]', params: week ? { id: classId, week } : { id: classId } });
+  router.navigate({
+    pathname: '/class/[id]',
+    params: week ? { id: classId, week } : { id: classId },
+  });
 }
 
 export function openStudent(id: string, from?: { classId: string; weekKey: string }): void {
   const params = from ? { id, classId: from.classId, week: from.weekKey } : { id };
-  router.push({ pathname: '/student/[id]', params });
+  router.navigate({ pathname: '/student/[id]', params });
 }

@@ -9,7 +9,7 @@ import { ENGINES } from '../engines';
 export { DAY, MINUTE } from '../../src/services/time';
 
 /** Noon on a Wednesday in Seoul. Every test starts here. */
-export const START = Date.parse('2027-01-06T03:00:00Z');
+const START = Date.parse('2027-01-06T03:00:00Z');
 export const THIS_WEEK = '2027-01-10';
 export const LAST_WEEK = '2027-01-03';
 export const NEXT_WEEK = '2027-01-17';

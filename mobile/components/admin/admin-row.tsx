@@ -11,7 +11,7 @@ export function AdminRow(): ReactElement {
       icon={Wrench}
       title={t('admin.title')}
       detail={t('admin.summary')}
-      onPress={() => router.push('/admin')}
+      onPress={() => router.navigate('/admin')}
     />
   );
 }

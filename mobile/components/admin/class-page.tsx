@@ -34,7 +34,7 @@ function StaffRow({ linked, duty }: ClassPageProps & { duty: Duty }): ReactEleme
       title={t(`admin.staff.${duty}`)}
       detail={staff || t('admin.staff.nobody')}
       onPress={() =>
-        router.push(
+        router.navigate(
           `/admin/class/${linked.id}/${duty === 'teacherUserIds' ? 'teachers' : 'substitutes'}`,
         )
       }
@@ -57,7 +57,7 @@ function ClassActions({ linked }: ClassPageProps): ReactElement {
         <ListRow
           icon={Pencil}
           title={t('admin.classes.rename')}
-          onPress={() => router.push(`/admin/class/${linked.id}/rename`)}
+          onPress={() => router.navigate(`/admin/class/${linked.id}/rename`)}
         />
         <ArchiveRow kind="classes" subject={linked} update={update.mutateAsync} />
       </Card>
@@ -65,7 +65,7 @@ function ClassActions({ linked }: ClassPageProps): ReactElement {
         <Button
           icon={UserPlus}
           label={t('admin.students.add')}
-          onPress={() => router.push(`/admin/class/${linked.id}/add-students`)}
+          onPress={() => router.navigate(`/admin/class/${linked.id}/add-students`)}
         />
       )}
     </>
@@ -80,7 +80,7 @@ function StudentRow({ student }: { student: Student }): ReactElement {
     <ListRow
       title={name}
       detail={facts.filter(Boolean).join(' · ')}
-      onPress={() => router.push(`/admin/student/${id}`)}
+      onPress={() => router.navigate(`/admin/student/${id}`)}
     />
   );
 }

@@ -18,7 +18,7 @@ export function ClassSections(): ReactElement {
       key={id}
       title={name}
       detail={archived ? undefined : t('admin.classes.students', { count: studentCount })}
-      onPress={() => router.push(`/admin/class/${id}`)}
+      onPress={() => router.navigate(`/admin/class/${id}`)}
     />
   );
   const archivedRows = classes.data.filter(({ archived }) => archived).map(row);
@@ -28,7 +28,7 @@ export function ClassSections(): ReactElement {
         <ListRow
           icon={Plus}
           title={t('admin.classes.add')}
-          onPress={() => router.push('/admin/new-class')}
+          onPress={() => router.navigate('/admin/new-class')}
         />
         {classes.data.filter(({ archived }) => !archived).map(row)}
       </Section>

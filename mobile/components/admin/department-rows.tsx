@@ -24,7 +24,7 @@ export function AccessRows(): ReactElement {
       <ListRow
         icon={KeyRound}
         title={t('admin.pin.title')}
-        onPress={() => router.push('/admin/pin')}
+        onPress={() => router.navigate('/admin/pin')}
       >
         {department && <PinState department={department} />}
         {department?.pinGuard && (
@@ -38,7 +38,7 @@ export function AccessRows(): ReactElement {
         title={t('admin.members.title')}
         detail={count > 0 ? t('admin.members.waiting', { count }) : undefined}
         unread={count > 0}
-        onPress={() => router.push('/admin/members')}
+        onPress={() => router.navigate('/admin/members')}
       />
     </Card>
   );
@@ -52,12 +52,12 @@ export function DepartmentRows(): ReactElement {
       <ListRow
         icon={Pencil}
         title={t('admin.department.rename')}
-        onPress={() => router.push('/admin/rename')}
+        onPress={() => router.navigate('/admin/rename')}
       />
       <ListRow
         icon={Plus}
         title={t('admin.department.create')}
-        onPress={() => router.push('/admin/new-department')}
+        onPress={() => router.navigate('/admin/new-department')}
       />
       <ArchiveRow
         kind="department"

@@ -25,14 +25,14 @@ function SetupSteps(): ReactElement | null {
           icon={Plus}
           title={t('admin.setup.addClass')}
           detail={t('admin.setup.addClassHint')}
-          onPress={() => router.push('/admin/new-class')}
+          onPress={() => router.navigate('/admin/new-class')}
         />
       )}
       {needsStudents && firstClass && (
         <ListRow
           icon={UserPlus}
           title={t('admin.setup.addStudents', { name: firstClass.name })}
-          onPress={() => router.push(`/admin/class/${firstClass.id}/add-students`)}
+          onPress={() => router.navigate(`/admin/class/${firstClass.id}/add-students`)}
         />
       )}
       {needsPin && (
@@ -40,7 +40,7 @@ function SetupSteps(): ReactElement | null {
           icon={KeyRound}
           title={t('admin.setup.issuePin')}
           detail={t('admin.setup.issuePinHint')}
-          onPress={() => router.push('/admin/pin')}
+          onPress={() => router.navigate('/admin/pin')}
         />
       )}
     </Section>
@@ -60,7 +60,7 @@ export function MinisterPrompts(): ReactElement {
             icon={UserCheck}
             title={t('admin.members.waiting', { count })}
             unread
-            onPress={() => router.push('/admin/members')}
+            onPress={() => router.navigate('/admin/members')}
           />
         )}
         <AdminRow />

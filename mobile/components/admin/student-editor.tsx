@@ -48,7 +48,7 @@ export function StudentEditor({ student }: { student: Student }): ReactElement {
           <ListRow
             icon={ArrowRightLeft}
             title={t('admin.students.move')}
-            onPress={() => router.push(`/admin/student/${id}/move`)}
+            onPress={() => router.navigate(`/admin/student/${id}/move`)}
           />
           <ArchiveRow kind="students" subject={student} update={archive.mutateAsync} />
         </Card>

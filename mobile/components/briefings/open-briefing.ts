@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openBriefing(id: string): void {
-  router.push({ pathname: '/briefing/[id]', params: { id } });
+  router.navigate({ pathname: '/briefing/[id]', params: { id } });
 }

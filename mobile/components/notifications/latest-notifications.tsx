@@ -23,7 +23,7 @@ export function LatestNotifications(): ReactElement | null {
         <ListRow
           title={t('notifications.seeAll')}
           unread={earlier.some(({ read }) => !read)}
-          onPress={() => router.push('/notifications')}
+          onPress={() => router.navigate('/notifications')}
         />
       )}
       {query.error && (

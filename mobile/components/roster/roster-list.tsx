@@ -3,14 +3,17 @@ import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FailureNotice } from '@/components/ui/notice';
 import { cardSlice, LIST_PROPS } from '@/components/ui/paged-list';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/account';
 import { useDateWords } from '@/hooks/dates';
+import { failureCode } from '@/services/api/api-error';
 import type { ShownRoster } from '@/services/cache/cached-weeks';
 import { displayNames } from './display-names';
 import { StatusStrip } from './status-strip';
@@ -24,19 +27,20 @@ function NoStudents({ classId }: { classId: string }): ReactElement {
     <EmptyState icon={Users} title={t('records.roster.emptyForMinister')}>
       <Button
         label={t('records.roster.addStudents')}
-        onPress={() => router.push(`/admin/class/${classId}`)}
+        onPress={() => router.navigate(`/admin/class/${classId}`)}
       />
     </EmptyState>
   );
 }
 
-export function RosterList({
-  roster,
-  onRefresh,
-}: {
+interface RosterListProps {
   roster: ShownRoster;
+  /** Why the last refresh failed, if it did. */
+  error: unknown;
   onRefresh: () => unknown;
-}): ReactElement {
+}
+
+export function RosterList({ roster, error, onRefresh }: RosterListProps): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const refreshControl = usePullToRefresh(onRefresh);
@@ -66,11 +70,20 @@ export function RosterList({
       )}
       ListHeaderComponent={<StatusStrip roster={roster} names={names} />}
       ListFooterComponent={
-        derivedFrom ? (
-          <Text variant="small" tone="quiet" className="p-3 text-center">
-            {t('records.roster.derived', { date: day(derivedFrom) })}
-          </Text>
-        ) : null
+        <View className="gap-2 pt-3">
+          {derivedFrom && (
+            <Text variant="small" tone="quiet" className="text-center">
+              {t('records.roster.derived', { date: day(derivedFrom) })}
+            </Text>
+          )}
+          {/* The banner already says when there is no connection. */}
+          {Boolean(error) && failureCode(error) !== 'offline' && (
+            <>
+              <FailureNotice error={error} />
+              <Button variant="plain" label={t('common.retry')} onPress={onRefresh} />
+            </>
+          )}
+        </View>
       }
     />
   );

@@ -25,7 +25,7 @@ function DepartmentChoice({ membership }: { membership: Membership }): ReactElem
       checked={isShown}
       icon={isPending ? Clock : undefined}
       onPress={() => {
-        if (isPending) return router.push('/waiting');
+        if (isPending) return router.navigate('/waiting');
         chooseDepartment(departmentId);
         router.navigate('/');
       }}
@@ -46,7 +46,7 @@ export function DepartmentChoices(): ReactElement {
         variant="plain"
         icon={Plus}
         label={t('settings.departments.join')}
-        onPress={() => router.push('/pin')}
+        onPress={() => router.navigate('/pin')}
       />
     </>
   );

@@ -83,7 +83,7 @@ export function WeekTab(props: WeekTabProps): ReactElement {
             icon={Send}
             label={t('records.student.sendBriefing')}
             onPress={() =>
-              router.push({
+              router.navigate({
                 pathname: '/briefing/new',
                 params: { studentId: student.id, classId: roster.classId, week: roster.weekKey },
               })

@@ -37,7 +37,7 @@ export function SyncBanner({ linksToNotSaved }: { linksToNotSaved: boolean }): R
       {count > 0 && linksToNotSaved && (
         <Pressable
           role="button"
-          onPress={() => router.push('/not-saved')}
+          onPress={() => router.navigate('/not-saved')}
           className={`${STRIP} min-h-11 active:opacity-70`}
         >
           <Words icon={CircleAlert} text={t('records.notSaved.banner', { count })} />

@@ -27,7 +27,7 @@ export default function SettingsScreen(): ReactElement {
             icon={User}
             title={displayName}
             detail={email}
-            onPress={() => router.push('/your-name')}
+            onPress={() => router.navigate('/your-name')}
           />
           {role === 'minister' && <AdminRow />}
         </Card>

@@ -19,7 +19,12 @@ export default function ClassRosterScreen(): ReactElement {
     <Screen title={(roster.data ?? thisWeek.data)?.className ?? t('records.roster.title')}>
       <WeekPager weekKey={weekKey} onChange={(chosen) => router.setParams({ week: chosen })}>
         {roster.data ? (
-          <RosterList key={weekKey} roster={roster.data} onRefresh={roster.refetch} />
+          <RosterList
+            key={weekKey}
+            roster={roster.data}
+            error={roster.error}
+            onRefresh={roster.refetch}
+          />
         ) : (
           <ScrollBody>
             <LoadState query={roster} offlineTitle={t('records.week.notOnPhone')} />

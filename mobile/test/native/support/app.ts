@@ -48,7 +48,7 @@ export const fill = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 /** A person at the API, beside the one on the phone. */
-export async function atServer(name, body) {
+async function atServer(name, body) {
   const tokens = await device.transport(name, { body });
   return {
     tokens,
