@@ -7,6 +7,8 @@ export default defineConfig({
     include: ['{core/test,backend/test,mobile/test/unit,e2e/simulation}/**/*.test.ts'],
     // The default leaves one core idle, which is half of a small machine.
     maxWorkers: '100%',
+    // Files in one worker then share PGlite's compiled code and first boot.
+    isolate: false,
     testTimeout: 300_000,
     hookTimeout: 300_000,
   },

@@ -19,6 +19,9 @@ function refusalOfRequest(error: FastifyError): Refusal | undefined {
   if (statusCode === 415) {
     return new Refusal('invalid_input', { message: 'Send the body as application/json.' });
   }
+  if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY') {
+    return new Refusal('invalid_input', { message: 'The body is not valid JSON.' });
+  }
   if (statusCode === 429) return new Refusal('too_many_requests');
   return statusCode < 500 ? new Refusal('invalid_input') : undefined;
 }

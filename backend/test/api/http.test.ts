@@ -43,6 +43,19 @@ onEachEngine((server) => {
     },
   );
 
+  test('a body that is not JSON is refused as such', async () => {
+    const response = await server.api.inject({
+      method: 'POST',
+      url: '/api/auth/session',
+      headers: { 'content-type': 'application/json' },
+      payload: '{"email": "a@example.org",}',
+    });
+    expect([response.statusCode, response.json().message]).toEqual([
+      400,
+      'The body is not valid JSON.',
+    ]);
+  });
+
   test.each([undefined, 'application/json', 'application/x-www-form-urlencoded'])(
     'a POST or DELETE without a body works with the content type %s',
     async (type) => {
