@@ -1,6 +1,7 @@
 import type { Me, Membership } from '@ministry-records/core';
 import { createContext, useContext, useSyncExternalStore, type Context } from 'react';
 import { isOpenTo, type Account } from '@/services/account';
+import { watchNothing } from '@/services/observable';
 import { usePreferences } from '@/stores/preferences';
 import { session } from '@/stores/session';
 
@@ -28,13 +29,11 @@ export interface Standing {
   membership: Membership | null;
 }
 
-const noAccountToWatch = (): (() => void) => () => undefined;
-
 /** How far this phone has come: signed in, known to the server, in a department. */
 export function useStanding(): Standing {
   const account = useSyncExternalStore(session.subscribe, () => session.account);
   const me = useSyncExternalStore(
-    account?.me.subscribe ?? noAccountToWatch,
+    account?.me.subscribe ?? watchNothing,
     () => account?.me.getCurrentResult().data ?? null,
   );
   const chosenId = usePreferences((preferences) => preferences.departmentId);

@@ -11,6 +11,7 @@ import { useIsFocused } from 'expo-router';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { ApiError } from '@/services/api/api-error';
+import { watchNothing } from '@/services/observable';
 import type { RecordBook, RecordView } from '@/services/records/record-book';
 import type { RecordPlace } from '@/services/records/record-write';
 import { useAccount } from './account';
@@ -39,8 +40,6 @@ export function lastWeekOf(
   const weekKey = addWeeks(roster.weekKey, -1);
   return records.view({ studentId: student.id, weekKey }, student.lastWeek);
 }
-
-const watchNothing = (): (() => void) => () => undefined;
 
 /** Renders again only when what `select` gives has changed, compared one level deep. */
 export function useRecords<Selected>(

@@ -15,3 +15,6 @@ export class Observable {
     for (const listener of this.listeners) listener();
   }
 }
+
+/** Stands in for `subscribe` when there is nothing to watch. */
+export const watchNothing = (): (() => void) => () => undefined;

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadingScreen } from '@/components/forms/loading-screen';
 import { StudentPage } from '@/components/student/student-page';
-import { LoadState } from '@/components/ui/load-state';
-import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useStudentInWeek } from '@/hooks/students';
 import { useLinkedWeek } from '@/hooks/week';
 
@@ -16,11 +15,5 @@ export default function StudentScreen(): ReactElement {
   }>();
   const found = useStudentInWeek(id, useLinkedWeek(week), classId);
   if (found.data) return <StudentPage {...found.data} />;
-  return (
-    <Screen title={t('records.student.title')}>
-      <ScrollBody>
-        <LoadState query={found} />
-      </ScrollBody>
-    </Screen>
-  );
+  return <LoadingScreen title={t('records.student.title')} query={found} />;
 }
