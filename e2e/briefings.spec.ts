@@ -99,7 +99,7 @@ test('a briefing keeps its text through refusals, Back, a move, no signal and a 
   await body(page).fill('수아가 요즘 말이 없어요.');
   await back(page);
   await answer(page, 'Cancel');
-  await page.goBack();
+  await page.leaveScreen();
   await answer(page, 'Cancel');
   const minister = await server.as(MINISTER);
   const { id } = (await rosterOf(server, '소망반')).students[0];
@@ -131,10 +131,10 @@ test('a briefing keeps its text through refusals, Back, a move, no signal and a 
 
   await button(page, 'Send briefing').click();
   await body(page).fill('Never mind');
-  await page.goBack();
+  await page.leaveScreen();
   await answer(page, 'Discard and leave');
   await expect(page).toHaveURL(/\/student\//);
-  await page.goBack();
+  await page.leaveScreen();
   await expect(strip(page)).toBeVisible();
 });
 

@@ -61,7 +61,7 @@ test('a teacher sees a pending join, switches department and leaves; a last mini
   const teacher = await openAs(page, server, TEACHER, '/settings');
   await button(page, 'Join another department').click();
   await expect(page).toHaveURL(/\/pin/);
-  await page.goBack();
+  await page.leaveScreen();
 
   const { joinTicket } = await teacher.call('verifyPin', { body: { pin: DEMO.youthPin } });
   const { id } = await teacher.call('join', { body: { joinTicket, classId: null } });

@@ -54,7 +54,7 @@ test('check 1: a new user signs in, enters 4821, picks a class and sees 0/5', as
     status: 'active',
     className: '기쁨반',
   });
-  await page.goBack();
+  await page.leaveScreen();
   expect(page.url()).toBe('about:blank');
 });
 

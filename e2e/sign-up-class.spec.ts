@@ -195,6 +195,6 @@ test('a member can go back from PIN Entry, or join another department and land o
   await youth.call('approveMembership', approval);
   await expectHome(page);
   await expect(heading(page, '믿음반')).toBeVisible();
-  await page.goBack();
+  await page.leaveScreen();
   expect(page.url()).not.toMatch(/pin|pick|waiting/);
 });

@@ -131,7 +131,7 @@ test('the keypad, a hardware keyboard and paste all fill the same boxes', async 
   await paste('PIN: ４８ ２１');
   await expect(heading(page, 'Choose your class')).toBeVisible();
 
-  await page.goBack();
+  await page.leaveScreen();
   await expect(heading(page, 'Enter your PIN')).toBeVisible();
   await page.evaluate(() => {
     const boxes = document.querySelector('[data-testid=pin-boxes]');

@@ -42,6 +42,7 @@ export default {
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { typedRoutes: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['ko', 'en'] }],

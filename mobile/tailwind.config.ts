@@ -1,6 +1,6 @@
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
-import { COLORS, FONTS, WIDE_SCREEN, type Colors } from './constants/theme';
+import { COLOR_TOKENS, FONTS, WIDE_SCREEN, type Colors } from './constants/theme';
 
 const variables = (colors: Colors): Record<string, string> =>
   Object.fromEntries(Object.entries(colors).map(([name, value]) => [`--${name}`, value]));
@@ -18,7 +18,9 @@ export default {
     spacing,
     colors: {
       transparent: 'transparent',
-      ...Object.fromEntries(Object.keys(COLORS.light).map((name) => [name, `var(--${name})`])),
+      ...Object.fromEntries(
+        Object.keys(COLOR_TOKENS.light).map((name) => [name, `var(--${name})`]),
+      ),
     },
     screens: { wide: `${WIDE_SCREEN}px` },
     borderRadius: { input: '12px', card: '16px', sheet: '28px', full: '9999px' },
@@ -33,8 +35,8 @@ export default {
   plugins: [
     plugin(({ addBase }) =>
       addBase({
-        ':root': variables(COLORS.light),
-        '@media (prefers-color-scheme: dark)': { ':root': variables(COLORS.dark) },
+        ':root': variables(COLOR_TOKENS.light),
+        '@media (prefers-color-scheme: dark)': { ':root': variables(COLOR_TOKENS.dark) },
       }),
     ),
   ],

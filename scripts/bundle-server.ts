@@ -32,7 +32,7 @@ function noticesFor(inputs: string[]): string {
     .join('\n\n');
 }
 
-/** Writes the command and its migrations into a folder, and gives the command's path. */
+/** Writes the command and its SQL into a folder, and gives the command's path. */
 export async function bundleServer(dist: string): Promise<string> {
   const outfile = path.join(dist, 'bin/ministry-records.js');
   const common = { absWorkingDir: ROOT, bundle: true, platform: 'node', target: 'node20' } as const;
@@ -60,11 +60,12 @@ export async function bundleServer(dist: string): Promise<string> {
   fs.writeFileSync(path.join(dist, 'bin/package.json'), '{ "type": "commonjs" }\n');
   fs.chmodSync(outfile, 0o755);
   fs.writeFileSync(path.join(dist, 'NOTICES.txt'), noticesFor(Object.keys(metafile.inputs)));
-  const migrations = path.join(dist, 'migrations');
-  fs.rmSync(migrations, { recursive: true, force: true });
-  fs.cpSync(path.join(ROOT, 'backend/migrations'), migrations, {
-    recursive: true,
-    filter: (file) => !file.endsWith('_snapshot.json'),
-  });
+  for (const folder of ['migrations', 'sql']) {
+    fs.rmSync(path.join(dist, folder), { recursive: true, force: true });
+    fs.cpSync(path.join(ROOT, 'backend', folder), path.join(dist, folder), {
+      recursive: true,
+      filter: (file) => !file.endsWith('_snapshot.json'),
+    });
+  }
   return outfile;
 }

@@ -1,12 +1,14 @@
 import { findBrowser } from './browser';
 import { checkPhoneBundles, checkWebSize } from './budgets';
 import { buildDist } from './dist';
-import { MOBILE, runNode, toolOf } from './processes';
+import { EXPO_OPTIONS, MOBILE, runNode, toolOf } from './processes';
 
 const CHECKS: Record<string, () => Promise<unknown>> = {
   lint: () => runNode([toolOf('eslint'), '.', '--max-warnings', '0']),
   format: () => runNode([toolOf('prettier'), '--check', '.']),
   types: async () => {
+    // This writes the types of the app's routes, which Expo otherwise does only while it serves.
+    await runNode([toolOf('expo'), 'customize', 'tsconfig.json'], EXPO_OPTIONS);
     for (const project of ['core', 'backend', 'mobile', '.']) {
       await runNode([toolOf('typescript', 'tsc'), '--project', project]);
     }

@@ -20,6 +20,13 @@ export const LIMITS = {
   studentsPerClass: 500,
   staffPerClass: 50,
   commentsPerBriefing: 500,
+  briefingsPerDay: 200,
+  commentsPerDay: 1000,
+  studentsPerBatch: 2000,
+  writesPerBatch: 100,
+  versionsPerAuthor: 5,
   deviceId: 100,
   requestBytes: 64 * 1024,
+  recordBatchBytes: 1024 * 1024,
+  studentBatchBytes: 4 * 1024 * 1024,
 } as const;

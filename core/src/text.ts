@@ -25,3 +25,8 @@ const nameCollator = new Intl.Collator('ko', { numeric: true });
 export function byName(a: { id: string; name: string }, b: { id: string; name: string }): number {
   return nameCollator.compare(a.name, b.name) || (a.id < b.id ? -1 : 1);
 }
+
+/** A student's name as every screen shows it, which tells namesakes apart. */
+export function shownName({ name, nameTag }: { name: string; nameTag: string }): string {
+  return nameTag ? `${name} (${nameTag})` : name;
+}

@@ -1,4 +1,4 @@
-import { API_PREFIX, weekKeyAt, type EndpointName, type RequestOf } from '@ministry-records/core';
+import { API_ROOT, weekKeyAt, type EndpointName, type RequestOf } from '@ministry-records/core';
 import { sql } from 'drizzle-orm';
 import { openEmbedded } from '../../backend/src/db/engines/embedded';
 import { buildApi } from '../../backend/src/routes/api';
@@ -32,7 +32,7 @@ export async function openChurch(studentCount: number) {
   const api = await buildApi(context, { addressLimits: false });
 
   const send: Send = async ({ url, ...request }) => {
-    const reply = await api.inject({ ...request, url: API_PREFIX + url });
+    const reply = await api.inject({ ...request, url: API_ROOT + url });
     return { status: reply.statusCode, headers: reply.headers, data: reply.body };
   };
   const { transport } = connect('office', send, context.clock);
@@ -51,7 +51,7 @@ export async function openChurch(studentCount: number) {
     return transport(name, request, held.token);
   }
 
-  await db.asOwner((tx) =>
+  await db.asOwnerBypassingRowSecurity((tx) =>
     tx.insert(users).values(
       Object.entries(PEOPLE).map(([name, id]) => ({
         id,
@@ -113,7 +113,7 @@ export async function openChurch(studentCount: number) {
   async function reset() {
     await admitEveryone();
     await assign(TEACHERS);
-    await db.asOwner((tx) =>
+    await db.asOwnerBypassingRowSecurity((tx) =>
       tx.execute(sql`
         with memos as (delete from replaced_memos), records as (delete from week_records)
         delete from sign_ins`),

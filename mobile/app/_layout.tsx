@@ -2,7 +2,7 @@ import '../global.css';
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AppProviders } from '@/components/navigation/app-providers';
-import { useStanding } from '@/hooks/account';
+import { useSignInState } from '@/hooks/account';
 import { useLaunch } from '@/hooks/launch';
 import { watchBrowserExits } from '@/lib/browser-exits';
 import { keepAppInBrowser } from '@/lib/service-worker';
@@ -15,12 +15,12 @@ keepAppInBrowser();
 
 /** A link to a screen whose guard is shut lands on the first open one, so no step can be skipped. */
 function GuardedScreens(): ReactElement {
-  const standing = useStanding();
-  const { account, me, membership } = standing;
+  const signIn = useSignInState();
+  const { account, me, membership } = signIn;
   const isWaiting = me?.memberships.some(({ status }) => status === 'pending') ?? false;
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <AppProviders standing={standing}>
+    <AppProviders signIn={signIn}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={membership !== null}>
           <Stack.Screen name="(member)" />

@@ -1,5 +1,5 @@
 /** Every colour in the app, as [light, dark]. Tailwind makes a class of each, such as bg-card. */
-const PALETTE = {
+const LIGHT_AND_DARK = {
   ground: ['#F3F4F6', '#0B0D12'],
   card: ['#FFFFFF', '#191C24'],
   well: ['#E5E7EB', '#2B303C'],
@@ -33,13 +33,15 @@ const PALETTE = {
   scrim: ['#00000099', '#000000B3'],
 } as const;
 
-export type ColorName = keyof typeof PALETTE;
-export type Colors = Record<ColorName, string>;
+export type ColorToken = keyof typeof LIGHT_AND_DARK;
+export type Colors = Record<ColorToken, string>;
 
 const column = (index: 0 | 1): Colors =>
-  Object.fromEntries(Object.entries(PALETTE).map(([name, pair]) => [name, pair[index]])) as Colors;
+  Object.fromEntries(
+    Object.entries(LIGHT_AND_DARK).map(([name, pair]) => [name, pair[index]]),
+  ) as Colors;
 
-export const COLORS = { light: column(0), dark: column(1) };
+export const COLOR_TOKENS = { light: column(0), dark: column(1) };
 
 export const FONTS = { regular: 'Pretendard-Regular', strong: 'Pretendard-SemiBold' };
 

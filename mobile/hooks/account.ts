@@ -23,14 +23,14 @@ export const useMe = (): Me => useGuarded(MeContext);
 /** The department being shown. */
 export const useMembership = (): Membership => useGuarded(MembershipContext);
 
-export interface Standing {
+export interface SignInState {
   account: Account | null;
   me: Me | null;
   membership: Membership | null;
 }
 
 /** How far this phone has come: signed in, known to the server, in a department. */
-export function useStanding(): Standing {
+export function useSignInState(): SignInState {
   const account = useSyncExternalStore(session.subscribe, () => session.account);
   const me = useSyncExternalStore(
     account?.me.subscribe ?? watchNothing,

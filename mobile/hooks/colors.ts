@@ -1,7 +1,7 @@
 import { useColorScheme } from 'react-native';
-import { COLORS, type Colors } from '@/constants/theme';
+import { COLOR_TOKENS, type Colors } from '@/constants/theme';
 
 /** For the few props that take a colour and no class: icons, gradients, the navigator. */
 export function useColors(): Colors {
-  return COLORS[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return COLOR_TOKENS[useColorScheme() === 'dark' ? 'dark' : 'light'];
 }

@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { holdBrowserExits } from '@/lib/browser-exits';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 import { ask } from '@/stores/dialog';
 
 /**
@@ -42,10 +42,10 @@ export function useLeaveGuard(
 
   useEffect(() => {
     if (!hasUnsaved || Platform.OS !== 'web') return;
-    return holdBrowserExits(navigation.isFocused, goBack);
+    return holdBrowserExits(navigation.isFocused, leaveScreen);
   }, [hasUnsaved, navigation]);
 
-  return (navigate = goBack) => {
+  return (navigate = leaveScreen) => {
     isSaved.current = true;
     navigate();
   };

@@ -1,6 +1,6 @@
 import { FIELD_PROBLEMS } from '@ministry-records/core';
 import { i18next } from '@/i18n';
-import { showToast } from '@/lib/toast';
+import { flashMessage } from '@/lib/toast';
 import { errors } from '@/locales/en';
 import { failureCode, type FailureCode } from '@/services/api/api-error';
 
@@ -14,7 +14,7 @@ export function failureMessage(error: unknown): string {
 }
 
 export function toastFailure(error: unknown): void {
-  showToast('error', failureMessage(error));
+  flashMessage('error', failureMessage(error));
 }
 
 /** Translates what one of core's field schemas reported. Any other message is already in words. */

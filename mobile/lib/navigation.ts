@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 /** A screen opened by a link has nothing behind it. */
-export function goBack(): void {
+export function leaveScreen(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-export function showToast(type: 'success' | 'error', text: string): void {
+export function flashMessage(type: 'success' | 'error', text: string): void {
   Toast.show({ type, text1: text, visibilityTime: type === 'error' ? 5000 : 2000 });
   AccessibilityInfo.announceForAccessibility(text);
 }

@@ -4,7 +4,7 @@ import { failureCode } from './api/api-error';
 import { SignedInApi, type TokenVault } from './api/signed-in-api';
 import type { Transport } from './api/transport';
 import { departmentOfKey, ME_KEY, offlineKeys } from './cache/cache-keys';
-import { cacheWorth } from './cache/cache-worth';
+import { keepPriority } from './cache/keep-priority';
 import { indexConfirmed } from './cache/confirmed-index';
 import { DiskCache, wipeCaches } from './cache/disk-cache';
 import type { MessageDrafts } from './message-drafts';
@@ -78,7 +78,7 @@ export class Account {
       storage,
       userId,
       this.queries,
-      () => cacheWorth(this.openMemberships() ?? [], now()),
+      () => keepPriority(this.openMemberships() ?? [], now()),
       () => outbox.bytes,
     );
     this.outbox = outbox;

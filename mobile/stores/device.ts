@@ -1,4 +1,4 @@
-import { API_PREFIX } from '@ministry-records/core';
+import { API_ROOT } from '@ministry-records/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
@@ -17,7 +17,7 @@ const clock = new ServerClock(() => Date.now(), {
 
 const transport = createTransport({
   // The web build is served by the API's own server.
-  baseURL: Platform.OS === 'web' ? API_PREFIX : Constants.expoConfig?.extra?.apiUrl,
+  baseURL: Platform.OS === 'web' ? API_ROOT : Constants.expoConfig?.extra?.apiUrl,
   deviceId: () => usePreferences.getState().deviceId,
   clock,
   onReachability: setOnline,

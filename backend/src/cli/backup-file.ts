@@ -28,7 +28,7 @@ export function writeBackup(
   { context, isDemo }: Pick<Store, 'context' | 'isDemo'>,
   output: Writable,
 ): Promise<void> {
-  return context.db.asOwner(async (tx) => {
+  return context.db.asOwnerBypassingRowSecurity(async (tx) => {
     await tx.execute(sql`set transaction isolation level repeatable read, read only`);
     const first: z.infer<typeof header> = {
       format: header.shape.format.value,

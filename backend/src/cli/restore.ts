@@ -9,7 +9,7 @@ import type { Settings } from './settings';
 import { openFolderStore, requireSecret } from './store';
 
 const load = (db: Database, backup: Backup): Promise<void> =>
-  db.asOwner((tx) => importRows(tx, backup.batches));
+  db.asOwnerBypassingRowSecurity((tx) => importRows(tx, backup.batches));
 
 async function restoreIntoFolder(dataDir: string, backup: Backup): Promise<void> {
   const store = await openUnderLock(dataDir, async () => {

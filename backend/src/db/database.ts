@@ -1,4 +1,5 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { ArgumentValue } from './sql-function';
 
 /** Owns nothing and is bound by row-level security. Every connection rests in this role. */
 export const RESTRICTED_ROLE = 'ministry_app';
@@ -20,9 +21,9 @@ export interface Database {
   /** A transaction in the restricted role, with this user as the caller. */
   asUser<Result>(userId: string, work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   /** A transaction as the tables' owner, for work that comes before or outside any membership. */
-  asOwner<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  asOwnerBypassingRowSecurity<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   /** Runs one statement in the restricted role. */
-  call(statement: PreparedCall, parameters: readonly (string | null)[]): Promise<string | null>;
+  call(statement: PreparedCall, parameters: readonly ArgumentValue[]): Promise<string | null>;
   close(): Promise<void>;
 }
 

@@ -17,7 +17,7 @@ function dueWeek(now: number, timezone: string): WeekKey | undefined {
 }
 
 function remindChurch(context: Context, church: Church, week: WeekKey): Promise<void> {
-  return context.db.asOwner(async (tx) => {
+  return context.db.asOwnerBypassingRowSecurity(async (tx) => {
     // Of several servers, only the one that moves this mark goes on.
     const notYetReminded = or(isNull(churches.remindedWeek), lt(churches.remindedWeek, week));
     const claimed = await tx
@@ -50,7 +50,7 @@ function remindChurch(context: Context, church: Church, week: WeekKey): Promise<
 
 /** Reminds each teacher, once a week, of each class of hers that has unrecorded students. */
 export async function sendDueReminders(context: Context): Promise<void> {
-  const active = await context.db.asOwner((tx) =>
+  const active = await context.db.asOwnerBypassingRowSecurity((tx) =>
     tx.select().from(churches).where(eq(churches.active, true)),
   );
   for (const church of active) {

@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import { API_PREFIX, LIMITS, SERVER_TIME_HEADER } from '@ministry-records/core';
+import { API_ROOT, LIMITS, SERVER_TIME_HEADER } from '@ministry-records/core';
 import Fastify, {
   errorCodes,
   LogController,
@@ -93,7 +93,7 @@ export async function buildApi(
       api.get('/openapi.json', { schema: { hide: true } }, async () => api.swagger());
       registerEndpoints(api, context);
     },
-    { prefix: API_PREFIX },
+    { prefix: API_ROOT },
   );
   return app;
 }

@@ -3,6 +3,7 @@ import {
   deviceIdField,
   endpoints,
   errorBody,
+  LIMITS,
   type Endpoint,
   type EndpointName,
 } from '@ministry-records/core';
@@ -70,6 +71,7 @@ export function registerEndpoints(api: FastifyInstance, context: Context): void 
     api.route({
       method: endpoint.method,
       url: endpoint.path,
+      bodyLimit: endpoint.bodyBytes ?? LIMITS.requestBytes,
       schema: schemaOf(name, endpoint),
       config: { rateLimit: max ? { max, timeWindow: MINUTE } : false },
       onRequest: endpoint.open ? [] : [requireSignIn],

@@ -1,10 +1,10 @@
-import { ERROR_STATUS, LIMITS, type ErrorBody } from '@ministry-records/core';
+import { ERRORS, type ErrorBody } from '@ministry-records/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { describeFailure, refusalFor } from '../services/failures';
 import { Refusal } from '../services/refusal';
 
 /** Fastify's own errors carry a status. Their messages may quote the request, so ours are used. */
-function refusalOfRequest(error: FastifyError): Refusal | undefined {
+function refusalOfRequest(error: FastifyError, request: FastifyRequest): Refusal | undefined {
   const [issue] = error.validation ?? [];
   if (issue) {
     const field = issue.instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
@@ -13,7 +13,7 @@ function refusalOfRequest(error: FastifyError): Refusal | undefined {
   const { statusCode = 500 } = error;
   if (statusCode === 413) {
     return new Refusal('too_large', {
-      message: `A body holds at most ${LIMITS.requestBytes} bytes.`,
+      message: `A body holds at most ${request.routeOptions.bodyLimit} bytes.`,
     });
   }
   if (statusCode === 415) {
@@ -31,8 +31,8 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, message, lockedUntil } = refusalOfRequest(error) ?? refusalFor(error);
-  const status = ERROR_STATUS[code];
+  const { code, message, lockedUntil } = refusalOfRequest(error, request) ?? refusalFor(error);
+  const status = ERRORS[code].status;
   if (status >= 500) {
     const { method, routeOptions } = request;
     request.log.error({ method, route: routeOptions.url, failure: describeFailure(error) }, code);

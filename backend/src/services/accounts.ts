@@ -1,6 +1,7 @@
 import type { Me, Tokens } from '@ministry-records/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import * as inSql from '../db/functions/members';
 import { passwordResets, signIns, users } from '../db/tables';
 import {
   beginAttempt,
@@ -9,9 +10,9 @@ import {
   forgetFailures,
   unlessRefused,
 } from './attempts';
-import { callFunction, onBehalfOfCaller, type CallerContext } from './caller';
+import { callFunction, bypassingRowSecurity, type CallerContext } from './caller';
 import { hashPassword, inHashingSlot, passwordMatches } from './passwords';
-import { found } from './refusal';
+import { firstOrRefuse } from './refusal';
 import { hasChanges, type BodyOf } from './requests';
 import { keyedHash } from './secrets';
 import { startSignIn } from './sign-ins';
@@ -24,14 +25,14 @@ export async function register(
   { password, ...account }: BodyOf<'register'>,
 ): Promise<Tokens> {
   const passwordHash = await hashPassword(password);
-  const created = await context.db.asOwner((tx) =>
+  const created = await context.db.asOwnerBypassingRowSecurity((tx) =>
     tx
       .insert(users)
       .values({ ...account, passwordHash, createdAt: timeOf(context) })
       .onConflictDoNothing()
       .returning(callerColumns),
   );
-  return startSignIn(context, found(created, 'email_taken'));
+  return startSignIn(context, firstOrRefuse(created, 'email_taken'));
 }
 
 export async function signIn(
@@ -41,7 +42,7 @@ export async function signIn(
   const throttle = emailThrottle(context, 'password', email);
   // The lock is checked inside the slot, so that guesses queued together are still stopped by it.
   const outcome = await inHashingSlot(async () => {
-    const [account] = await context.db.asOwner(async (tx) => {
+    const [account] = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
       await beginAttempt(context, tx, throttle);
       return tx
         .select({ caller: callerColumns, passwordHash: users.passwordHash })
@@ -49,7 +50,9 @@ export async function signIn(
         .where(eq(users.email, email));
     });
     if ((await passwordMatches(account?.passwordHash, password)) && account) return account.caller;
-    return context.db.asOwner((tx) => countFailure(context, tx, throttle, 'wrong_credentials'));
+    return context.db.asOwnerBypassingRowSecurity((tx) =>
+      countFailure(context, tx, throttle, 'wrong_credentials'),
+    );
   });
   return startSignIn(context, unlessRefused(outcome));
 }
@@ -60,7 +63,7 @@ export async function resetPassword(
 ): Promise<void> {
   const throttle = emailThrottle(context, 'reset', email);
   const passwordHash = await hashPassword(password);
-  const outcome = await context.db.asOwner(async (tx) => {
+  const outcome = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
     await beginAttempt(context, tx, throttle);
     const [reset] = await tx
       .delete(passwordResets)
@@ -88,12 +91,12 @@ export async function resetPassword(
 }
 
 export function getMe(context: CallerContext): Promise<Me> {
-  return callFunction(context, 'get_me');
+  return callFunction(context, inSql.getMe({}));
 }
 
 export async function updateMe(context: CallerContext, changes: BodyOf<'updateMe'>): Promise<Me> {
   if (hasChanges(changes)) {
-    await onBehalfOfCaller(context, (tx) =>
+    await bypassingRowSecurity(context, (tx) =>
       tx.update(users).set(changes).where(eq(users.id, context.userId)),
     );
   }

@@ -1,7 +1,8 @@
 import type { ErrorCode } from '@ministry-records/core';
-import { and, gt, inArray, sql } from 'drizzle-orm';
+import { and, gt, inArray } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
+import { lockSubject } from '../db/functions/access';
 import { attempts } from '../db/tables';
 import { evaluate, type CallerContext } from './caller';
 import { Refusal } from './refusal';
@@ -50,7 +51,7 @@ export async function beginAttempt(
   tx: Transaction,
   throttle: Throttle,
 ): Promise<Attempt[]> {
-  for (const subject of throttle.subjects) await evaluate(tx, sql`take_turn(${subject})`);
+  for (const subject of throttle.subjects) await evaluate(tx, lockSubject({ subject }));
   const recent = await tx
     .select()
     .from(attempts)

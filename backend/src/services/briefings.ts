@@ -9,18 +9,19 @@ import {
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Transaction } from '../db/database';
+import { lockSubject, requireMember } from '../db/functions/access';
 import { briefingReads, briefings, comments, notifications } from '../db/tables';
-import { briefingDetails } from '../db/views';
-import { asCaller, evaluate, type CallerContext } from './caller';
+import { briefingDetails } from '../db/views/briefings';
+import { underRowSecurity, evaluate, type CallerContext } from './caller';
 import { cursorTime, pageOf, readCursor } from './paging';
-import { found, Refusal } from './refusal';
+import { firstOrRefuse, Refusal } from './refusal';
 import { sameAsSent, type BodyOf, type QueryOf } from './requests';
 import { timeOf } from './time';
 
 const boxKey = z.tuple([z.boolean(), cursorTime, idField]);
 
 function toBriefing(row: typeof briefingDetails.$inferSelect): Briefing {
-  const { pressing, activeAt, unopened, hasUnreadComment, ...briefing } = row;
+  const { openAndUrgent, activeAt, unopened, hasUnreadComment, ...briefing } = row;
   return { ...briefing, unread: unopened || hasUnreadComment };
 }
 
@@ -44,9 +45,9 @@ export function listBriefings(
   { departmentId, status, only, cursor, limit }: QueryOf<'listBriefings'>,
 ): Promise<ReplyOf<'listBriefings'>> {
   const after = readCursor(cursor, boxKey);
-  const { pressing, activeAt, id } = briefingDetails;
-  return asCaller(context, async (tx) => {
-    if (departmentId) await evaluate(tx, sql`require_member(${departmentId})`);
+  const { openAndUrgent, activeAt, id } = briefingDetails;
+  return underRowSecurity(context, async (tx) => {
+    if (departmentId) await evaluate(tx, requireMember({ department: departmentId }));
     const rows = await tx
       .select()
       .from(briefingDetails)
@@ -55,12 +56,12 @@ export function listBriefings(
           departmentId ? eq(briefingDetails.departmentId, departmentId) : undefined,
           status && eq(briefingDetails.status, status),
           only && eq(briefingDetails.hasUnreadComment, true),
-          after && sql`(${pressing}, ${activeAt}, ${id}) < ${after}`,
+          after && sql`(${openAndUrgent}, ${activeAt}, ${id}) < ${after}`,
         ),
       )
-      .orderBy(desc(pressing), desc(activeAt), desc(id))
+      .orderBy(desc(openAndUrgent), desc(activeAt), desc(id))
       .limit(limit + 1);
-    const page = pageOf(rows, limit, (row) => [row.pressing, row.activeAt, row.id]);
+    const page = pageOf(rows, limit, (row) => [row.openAndUrgent, row.activeAt, row.id]);
     return { briefings: page.items.map(toBriefing), nextCursor: page.nextCursor };
   });
 }
@@ -70,10 +71,12 @@ export function createBriefing(
   { id = randomUUID(), ...content }: BodyOf<'createBriefing'>,
 ): Promise<Briefing> {
   const sent = { ...content, authorId: context.userId };
-  return asCaller(context, async (tx) => {
+  return underRowSecurity(context, async (tx) => {
     const departmentId = await evaluate(
       tx,
-      sql`require_member((select department_id from students where id = ${sent.studentId}))`,
+      requireMember({
+        department: sql`(select department_id from students where id = ${sent.studentId})`,
+      }),
     );
     await tx
       .insert(briefings)
@@ -84,8 +87,8 @@ export function createBriefing(
 }
 
 export function getBriefing(context: CallerContext, id: string): Promise<ReplyOf<'getBriefing'>> {
-  return asCaller(context, async (tx) => ({
-    ...found(await readBriefing(tx, id)),
+  return underRowSecurity(context, async (tx) => ({
+    ...firstOrRefuse(await readBriefing(tx, id)),
     comments: await readComments(tx, eq(comments.briefingId, id)),
   }));
 }
@@ -96,9 +99,9 @@ export function addComment(
   { id = randomUUID(), body }: BodyOf<'addComment'>,
 ): Promise<BriefingComment> {
   const sent = { briefingId, body, authorId: context.userId };
-  return asCaller(context, async (tx) => {
+  return underRowSecurity(context, async (tx) => {
     // Comments must appear in the order of their positions, or one could be passed over as read.
-    await evaluate(tx, sql`take_turn(${briefingId})`);
+    await evaluate(tx, lockSubject({ subject: briefingId }));
     await tx
       .insert(comments)
       .values({ ...sent, id, createdAt: timeOf(context) })
@@ -135,12 +138,14 @@ export function updateBriefing(
   id: string,
   { status, read }: BodyOf<'updateBriefing'>,
 ): Promise<Briefing> {
-  return asCaller(context, async (tx) => {
+  return underRowSecurity(context, async (tx) => {
     if (status) {
-      found(await tx.update(briefings).set({ status }).where(eq(briefings.id, id)).returning());
+      firstOrRefuse(
+        await tx.update(briefings).set({ status }).where(eq(briefings.id, id)).returning(),
+      );
     }
     if (read) await markRead(tx, id, context.userId);
     if (read === false) await tx.delete(briefingReads).where(eq(briefingReads.briefingId, id));
-    return found(await readBriefing(tx, id));
+    return firstOrRefuse(await readBriefing(tx, id));
   });
 }

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { byName, LIMITS, type DepartmentClass } from '@ministry-records/core';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
+import { lockAsMinister, requireMinister } from '../db/functions/access';
 import { classes, classStaff } from '../db/tables';
-import { memberDetails } from '../db/views';
-import { asCaller, evaluate, type CallerContext } from './caller';
-import { found, Refusal } from './refusal';
+import { memberDetails } from '../db/views/members';
+import { underRowSecurity, evaluate, type CallerContext } from './caller';
+import { firstOrRefuse, Refusal } from './refusal';
 import { hasChanges, sameAsSent, type BodyOf } from './requests';
 
 type Duty = (typeof classStaff.$inferSelect)['duty'];
@@ -32,20 +33,23 @@ function readClasses(tx: Transaction, where: SQL): Promise<DepartmentClass[]> {
 }
 
 export async function readClass(tx: Transaction, id: string): Promise<DepartmentClass> {
-  return found(await readClasses(tx, eq(classes.id, id)));
+  return firstOrRefuse(await readClasses(tx, eq(classes.id, id)));
 }
 
 /** Refuses all but the ministers of the class's department, whose id it gives. */
-export function administerClass(tx: Transaction, id: string): Promise<string> {
-  return evaluate(tx, sql`administer((select department_id from classes where id = ${id}))`);
+export function lockClassAsMinister(tx: Transaction, id: string): Promise<string> {
+  return evaluate(
+    tx,
+    lockAsMinister({ department: sql`(select department_id from classes where id = ${id})` }),
+  );
 }
 
 export function listClasses(
   context: CallerContext,
   departmentId: string,
 ): Promise<DepartmentClass[]> {
-  return asCaller(context, async (tx) => {
-    await evaluate(tx, sql`require_minister(${departmentId})`);
+  return underRowSecurity(context, async (tx) => {
+    await evaluate(tx, requireMinister({ department: departmentId }));
     return (await readClasses(tx, eq(classes.departmentId, departmentId))).sort(byName);
   });
 }
@@ -63,8 +67,8 @@ export function createClass(
   context: CallerContext,
   { id = randomUUID(), departmentId, name }: BodyOf<'createClass'>,
 ): Promise<DepartmentClass> {
-  return asCaller(context, async (tx) => {
-    await evaluate(tx, sql`administer(${departmentId})`);
+  return underRowSecurity(context, async (tx) => {
+    await evaluate(tx, lockAsMinister({ department: departmentId }));
     await tx.insert(classes).values({ id, departmentId, name }).onConflictDoNothing();
     await checkClassLimit(tx, departmentId);
     return sameAsSent(await readClasses(tx, eq(classes.id, id)), { departmentId, name });
@@ -104,8 +108,8 @@ export function updateClass(
   classId: string,
   { teacherUserIds, substituteUserIds, ...changes }: BodyOf<'updateClass'>,
 ): Promise<DepartmentClass> {
-  return asCaller(context, async (tx) => {
-    const departmentId = await administerClass(tx, classId);
+  return underRowSecurity(context, async (tx) => {
+    const departmentId = await lockClassAsMinister(tx, classId);
     if (hasChanges(changes)) await tx.update(classes).set(changes).where(eq(classes.id, classId));
     if (changes.archived === false) await checkClassLimit(tx, departmentId);
     if (teacherUserIds) {

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS, type Department, type Membership, type ReplyOf } from '@ministry-records/core';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
+import { requireMinister } from '../db/functions/access';
+import * as inSql from '../db/functions/members';
 import { departments } from '../db/tables';
-import { departmentDetails, memberDetails } from '../db/views';
-import { asCaller, callFunction, evaluate, type CallerContext } from './caller';
+import { departmentDetails, memberDetails } from '../db/views/members';
+import { underRowSecurity, callFunction, evaluate, type CallerContext } from './caller';
 import { pageByName, type PageQuery } from './paging';
-import { found } from './refusal';
+import { firstOrRefuse } from './refusal';
 import { hasChanges, sameAsSent, type BodyOf } from './requests';
 
 function readDepartment(tx: Transaction, id: string): Promise<Department[]> {
@@ -17,17 +19,22 @@ export function createDepartment(
   context: CallerContext,
   { id = randomUUID(), churchId, name }: BodyOf<'createDepartment'>,
 ): Promise<Department> {
-  return asCaller(context, async (tx) => {
+  return underRowSecurity(context, async (tx) => {
     await evaluate(
       tx,
-      sql`found_department(${id}, ${churchId}, ${name}, ${LIMITS.departmentsPerChurch})`,
+      inSql.createDepartment({
+        new_id: id,
+        church: churchId,
+        new_name: name,
+        most: LIMITS.departmentsPerChurch,
+      }),
     );
     return sameAsSent(await readDepartment(tx, id), { churchId, name });
   });
 }
 
 export function getDepartment(context: CallerContext, id: string): Promise<Department> {
-  return asCaller(context, async (tx) => found(await readDepartment(tx, id)));
+  return underRowSecurity(context, async (tx) => firstOrRefuse(await readDepartment(tx, id)));
 }
 
 export function updateDepartment(
@@ -35,11 +42,11 @@ export function updateDepartment(
   id: string,
   changes: BodyOf<'updateDepartment'>,
 ): Promise<Department> {
-  return asCaller(context, async (tx) => {
+  return underRowSecurity(context, async (tx) => {
     if (hasChanges(changes)) {
       await tx.update(departments).set(changes).where(eq(departments.id, id));
     }
-    return found(await readDepartment(tx, id));
+    return firstOrRefuse(await readDepartment(tx, id));
   });
 }
 
@@ -48,8 +55,8 @@ export async function listMembers(
   departmentId: string,
   query: PageQuery,
 ): Promise<ReplyOf<'listMembers'>> {
-  const all = await asCaller(context, async (tx) => {
-    await evaluate(tx, sql`require_minister(${departmentId})`);
+  const all = await underRowSecurity(context, async (tx) => {
+    await evaluate(tx, requireMinister({ department: departmentId }));
     return tx.select().from(memberDetails).where(eq(memberDetails.departmentId, departmentId));
   });
   const { items, nextCursor } = pageByName(all, query, ({ id, displayName, status }) => ({
@@ -61,9 +68,9 @@ export async function listMembers(
 }
 
 export function approveMembership(context: CallerContext, id: string): Promise<Membership> {
-  return callFunction(context, 'approve_membership', id);
+  return callFunction(context, inSql.approveMembership({ membership: id }));
 }
 
 export async function endMembership(context: CallerContext, id: string): Promise<void> {
-  await callFunction(context, 'end_membership', id);
+  await callFunction(context, inSql.endMembership({ membership: id }));
 }

@@ -1,4 +1,4 @@
-import { ERROR_STATUS, type ErrorCode } from '@ministry-records/core';
+import { ERRORS, type ErrorCode } from '@ministry-records/core';
 import { DatabaseUnavailableError } from '../db/database';
 import { Refusal } from './refusal';
 
@@ -13,7 +13,7 @@ function causesOf(error: unknown): CodedError[] {
 }
 
 function isErrorCode(text: string): text is ErrorCode {
-  return Object.hasOwn(ERROR_STATUS, text);
+  return Object.hasOwn(ERRORS, text);
 }
 
 /** What to tell the caller about an error from a service or from the database. */

@@ -1,11 +1,12 @@
 import type { Membership } from '@ministry-records/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
+import { lockSubject } from '../db/functions/access';
 import { churches, classes, departments, invites, memberships } from '../db/tables';
-import { memberDetails, pinStates } from '../db/views';
+import { memberDetails, pinStates } from '../db/views/members';
 import { beginAttempt, countFailure, joiningThrottle, unlessRefused } from './attempts';
-import { evaluate, onBehalfOfCaller, type CallerContext } from './caller';
-import { found, Refusal } from './refusal';
+import { evaluate, bypassingRowSecurity, type CallerContext } from './caller';
+import { firstOrRefuse, Refusal } from './refusal';
 import type { BodyOf } from './requests';
 import { keyedHash } from './secrets';
 import { timeOf } from './time';
@@ -31,12 +32,12 @@ async function takeSeat(context: CallerContext, tx: Transaction, seat: Seat): Pr
     .insert(memberships)
     .values({ ...joined, userId: context.userId })
     .onConflictDoUpdate({ target: [memberships.userId, memberships.departmentId], set: joined });
-  return found(await ownMembership(context, tx, seat.departmentId));
+  return firstOrRefuse(await ownMembership(context, tx, seat.departmentId));
 }
 
 /** Holds the department's other membership changes back until this transaction ends. */
 async function admitsMembers(tx: Transaction, departmentId: string): Promise<boolean> {
-  await evaluate(tx, sql`take_turn(${departmentId})`);
+  await evaluate(tx, lockSubject({ subject: departmentId }));
   const open = await tx
     .select({ id: departments.id })
     .from(departments)
@@ -56,10 +57,10 @@ export async function join(
   { joinTicket, classId }: BodyOf<'join'>,
 ): Promise<Membership> {
   const { departmentId, pinIssueId } = await readTicket(context, joinTicket);
-  return onBehalfOfCaller(context, async (tx) => {
+  return bypassingRowSecurity(context, async (tx) => {
     if (!(await admitsMembers(tx, departmentId))) throw new Refusal('no_access');
     const chosen = classId
-      ? found(
+      ? firstOrRefuse(
           await tx
             .select({ archived: classes.archived })
             .from(classes)
@@ -70,7 +71,7 @@ export async function join(
     const [existing] = await ownMembership(context, tx, departmentId);
     if (existing) return existing;
 
-    const pin = found(
+    const pin = firstOrRefuse(
       await tx
         .select()
         .from(pinStates)
@@ -89,7 +90,7 @@ export async function join(
 
 async function startDepartment(tx: Transaction, churchId: string, name?: string): Promise<string> {
   if (!name) throw new Refusal('department_name_required');
-  return found(await tx.insert(departments).values({ churchId, name }).returning()).id;
+  return firstOrRefuse(await tx.insert(departments).values({ churchId, name }).returning()).id;
 }
 
 async function spendInvite(
@@ -134,7 +135,7 @@ export async function redeemInvite(
   body: BodyOf<'redeemInvite'>,
 ): Promise<Membership> {
   const throttle = joiningThrottle(context);
-  const outcome = await onBehalfOfCaller(context, async (tx) => {
+  const outcome = await bypassingRowSecurity(context, async (tx) => {
     await beginAttempt(context, tx, throttle);
     const membership = await spendInvite(context, tx, body);
     return membership ?? countFailure(context, tx, throttle, 'invite_not_recognised');

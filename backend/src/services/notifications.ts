@@ -1,10 +1,11 @@
 import { idField, type ReplyOf } from '@ministry-records/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import * as z from 'zod';
+import { requireMember } from '../db/functions/access';
 import { notifications } from '../db/tables';
-import { asCaller, evaluate, type CallerContext } from './caller';
+import { underRowSecurity, evaluate, type CallerContext } from './caller';
 import { cursorTime, pageOf, readCursor } from './paging';
-import { found } from './refusal';
+import { firstOrRefuse } from './refusal';
 import type { QueryOf } from './requests';
 
 const inboxKey = z.tuple([cursorTime, idField]);
@@ -20,8 +21,8 @@ export function listNotifications(
 ): Promise<ReplyOf<'listNotifications'>> {
   const after = readCursor(query.cursor, inboxKey);
   const { id, type, refId, departmentId, weekKey, createdAt, read } = notifications;
-  return asCaller(context, async (tx) => {
-    if (query.departmentId) await evaluate(tx, sql`require_member(${query.departmentId})`);
+  return underRowSecurity(context, async (tx) => {
+    if (query.departmentId) await evaluate(tx, requireMember({ department: query.departmentId }));
     const rows = await tx
       .select({ id, type, refId, departmentId, subjectName, weekKey, createdAt, read })
       .from(notifications)
@@ -39,8 +40,8 @@ export function listNotifications(
 }
 
 export async function readNotification(context: CallerContext, id: string): Promise<void> {
-  const marked = await asCaller(context, (tx) =>
+  const marked = await underRowSecurity(context, (tx) =>
     tx.update(notifications).set({ read: true }).where(eq(notifications.id, id)).returning(),
   );
-  found(marked);
+  firstOrRefuse(marked);
 }

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { churches, departments, invites, passwordResets, users } from '../db/tables';
 import { refusalFor } from './failures';
-import { found, Refusal } from './refusal';
+import { firstOrRefuse, Refusal } from './refusal';
 import { keyedHash, randomCode } from './secrets';
 import { DAY, timeOf } from './time';
 
@@ -74,19 +74,19 @@ export function addChurch(
   context: Context,
   typed: { name: string; timezone: string },
 ): Promise<{ churchId: string; inviteCode: string }> {
-  return context.db.asOwner(async (tx) => {
+  return context.db.asOwnerBypassingRowSecurity(async (tx) => {
     const church = {
       name: parse(nameField, "church's name", typed.name),
       timezone: await knownTimeZone(tx, typed.timezone),
       registeredAt: timeOf(context),
     };
-    const { id: churchId } = found(await tx.insert(churches).values(church).returning());
+    const { id: churchId } = firstOrRefuse(await tx.insert(churches).values(church).returning());
     return { churchId, inviteCode: await storeInvite(context, tx, { churchId }) };
   });
 }
 
 export function listChurches(context: Context): Promise<ChurchListing[]> {
-  return context.db.asOwner(async (tx) => {
+  return context.db.asOwnerBypassingRowSecurity(async (tx) => {
     const allDepartments = (await tx.select().from(departments)).sort(byName);
     const allChurches = (await tx.select().from(churches)).sort(byName);
     return allChurches.map(({ id, name, timezone, active, registeredAt }) => ({
@@ -104,7 +104,7 @@ export async function setChurchActive(
   active: boolean,
 ): Promise<void> {
   const id = parseId('church', typedId);
-  const changed = await context.db.asOwner((tx) =>
+  const changed = await context.db.asOwnerBypassingRowSecurity((tx) =>
     tx.update(churches).set({ active }).where(eq(churches.id, id)).returning(),
   );
   if (changed.length === 0) throw noSuch('church', id);
@@ -114,7 +114,7 @@ export function addInvite(
   context: Context,
   typed: { churchId: string; departmentId?: string },
 ): Promise<{ inviteCode: string }> {
-  return context.db.asOwner(async (tx) => {
+  return context.db.asOwnerBypassingRowSecurity(async (tx) => {
     const churchId = parseId('church', typed.churchId);
     const [church] = await tx.select().from(churches).where(eq(churches.id, churchId));
     if (!church) throw noSuch('church', churchId);
@@ -139,7 +139,7 @@ export function issuePasswordReset(
   context: Context,
   typedEmail: string,
 ): Promise<{ code: string }> {
-  return context.db.asOwner(async (tx) => {
+  return context.db.asOwnerBypassingRowSecurity(async (tx) => {
     const email = parse(emailField, 'email', typedEmail);
     const [user] = await tx.select({ id: users.id }).from(users).where(eq(users.email, email));
     if (!user) throw mistake(`No account has the email ${email}.`);

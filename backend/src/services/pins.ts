@@ -3,11 +3,12 @@ import { byName, LIMITS, type JoinOffer, type Named } from '@ministry-records/co
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
+import { lockAsMinister } from '../db/functions/access';
 import { churches, classes, departmentPins, departments } from '../db/tables';
 import { beginAttempt, countFailure, joiningThrottle, unlessRefused } from './attempts';
-import { evaluate, onBehalfOfCaller, type CallerContext } from './caller';
+import { evaluate, bypassingRowSecurity, type CallerContext } from './caller';
 import { staffOf, studentCount } from './classes';
-import { found, Refusal } from './refusal';
+import { firstOrRefuse, Refusal } from './refusal';
 import type { BodyOf } from './requests';
 import { keyedHash, randomPin } from './secrets';
 import { timeOf } from './time';
@@ -36,7 +37,7 @@ function holderOf(context: Context, holders: PinHolder[], digits: string): PinHo
 const nameOnly = ({ id, name }: Named): Named => ({ id, name });
 
 export async function searchChurches(context: CallerContext, search = ''): Promise<Named[]> {
-  const active = await onBehalfOfCaller(context, (tx) =>
+  const active = await bypassingRowSecurity(context, (tx) =>
     tx
       .select({ id: churches.id, name: churches.name })
       .from(churches)
@@ -80,7 +81,7 @@ export async function verifyPin(
   { pin, churchId }: BodyOf<'verifyPin'>,
 ): Promise<JoinOffer> {
   const throttle = joiningThrottle(context);
-  const outcome = await onBehalfOfCaller(context, async (tx) => {
+  const outcome = await bypassingRowSecurity(context, async (tx) => {
     await beginAttempt(context, tx, throttle);
     const church = await churchOfPin(tx, churchId);
     if (!church) return countFailure(context, tx, throttle, 'pin_not_recognised');
@@ -112,9 +113,9 @@ export function regeneratePin(
   departmentId: string,
   draw: () => string = randomPin,
 ): Promise<string> {
-  return onBehalfOfCaller(context, async (tx) => {
-    await evaluate(tx, sql`administer(${departmentId})`);
-    const church = found(
+  return bypassingRowSecurity(context, async (tx) => {
+    await evaluate(tx, lockAsMinister({ department: departmentId }));
+    const church = firstOrRefuse(
       await tx
         .select({ id: churches.id, wrongPinCount: churches.wrongPinCount })
         .from(churches)

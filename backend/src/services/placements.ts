@@ -3,8 +3,8 @@ import { and, between, eq, gte, lt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { placements, weekRecords } from '../db/tables';
-import { callerDepartments } from '../db/views';
-import { found, Refusal } from './refusal';
+import { callerDepartments } from '../db/views/members';
+import { firstOrRefuse, Refusal } from './refusal';
 
 const isWritten = sql`not is_blank(${weekRecords})`;
 
@@ -13,7 +13,7 @@ export async function currentWeek(
   tx: Transaction,
   departmentId: string,
 ): Promise<WeekKey> {
-  const { timezone } = found(
+  const { timezone } = firstOrRefuse(
     await tx
       .select()
       .from(callerDepartments)

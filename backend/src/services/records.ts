@@ -3,26 +3,21 @@ import {
   byName,
   recordIdOf,
   tally,
-  type Attendance,
   type ClassSummary,
   type Named,
   type RecordState,
   type ReplyOf,
   type Roster,
   type RosterStudent,
-  type TimelineEntry,
   type WeekKey,
   type WeekRecord,
 } from '@ministry-records/core';
+import * as inSql from '../db/functions/records';
+import type { StoredRoster, StoredStudent, Written } from '../db/functions/records';
 import { callFunction, type CallerContext } from './caller';
 import type { BodyOf, ParamsOf, QueryOf } from './requests';
 
 // SQL decides and gathers. Names are sorted here, because the engines share no Korean collation.
-
-type StoredStudent = Omit<RosterStudent, 'record' | 'lastWeek'> & { records: TimelineEntry[] };
-type StoredRoster = Omit<Roster, 'students'> & { students: StoredStudent[] };
-type StoredSummary = Named & { canEdit: boolean; teachers: Named[]; marks: Attendance[] };
-type Written = Omit<WeekRecord, keyof TimelineEntry | 'id'> & { state: TimelineEntry };
 
 const LATEST_STAMP = Date.UTC(9999, 0);
 
@@ -55,14 +50,14 @@ export async function getRoster(
   context: CallerContext,
   { id, weekKey }: ParamsOf<'getRoster'>,
 ): Promise<Roster> {
-  return arrangeRoster(await callFunction(context, 'get_roster', id, weekKey));
+  return arrangeRoster(await callFunction(context, inSql.getRoster({ wanted: id, week: weekKey })));
 }
 
 export async function listRosters(
   context: CallerContext,
   { id, weekKey }: ParamsOf<'listRosters'>,
 ): Promise<Roster[]> {
-  const rosters = await callFunction<StoredRoster[]>(context, 'list_rosters', id, weekKey);
+  const rosters = await callFunction(context, inSql.listRosters({ department: id, week: weekKey }));
   const classOf = (roster: Roster): Named => ({ id: roster.classId, name: roster.className });
   return rosters.map(arrangeRoster).sort((a, b) => byName(classOf(a), classOf(b)));
 }
@@ -71,7 +66,10 @@ export async function getOverview(
   context: CallerContext,
   { id, weekKey }: ParamsOf<'getOverview'>,
 ): Promise<ClassSummary[]> {
-  const summaries = await callFunction<StoredSummary[]>(context, 'get_overview', id, weekKey);
+  const summaries = await callFunction(
+    context,
+    inSql.getOverview({ department: id, week: weekKey }),
+  );
   return summaries.sort(byName).map(({ teachers, marks, ...summary }) => ({
     ...summary,
     ...tally(marks),
@@ -86,12 +84,9 @@ export async function getTimeline(
   studentId: string,
   { before, limit }: QueryOf<'getTimeline'>,
 ): Promise<ReplyOf<'getTimeline'>> {
-  const entries = await callFunction<TimelineEntry[]>(
+  const entries = await callFunction(
     context,
-    'get_timeline',
-    studentId,
-    before || 'infinity',
-    String(limit + 1),
+    inSql.getTimeline({ student: studentId, before_week: before || 'infinity', most: limit + 1 }),
   );
   const last = entries.length > limit ? entries[limit - 1] : undefined;
   return { entries: entries.slice(0, limit), nextBefore: last?.weekKey ?? null };
@@ -102,20 +97,21 @@ export async function putRecord(
   { studentId, weekKey }: ParamsOf<'putRecord'>['recordId'],
   { attendance, memo, updatedAt, seenMemoUpdatedAt }: BodyOf<'putRecord'>,
 ): Promise<WeekRecord> {
-  const written = await callFunction<Written>(
+  const written = await callFunction(
     context,
-    'put_record',
-    studentId,
-    weekKey,
-    context.deviceId,
-    attendance ?? null,
-    memo ?? null,
-    storableStamp(updatedAt),
-    seenMemoUpdatedAt ? storableStamp(seenMemoUpdatedAt) : null,
+    inSql.putRecord({
+      student: studentId,
+      week: weekKey,
+      device: context.deviceId,
+      new_attendance: attendance ?? null,
+      new_memo: memo ?? null,
+      sent: storableStamp(updatedAt),
+      seen_memo_at: seenMemoUpdatedAt ? storableStamp(seenMemoUpdatedAt) : null,
+    }),
   );
   return weekRecord(written);
 }
 
 export async function dismissReplacedMemo(context: CallerContext, id: string): Promise<WeekRecord> {
-  return weekRecord(await callFunction(context, 'dismiss_replaced_memo', id));
+  return weekRecord(await callFunction(context, inSql.dismissReplacedMemo({ wanted: id })));
 }

@@ -1,5 +1,5 @@
 import type { EndpointName, ParsedRequestOf } from '@ministry-records/core';
-import { found } from './refusal';
+import { firstOrRefuse } from './refusal';
 
 type PartOf<Name extends EndpointName, Part extends string> =
   ParsedRequestOf<Name> extends Record<Part, infer Parsed> ? Parsed : never;
@@ -19,7 +19,7 @@ export function hasChanges(changes: object): boolean {
  */
 export function sameAsSent<Row>(rows: Row[], sent: Partial<NoInfer<Row>>): Row {
   const fields = Object.keys(sent) as (keyof Row)[];
-  return found(
+  return firstOrRefuse(
     rows.filter((row) => fields.every((field) => row[field] === sent[field])),
     'id_taken',
   );

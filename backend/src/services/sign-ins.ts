@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { refreshTokens, signIns, users } from '../db/tables';
 import type { Caller } from './caller';
-import { found, Refusal } from './refusal';
+import { firstOrRefuse, Refusal } from './refusal';
 import { keyedHash } from './secrets';
 import { DAY, timeOf } from './time';
 import { issueAccessToken } from './tokens';
@@ -27,8 +27,10 @@ async function addRefreshToken(
 }
 
 export async function startSignIn(context: Context, caller: Caller): Promise<Tokens> {
-  const refreshToken = await context.db.asOwner(async (tx) => {
-    const { id } = found(await tx.insert(signIns).values(caller).returning({ id: signIns.id }));
+  const refreshToken = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
+    const { id } = firstOrRefuse(
+      await tx.insert(signIns).values(caller).returning({ id: signIns.id }),
+    );
     return addRefreshToken(context, tx, { signInId: id, parentHash: null });
   });
   return { accessToken: await issueAccessToken(context, caller), refreshToken };
@@ -36,7 +38,7 @@ export async function startSignIn(context: Context, caller: Caller): Promise<Tok
 
 export async function refreshSignIn(context: Context, token: string): Promise<Tokens> {
   const hash = keyedHash(context, 'refresh', token);
-  const renewed = await context.db.asOwner(async (tx) => {
+  const renewed = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
     const [held] = await tx
       .select({ signIn: signIns, parentHash: refreshTokens.parentHash })
       .from(refreshTokens)
@@ -71,7 +73,7 @@ export async function refreshSignIn(context: Context, token: string): Promise<To
 }
 
 export async function endSignIn(context: Context, token: string): Promise<void> {
-  await context.db.asOwner(async (tx) => {
+  await context.db.asOwnerBypassingRowSecurity(async (tx) => {
     const chain = tx
       .select({ id: refreshTokens.signInId })
       .from(refreshTokens)

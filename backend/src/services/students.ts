@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS, type ReplyOf, type Student, type WeekKey } from '@ministry-records/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
+import { lockAsMinister, requireMinister } from '../db/functions/access';
 import { EVERY_EARLIER_WEEK, placements, students } from '../db/tables';
-import { asCaller, evaluate, type CallerContext } from './caller';
-import { administerClass, readClass } from './classes';
+import { underRowSecurity, evaluate, type CallerContext } from './caller';
+import { lockClassAsMinister, readClass } from './classes';
 import { pageByName, type PageQuery } from './paging';
 import { classHasRecords, currentWeek, endPlacement, setFirstWeek } from './placements';
-import { found, Refusal } from './refusal';
+import { firstOrRefuse, Refusal } from './refusal';
 import { hasChanges, sameAsSent, type BodyOf } from './requests';
 import { timeOf } from './time';
 
@@ -33,7 +34,7 @@ function refuseFuture(firstWeek: WeekKey | undefined, thisWeek: WeekKey): void {
 }
 
 export function getStudent(context: CallerContext, id: string): Promise<Student> {
-  return asCaller(context, async (tx) => found(await readStudent(tx, id)));
+  return underRowSecurity(context, async (tx) => firstOrRefuse(await readStudent(tx, id)));
 }
 
 export async function listStudents(
@@ -41,10 +42,12 @@ export async function listStudents(
   classId: string,
   query: PageQuery,
 ): Promise<ReplyOf<'listStudents'>> {
-  const all = await asCaller(context, async (tx) => {
+  const all = await underRowSecurity(context, async (tx) => {
     await evaluate(
       tx,
-      sql`require_minister((select department_id from classes where id = ${classId}))`,
+      requireMinister({
+        department: sql`(select department_id from classes where id = ${classId})`,
+      }),
     );
     return tx.select().from(students).where(eq(students.classId, classId));
   });
@@ -61,8 +64,8 @@ export function createStudent(
   { id = randomUUID(), firstWeek, ...details }: BodyOf<'createStudent'>,
 ): Promise<Student> {
   const { classId, name } = details;
-  return asCaller(context, async (tx) => {
-    const departmentId = await administerClass(tx, classId);
+  return underRowSecurity(context, async (tx) => {
+    const departmentId = await lockClassAsMinister(tx, classId);
     const thisWeek = await currentWeek(context, tx, departmentId);
     refuseFuture(firstWeek, thisWeek);
 
@@ -85,10 +88,10 @@ export function updateStudent(
   id: string,
   { firstWeek, ...changes }: BodyOf<'updateStudent'>,
 ): Promise<Student> {
-  return asCaller(context, async (tx) => {
+  return underRowSecurity(context, async (tx) => {
     const departmentId = await evaluate(
       tx,
-      sql`administer((select department_id from students where id = ${id}))`,
+      lockAsMinister({ department: sql`(select department_id from students where id = ${id})` }),
     );
     if (changes.classId && (await readClass(tx, changes.classId)).departmentId !== departmentId) {
       throw new Refusal('no_access');
@@ -96,9 +99,9 @@ export function updateStudent(
     const thisWeek = await currentWeek(context, tx, departmentId);
     refuseFuture(firstWeek, thisWeek);
 
-    const before = found(await readStudent(tx, id));
+    const before = firstOrRefuse(await readStudent(tx, id));
     const after = hasChanges(changes)
-      ? found(await tx.update(students).set(changes).where(eq(students.id, id)).returning())
+      ? firstOrRefuse(await tx.update(students).set(changes).where(eq(students.id, id)).returning())
       : before;
     if (after.classId !== before.classId || after.archived !== before.archived) {
       await endPlacement(tx, id, thisWeek);

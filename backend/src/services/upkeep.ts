@@ -9,7 +9,7 @@ export async function checkDatabase({ db }: Context): Promise<void> {
 
 /** Deletes tokens, codes and failure counts that can no longer have any effect. */
 export async function pruneExpired(context: Context): Promise<void> {
-  await context.db.asOwner(async (tx) => {
+  await context.db.asOwnerBypassingRowSecurity(async (tx) => {
     for (const table of [attempts, invites, passwordResets, refreshTokens]) {
       await tx.delete(table).where(lte(table.expiresAt, timeOf(context)));
     }

@@ -43,7 +43,7 @@ onEachEngine((server) => {
     test('keeps its password as argon2id, and takes it in either Unicode form', async () => {
       const { email } = await register('주일학교비밀번호');
       expect(await trySignIn(email, '주일학교비밀번호'.normalize('NFD'))).toBe('ok');
-      const rows = await server.context.db.asOwner((tx) =>
+      const rows = await server.context.db.asOwnerBypassingRowSecurity((tx) =>
         tx.select().from(users).where(eq(users.email, email)),
       );
       expect(first(rows).passwordHash).toMatch(/^\$argon2id\$/);
@@ -198,7 +198,9 @@ onEachEngine((server) => {
     test('are not stored, and end on signing out', async () => {
       const tokens = await register();
       const successor = await refresh(tokens);
-      const stored = await server.context.db.asOwner((tx) => tx.select().from(refreshTokens));
+      const stored = await server.context.db.asOwnerBypassingRowSecurity((tx) =>
+        tx.select().from(refreshTokens),
+      );
       expect(JSON.stringify(stored)).not.toContain(tokens.refreshToken);
 
       await times(2, () => visitor.ok('signOut', { body: { refreshToken: tokens.refreshToken } }));
@@ -210,7 +212,9 @@ onEachEngine((server) => {
       server.now += 1000 * DAY;
       await pruneExpired(server.context);
       for (const table of [attempts, refreshTokens, signIns]) {
-        expect(await server.context.db.asOwner(async (tx) => tx.$count(table))).toBe(0);
+        expect(
+          await server.context.db.asOwnerBypassingRowSecurity(async (tx) => tx.$count(table)),
+        ).toBe(0);
       }
     });
   });

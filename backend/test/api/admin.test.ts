@@ -239,7 +239,7 @@ onEachEngine((server) => {
   test('one more than a limit is refused', async () => {
     const { minister, churchId, classId, id: departmentId } = await newDepartment(server);
     const name = 'filler';
-    await server.context.db.asOwner(async (tx) => {
+    await server.context.db.asOwnerBypassingRowSecurity(async (tx) => {
       const student = { classId, departmentId, name, createdAt: server.time() };
       await tx
         .insert(departments)

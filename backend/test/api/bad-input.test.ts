@@ -1,9 +1,9 @@
-import { API_PREFIX, endpoints, errorBody, LIMITS } from '@ministry-records/core';
+import { API_ROOT, endpoints, errorBody, LIMITS } from '@ministry-records/core';
 import type { Endpoint, EndpointName } from '@ministry-records/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import * as z from 'zod';
-import { newScene, validRequests } from '../support/requests';
+import { newScene, routeCases } from '../support/requests';
 import { DAY, onEachEngine, type AnyRequest } from '../support/server';
 import { databaseFingerprint } from '../support/tables';
 
@@ -62,7 +62,7 @@ onEachEngine((server) => {
     '%s meets bad input with no fault and no partial write',
     async (name, endpoint) => {
       const scene = await newScene(server);
-      const valid = await validRequests(server, scene)[name](scene.minister);
+      const valid = await routeCases(server, scene)[name].request(scene.minister);
       const client = server.client(await scene.minister.headers());
       const cases = [...spoiled(endpoint, valid)];
       expect(cases).not.toEqual([]);
@@ -103,8 +103,7 @@ onEachEngine((server) => {
       { payload: 'a=1', type: 'application/x-www-form-urlencoded', code: 'invalid_input' },
     ];
     for (const [name, { method, path }] of withInput.filter(([, { body }]) => body)) {
-      const url =
-        API_PREFIX + path.replace(':recordId', `${AN_ID}_2027-01-03`).replace(':id', AN_ID);
+      const url = API_ROOT + path.replace(':recordId', `${AN_ID}_2027-01-03`).replace(':id', AN_ID);
       for (const { payload, type, code } of cases) {
         const response = await server.api.inject({
           method,

@@ -169,7 +169,7 @@ onEachEngine((server) => {
     const { teacher, studentId } = await newClassroom(server);
     const { id } = await brief(teacher, studentId);
     const filler = { briefingId: id, authorId: teacher.id, body: 'x', createdAt: server.time() };
-    await server.context.db.asOwner((tx) =>
+    await server.context.db.asOwnerBypassingRowSecurity((tx) =>
       tx.insert(comments).values(Array(LIMITS.commentsPerBriefing - 1).fill(filler)),
     );
     await comment(teacher, id);

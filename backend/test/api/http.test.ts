@@ -140,7 +140,10 @@ onEachEngine((server) => {
 
   test('an unavailable database is answered 503, and never as a refused sign-in', async () => {
     const fail = () => Promise.reject(new DatabaseUnavailableError('down'));
-    const down = await serverWith({}, { db: { ...server.context.db, call: fail, asOwner: fail } });
+    const down = await serverWith(
+      {},
+      { db: { ...server.context.db, call: fail, asOwnerBypassingRowSecurity: fail } },
+    );
     expect([
       await down.client().outcome('health'),
       await down.client().outcome('refresh', { body: { refreshToken: 'any' } }),
@@ -154,7 +157,7 @@ onEachEngine((server) => {
     const logged = await serverWith({ logger: { stream: { write: (line) => lines.push(line) } } });
     const person = new Person(logged, minister.id);
     const breakTables = (change: string) =>
-      server.context.db.asOwner(async (tx) => {
+      server.context.db.asOwnerBypassingRowSecurity(async (tx) => {
         for (const table of ['students', 'week_records', 'users']) {
           await tx.execute(sql.raw(`alter table ${table} ${change}`));
         }

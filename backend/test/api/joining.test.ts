@@ -176,7 +176,7 @@ onEachEngine((server) => {
       );
       expect(codes.join('')).toMatch(/^[2-9A-HJKMNP-Z]{240}$/);
       const stored = JSON.stringify(
-        await server.context.db.asOwner((tx) => tx.select().from(invites)),
+        await server.context.db.asOwnerBypassingRowSecurity((tx) => tx.select().from(invites)),
       );
       expect(codes.filter((code) => stored.includes(code))).toEqual([]);
     });

@@ -150,7 +150,7 @@ onEachEngine((server) => {
       const outcomes = await Promise.all(senders.map((person) => guess(person, department)));
       expect(countOf(outcomes)).toEqual({ pin_not_recognised: 4, pin_locked: 16 });
 
-      const church = await server.context.db.asOwner((tx) =>
+      const church = await server.context.db.asOwnerBypassingRowSecurity((tx) =>
         tx.select().from(churches).where(eq(churches.id, department.churchId)),
       );
       expect(first(church).wrongPinCount).toBe(5);
@@ -204,7 +204,9 @@ onEachEngine((server) => {
     test("stores a hash that is salted, and useless without the server's secret", async () => {
       const both = [await newDepartment(server), await newDepartment(server)];
       for (const department of both) department.pin = await issueOneOf(department, '4821', '4822');
-      const stored = await server.context.db.asOwner((tx) => tx.select().from(departmentPins));
+      const stored = await server.context.db.asOwnerBypassingRowSecurity((tx) =>
+        tx.select().from(departmentPins),
+      );
       expect(new Set(stored.map(({ hash }) => hash)).size).toBe(stored.length);
 
       const { pin, churchId } = first(both);

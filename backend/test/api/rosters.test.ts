@@ -9,7 +9,8 @@ import {
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { asCaller, evaluate } from '../../src/services/caller';
+import { rowsOf } from '../../src/db/engines/rows';
+import { underRowSecurity } from '../../src/services/caller';
 import { newChurch, newClassroom, newDepartment, newPerson, type Person } from '../support/people';
 import {
   DAY,
@@ -59,8 +60,10 @@ onEachEngine((server) => {
       const agree = async (zone: string, step: number) => {
         const now = Date.UTC(2025, 0) + step * 1_800_000;
         const context = { ...server.context, ...caller, clock: () => now };
-        const week = await asCaller(context, (tx) => evaluate(tx, sql`current_week(${zone})`));
-        expect(week).toBe(weekKeyAt(now, zone));
+        const rows = await underRowSecurity(context, (tx) =>
+          rowsOf(tx, sql`select current_week(${zone}) as week`),
+        );
+        expect(rows).toEqual([{ week: weekKeyAt(now, zone) }]);
       };
       await fc.assert(fc.asyncProperty(fc.constantFrom(...zones), halfHours, agree), {
         seed: 1,

@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
 import { RESTRICTED_ROLE } from '../../src/db/database';
+import { rowsOf } from '../../src/db/engines/rows';
+import { startRequest } from '../../src/db/functions/access';
 import { evaluate } from '../../src/services/caller';
 import { newClassroom, type Person } from '../support/people';
 import { newScene, type Scene } from '../support/requests';
@@ -36,7 +38,10 @@ onEachEngine((server) => {
 
   const run = ({ id }: Person, statement: string) =>
     server.context.db.asUser(id, async (tx) => {
-      await evaluate(tx, sql`admit(${id}, 1, ${server.time()})`);
+      await evaluate(
+        tx,
+        startRequest({ caller: id, token_version: 1, request_time: server.time() }),
+      );
       return tx.execute(sql.raw(statement));
     });
   const contents = async (person: Person, name: string) =>
@@ -46,8 +51,8 @@ onEachEngine((server) => {
       ),
     );
   const askOwner = (query: string) =>
-    server.context.db.asOwner((tx) =>
-      evaluate<string[]>(tx, sql.raw(`(select array(${query}) as value)`)),
+    server.context.db.asOwnerBypassingRowSecurity(async (tx) =>
+      (await rowsOf(tx, query)).flatMap((row) => Object.values(row)),
     );
 
   test('every table has row-level security, and no function is open to other roles', async () => {

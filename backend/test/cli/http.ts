@@ -1,4 +1,4 @@
-import { API_PREFIX, endpoints, fillPath } from '@ministry-records/core';
+import { API_ROOT, endpoints, fillPath } from '@ministry-records/core';
 import type { EndpointName, ReplyOf, RequestOf } from '@ministry-records/core';
 
 /** An endpoint's request as it goes over the wire. */
@@ -11,7 +11,7 @@ export function wireRequest<Name extends EndpointName>(
   const { method, path } = endpoints[name];
   return {
     method,
-    path: `${API_PREFIX}${fillPath(path, params)}${query ? `?${new URLSearchParams(query)}` : ''}`,
+    path: `${API_ROOT}${fillPath(path, params)}${query ? `?${new URLSearchParams(query)}` : ''}`,
     headers: { 'content-type': 'application/json', authorization: `Bearer ${token}` },
     body: body && JSON.stringify(body),
   };

@@ -126,7 +126,7 @@ test('commits are synced before they are confirmed, and a failing disk loses non
 test('housekeeping keeps a table that is rewritten from growing, and trims the log', async () => {
   const db = await openEmbedded({ dataDir: sandbox.newPath('data') });
   onTestFinished(db.close);
-  const run = (text: string) => db.asOwner((tx) => rowsOf(tx, text));
+  const run = (text: string) => db.asOwnerBypassingRowSecurity((tx) => rowsOf(tx, text));
   await run('create table worn as select n from generate_series(1, 5000) n');
   const sizes = [];
   for (let round = 0; round < 4; round += 1) {

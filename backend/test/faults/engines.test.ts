@@ -11,11 +11,13 @@ const half = { name: 'half', text: 'select (10 / $1::int)::text' };
 
 describe.each(ENGINES)('the $name engine', ({ open }) => {
   let db: Database;
-  const numbers = () => db.asOwner((tx) => rowsOf(tx, 'table numbers'));
+  const numbers = () => db.asOwnerBypassingRowSecurity((tx) => rowsOf(tx, 'table numbers'));
 
   beforeAll(async () => {
     db = await open();
-    await db.asOwner((tx) => tx.execute(sql`create table numbers (n int primary key)`));
+    await db.asOwnerBypassingRowSecurity((tx) =>
+      tx.execute(sql`create table numbers (n int primary key)`),
+    );
   });
   afterAll(() => db.close());
 
@@ -23,7 +25,9 @@ describe.each(ENGINES)('the $name engine', ({ open }) => {
     const inside = await db.asUser(USER, (tx) => rowsOf(tx, `select ${WHO} as who`));
     expect(inside).toEqual([{ who: `${RESTRICTED_ROLE}:${USER}` }]);
     expect(await db.call(who, [])).toBe(`${RESTRICTED_ROLE}:`);
-    await expect(db.asOwner((tx) => tx.execute(sql`select 1 / 0`))).rejects.toThrow();
+    await expect(
+      db.asOwnerBypassingRowSecurity((tx) => tx.execute(sql`select 1 / 0`)),
+    ).rejects.toThrow();
     expect(await db.call(who, [])).toBe(`${RESTRICTED_ROLE}:`);
     await expect(db.call({ name: 'peek', text: 'table numbers' }, [])).rejects.toMatchObject({
       code: '42501',
@@ -39,7 +43,7 @@ describe.each(ENGINES)('the $name engine', ({ open }) => {
   });
 
   test('keeps nothing of a transaction that throws', async () => {
-    const work = db.asOwner(async (tx) => {
+    const work = db.asOwnerBypassingRowSecurity(async (tx) => {
       await tx.execute(sql`insert into numbers values (1)`);
       throw new Error('changed my mind');
     });
@@ -48,7 +52,7 @@ describe.each(ENGINES)('the $name engine', ({ open }) => {
   });
 
   test('does not confirm a transaction whose error was swallowed', async () => {
-    const work = db.asOwner(async (tx) => {
+    const work = db.asOwnerBypassingRowSecurity(async (tx) => {
       await tx.execute(sql`insert into numbers values (2)`);
       await tx.execute(sql`insert into numbers values (${2})`).catch(() => undefined);
     });

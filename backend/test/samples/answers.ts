@@ -30,7 +30,7 @@ export async function answersOf(context: Context) {
 
 /** An embedded engine opens only the folders that were made with its own catalogue version. */
 export function folderFormatOf({ db }: Context) {
-  return db.asOwner((tx) =>
+  return db.asOwnerBypassingRowSecurity((tx) =>
     rowsOf(tx, 'select pg_control_version, catalog_version_no from pg_control_system()'),
   );
 }

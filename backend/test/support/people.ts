@@ -59,7 +59,7 @@ export class Person extends Client {
 export async function newPerson(server: Server, displayName = '교사') {
   const id = randomUUID();
   const account = { id, displayName, email: `${id}@example.org`, passwordHash: '' };
-  await server.context.db.asOwner((tx) =>
+  await server.context.db.asOwnerBypassingRowSecurity((tx) =>
     tx.insert(users).values({ ...account, createdAt: server.time() }),
   );
   return new Person(server, id);

@@ -1,4 +1,4 @@
-import { API_PREFIX, endpoints, ERROR_STATUS, errorBody, fillPath } from '@ministry-records/core';
+import { API_ROOT, endpoints, ERRORS, errorBody, fillPath } from '@ministry-records/core';
 import type { Endpoint, EndpointName, ReplyOf, RequestOf } from '@ministry-records/core';
 import type { FastifyInstance } from 'fastify';
 import { afterAll, beforeAll, beforeEach, describe, expect } from 'vitest';
@@ -46,7 +46,7 @@ export class Client {
     const endpoint: Endpoint = endpoints[name];
     const response = await this.server.api.inject({
       method: endpoint.method,
-      url: API_PREFIX + fillPath(endpoint.path, params as Record<string, string>),
+      url: API_ROOT + fillPath(endpoint.path, params as Record<string, string>),
       query: JSON.parse(JSON.stringify(query ?? {})),
       headers: { 'content-type': 'application/json', ...(await this.headers()) },
       payload: JSON.stringify(body),
@@ -55,7 +55,7 @@ export class Client {
     const succeeded = response.statusCode === 200;
     // Parsing drops unknown fields, so this also fails when an answer says more than it should.
     expect((succeeded ? endpoint.reply : errorBody).parse(answer)).toEqual(answer);
-    if (!succeeded) expect(response.statusCode).toBe(ERROR_STATUS[errorBody.parse(answer).code]);
+    if (!succeeded) expect(response.statusCode).toBe(ERRORS[errorBody.parse(answer).code].status);
     return { outcome: (succeeded ? 'ok' : answer.code) as string, answer };
   }
 

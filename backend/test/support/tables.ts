@@ -1,7 +1,7 @@
-import { getTableName, is, sql } from 'drizzle-orm';
+import { getTableName, is } from 'drizzle-orm';
 import { PgTable } from 'drizzle-orm/pg-core';
+import { rowsOf } from '../../src/db/engines/rows';
 import * as schema from '../../src/db/tables';
-import { evaluate } from '../../src/services/caller';
 import type { Server } from './server';
 
 export const TABLE_NAMES = Object.values(schema).flatMap((item) =>
@@ -9,11 +9,12 @@ export const TABLE_NAMES = Object.values(schema).flatMap((item) =>
 );
 
 /** Changes whenever any row of any table does. */
-export function databaseFingerprint(server: Server) {
+export async function databaseFingerprint(server: Server) {
   const rows = TABLE_NAMES.map((name) => `select t::text as line from ${name} t`).join(
     ' union all ',
   );
-  return server.context.db.asOwner((tx) =>
-    evaluate(tx, sql.raw(`(select sum(hashtext(line)) as value from (${rows}) lines)`)),
+  const [total] = await server.context.db.asOwnerBypassingRowSecurity((tx) =>
+    rowsOf(tx, `select sum(hashtext(line)) from (${rows}) lines`),
   );
+  return total?.sum;
 }

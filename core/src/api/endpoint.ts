@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { idField, tokenField } from '../fields';
+import { idField, nameField, tokenField } from '../fields';
 import { LIMITS } from '../limits';
 
-export const API_PREFIX = '/api';
+export const API_ROOT = '/api';
 export const DEVICE_ID_HEADER = 'x-device-id';
 /** On every API answer, as ISO 8601, so that the app can correct a wrong phone clock. */
 export const SERVER_TIME_HEADER = 'x-server-time';
@@ -13,6 +13,8 @@ export interface Endpoint {
   summary: string;
   /** Needs no access token. */
   open?: true;
+  /** The largest body, where that is more than `LIMITS.requestBytes`. */
+  bodyBytes?: number;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
@@ -32,3 +34,8 @@ export const pageQuery = z.object({
 });
 
 export const nextCursor = z.string().nullable();
+
+export const renameOrArchive = z.object({ name: nameField, archived: z.boolean() });
+
+/** Chosen by the caller, so that sending again after a lost reply makes no duplicate. */
+export const ownId = { id: idField.optional() };

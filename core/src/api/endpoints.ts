@@ -1,7 +1,8 @@
 import type * as z from 'zod';
 import { accountEndpoints } from './accounts';
-import { adminEndpoints } from './admin';
 import { briefingEndpoints } from './briefings';
+import { classEndpoints } from './classes';
+import { departmentEndpoints } from './departments';
 import { joiningEndpoints } from './joining';
 import { recordEndpoints } from './records';
 
@@ -11,7 +12,8 @@ export const endpoints = {
   ...joiningEndpoints,
   ...recordEndpoints,
   ...briefingEndpoints,
-  ...adminEndpoints,
+  ...departmentEndpoints,
+  ...classEndpoints,
 };
 
 type Endpoints = typeof endpoints;

@@ -10,7 +10,7 @@ import { LockCountdown } from '@/components/sign-up/lock-countdown';
 import { MainAction } from '@/components/sign-up/main-action';
 import { FormField } from '@/components/ui/text-field';
 import { useAccount } from '@/hooks/account';
-import { useArrival } from '@/hooks/sign-up/arrival';
+import { useFinishJoining } from '@/hooks/sign-up/finish-joining';
 import { usePinLock } from '@/hooks/sign-up/pin-lock';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 import { failureCode } from '@/services/api/api-error';
@@ -18,7 +18,7 @@ import { failureCode } from '@/services/api/api-error';
 export default function InviteScreen(): ReactElement {
   const { t } = useTranslation();
   const { api } = useAccount();
-  const arrive = useArrival();
+  const arrive = useFinishJoining();
   const { timeLeft, noteLock } = usePinLock();
   const [needsName, setNeedsName] = useState(false);
   const form = useForm({

@@ -10,7 +10,7 @@ import { LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
 import { MembershipContext } from '@/hooks/account';
 import { usePinChurch } from '@/hooks/sign-up/churches';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 import { useSignUpSteps } from '@/stores/sign-up';
 
 export default function PinScreen(): ReactElement {
@@ -31,7 +31,7 @@ export default function PinScreen(): ReactElement {
       step={1}
       title={t(isChoosing ? 'signUp.church.title' : 'signUp.pin.title')}
       subtitle={isChoosing ? t('signUp.church.subtitle') : subtitle}
-      onBack={isMember ? goBack : undefined}
+      onBack={isMember ? leaveScreen : undefined}
       corner={!isMember && <SignOutLink />}
       links={
         <Button

@@ -10,7 +10,7 @@ import { FailureNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { MembershipContext, useMe } from '@/hooks/account';
 import { useApproval } from '@/hooks/sign-up/approval';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 
 function PendingJoin({ membership }: { membership: Membership }): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export default function WaitingScreen(): ReactElement {
       emblem={Hourglass}
       title={t('signUp.waiting.title')}
       subtitle={t('signUp.waiting.subtitle')}
-      onBack={isMember ? goBack : undefined}
+      onBack={isMember ? leaveScreen : undefined}
       corner={<SignOutLink />}
     >
       {pending.map((membership) => (

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnsavedCard } from '@/components/sync/unsaved-card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useAccount } from '@/hooks/account';
 import { codeMessage, problemMessage } from '@/hooks/messages';
@@ -17,7 +17,7 @@ export default function NotSavedScreen(): ReactElement {
   const refused = useRefusedWrites();
   const unsendable = useUnsendableDrafts();
   return (
-    <Screen title={t('records.notSaved.title')}>
+    <Screen title={t('sync.notSaved.title')}>
       <ScrollBody>
         {unsendable.map((write) => (
           <UnsavedCard
@@ -27,7 +27,7 @@ export default function NotSavedScreen(): ReactElement {
               memoField.safeParse(write.value).error?.issues[0]?.message ?? '',
             )}
             remedy={{
-              label: t('records.notSaved.edit'),
+              label: t('sync.notSaved.edit'),
               onPress: () => openStudent(write.studentId, write),
             }}
             onDiscard={() => drafts.discard(write)}
@@ -38,12 +38,12 @@ export default function NotSavedScreen(): ReactElement {
             key={entry.id}
             write={entry.write}
             reason={codeMessage(entry.refusal ?? '')}
-            remedy={{ label: t('records.notSaved.retry'), onPress: () => void outbox.retry(entry) }}
+            remedy={{ label: t('sync.notSaved.retry'), onPress: () => void outbox.retry(entry) }}
             onDiscard={() => outbox.remove(entry)}
           />
         ))}
         {refused.length + unsendable.length === 0 && (
-          <EmptyState icon={CircleCheck} title={t('records.notSaved.empty')} />
+          <NothingHere icon={CircleCheck} title={t('sync.notSaved.empty')} />
         )}
       </ScrollBody>
     </Screen>

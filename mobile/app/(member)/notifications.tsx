@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationRow } from '@/components/notifications/notification-row';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { useNotifications } from '@/hooks/notifications';
@@ -16,7 +16,7 @@ export default function NotificationsScreen(): ReactElement {
         keyOf={({ id }) => id}
         renderItem={(notification) => <NotificationRow notification={notification} />}
         empty={
-          <EmptyState
+          <NothingHere
             icon={Bell}
             title={t('notifications.empty')}
             hint={t('notifications.emptyHint')}

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
@@ -98,7 +98,7 @@ export function ClassPage({ linked }: ClassPageProps): ReactElement {
         header={<ClassActions linked={linked} />}
         keyOf={(student) => student.id}
         renderItem={(student) => <StudentRow student={student} />}
-        empty={<EmptyState icon={Users} title={t('admin.students.empty')} />}
+        empty={<NothingHere icon={Users} title={t('admin.students.empty')} />}
       />
     </Screen>
   );

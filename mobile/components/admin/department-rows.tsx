@@ -23,20 +23,20 @@ export function AccessRows(): ReactElement {
     <Card>
       <ListRow
         icon={KeyRound}
-        title={t('admin.pin.title')}
+        title={t('members.pin.title')}
         onPress={() => router.navigate('/admin/pin')}
       >
         {department && <PinState department={department} />}
         {department?.pinGuard && (
           <Text variant="label" tone="absent">
-            {t('admin.pin.guarded')}
+            {t('members.pin.guarded')}
           </Text>
         )}
       </ListRow>
       <ListRow
         icon={Users}
-        title={t('admin.members.title')}
-        detail={count > 0 ? t('admin.members.waiting', { count }) : undefined}
+        title={t('members.list.title')}
+        detail={count > 0 ? t('members.list.waiting', { count }) : undefined}
         unread={count > 0}
         onPress={() => router.navigate('/admin/members')}
       />

@@ -9,7 +9,7 @@ import { useMembership } from '@/hooks/account';
 import { useDateWords } from '@/hooks/dates';
 import { useApproveMembership, useEndMembership } from '@/hooks/members';
 import { toastFailure } from '@/hooks/messages';
-import { showToast } from '@/lib/toast';
+import { flashMessage } from '@/lib/toast';
 import { confirmDestructive } from '@/stores/dialog';
 
 function MemberActions({ member }: { member: Member }): ReactElement {
@@ -20,9 +20,9 @@ function MemberActions({ member }: { member: Member }): ReactElement {
 
   async function askAndEnd(): Promise<void> {
     const isSure = await confirmDestructive(
-      t(`admin.members.${ending}Title`, { name: member.displayName }),
-      t(`admin.members.${ending}Hint`),
-      t(`admin.members.${ending}`),
+      t(`members.list.${ending}Title`, { name: member.displayName }),
+      t(`members.list.${ending}Hint`),
+      t(`members.list.${ending}`),
     );
     if (isSure) end.mutate(member.id, { onError: toastFailure });
   }
@@ -32,11 +32,11 @@ function MemberActions({ member }: { member: Member }): ReactElement {
       {member.status === 'pending' && (
         <Button
           variant="outline"
-          label={t('admin.members.approve')}
+          label={t('members.list.approve')}
           busy={approve.isPending}
           onPress={() =>
             approve.mutate(member.id, {
-              onSuccess: () => showToast('success', t('admin.members.approved')),
+              onSuccess: () => flashMessage('success', t('members.list.approved')),
               onError: toastFailure,
             })
           }
@@ -45,7 +45,7 @@ function MemberActions({ member }: { member: Member }): ReactElement {
       <Button
         variant="outline"
         tone="danger"
-        label={t(`admin.members.${ending}`)}
+        label={t(`members.list.${ending}`)}
         busy={end.isPending}
         onPress={askAndEnd}
       />
@@ -58,9 +58,9 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const date = useDateWords().day(joinedAt);
   const isOwn = member.id === useMembership().id;
-  const since = t(status === 'pending' ? 'admin.members.asked' : 'admin.members.joined', { date });
+  const since = t(status === 'pending' ? 'members.list.asked' : 'members.list.joined', { date });
   return (
-    <ListRow title={isOwn ? t('admin.members.you', { name }) : name} detail={email}>
+    <ListRow title={isOwn ? t('members.list.you', { name }) : name} detail={email}>
       <Text variant="small" tone={status === 'pending' ? 'absent' : 'quiet'}>
         {[t(`settings.roles.${role}`), className, since].filter(Boolean).join(' · ')}
       </Text>

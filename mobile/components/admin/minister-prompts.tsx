@@ -58,7 +58,7 @@ export function MinisterPrompts(): ReactElement {
         {count > 0 && (
           <ListRow
             icon={UserCheck}
-            title={t('admin.members.waiting', { count })}
+            title={t('members.list.waiting', { count })}
             unread
             onPress={() => router.navigate('/admin/members')}
           />

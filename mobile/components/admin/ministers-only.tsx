@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useMembership } from '@/hooks/account';
 
@@ -11,7 +11,7 @@ export function MinistersOnly({ children }: { children: ReactElement }): ReactEl
   return (
     <Screen title={t('admin.title')}>
       <ScrollBody>
-        <EmptyState icon={Lock} title={t('errors.no_access')} hint={t('admin.ministersOnly')} />
+        <NothingHere icon={Lock} title={t('errors.no_access')} hint={t('admin.ministersOnly')} />
       </ScrollBody>
     </Screen>
   );

@@ -9,8 +9,8 @@ import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useUpdateStudent } from '@/hooks/class-students';
 import { useClasses } from '@/hooks/classes';
-import { goBack } from '@/lib/navigation';
-import { showToast } from '@/lib/toast';
+import { leaveScreen } from '@/lib/navigation';
+import { flashMessage } from '@/lib/toast';
 
 export function MoveForm({ student }: { student: Student }): ReactElement {
   const { t } = useTranslation();
@@ -19,8 +19,8 @@ export function MoveForm({ student }: { student: Student }): ReactElement {
   const [classId, setClassId] = useState(student.classId);
 
   function finish(): void {
-    showToast('success', t('admin.students.moved'));
-    goBack();
+    flashMessage('success', t('admin.students.moved'));
+    leaveScreen();
   }
 
   return (

@@ -16,12 +16,12 @@ function FreshPin({ pin }: { pin: string }): ReactElement {
   return (
     <Card role="alert" className="items-center gap-3 p-6">
       <Text variant="label" tone="quiet">
-        {t('admin.pin.fresh')}
+        {t('members.pin.fresh')}
       </Text>
       <Text testID="new-pin" selectable variant="display" className="tracking-[8px]">
         {pin}
       </Text>
-      <Text className="text-center">{t('admin.pin.shownOnce')}</Text>
+      <Text className="text-center">{t('members.pin.shownOnce')}</Text>
       <CopyButton text={pin} />
     </Card>
   );
@@ -37,9 +37,9 @@ export function PinPanel({ department }: { department: Department }): ReactEleme
     const isSure =
       !pinUpdatedAt ||
       (await confirmDestructive(
-        t('admin.pin.regenerateTitle'),
-        t('admin.pin.regenerateHint'),
-        t('admin.pin.regenerate'),
+        t('members.pin.regenerateTitle'),
+        t('members.pin.regenerateHint'),
+        t('members.pin.regenerate'),
       ));
     if (isSure) issue.mutate(undefined);
   }
@@ -47,15 +47,15 @@ export function PinPanel({ department }: { department: Department }): ReactEleme
   return (
     <>
       <Card className="gap-1 p-4">
-        <Text>{t('admin.pin.explanation')}</Text>
+        <Text>{t('members.pin.explanation')}</Text>
         <PinState department={department} />
       </Card>
       {pinGuard && (
-        <Notice tone="absent" icon={ShieldAlert} text={t(`admin.pin.guards.${pinGuard}`)} />
+        <Notice tone="absent" icon={ShieldAlert} text={t(`members.pin.guards.${pinGuard}`)} />
       )}
       <FailureNotice error={issue.error} />
       <Button
-        label={t(pinUpdatedAt ? 'admin.pin.regenerate' : 'admin.pin.issue')}
+        label={t(pinUpdatedAt ? 'members.pin.regenerate' : 'members.pin.issue')}
         busy={issue.isPending}
         onPress={askAndIssue}
       />

@@ -10,7 +10,7 @@ export function PinState({ department }: { department: Department }): ReactEleme
   const { pinUpdatedAt } = department;
   return (
     <Text variant="small" tone="quiet">
-      {pinUpdatedAt ? t('admin.pin.issued', { date: day(pinUpdatedAt) }) : t('admin.pin.none')}
+      {pinUpdatedAt ? t('members.pin.issued', { date: day(pinUpdatedAt) }) : t('members.pin.none')}
     </Text>
   );
 }

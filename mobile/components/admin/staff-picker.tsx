@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubmitBar } from '@/components/forms/submit-bar';
 import { Choice } from '@/components/ui/choice';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -52,7 +52,7 @@ function StaffPicker({ linked, duty }: ClassPageProps & { duty: Duty }): ReactEl
             onPress={() => setTicks({ ...ticks, [userId]: !isTicked(userId) })}
           />
         )}
-        empty={<EmptyState icon={Users} title={t('admin.members.empty')} />}
+        empty={<NothingHere icon={Users} title={t('members.list.empty')} />}
       />
     </Screen>
   );

@@ -12,7 +12,7 @@ import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useUpdateStudent } from '@/hooks/class-students';
 import { useClass } from '@/hooks/classes';
 import { useLeaveGuard } from '@/hooks/leave-guard';
-import { showToast } from '@/lib/toast';
+import { flashMessage } from '@/lib/toast';
 import { ArchiveRow } from './archive-row';
 import { StudentFields, studentForm } from './student-fields';
 
@@ -31,7 +31,7 @@ export function StudentEditor({ student }: { student: Student }): ReactElement {
   const leave = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
 
   function finish(): void {
-    showToast('success', t('common.saved'));
+    flashMessage('success', t('common.saved'));
     leave();
   }
   const submit = handleSubmit((details) => update.mutate(details, { onSuccess: finish }));

@@ -5,7 +5,7 @@ import { DepartmentChoices } from '@/components/settings/department-choices';
 import { SignOutRow } from '@/components/settings/exit-rows';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useMembership } from '@/hooks/account';
 import { useUpdateDepartment } from '@/hooks/departments';
@@ -20,7 +20,7 @@ export function UnlessArchived({ children }: { children: ReactElement }): ReactE
   return (
     <Screen isTab title={departmentName} subtitle={churchName}>
       <ScrollBody>
-        <EmptyState
+        <NothingHere
           icon={Archive}
           title={t('admin.department.isArchived')}
           hint={t('admin.department.isArchivedHint')}
@@ -30,7 +30,7 @@ export function UnlessArchived({ children }: { children: ReactElement }): ReactE
             busy={update.isPending}
             onPress={() => update.mutate({ archived: false }, { onError: toastFailure })}
           />
-        </EmptyState>
+        </NothingHere>
         <DepartmentChoices />
         <Card>
           <SignOutRow />

@@ -2,7 +2,7 @@ import type { Briefing } from '@ministry-records/core';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { useMembership } from '@/hooks/account';
 import { useBriefings } from '@/hooks/briefings';
@@ -17,7 +17,7 @@ export function BriefingList({ status }: { status: Briefing['status'] }): ReactE
       keyOf={({ id }) => id}
       renderItem={(briefing) => <BriefingRow briefing={briefing} />}
       empty={
-        <EmptyState
+        <NothingHere
           icon={MessagesSquare}
           title={t('briefings.box.empty')}
           hint={t(`briefings.box.${status === 'closed' ? status : role}Hint`)}

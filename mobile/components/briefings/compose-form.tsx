@@ -14,7 +14,7 @@ import { FormField } from '@/components/ui/text-field';
 import { useAccount } from '@/hooks/account';
 import { useSendBriefing } from '@/hooks/briefings';
 import { useDraftOnDisk } from '@/hooks/message-drafts';
-import { showToast } from '@/lib/toast';
+import { flashMessage } from '@/lib/toast';
 
 const briefingForm = endpoints.createBriefing.body.pick({ priority: true, body: true });
 
@@ -34,7 +34,7 @@ export function ComposeForm({ student }: { student: Named }): ReactElement {
   );
 
   function finish(): void {
-    showToast('success', t('briefings.compose.sent'));
+    flashMessage('success', t('briefings.compose.sent'));
     leave();
   }
   const submit = handleSubmit((values) => send.mutate(values, { onSuccess: finish }));

@@ -8,7 +8,7 @@ import { Screen, ScrollBody } from '@/components/ui/screen';
 import { FormField } from '@/components/ui/text-field';
 import type { Change } from '@/hooks/changes';
 import { useLeaveGuard } from '@/hooks/leave-guard';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 import { SubmitBar } from './submit-bar';
 
 const nameForm = z.object({ name: nameField });
@@ -27,7 +27,7 @@ interface NameFormProps<Input, Reply> {
 
 /** A screen that names or renames one thing. */
 export function NameForm<Input, Reply>(props: NameFormProps<Input, Reply>): ReactElement {
-  const { title, label, hint, submitLabel, name = '', change, toInput, next = goBack } = props;
+  const { title, label, hint, submitLabel, name = '', change, toInput, next = leaveScreen } = props;
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(nameForm), defaultValues: { name } });
   const leave = useLeaveGuard(form.formState.isDirty);

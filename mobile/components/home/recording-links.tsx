@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 import { ListRow } from '@/components/ui/list-row';
 import { useMembership } from '@/hooks/account';
 import { useDateWords } from '@/hooks/dates';
@@ -50,9 +50,9 @@ export function RecordingLinks({ weekKey }: { weekKey: WeekKey }): ReactElement 
   if (!classId && role === 'teacher') {
     return (
       <Card>
-        <EmptyState icon={Users} title={t('home.noClass')} hint={t('home.noClassHint')}>
+        <NothingHere icon={Users} title={t('home.noClass')} hint={t('home.noClassHint')}>
           <Button label={t('home.seeClasses')} onPress={() => openOverview(weekKey)} />
-        </EmptyState>
+        </NothingHere>
       </Card>
     );
   }

@@ -6,7 +6,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { ToastHost } from '@/components/ui/toast-host';
-import { AccountContext, MeContext, MembershipContext, type Standing } from '@/hooks/account';
+import { AccountContext, MeContext, MembershipContext, type SignInState } from '@/hooks/account';
 import { useColors } from '@/hooks/colors';
 
 const signedOutQueries = new QueryClient({
@@ -14,10 +14,10 @@ const signedOutQueries = new QueryClient({
 });
 
 export function AppProviders({
-  standing,
+  signIn,
   children,
 }: {
-  standing: Standing;
+  signIn: SignInState;
   children: ReactNode;
 }): ReactElement {
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -25,11 +25,11 @@ export function AppProviders({
   return (
     <GestureHandlerRootView>
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.ground } }}>
-        <QueryClientProvider client={standing.account?.queries ?? signedOutQueries}>
+        <QueryClientProvider client={signIn.account?.queries ?? signedOutQueries}>
           <StatusBar style="auto" />
-          <AccountContext value={standing.account}>
-            <MeContext value={standing.me}>
-              <MembershipContext value={standing.membership}>{children}</MembershipContext>
+          <AccountContext value={signIn.account}>
+            <MeContext value={signIn.me}>
+              <MembershipContext value={signIn.membership}>{children}</MembershipContext>
             </MeContext>
           </AccountContext>
           <DialogHost />

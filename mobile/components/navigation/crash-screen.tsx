@@ -4,16 +4,16 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   useEffect(() => SplashScreen.hide(), []);
   return (
     <View className="flex-1 justify-center bg-ground">
-      <EmptyState icon={CircleAlert} title={t('common.crashed')} hint={t('common.crashedHint')}>
+      <NothingHere icon={CircleAlert} title={t('common.crashed')} hint={t('common.crashedHint')}>
         <Button label={t('common.retry')} onPress={retry} />
-      </EmptyState>
+      </NothingHere>
     </View>
   );
 }

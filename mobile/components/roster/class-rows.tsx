@@ -44,15 +44,18 @@ export function ClassOverviewRow(props: ClassRowProps): ReactElement {
   const counts = useClassTally(props);
   const { id, name, teachers, canEdit } = props.summary;
   const teacherNames =
-    teachers.map(({ displayName }) => displayName).join(', ') || t('records.overview.noTeacher');
+    teachers.map(({ displayName }) => displayName).join(', ') || t('department.overview.noTeacher');
   return (
     <ListRow
       title={name}
-      detail={canEdit ? teacherNames : `${teacherNames} · ${t('records.overview.readOnly')}`}
+      detail={canEdit ? teacherNames : `${teacherNames} · ${t('department.overview.readOnly')}`}
       onPress={() => openRoster(id, props.weekKey)}
     >
       <Text variant="small">
-        {t('records.overview.summary', { rate: rateText(counts), unrecorded: counts.unrecorded })}
+        {t('department.overview.summary', {
+          rate: rateText(counts),
+          unrecorded: counts.unrecorded,
+        })}
       </Text>
     </ListRow>
   );

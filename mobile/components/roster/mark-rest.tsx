@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/account';
 import { markStudent, thisWeekOf } from '@/hooks/records';
 import { feelTap } from '@/lib/haptics';
-import { Steady } from './steady';
+import { FixedHeight } from './fixed-height';
 
 interface MarkRestProps {
   roster: Roster;
@@ -51,13 +51,13 @@ export const MarkRest = memo(function MarkRest({
   if (anyUnrecorded || markedIds.length === 0) return button;
   // Undo sits to one side, so that a double tap on the button does not take itself back.
   return (
-    <Steady largest={button}>
+    <FixedHeight largest={button}>
       <View className="flex-row items-center">
         <Text variant="small" aria-live="polite" className="flex-1">
           {t('records.roster.markedRest', { number: markedIds.length })}
         </Text>
         <Button variant="plain" label={t('records.roster.undo')} onPress={undo} />
       </View>
-    </Steady>
+    </FixedHeight>
   );
 });

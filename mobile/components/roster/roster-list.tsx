@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 import { FailureNotice } from '@/components/ui/notice';
 import { cardSlice, LIST_PROPS } from '@/components/ui/paged-list';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
@@ -22,14 +22,14 @@ import { StudentRow } from './student-row';
 function NoStudents({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
   if (useMembership().role === 'teacher')
-    return <EmptyState icon={Users} title={t('records.roster.empty')} />;
+    return <NothingHere icon={Users} title={t('records.roster.empty')} />;
   return (
-    <EmptyState icon={Users} title={t('records.roster.emptyForMinister')}>
+    <NothingHere icon={Users} title={t('records.roster.emptyForMinister')}>
       <Button
         label={t('records.roster.addStudents')}
         onPress={() => router.navigate(`/admin/class/${classId}`)}
       />
-    </EmptyState>
+    </NothingHere>
   );
 }
 

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useMarks } from '@/hooks/records';
 import { ATTENDANCE_LOOK, rateText } from './attendance-look';
 import { MarkRest } from './mark-rest';
-import { Steady } from './steady';
+import { FixedHeight } from './fixed-height';
 import { progressText, TallyBar } from './tally-bar';
 
 const COUNTED: Attendance[] = ['present', 'absent', 'unrecorded'];
@@ -71,12 +71,12 @@ const StripCard = memo(function StripCard({
   );
   return (
     <Card className="mb-3 gap-3 p-4">
-      <Steady largest={largest}>
+      <FixedHeight largest={largest}>
         <View testID="status-strip" className="flex-1 gap-1">
           <Figures counts={counts} />
           <UnrecordedNames names={names.filter((_, index) => marks[index] === 'unrecorded')} />
         </View>
-      </Steady>
+      </FixedHeight>
       {roster.canEdit ? (
         <MarkRest roster={roster} anyUnrecorded={counts.unrecorded > 0} />
       ) : (

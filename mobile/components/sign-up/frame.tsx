@@ -5,7 +5,7 @@ import { Keyboard, KeyboardAvoidingView, ScrollView, TextInput, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '@/components/ui/gradient';
 import { useColors } from '@/hooks/colors';
-import { useRoom } from '@/hooks/sign-up/room';
+import { useLayoutFit } from '@/hooks/sign-up/layout-fit';
 import { Heading, type HeadingProps } from './heading';
 
 const MARGIN = 12;
@@ -24,7 +24,7 @@ export function Frame({ children, action, links, ...heading }: FrameProps): Reac
   const colors = useColors();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const room = useRoom();
+  const room = useLayoutFit();
   const { isCramped, measure } = room;
   const pinsLinks = Boolean(action) && !isCramped;
   const scroller = useRef<ScrollView>(null);

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useSignOut } from '@/hooks/sign-out';
-import type { Room } from '@/hooks/sign-up/room';
+import type { LayoutFit } from '@/hooks/sign-up/layout-fit';
 
 export interface HeadingProps {
   title: string;
@@ -36,7 +36,7 @@ export function SignOutLink(): ReactElement {
   );
 }
 
-export function Heading(props: HeadingProps & { room: Room }): ReactElement {
+export function Heading(props: HeadingProps & { room: LayoutFit }): ReactElement {
   const { title, subtitle, step, emblem, onBack, corner } = props;
   const { isCramped, measure } = props.room;
   const { t } = useTranslation();

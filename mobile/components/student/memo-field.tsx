@@ -13,7 +13,7 @@ import { TextBox } from '@/components/ui/text-box';
 import { Counter } from '@/components/ui/text-field';
 import { useMemoEditor, type MemoStatus } from '@/hooks/memo-editor';
 import { placeOf } from '@/hooks/records';
-import { showToast } from '@/lib/toast';
+import { flashMessage } from '@/lib/toast';
 
 const STATUS_LOOK: Record<MemoStatus, { icon: LucideIcon; tone: Tone }> = {
   typing: { icon: Pencil, tone: 'quiet' },
@@ -34,7 +34,7 @@ const StatusLine = memo(function StatusLine({
   const previous = useRef(status);
   useEffect(() => {
     if (previous.current === 'willSync' && status === 'saved')
-      showToast('success', t('common.saved'));
+      flashMessage('success', t('common.saved'));
     previous.current = status;
   }, [status, t]);
   return (

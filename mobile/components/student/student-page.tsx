@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { useDateWords } from '@/hooks/dates';
@@ -69,7 +69,7 @@ export function StudentPage({ student, roster, rosterStudent }: StudentInWeek): 
               onFocusChange={setTyping}
             />
           ) : (
-            <EmptyState icon={CalendarOff} title={t('errors.not_on_roster')} />
+            <NothingHere icon={CalendarOff} title={t('errors.not_on_roster')} />
           )}
         </View>
         {rosterStudent && !isCramped && <StudentPager roster={roster} studentId={student.id} />}

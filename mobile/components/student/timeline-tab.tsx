@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
 import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 import { Icon } from '@/components/ui/icon';
 import { PagedList } from '@/components/ui/paged-list';
 import { Text } from '@/components/ui/text';
@@ -46,7 +46,7 @@ export function TimelineTab({ studentId }: { studentId: string }): ReactElement 
       items={entries}
       keyOf={(entry) => entry.weekKey}
       renderItem={(entry) => <TimelineRow entry={entry} />}
-      empty={<EmptyState icon={NotebookPen} title={t('records.student.noRecords')} />}
+      empty={<NothingHere icon={NotebookPen} title={t('records.student.noRecords')} />}
     />
   );
 }

@@ -40,7 +40,7 @@ export function SyncBanner({ linksToNotSaved }: { linksToNotSaved: boolean }): R
           onPress={() => router.navigate('/not-saved')}
           className={`${STRIP} min-h-11 active:opacity-70`}
         >
-          <Words icon={CircleAlert} text={t('records.notSaved.banner', { count })} />
+          <Words icon={CircleAlert} text={t('sync.notSaved.banner', { count })} />
         </Pressable>
       )}
       {!online && (

@@ -22,11 +22,11 @@ export function UnsavedCard({ write, reason, remedy, onDiscard }: UnsavedCardPro
   const text = write.field === 'memo' ? write.value : t(`records.attendance.${write.value}`);
 
   async function discard(): Promise<void> {
-    const label = t('records.notSaved.discard');
+    const label = t('sync.notSaved.discard');
     if (
       await confirmDestructive(
-        t('records.notSaved.discardTitle'),
-        t('records.notSaved.discardHint'),
+        t('sync.notSaved.discardTitle'),
+        t('sync.notSaved.discardHint'),
         label,
       )
     ) {
@@ -41,7 +41,7 @@ export function UnsavedCard({ write, reason, remedy, onDiscard }: UnsavedCardPro
         {reason}
       </Text>
       <Text selectable numberOfLines={8}>
-        {text || t('records.notSaved.emptiedMemo')}
+        {text || t('sync.notSaved.emptiedMemo')}
       </Text>
       <View className="flex-row flex-wrap justify-end">
         <Button variant="plain" {...remedy} />
@@ -49,7 +49,7 @@ export function UnsavedCard({ write, reason, remedy, onDiscard }: UnsavedCardPro
         <Button
           variant="plain"
           tone="danger"
-          label={t('records.notSaved.discard')}
+          label={t('sync.notSaved.discard')}
           onPress={discard}
         />
       </View>

@@ -8,7 +8,7 @@ import { failureMessage } from '@/hooks/messages';
 import { failureCode } from '@/services/api/api-error';
 import { Button } from './button';
 import { Card } from './card';
-import { EmptyState } from './empty-state';
+import { NothingHere } from './nothing-here';
 
 export interface Loadable {
   error: unknown;
@@ -48,8 +48,8 @@ export function LoadState({
         ? { icon: Lock, title: message, hint: t('common.noAccessHint') }
         : { icon: CircleAlert, title: message };
   return (
-    <EmptyState {...explanation}>
+    <NothingHere {...explanation}>
       <Button variant="outline" label={t('common.retry')} onPress={query.refetch} />
-    </EmptyState>
+    </NothingHere>
   );
 }

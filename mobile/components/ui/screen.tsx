@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 import { IconButton } from './button';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Text } from './text';
@@ -38,7 +38,9 @@ export function Screen({
         <View
           className={`${COLUMN} min-h-14 flex-row items-center py-1.5 pr-2 ${isTab ? 'pl-5' : 'pl-1'}`}
         >
-          {!isTab && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />}
+          {!isTab && (
+            <IconButton icon={ChevronLeft} label={t('common.back')} onPress={leaveScreen} />
+          )}
           <View className="flex-1">
             <Text capped role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
               {title}

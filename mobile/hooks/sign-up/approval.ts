@@ -3,10 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/account';
-import { showToast } from '@/lib/toast';
+import { flashMessage } from '@/lib/toast';
 import { confirmDestructive } from '@/stores/dialog';
 import { useSignUpSteps } from '@/stores/sign-up';
-import { useArrival } from './arrival';
+import { useFinishJoining } from './finish-joining';
 import { useSubmission } from './submission';
 
 const ASK_EVERY_MS = 4000;
@@ -23,7 +23,7 @@ export function useApproval({ id, departmentName }: Membership): Approval {
   const account = useAccount();
   const polled = useQuery({ ...account.me.options, refetchInterval: ASK_EVERY_MS });
   const wasWithdrawn = useRef(false);
-  useArrival();
+  useFinishJoining();
 
   // A subscription, because the guard closes this screen before it could render the news.
   useEffect(
@@ -32,7 +32,7 @@ export function useApproval({ id, departmentName }: Membership): Approval {
         if (!data || wasWithdrawn.current) return;
         if (data.memberships.some((held) => held.id === id)) return;
         const problem = t('signUp.waiting.declined');
-        if (data.memberships.length > 0) showToast('error', problem);
+        if (data.memberships.length > 0) flashMessage('error', problem);
         else useSignUpSteps.setState({ prompt: { problem } });
       }),
     [account, id, t],

@@ -6,7 +6,7 @@ import { failureMessage } from '@/hooks/messages';
 import type { Account } from '@/services/account';
 import { ApiError, failureCode, type FailureCode } from '@/services/api/api-error';
 import { useSignUpSteps, type Admission, type PinPrompt } from '@/stores/sign-up';
-import { useArrival } from './arrival';
+import { useFinishJoining } from './finish-joining';
 import { usePinLock } from './pin-lock';
 import { useSubmission } from './submission';
 
@@ -49,7 +49,7 @@ interface ClassPick {
 
 export function useClassPick(admission: Admission): ClassPick {
   const account = useAccount();
-  const arrive = useArrival();
+  const arrive = useFinishJoining();
   const { noteLock } = usePinLock();
   const [classes, setClasses] = useState(admission.offer.classes);
   const [chosenId, setChosenId] = useState<string | null>();

@@ -11,10 +11,10 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/account';
 import { failureMessage, problemMessage } from '@/hooks/messages';
 import { feelSuccess } from '@/lib/haptics';
-import { showToast } from '@/lib/toast';
+import { flashMessage } from '@/lib/toast';
 import { failureCode } from '@/services/api/api-error';
 import { useSignUpSteps } from '@/stores/sign-up';
-import { useArrival } from './arrival';
+import { useFinishJoining } from './finish-joining';
 import type { PinChurch } from './churches';
 import { usePinLock } from './pin-lock';
 import { useSubmission } from './submission';
@@ -44,7 +44,7 @@ export function usePinEntry({ church, reread }: PinChurch): PinEntry {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useNavigation();
-  const arrive = useArrival();
+  const arrive = useFinishJoining();
   const { timeLeft, noteLock } = usePinLock();
   const prompt = useSignUpSteps((steps) => steps.prompt);
   const [digits, setDigits] = useState('');
@@ -68,7 +68,7 @@ export function usePinEntry({ church, reread }: PinChurch): PinEntry {
     if (!navigation.isFocused()) return;
     if (held) {
       if (held.status === 'active')
-        showToast('success', t('signUp.pin.alreadyIn', { name: held.departmentName }));
+        flashMessage('success', t('signUp.pin.alreadyIn', { name: held.departmentName }));
       return arrive(held);
     }
     feelSuccess();

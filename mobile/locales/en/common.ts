@@ -1,5 +1,4 @@
 import type { FIELD_PROBLEMS } from '@ministry-records/core';
-import type { FailureCode } from '@/services/api/api-error';
 
 export const common = {
   appName: 'Ministry Records',
@@ -46,38 +45,3 @@ export const problems = {
   year: 'Enter a year, like 2018',
   weekKey: 'Choose a Sunday',
 } satisfies Record<keyof typeof FIELD_PROBLEMS, string>;
-
-export const errors = {
-  offline: 'Needs connection',
-  timeout: 'The server is taking too long. Please try again.',
-  server_error: 'The server had a problem. Please try again.',
-  unavailable: 'The server is not ready. Please try again shortly.',
-  storage_failed: 'Could not save on this phone. Free some space and try again.',
-  session_ended: 'You were signed out. Please sign in again.',
-  unauthenticated: 'Could not confirm your sign-in. Please try again.',
-  refresh_refused: 'Your sign-in has ended. Please sign in again.',
-  invalid_input: 'The server could not accept what was entered.',
-  too_large: 'That is too long to send.',
-  too_many_requests: 'Too many tries. Please wait a few minutes.',
-  wrong_credentials: 'The email or password is not right.',
-  email_taken: 'This email already has an account. Please sign in.',
-  reset_code_invalid: 'That code is wrong or has expired.',
-  church_required: 'Choose your church first.',
-  pin_not_recognised: 'PIN not recognised',
-  pin_locked: 'Too many wrong tries. Please wait.',
-  pin_changed: 'The PIN has just changed. Ask your minister for the new one.',
-  ticket_invalid: 'Please enter the PIN again.',
-  ticket_expired: 'That took a while. Please enter the PIN again.',
-  invite_not_recognised: 'That code is wrong, used or expired.',
-  department_name_required: 'Name your first department.',
-  no_access: 'No access',
-  read_only: 'Only the class’s teachers, substitutes and ministers can change this.',
-  not_found: 'That could not be found.',
-  id_taken: 'That could not be saved. Go back and try again.',
-  class_archived: 'That class has been archived. Choose another.',
-  class_has_students: 'Move or archive this class’s students first.',
-  last_minister: 'A department’s last minister cannot leave or be removed.',
-  limit_reached: 'There is no room for more here.',
-  future_week: 'That week has not begun yet.',
-  not_on_roster: 'The student was not in a class that week.',
-} satisfies Record<FailureCode, string>;

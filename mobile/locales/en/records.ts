@@ -70,23 +70,4 @@ export const records = {
   },
   copy: 'Copy',
   copied: 'Copied',
-  notSaved: {
-    title: 'Not saved',
-    banner_one: '{{count}} change not saved. Tap to see it.',
-    banner_other: '{{count}} changes not saved. Tap to see them.',
-    empty: 'Nothing is waiting here',
-    emptiedMemo: '(memo emptied)',
-    retry: 'Retry',
-    edit: 'Edit',
-    discard: 'Discard',
-    discardTitle: 'Discard this change?',
-    discardHint: 'It exists only on this phone, and cannot be brought back.',
-  },
-  overview: {
-    noTeacher: 'No teacher yet',
-    summary: 'Attendance {{rate}} · {{unrecorded}} unrecorded',
-    readOnly: 'Read only',
-    empty: 'No classes yet',
-    emptyHint: 'A minister adds classes in Admin.',
-  },
 };

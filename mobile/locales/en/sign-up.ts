@@ -88,3 +88,19 @@ export const signUp = {
     nameAction: 'Create department',
   },
 };
+
+export const memberErrors = {
+  reset_code_invalid: 'That code is wrong or has expired.',
+  church_required: 'Choose your church first.',
+  wrong_credentials: 'The email or password is not right.',
+  refresh_refused: 'Your sign-in has ended. Please sign in again.',
+  ticket_invalid: 'Please enter the PIN again.',
+  ticket_expired: 'That took a while. Please enter the PIN again.',
+  pin_changed: 'The PIN has just changed. Ask your minister for the new one.',
+  pin_not_recognised: 'PIN not recognised',
+  invite_not_recognised: 'That code is wrong, used or expired.',
+  email_taken: 'This email already has an account. Please sign in.',
+  last_minister: 'A department’s last minister cannot leave or be removed.',
+  department_name_required: 'Name your first department.',
+  pin_locked: 'Too many wrong tries. Please wait.',
+};

@@ -72,23 +72,4 @@ export const records: typeof en.records = {
   },
   copy: '복사',
   copied: '복사했어요',
-  notSaved: {
-    title: '저장 안 됨',
-    banner_one: '저장하지 못한 기록이 {{count}}개 있어요. 눌러서 확인해 주세요.',
-    banner_other: '저장하지 못한 기록이 {{count}}개 있어요. 눌러서 확인해 주세요.',
-    empty: '남아 있는 기록이 없어요',
-    emptiedMemo: '(메모를 비움)',
-    retry: '다시 보내기',
-    edit: '고치기',
-    discard: '버리기',
-    discardTitle: '이 기록을 버릴까요?',
-    discardHint: '이 휴대폰에만 있는 기록이라 되살릴 수 없어요.',
-  },
-  overview: {
-    noTeacher: '아직 교사가 없어요',
-    summary: '출석률 {{rate}} · 미기록 {{unrecorded}}명',
-    readOnly: '보기 전용',
-    empty: '아직 반이 없어요',
-    emptyHint: '교역자가 관리 화면에서 반을 만들 수 있어요.',
-  },
 };

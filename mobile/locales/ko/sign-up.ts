@@ -90,3 +90,19 @@ export const signUp: typeof en.signUp = {
     nameAction: '부서 만들기',
   },
 };
+
+export const memberErrors: typeof en.memberErrors = {
+  reset_code_invalid: '코드가 맞지 않거나 기한이 지났어요.',
+  church_required: '먼저 교회를 선택해 주세요.',
+  wrong_credentials: '이메일이나 비밀번호가 맞지 않아요.',
+  refresh_refused: '로그인이 만료됐어요. 다시 로그인해 주세요.',
+  ticket_invalid: 'PIN을 다시 입력해 주세요.',
+  ticket_expired: '시간이 많이 지났어요. PIN을 다시 입력해 주세요.',
+  pin_changed: 'PIN이 방금 바뀌었어요. 교역자에게 새 PIN을 받아 주세요.',
+  pin_not_recognised: 'PIN이 맞지 않아요',
+  invite_not_recognised: '코드가 맞지 않거나, 이미 쓰였거나, 기한이 지났어요.',
+  email_taken: '이미 가입된 이메일이에요. 로그인해 주세요.',
+  last_minister: '부서의 마지막 교역자는 나가거나 내보낼 수 없어요.',
+  department_name_required: '첫 부서의 이름을 정해 주세요.',
+  pin_locked: '여러 번 틀렸어요. 잠시 기다려 주세요.',
+};

@@ -1,7 +1,7 @@
 import { hashKey, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import * as z from 'zod';
 import { bytesOnDisk, keysUnder, readUnder, succeeds, type Storage } from '../storage';
-import type { WorthOf } from './cache-worth';
+import type { PriorityOf } from './keep-priority';
 
 // Android's AsyncStorage holds 6 MB in all and 2 MB a value.
 const MOST_BYTES = 3_000_000;
@@ -45,7 +45,7 @@ export class DiskCache {
     private readonly storage: Storage,
     userId: string,
     private readonly queries: QueryClient,
-    private readonly currentWorth: () => WorthOf,
+    private readonly currentPriority: () => PriorityOf,
     private readonly outboxBytes: () => number,
   ) {
     this.prefix = `${CACHE_PREFIX}${userId}:`;
@@ -77,7 +77,7 @@ export class DiskCache {
 
   /** The outbox is never evicted, so the cache gives way as it grows. */
   readonly makeRoom = (): void => {
-    if (this.totalBytes > this.mostBytes()) this.inTurn(() => this.evict(this.currentWorth()));
+    if (this.totalBytes > this.mostBytes()) this.inTurn(() => this.evict(this.currentPriority()));
   };
 
   async close(): Promise<void> {
@@ -92,14 +92,14 @@ export class DiskCache {
   }
 
   private async writeChanged(): Promise<void> {
-    const worthOf = this.currentWorth();
+    const priorityOf = this.currentPriority();
     for (const query of this.changed) {
       this.changed.delete(query);
-      if (worthOf(query.queryKey) !== undefined) await succeeds(this.write(query, worthOf));
+      if (priorityOf(query.queryKey) !== undefined) await succeeds(this.write(query, priorityOf));
     }
   }
 
-  private async write({ queryKey, state }: Query, worthOf: WorthOf): Promise<void> {
+  private async write({ queryKey, state }: Query, priorityOf: PriorityOf): Promise<void> {
     if (state.data === undefined) return;
     const key = this.prefix + hashKey(queryKey);
     const updatedAt = state.dataUpdatedAt;
@@ -107,7 +107,7 @@ export class DiskCache {
     const bytes = bytesOnDisk(key, text);
     if (bytes > MOST_BYTES_A_VALUE) return this.remove([key]);
     this.count(key, { queryKey, updatedAt, bytes });
-    await this.evict(worthOf);
+    await this.evict(priorityOf);
     if (this.kept.has(key)) await this.storage.setItem(key, text);
   }
 
@@ -115,12 +115,12 @@ export class DiskCache {
     return Math.min(MOST_BYTES, MOST_BYTES_WITH_OUTBOX - this.outboxBytes());
   }
 
-  private async evict(worthOf: WorthOf): Promise<void> {
+  private async evict(priorityOf: PriorityOf): Promise<void> {
     if (this.totalBytes <= this.mostBytes()) return;
     const bytesWanted = this.mostBytes() * SHARE_LEFT_BY_EVICTING;
     let bytesLeft = this.totalBytes;
     const leastWorthKeeping = [...this.kept]
-      .map(([key, kept]) => ({ key, ...kept, worth: worthOf(kept.queryKey) ?? -1 }))
+      .map(([key, kept]) => ({ key, ...kept, worth: priorityOf(kept.queryKey) ?? -1 }))
       .sort((a, b) => a.worth - b.worth || a.updatedAt - b.updatedAt)
       .filter(({ bytes }) => (bytesLeft -= bytes) + bytes > bytesWanted)
       .map(({ key }) => key);

@@ -37,7 +37,7 @@ export class Outbox extends Observable {
       const entry: OutboxEntry = { ...queued, disk: 'written', mayBeSent: true, replacedIds: [] };
       this.lastOrder = queued.order;
       if (entry.refusal) this.refused.add(entry);
-      else this.line(entry);
+      else this.addToQueue(entry);
     }
     this.announce();
   }
@@ -97,7 +97,7 @@ export class Outbox extends Observable {
   /** Forgets writes that the server has, or that the user has discarded. */
   async remove(...entries: OutboxEntry[]): Promise<void> {
     for (const entry of entries) {
-      this.leaveLine(entry);
+      this.removeFromQueue(entry);
       this.refused.delete(entry);
     }
     this.announce();
@@ -109,7 +109,7 @@ export class Outbox extends Observable {
   }
 
   async refuse(entry: OutboxEntry, refusal: string): Promise<void> {
-    if (!this.isVisible(entry.write) || !this.leaveLine(entry)) return;
+    if (!this.isVisible(entry.write) || !this.removeFromQueue(entry)) return;
     // A newer edit of the field carries this one on, and will get its own answer.
     const newer = this.newestBySlot.get(slotOfEntry(entry));
     if (newer) return void newer.replacedIds.push(...entry.replacedIds, entry.id);
@@ -133,12 +133,12 @@ export class Outbox extends Observable {
   private enqueue(fresh: Omit<OutboxEntry, 'order' | 'disk'>): Promise<boolean> {
     this.lastOrder += 1;
     const entry: OutboxEntry = { ...fresh, order: this.lastOrder, disk: 'writing' };
-    this.line(entry);
+    this.addToQueue(entry);
     this.announce();
     return this.store(entry);
   }
 
-  private line(entry: OutboxEntry): void {
+  private addToQueue(entry: OutboxEntry): void {
     this.waiting.add(entry);
     const rival = this.newestBySlot.get(slotOfEntry(entry));
     if (rival && rival.write.updatedAt > entry.write.updatedAt) return;
@@ -148,7 +148,7 @@ export class Outbox extends Observable {
     entry.replacedIds.push(...rival.replacedIds, rival.id);
   }
 
-  private leaveLine(entry: OutboxEntry): boolean {
+  private removeFromQueue(entry: OutboxEntry): boolean {
     const slot = slotOfEntry(entry);
     if (this.newestBySlot.get(slot) === entry) this.newestBySlot.delete(slot);
     return this.waiting.delete(entry);

@@ -3,7 +3,7 @@ import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { departmentKey, ME_KEY, offlineKeys } from '@/services/cache/cache-keys';
-import { cacheWorth } from '@/services/cache/cache-worth';
+import { keepPriority } from '@/services/cache/keep-priority';
 import { DiskCache } from '@/services/cache/disk-cache';
 import { ME, NOW, WEEK } from './support/fixtures';
 import { MemoryDisk } from './support/memory-storage';
@@ -14,7 +14,7 @@ const rosterKey = (weeksAgo: number, classId = 'lambs') =>
 async function openCache(disk = new MemoryDisk()) {
   const queries = new QueryClient();
   const outbox = { bytes: 0 };
-  const worth = () => cacheWorth(ME.memberships, NOW);
+  const worth = () => keepPriority(ME.memberships, NOW);
   const cache = new DiskCache(disk.storage(), 'hana', queries, worth, () => outbox.bytes);
   await cache.open();
   let answeredAt = NOW;

@@ -100,7 +100,7 @@ export async function openPooled(
   return {
     asUser: (userId, work) =>
       transaction(`set local ${CALLER_SETTING} = ${pg.escapeLiteral(userId)}`, work),
-    asOwner: (work) => transaction('set local role none', work),
+    asOwnerBypassingRowSecurity: (work) => transaction('set local role none', work),
     call: ({ name, text }, parameters) =>
       restricted(async (client) => {
         const values = [...parameters];

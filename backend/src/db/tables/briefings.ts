@@ -14,7 +14,7 @@ import {
 import { users } from './accounts';
 import { departments, withinDepartment } from './churches';
 import { instant } from './columns';
-import { students } from './rosters';
+import { students } from './students';
 
 export const briefingPriority = pgEnum('briefing_priority', ['normal', 'urgent']);
 export const briefingStatus = pgEnum('briefing_status', ['open', 'closed']);
@@ -34,7 +34,7 @@ export const briefings = pgTable(
     status: briefingStatus('status').notNull().default('open'),
     createdAt: instant('created_at').notNull(),
     lastCommentAt: instant('last_comment_at'),
-    pressing: boolean('pressing')
+    openAndUrgent: boolean('open_and_urgent')
       .notNull()
       .generatedAlwaysAs(sql`priority = 'urgent' and status = 'open'`),
     activeAt: instant('active_at')
@@ -42,7 +42,7 @@ export const briefings = pgTable(
       .generatedAlwaysAs(sql`coalesce(last_comment_at, created_at)`),
   },
   (table) => [
-    index('briefings_box').on(table.departmentId, table.pressing, table.activeAt, table.id),
+    index('briefings_box').on(table.departmentId, table.openAndUrgent, table.activeAt, table.id),
     withinDepartment('briefings_student', [table.studentId, table.departmentId], students),
   ],
 ).enableRLS();

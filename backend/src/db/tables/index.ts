@@ -1,4 +1,5 @@
 export * from './accounts';
 export * from './briefings';
 export * from './churches';
-export * from './rosters';
+export * from './records';
+export * from './students';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ClassOverviewRow } from '@/components/roster/class-rows';
 import { WeekPager } from '@/components/roster/week-pager';
 import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NothingHere } from '@/components/ui/nothing-here';
 import { LoadState } from '@/components/ui/load-state';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useMembership } from '@/hooks/account';
@@ -28,10 +28,10 @@ export default function DepartmentOverviewScreen(): ReactElement {
           {!overview.data ? (
             <LoadState query={overview} offlineTitle={t('records.week.notOnPhone')} />
           ) : overview.data.length === 0 ? (
-            <EmptyState
+            <NothingHere
               icon={LayoutGrid}
-              title={t('records.overview.empty')}
-              hint={t('records.overview.emptyHint')}
+              title={t('department.overview.empty')}
+              hint={t('department.overview.emptyHint')}
             />
           ) : (
             <Card>

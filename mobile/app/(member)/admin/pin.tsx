@@ -6,7 +6,7 @@ import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useDepartment } from '@/hooks/departments';
 
 export default function DepartmentPinScreen(): ReactElement {
-  const title = useTranslation().t('admin.pin.title');
+  const title = useTranslation().t('members.pin.title');
   const department = useDepartment();
   if (!department.data) return <LoadingScreen title={title} query={department} />;
   return (

@@ -1,8 +1,8 @@
 import { boolean, integer, pgView, text, uuid } from 'drizzle-orm/pg-core';
-import { briefingPriority, briefingStatus, memberRole } from './tables';
-import { instant } from './tables/columns';
+import { memberRole } from '../tables';
+import { instant } from '../tables/columns';
 
-// The migrations define these views. Only the columns that services read are named here.
+// backend/sql defines these views. Only the columns that services read are named here.
 
 export const pinStates = pgView('pin_states', {
   departmentId: uuid('department_id').notNull(),
@@ -36,23 +36,4 @@ export const memberDetails = pgView('member_details', {
   joinedAt: instant('joined_at').notNull(),
   classId: uuid('class_id'),
   className: text('class_name'),
-}).existing();
-
-export const briefingDetails = pgView('briefing_details', {
-  id: uuid('id').notNull(),
-  departmentId: uuid('department_id').notNull(),
-  studentId: uuid('student_id').notNull(),
-  studentName: text('student_name').notNull(),
-  authorId: uuid('author_id').notNull(),
-  authorName: text('author_name').notNull(),
-  priority: briefingPriority('priority').notNull(),
-  body: text('body').notNull(),
-  status: briefingStatus('status').notNull(),
-  createdAt: instant('created_at').notNull(),
-  lastCommentAt: instant('last_comment_at'),
-  lastCommentBody: text('last_comment_body'),
-  pressing: boolean('pressing').notNull(),
-  activeAt: instant('active_at').notNull(),
-  unopened: boolean('unopened').notNull(),
-  hasUnreadComment: boolean('has_unread_comment').notNull(),
 }).existing();

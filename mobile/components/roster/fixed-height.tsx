@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 /** Takes the height of `largest` whatever it shows, so that the rows below never move. */
-export function Steady({
+export function FixedHeight({
   largest,
   children,
 }: {

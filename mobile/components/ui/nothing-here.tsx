@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 
-interface EmptyStateProps {
+interface NothingHereProps {
   icon: LucideIcon;
   title: string;
   hint?: string;
@@ -12,7 +12,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
+export function NothingHere({ icon, title, hint, children }: NothingHereProps): ReactElement {
   return (
     <View className="items-center gap-3 px-6 py-10">
       <View className="h-20 w-20 items-center justify-center rounded-full bg-well">

@@ -13,7 +13,7 @@ const isAmong = (memberships: Membership[], { id, status, role }: Membership): b
  * Leaves sign-up for Home, or for the waiting screen, with no step left behind Back. It does so
  * when handed a membership, and also when one turns up by itself: after an approval or a lost reply.
  */
-export function useArrival(): (membership: Membership) => void {
+export function useFinishJoining(): (membership: Membership) => void {
   const account = useAccount();
   const { memberships } = useMe();
   const navigation = useNavigation();

@@ -1,0 +1,1 @@
+-- Bulk marks, memo versions, past assignments and the log of changes.

@@ -1,0 +1,1 @@
+-- Why a membership ended, and who issued a code.

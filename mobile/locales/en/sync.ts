@@ -1,0 +1,20 @@
+export const sync = {
+  notSaved: {
+    title: 'Not saved',
+    banner_one: '{{count}} change not saved. Tap to see it.',
+    banner_other: '{{count}} changes not saved. Tap to see them.',
+    empty: 'Nothing is waiting here',
+    emptiedMemo: '(memo emptied)',
+    retry: 'Retry',
+    edit: 'Edit',
+    discard: 'Discard',
+    discardTitle: 'Discard this change?',
+    discardHint: 'It exists only on this phone, and cannot be brought back.',
+  },
+};
+
+export const recordErrors = {
+  read_only: 'Only the class’s teachers, substitutes and ministers can change this.',
+  future_week: 'That week has not begun yet.',
+  not_on_roster: 'The student was not in a class that week.',
+};
