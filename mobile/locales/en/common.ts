@@ -10,6 +10,7 @@ export const common = {
   loading: 'Loading',
   showMore: 'Show more',
   unread: 'Unread',
+  formerMember: 'Former member',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   overLimit: '{{excess}} over the limit',

@@ -10,6 +10,7 @@ export const common: typeof en.common = {
   loading: '불러오는 중',
   showMore: '더 보기',
   unread: '읽지 않음',
+  formerMember: '탈퇴한 사용자',
   showPassword: '비밀번호 보기',
   hidePassword: '비밀번호 숨기기',
   overLimit: '{{excess}}자 초과',
