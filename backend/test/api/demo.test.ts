@@ -2,7 +2,7 @@ import { tally } from '@ministry-records/core';
 import { beforeAll, expect, test } from 'vitest';
 import { DEMO, seedDemo } from '../../src/cli/demo-data';
 import { newPerson } from '../support/people';
-import { first, onEachEngine, THIS_WEEK } from '../support/server';
+import { first, LAST_WEEK, onEachEngine, THIS_WEEK } from '../support/server';
 
 onEachEngine((server) => {
   beforeAll(() => seedDemo(server.context));
@@ -46,15 +46,28 @@ onEachEngine((server) => {
     expect(seojun?.nextBefore).not.toBeNull();
   });
 
-  test('the teacher has a partly recorded class and one unread reply', async () => {
+  test("on a weekday the teacher's class is partly recorded for last Sunday, and nothing for the next", async () => {
     const { client, membership } = await signIn(DEMO.accounts.teacher);
-    const params = { id: membership.departmentId, weekKey: THIS_WEEK };
-    const { classes } = await client.ok('getOverview', { params });
-    expect(classes.filter(({ canEdit }) => canEdit)).toMatchObject([
-      { id: membership.classId, name: '소망반', present: 6, absent: 1, unrecorded: 5 },
+    const classesIn = async (weekKey: string) =>
+      (await client.ok('getOverview', { params: { id: membership.departmentId, weekKey } }))
+        .classes;
+    expect(await classesIn(LAST_WEEK)).toMatchObject([
+      { name: '기쁨반', unrecorded: 0 },
+      { name: '사랑반', unrecorded: 0 },
+      { name: '소망반', present: 6, absent: 1, unrecorded: 5, teachers: [{}, {}] },
     ]);
-    const { briefings } = await client.ok('listBriefings', { query: { only: 'unreadReplies' } });
-    expect(briefings).toMatchObject([{ studentName: '임건우', unread: true }]);
+    expect((await classesIn(THIS_WEEK)).map(({ present, absent }) => present + absent)).toEqual([
+      0, 0, 0,
+    ]);
+  });
+
+  test('its notifications are dated after the Sundays that they are about', async () => {
+    const { client } = await signIn(DEMO.accounts.teacher);
+    expect((await client.ok('listNotifications', { query: {} })).notifications).toMatchObject([
+      { type: 'reminder', weekKey: LAST_WEEK, createdAt: '2027-01-03T04:00:00.000Z', read: false },
+      { type: 'reply', subjectName: '임건우', createdAt: '2026-12-29T04:00:00.000Z', read: false },
+      { type: 'reply', subjectName: '서지호', createdAt: '2026-12-22T04:00:00.000Z', read: true },
+    ]);
   });
 
   test('the substitute may record in two classes, and the youth minister in her own', async () => {
