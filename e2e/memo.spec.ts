@@ -129,7 +129,7 @@ test('a memo arrives after going back, changing student, backgrounding or being 
 
   await row(page, first).click();
   await memoField(page).fill('뒤로 가기');
-  await page.leaveScreen();
+  await page.goBack();
   await expect(row(page, first)).toContainText('뒤로 가기');
   await expectMemo(server, first, '뒤로 가기');
 

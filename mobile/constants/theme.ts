@@ -47,3 +47,6 @@ export const FONTS = { regular: 'Pretendard-Regular', strong: 'Pretendard-SemiBo
 
 /** From this width, last week's memo stands beside the field. */
 export const WIDE_SCREEN = 700;
+
+/** Milliseconds: `quick` under a finger, `calm` for a bar or a page. */
+export const MOTION = { quick: 140, calm: 240 };

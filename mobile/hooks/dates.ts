@@ -1,3 +1,4 @@
+import { weeksBetween, type WeekKey } from '@ministry-records/core';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
@@ -6,6 +7,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { device } from '@/stores/device';
 import { useLocale } from './language';
+import { useToday } from './week';
 
 interface DateWords {
   /** "Jan 10" for a week key or an instant, with the year when it is not this one. */
@@ -33,5 +35,35 @@ export function useDateWords(): DateWords {
         locale,
       });
     },
+  };
+}
+
+interface WeekWords {
+  /** "Sunday, Jan 10" */
+  sunday: (week: WeekKey) => string;
+  /** Always counted from today: "In 6 days", "Today", "Last week", "3 weeks ago". */
+  fromToday: (week: WeekKey) => string;
+  /** "Last present Nov 15" */
+  lastPresent: (away: { lastPresentWeek: WeekKey | null }) => string;
+}
+
+export function useWeekWords(): WeekWords {
+  const { t } = useTranslation();
+  const { day } = useDateWords();
+  const today = useToday();
+  return {
+    sunday: (week) => t('records.week.sunday', { date: day(week) }),
+    fromToday: (week) => {
+      const weeks = weeksBetween(week, today.week);
+      const days = today.daysToSunday;
+      if (weeks > 1) return t('records.week.weeksAgo', { weeks });
+      if (weeks === 1) return t('records.week.lastWeek');
+      if (days > 1) return t('records.week.inDays', { days });
+      return t(days === 1 ? 'records.week.tomorrow' : 'records.week.today');
+    },
+    lastPresent: ({ lastPresentWeek }) =>
+      lastPresentWeek
+        ? t('records.roster.lastPresent', { date: day(lastPresentWeek) })
+        : t('records.roster.neverPresent'),
   };
 }

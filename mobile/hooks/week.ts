@@ -1,33 +1,19 @@
-import { isWeekKey, wallClockAt, weekKeyAt, type WeekKey } from '@ministry-records/core';
-import { useEffect, useState } from 'react';
-import { onForeground } from '@/services/foreground';
-import { device } from '@/stores/device';
-import { usePreferences } from '@/stores/preferences';
+import { isWeekKey, type WeekKey } from '@ministry-records/core';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useCallback, useState, useSyncExternalStore } from 'react';
+import { weekParams } from '@/lib/navigation';
+import { lastSundayBack, todayIn, watchToday, type Today } from '@/stores/today';
 import { useMembership } from './account';
 
-const LOOK_EVERY_MS = 10_000;
-
-function useChurchTime(read: (now: number, timezone: string) => string): string {
+/** Today in the church's zone. Turns over while the app is open. */
+export function useToday(): Today {
   const { timezone } = useMembership();
-  const [, setLastSeen] = useState('');
-  useEffect(() => {
-    const look = (): void => setLastSeen(read(device.now(), timezone));
-    const stops = [onForeground(look), usePreferences.subscribe(look)];
-    const timer = setInterval(look, LOOK_EVERY_MS);
-    return () => {
-      clearInterval(timer);
-      stops.forEach((stop) => stop());
-    };
-  }, [read, timezone]);
-  return read(device.now(), timezone);
+  return useSyncExternalStore(watchToday, () => todayIn(timezone));
 }
 
-const dateAt = (now: number, timezone: string): string => wallClockAt(now, timezone).date;
+export const useCurrentWeek = (): WeekKey => useToday().week;
 
-/** Turns over while the app is open. */
-export const useCurrentWeek = (): WeekKey => useChurchTime(weekKeyAt);
-
-export const useChurchDate = (): string => useChurchTime(dateAt);
+export const useChurchDate = (): string => useToday().date;
 
 /** The week in a link. Without a usable one it is the week in which the screen opened, and stays so. */
 export function useLinkedWeek(linked: string | undefined): WeekKey {
@@ -35,4 +21,26 @@ export function useLinkedWeek(linked: string | undefined): WeekKey {
   const [openedIn] = useState(currentWeek);
   const wanted = linked && isWeekKey(linked) ? linked : openedIn;
   return wanted > currentWeek ? currentWeek : wanted;
+}
+
+/**
+ * The week that a screen shows, and a way to change it. One chosen on an earlier day gives way to
+ * today when the app comes back on a Sunday. The link holds both the week and when it was chosen,
+ * because a phone's browser reloads a tab that was left for days.
+ */
+export function useShownWeek(unlinked?: WeekKey): [WeekKey, (week: WeekKey) => void] {
+  const { timezone } = useMembership();
+  const { week, at } = useLocalSearchParams<{ week?: string; at?: string }>();
+  const navigation = useNavigation<{ setParams: (params: object) => void }>();
+  const [openedAt] = useState(Date.now);
+  const linked = useLinkedWeek(week ?? unlinked);
+  const sunday = useSyncExternalStore(watchToday, () => {
+    const age = Date.now() - (at && /^\d{1,13}$/.test(at) ? Number(at) : openedAt);
+    return lastSundayBack(timezone, age);
+  });
+  const choose = useCallback(
+    (chosen: WeekKey) => navigation.setParams(weekParams(chosen)),
+    [navigation],
+  );
+  return [week === undefined && unlinked ? unlinked : (sunday ?? linked), choose];
 }

@@ -12,14 +12,25 @@ export function goHome(): void {
 
 // Screens are opened with navigate, since push would stack two of them on a double tap.
 
+/** A week, and when it was chosen by the phone's own clock. `useShownWeek` says why. */
+export function weekParams(week: string | undefined): { week?: string; at?: string } {
+  return week ? { week, at: String(Date.now()) } : {};
+}
+
 export function openRoster(classId: string, week?: string): void {
-  router.navigate({
-    pathname: '/class/[id]',
-    params: week ? { id: classId, week } : { id: classId },
-  });
+  router.navigate({ pathname: '/class/[id]', params: { id: classId, ...weekParams(week) } });
 }
 
 export function openStudent(id: string, from?: { classId: string; weekKey: string }): void {
-  const params = from ? { id, classId: from.classId, week: from.weekKey } : { id };
+  const params = from ? { id, classId: from.classId, ...weekParams(from.weekKey) } : { id };
   router.navigate({ pathname: '/student/[id]', params });
+}
+
+/** One class's memos, or without a class the whole department's. */
+export function openWeekMemos(week: string, classId?: string): void {
+  router.navigate({ pathname: '/memos', params: classId ? { week, classId } : { week } });
+}
+
+export function openTimeline(id: string): void {
+  router.navigate({ pathname: '/student/[id]', params: { id, tab: 'timeline' } });
 }

@@ -2,6 +2,7 @@ import { progress, type Tally } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Fill } from './motion';
 
 const LOOKS = {
   attendance: { track: 'bg-well', present: 'bg-present', absent: 'bg-absent' },
@@ -26,11 +27,10 @@ export function TallyBar({
       aria-valuemin={0}
       aria-valuenow={recorded}
       aria-valuemax={total}
-      className={`h-2 flex-row overflow-hidden rounded-full ${track}`}
+      className={`h-2 overflow-hidden rounded-full ${track}`}
     >
-      <View className={present} style={{ flexGrow: counts.present }} />
-      <View className={absent} style={{ flexGrow: counts.absent }} />
-      <View style={{ flexGrow: counts.unrecorded }} />
+      <Fill share={recorded / (total || 1)} className={absent} />
+      <Fill share={counts.present / (total || 1)} className={present} />
     </View>
   );
 }

@@ -6,6 +6,9 @@ export const records = {
   week: {
     sunday: 'Sunday, {{date}}',
     thisWeek: 'This week',
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    inDays: 'In {{days}} days',
     lastWeek: 'Last week',
     weeksAgo: '{{weeks}} weeks ago',
     previous: 'Previous week',
@@ -28,6 +31,8 @@ export const records = {
     markedRest: '{{number}} marked present',
     undo: 'Undo',
     lastWeekMemo: 'Last week · {{memo}}',
+    lastPresent: 'Last present {{date}}',
+    neverPresent: 'Not present yet',
     addMemo: 'Write a memo',
     readOnly: 'Read only. This class’s teachers, its substitutes and ministers can edit it.',
     derived: 'This list is from {{date}}. What others record will appear when you are connected.',
@@ -58,6 +63,13 @@ export const records = {
     next: 'Next student: {{name}}',
     position: '{{number}} of {{total}}',
     noRecords: 'No records yet',
+  },
+  call: 'Call about {{name}}',
+  cannotCall: 'This device cannot make calls',
+  memos: {
+    title: 'The week’s memos',
+    link: 'Memos',
+    empty: 'No memos for this Sunday',
   },
   memoStatus: {
     typing: 'Writing',

@@ -8,6 +8,9 @@ export const records: typeof en.records = {
   week: {
     sunday: '{{date}} 주일',
     thisWeek: '이번 주',
+    today: '오늘',
+    tomorrow: '내일',
+    inDays: '{{days}}일 뒤',
     lastWeek: '지난주',
     weeksAgo: '{{weeks}}주 전',
     previous: '이전 주',
@@ -30,6 +33,8 @@ export const records: typeof en.records = {
     markedRest: '{{number}}명을 출석으로 표시했어요',
     undo: '되돌리기',
     lastWeekMemo: '지난주 · {{memo}}',
+    lastPresent: '마지막 출석 {{date}}',
+    neverPresent: '아직 출석한 적 없음',
     addMemo: '메모 쓰기',
     readOnly: '보기만 할 수 있어요. 이 반의 교사, 대리 교사, 교역자만 고칠 수 있어요.',
     derived: '{{date}} 명단이에요. 다른 분의 기록은 연결되면 나타나요.',
@@ -60,6 +65,13 @@ export const records: typeof en.records = {
     next: '다음 학생: {{name}}',
     position: '{{number}} / {{total}}',
     noRecords: '아직 기록이 없어요',
+  },
+  call: '{{name}} 보호자에게 전화',
+  cannotCall: '이 기기에서는 전화를 걸 수 없어요',
+  memos: {
+    title: '메모 모아보기',
+    link: '메모 모아보기',
+    empty: '이 주일에는 메모가 없어요',
   },
   memoStatus: {
     typing: '작성 중',
