@@ -24,9 +24,9 @@ create policy parties_add on comments for insert with check (
   author_id = caller_id() and (select true from briefings b where b.id = briefing_id)
 );
 
-create policy own on briefing_reads
-  using (user_id = (select caller_id()))
-  with check (user_id = caller_id() and (select true from briefings b where b.id = briefing_id));
+create policy own on unread_briefings using (
+  user_id = (select caller_id()) and (select true from briefings b where b.id = briefing_id)
+);
 
 create policy own on notifications using (
   user_id = (select caller_id())
@@ -35,16 +35,36 @@ create policy own on notifications using (
 );
 
 -- What the author writes goes to the ministers, and what a minister writes goes to the author.
+create function other_party(department uuid, author uuid, sender uuid) returns setof uuid
+language sql stable as $$
+  select user_id from memberships
+  where department_id = department and status = 'active' and user_id <> sender
+    and case when sender = author then role = 'minister' else user_id = author end
+$$;
+
+-- How many would be notified if the caller wrote in a briefing by that author.
+create function count_recipients(department uuid, author uuid) returns integer
+language sql stable security definer set search_path = public, pg_temp as $$
+  select count(*)::integer from other_party(require_member(department), author, caller_id())
+$$;
+
+-- A thread becomes unread for all who can read it now, so a later minister inherits no old news.
 create function notify_other_party(
   briefing briefings, sender uuid, kind notification_type, sent_at timestamptz
 ) returns void language sql as $$
   insert into notifications (user_id, department_id, type, ref_id, created_at)
-  select m.user_id, m.department_id, kind, briefing.id, sent_at
-  from memberships m
-  where m.department_id = briefing.department_id and m.status = 'active' and m.user_id <> sender
-    and case
-      when sender = briefing.author_id then m.role = 'minister' else m.user_id = briefing.author_id
-    end
+  select recipient, briefing.department_id, kind, briefing.id, sent_at
+  from other_party(briefing.department_id, briefing.author_id, sender) recipient;
+
+  insert into unread_briefings (briefing_id, user_id, department_id, has_reply, open_and_urgent, active_at)
+  select briefing.id, reader, briefing.department_id, kind = 'reply',
+    briefing.open_and_urgent, briefing.active_at
+  from (
+    select briefing.author_id
+    union select other_party(briefing.department_id, briefing.author_id, briefing.author_id)
+  ) readers (reader)
+  where reader <> sender
+  on conflict (briefing_id, user_id) do update set has_reply = true;
 $$;
 
 create function announce_briefing() returns trigger
@@ -72,26 +92,47 @@ end $$;
 create trigger announce_comment after insert on comments
   for each row execute function announce_comment();
 
+create function reorder_unread() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update unread_briefings set open_and_urgent = new.open_and_urgent, active_at = new.active_at
+  where briefing_id = new.id;
+  return null;
+end $$;
+
+create trigger reorder_unread after update on briefings
+  for each row execute function reorder_unread();
+
+-- A reminder is news while its reader still teaches the class, and a child in it is unrecorded.
+create function needs_reminder(teacher uuid, class uuid, week date) returns boolean
+language plpgsql stable as $$
+begin
+  return exists (
+    select from class_staff s where s.class_id = class and s.user_id = teacher and s.duty = 'teacher'
+  ) and exists (
+    select from placements_in(week) p
+    left join week_records r on r.student_id = p.student_id and r.week_key = week
+    where p.class_id = class and coalesce(r.attendance, 'unrecorded') = 'unrecorded'
+  );
+end $$;
+
 create view briefing_details with (security_invoker) as
   select b.id, b.department_id, b.student_id, b.author_id, b.priority, b.body, b.status,
     b.created_at, b.last_comment_at, b.open_and_urgent, b.active_at,
     (select s.name from students s where s.id = b.student_id) as student_name,
+    (select s.name_tag from students s where s.id = b.student_id) as name_tag,
     colleague_name(b.author_id) as author_name,
     (
       select c.body from comments c where c.briefing_id = b.id order by c.position desc limit 1
     ) as last_comment_body,
-    b.author_id <> caller_id() and r.read_through is null as unopened,
-    b.last_comment_at is not null and exists (
-      select from comments c
-      where c.briefing_id = b.id and c.author_id <> caller_id()
-        and c.position > coalesce(r.read_through, 0)
-    ) as has_unread_comment
-  from briefings b
-  left join briefing_reads r on r.briefing_id = b.id and r.user_id = (select caller_id());
+    (
+      select u.has_reply from unread_briefings u
+      where u.briefing_id = b.id and u.user_id = (select caller_id())
+    ) as unread_has_reply
+  from briefings b;
 
-grant select on briefings, comments, briefing_reads, notifications, briefing_details to ministry_app;
-grant insert on briefings, comments, briefing_reads to ministry_app;
-grant delete on briefing_reads to ministry_app;
+grant select on briefings, comments, unread_briefings, notifications, briefing_details to ministry_app;
+grant insert on briefings, comments, unread_briefings to ministry_app;
+grant delete on unread_briefings to ministry_app;
 grant update (status) on briefings to ministry_app;
-grant update (read_through) on briefing_reads to ministry_app;
 grant update (read) on notifications to ministry_app;

@@ -1,7 +1,8 @@
 import { addWeeks, wallClockAt, weekKeyAt, type WeekKey } from '@ministry-records/core';
-import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { churches } from '../db/tables';
+import { churches, departments, notifications } from '../db/tables';
+import { isFinishedReminder } from '../services/notifications';
 import { timeOf } from '../services/time';
 
 const REMINDER_HOUR = 13;
@@ -18,14 +19,28 @@ function dueWeek(now: number, timezone: string): WeekKey | undefined {
 
 function remindChurch(context: Context, church: Church, week: WeekKey): Promise<void> {
   return context.db.asOwnerBypassingRowSecurity(async (tx) => {
-    // Of several servers, only the one that moves this mark goes on.
-    const notYetReminded = or(isNull(churches.remindedWeek), lt(churches.remindedWeek, week));
+    // Of several servers, only the one that moves this mark goes on. It moves back too, since a
+    // clock that ran ahead will have left it, and reminders, in weeks that are still to come.
+    const notYetReminded = sql`${churches.remindedWeek} is distinct from ${week}`;
     const claimed = await tx
       .update(churches)
       .set({ remindedWeek: week })
       .where(and(eq(churches.id, church.id), notYetReminded))
       .returning();
     if (claimed.length === 0) return;
+
+    const itsDepartments = tx
+      .select({ id: departments.id })
+      .from(departments)
+      .where(eq(departments.churchId, church.id));
+    await tx
+      .delete(notifications)
+      .where(
+        and(
+          inArray(notifications.departmentId, itsDepartments),
+          or(gt(notifications.weekKey, week), isFinishedReminder),
+        ),
+      );
 
     await tx.execute(sql`
       insert into notifications (user_id, department_id, type, ref_id, week_key, created_at)
@@ -37,12 +52,7 @@ function remindChurch(context: Context, church: Church, week: WeekKey): Promise<
       where d.church_id = ${church.id} and not d.archived
         and s.duty = 'teacher' and u.reminders_on
         and (m.joined_at at time zone ${church.timezone})::date <= ${week}
-        and exists (
-          select from placements p
-          left join week_records r on r.student_id = p.student_id and r.week_key = ${week}
-          where p.class_id = s.class_id and ${week} between p.first_week and p.last_week
-            and coalesce(r.attendance, 'unrecorded') = 'unrecorded'
-        )
+        and needs_reminder(s.user_id, s.class_id, ${week})
       on conflict do nothing
     `);
   });

@@ -1,29 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import {
-  idField,
-  LIMITS,
-  type Briefing,
-  type BriefingComment,
-  type ReplyOf,
-} from '@ministry-records/core';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import * as z from 'zod';
+import { LIMITS, type Briefing, type BriefingComment, type ReplyOf } from '@ministry-records/core';
+import { and, between, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { lockSubject, requireMember } from '../db/functions/access';
-import { briefingReads, briefings, comments, notifications } from '../db/tables';
+import { countRecipients } from '../db/functions/briefings';
+import { briefings, comments, notifications, unreadBriefings } from '../db/tables';
 import { briefingDetails } from '../db/views/briefings';
+import { toBriefing } from './briefing-box';
 import { underRowSecurity, evaluate, type CallerContext } from './caller';
-import { cursorTime, pageOf, readCursor } from './paging';
 import { firstOrRefuse, Refusal } from './refusal';
-import { sameAsSent, type BodyOf, type QueryOf } from './requests';
-import { timeOf } from './time';
-
-const boxKey = z.tuple([z.boolean(), cursorTime, idField]);
-
-function toBriefing(row: typeof briefingDetails.$inferSelect): Briefing {
-  const { openAndUrgent, activeAt, unopened, hasUnreadComment, ...briefing } = row;
-  return { ...briefing, unread: unopened || hasUnreadComment };
-}
+import { sameAsSent, type BodyOf } from './requests';
+import { DAY, timeOf } from './time';
 
 async function readBriefing(tx: Transaction, id: string): Promise<Briefing[]> {
   const rows = await tx.select().from(briefingDetails).where(eq(briefingDetails.id, id));
@@ -40,30 +27,29 @@ function readComments(tx: Transaction, where: SQL): Promise<BriefingComment[]> {
     .orderBy(comments.position);
 }
 
-export function listBriefings(
+/** Runs after the insert, so that a retry of one that is already stored is never refused. */
+async function holdToDailyLimit(
+  tx: Transaction,
   context: CallerContext,
-  { departmentId, status, only, cursor, limit }: QueryOf<'listBriefings'>,
-): Promise<ReplyOf<'listBriefings'>> {
-  const after = readCursor(cursor, boxKey);
-  const { openAndUrgent, activeAt, id } = briefingDetails;
-  return underRowSecurity(context, async (tx) => {
-    if (departmentId) await evaluate(tx, requireMember({ department: departmentId }));
-    const rows = await tx
-      .select()
-      .from(briefingDetails)
-      .where(
-        and(
-          departmentId ? eq(briefingDetails.departmentId, departmentId) : undefined,
-          status && eq(briefingDetails.status, status),
-          only && eq(briefingDetails.hasUnreadComment, true),
-          after && sql`(${openAndUrgent}, ${activeAt}, ${id}) < ${after}`,
-        ),
-      )
-      .orderBy(desc(openAndUrgent), desc(activeAt), desc(id))
-      .limit(limit + 1);
-    const page = pageOf(rows, limit, (row) => [row.openAndUrgent, row.activeAt, row.id]);
-    return { briefings: page.items.map(toBriefing), nextCursor: page.nextCursor };
-  });
+  table: typeof briefings | typeof comments,
+  limit: number,
+): Promise<void> {
+  await evaluate(tx, lockSubject({ subject: `sent by ${context.userId}` }));
+  // The end allows for a request that began after this one, and leaves out a clock that once ran ahead.
+  const lastDay = between(table.createdAt, timeOf(context, -DAY), timeOf(context, DAY));
+  if ((await tx.$count(table, and(eq(table.authorId, context.userId), lastDay))) > limit) {
+    throw new Refusal('limit_reached', {
+      message: `One person sends at most ${limit} of these in 24 hours.`,
+    });
+  }
+}
+
+export async function countBriefingRecipients(
+  context: CallerContext,
+  department: string,
+): Promise<ReplyOf<'countBriefingRecipients'>> {
+  const count = countRecipients({ department, author: context.userId });
+  return { recipients: await underRowSecurity(context, (tx) => evaluate(tx, count)) };
 }
 
 export function createBriefing(
@@ -82,15 +68,21 @@ export function createBriefing(
       .insert(briefings)
       .values({ ...sent, id, departmentId, createdAt: timeOf(context) })
       .onConflictDoNothing();
+    await holdToDailyLimit(tx, context, briefings, LIMITS.briefingsPerDay);
     return sameAsSent(await readBriefing(tx, id), sent);
   });
 }
 
 export function getBriefing(context: CallerContext, id: string): Promise<ReplyOf<'getBriefing'>> {
-  return underRowSecurity(context, async (tx) => ({
-    ...firstOrRefuse(await readBriefing(tx, id)),
-    comments: await readComments(tx, eq(comments.briefingId, id)),
-  }));
+  return underRowSecurity(context, async (tx) => {
+    const briefing = firstOrRefuse(await readBriefing(tx, id));
+    const { departmentId: department, authorId: author } = briefing;
+    return {
+      ...briefing,
+      comments: await readComments(tx, eq(comments.briefingId, id)),
+      recipients: await evaluate(tx, countRecipients({ department, author })),
+    };
+  });
 }
 
 export function addComment(
@@ -100,7 +92,7 @@ export function addComment(
 ): Promise<BriefingComment> {
   const sent = { briefingId, body, authorId: context.userId };
   return underRowSecurity(context, async (tx) => {
-    // Comments must appear in the order of their positions, or one could be passed over as read.
+    // One at a time, so that the count below is exact.
     await evaluate(tx, lockSubject({ subject: briefingId }));
     await tx
       .insert(comments)
@@ -112,25 +104,30 @@ export function addComment(
         message: `A briefing holds at most ${LIMITS.commentsPerBriefing} comments.`,
       });
     }
+    await holdToDailyLimit(tx, context, comments, LIMITS.commentsPerDay);
     return sameAsSent(await readComments(tx, eq(comments.id, id)), sent);
   });
 }
 
-async function markRead(tx: Transaction, briefingId: string, userId: string): Promise<void> {
-  const readThrough = sql`(
-    select coalesce(max(position), 0) from comments where briefing_id = ${briefingId}
-  )`;
-  await tx
-    .insert(briefingReads)
-    .values({ briefingId, userId, readThrough })
-    .onConflictDoUpdate({
-      target: [briefingReads.briefingId, briefingReads.userId],
-      set: { readThrough },
-    });
+async function markRead(tx: Transaction, id: string): Promise<void> {
+  await tx.delete(unreadBriefings).where(eq(unreadBriefings.briefingId, id));
   await tx
     .update(notifications)
     .set({ read: true })
-    .where(and(eq(notifications.refId, briefingId), eq(notifications.read, false)));
+    .where(and(eq(notifications.briefingId, id), eq(notifications.read, false)));
+}
+
+async function markUnread(tx: Transaction, briefingId: string, userId: string): Promise<void> {
+  const { authorId, departmentId, openAndUrgent, activeAt } = firstOrRefuse(
+    await tx.select().from(briefings).where(eq(briefings.id, briefingId)),
+  );
+  const byOthers = and(eq(comments.briefingId, briefingId), ne(comments.authorId, userId));
+  const hasReply = (await tx.$count(comments, byOthers)) > 0;
+  if (authorId === userId && !hasReply) return;
+  await tx
+    .insert(unreadBriefings)
+    .values({ briefingId, userId, departmentId, hasReply, openAndUrgent, activeAt })
+    .onConflictDoNothing();
 }
 
 export function updateBriefing(
@@ -144,8 +141,8 @@ export function updateBriefing(
         await tx.update(briefings).set({ status }).where(eq(briefings.id, id)).returning(),
       );
     }
-    if (read) await markRead(tx, id, context.userId);
-    if (read === false) await tx.delete(briefingReads).where(eq(briefingReads.briefingId, id));
+    if (read) await markRead(tx, id);
+    if (read === false) await markUnread(tx, id, context.userId);
     return firstOrRefuse(await readBriefing(tx, id));
   });
 }

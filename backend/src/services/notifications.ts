@@ -1,7 +1,9 @@
 import { idField, type ReplyOf } from '@ministry-records/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { requireMember } from '../db/functions/access';
+import { needsReminder } from '../db/functions/briefings';
+import { toSql } from '../db/sql-function';
 import { notifications } from '../db/tables';
 import { underRowSecurity, evaluate, type CallerContext } from './caller';
 import { cursorTime, pageOf, readCursor } from './paging';
@@ -10,10 +12,24 @@ import type { QueryOf } from './requests';
 
 const inboxKey = z.tuple([cursorTime, idField]);
 
-const subjectName = sql<string>`case notifications.type
-  when 'reminder' then (select name from classes where id = notifications.ref_id)
-  else (select student_name from briefing_details where id = notifications.ref_id)
-end`;
+const ofBriefing = (column: string): SQL =>
+  sql.raw(`(select ${column} from briefing_details where id = notifications.briefing_id)`);
+
+const subject = {
+  subjectName: sql<string>`coalesce(
+    ${ofBriefing('student_name')}, (select name from classes where id = notifications.ref_id)
+  )`,
+  nameTag: sql<string>`coalesce(${ofBriefing('name_tag')}, '')`,
+  urgent: sql<boolean>`coalesce(${ofBriefing('open_and_urgent')}, false)`,
+};
+
+export const isFinishedReminder = sql`(${notifications.type} = 'reminder' and not ${toSql(
+  needsReminder({
+    teacher: sql`${notifications.userId}`,
+    class: sql`${notifications.refId}`,
+    week: sql`${notifications.weekKey}`,
+  }),
+)})`;
 
 export function listNotifications(
   context: CallerContext,
@@ -24,11 +40,12 @@ export function listNotifications(
   return underRowSecurity(context, async (tx) => {
     if (query.departmentId) await evaluate(tx, requireMember({ department: query.departmentId }));
     const rows = await tx
-      .select({ id, type, refId, departmentId, subjectName, weekKey, createdAt, read })
+      .select({ id, type, refId, departmentId, ...subject, weekKey, createdAt, read })
       .from(notifications)
       .where(
         and(
           query.departmentId ? eq(departmentId, query.departmentId) : undefined,
+          sql`not ${isFinishedReminder}`,
           after && sql`(${createdAt}, ${id}) < ${after}`,
         ),
       )

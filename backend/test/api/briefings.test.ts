@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS, type RequestOf } from '@ministry-records/core';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { comments } from '../../src/db/tables';
-import { newClassroom, type Person } from '../support/people';
-import { first, MINUTE, onEachEngine, times } from '../support/server';
+import { briefings, comments, notifications, placements, students } from '../../src/db/tables';
+import { newClassroom, newDepartment, type Person } from '../support/people';
+import { DAY, first, MINUTE, onEachEngine, times } from '../support/server';
 
 onEachEngine((server) => {
   const brief = (
@@ -163,6 +164,122 @@ onEachEngine((server) => {
       await box(teacher),
     ]).toEqual([[], [], []]);
     expect(await box(minister)).toMatchObject([{ authorName: '박지영' }]);
+  });
+
+  test('what is unread is listed urgent first, from every department, closed threads included', async () => {
+    const { department, teacher, minister, studentId } = await newClassroom(server);
+    const other = await newDepartment(server, department.churchId);
+    await other.join(teacher, null);
+    const threads = [
+      [minister, await brief(teacher, studentId, 'was urgent', 'urgent')],
+      [
+        other.minister,
+        await brief(teacher, await other.addStudent('남태윤'), 'elsewhere', 'urgent'),
+      ],
+      [minister, await brief(teacher, studentId, 'read')],
+      [minister, await brief(teacher, studentId, 'latest')],
+    ] as const;
+    for (const [answerer, { id }] of threads) {
+      server.now += MINUTE;
+      await comment(answerer, id);
+    }
+    await update(minister, threads[0][1].id, { status: 'closed' });
+    await update(teacher, threads[2][1].id, { read: true });
+
+    const top = await teacher.ok('listBriefings', { query: { only: 'unread', limit: 2 } });
+    const rest = await box(teacher, { only: 'unread', cursor: String(top.nextCursor) });
+    expect([...top.briefings, ...rest].map(({ body }) => body)).toEqual([
+      'elsewhere',
+      'latest',
+      'was urgent',
+    ]);
+    expect(
+      await box(teacher, { only: 'unreadReplies', departmentId: department.id, status: 'open' }),
+    ).toMatchObject([{ body: 'latest', hasUnreadReply: true }]);
+    expect(await other.minister.notifications()).toMatchObject([{ urgent: true }]);
+  });
+
+  test('to a new minister, only what is written after she joined is unread', async () => {
+    const { department, teacher, studentId } = await newClassroom(server);
+    const { id } = await brief(teacher, studentId);
+    await comment(teacher, (await brief(teacher, studentId)).id);
+    const newcomer = await department.addMinister();
+    expect(await box(newcomer)).toMatchObject([{ unread: false }, { unread: false }]);
+    await comment(teacher, id);
+    expect(await box(newcomer, { only: 'unread' })).toMatchObject([{ id }]);
+  });
+
+  test('a writer can learn beforehand that her words would reach nobody', async () => {
+    const { department, teacher, minister, studentId } = await newClassroom(server);
+    const { id } = await brief(teacher, studentId);
+    const reach = async (person: Person) => [
+      (await person.ok('countBriefingRecipients', { params: { id: department.id } })).recipients,
+      (await person.ok('getBriefing', { params: { id } })).recipients,
+    ];
+    expect([await reach(teacher), await reach(minister)]).toEqual([
+      [1, 1],
+      [0, 1],
+    ]);
+    await department.remove(teacher);
+    await department.addMinister();
+    expect(await reach(minister)).toEqual([1, 0]);
+  });
+
+  test("briefings and notifications carry a namesake's tag, and go with her row", async () => {
+    const { teacher, minister, studentId } = await newClassroom(server);
+    await comment(minister, (await brief(teacher, studentId)).id);
+    const { db } = server.context;
+    const hers = eq(students.id, studentId);
+    await db.asOwnerBypassingRowSecurity((tx) =>
+      tx.update(students).set({ nameTag: '2018' }).where(hers),
+    );
+    expect([await box(teacher), await teacher.notifications()]).toMatchObject([
+      [{ nameTag: '2018' }],
+      [{ nameTag: '2018' }],
+    ]);
+    await db.asOwnerBypassingRowSecurity(async (tx) => {
+      await tx.delete(placements).where(eq(placements.studentId, studentId));
+      await tx.delete(students).where(hers);
+      expect(await tx.$count(notifications, eq(notifications.userId, teacher.id))).toBe(0);
+    });
+    expect(await box(minister)).toEqual([]);
+  });
+
+  test('one person sends a limited number in a day, and a retry of the last is not refused', async () => {
+    const { department, teacher, minister, studentId } = await newClassroom(server);
+    const sent = { authorId: teacher.id, body: 'x', createdAt: server.time() };
+    await server.context.db.asOwnerBypassingRowSecurity(async (tx) => {
+      const earlier = await tx
+        .insert(briefings)
+        .values(
+          Array(LIMITS.briefingsPerDay - 1).fill({
+            ...sent,
+            studentId,
+            departmentId: department.id,
+            priority: 'normal',
+          }),
+        )
+        .returning();
+      await tx.insert(comments).values(
+        Array.from({ length: LIMITS.commentsPerDay - 1 }, (_, index) => ({
+          ...sent,
+          briefingId: earlier[index % earlier.length]?.id ?? '',
+        })),
+      );
+    });
+    const send = async (person: Person, id: string, thread: string) => [
+      await person.outcome('createBriefing', {
+        body: { id, studentId, priority: 'urgent', body: 'x' },
+      }),
+      await person.outcome('addComment', { params: { id: thread }, body: { id, body: 'x' } }),
+    ];
+    const last = randomUUID();
+    expect(await send(teacher, last, last)).toEqual(['ok', 'ok']);
+    expect(await send(teacher, last, last)).toEqual(['ok', 'ok']);
+    expect(await send(teacher, randomUUID(), last)).toEqual(['limit_reached', 'limit_reached']);
+    expect(await send(minister, randomUUID(), last)).toEqual(['ok', 'ok']);
+    server.now += DAY + MINUTE;
+    expect(await send(teacher, randomUUID(), last)).toEqual(['ok', 'ok']);
   });
 
   test('a full thread refuses another comment', async () => {

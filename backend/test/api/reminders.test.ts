@@ -55,6 +55,32 @@ onEachEngine((server) => {
     expect(await remindedWeeks(teacher)).toEqual([THIS_WEEK]);
   });
 
+  test('it is listed only while she teaches the class and a child is unrecorded', async () => {
+    const { department, minister, teacher, classId, studentId } = await newClassroom(server);
+    const coTeacher = await department.addTeacher();
+    await runAt(SUNDAY_13_IN_SEOUL);
+    await minister.ok('updateClass', {
+      params: { id: classId },
+      body: { teacherUserIds: [teacher.id] },
+    });
+    expect([await remindedWeeks(teacher), await remindedWeeks(coTeacher)]).toEqual([
+      [THIS_WEEK],
+      [],
+    ]);
+    await teacher.write(studentId, { attendance: 'present' });
+    expect(await remindedWeeks(teacher)).toEqual([]);
+  });
+
+  test('one run with the clock a year ahead leaves nothing behind, and stops no later reminder', async () => {
+    const { teacher } = await newClassroom(server);
+    await runAt(SUNDAY_13_IN_SEOUL);
+    await runAt(SUNDAY_13_IN_SEOUL + 365 * DAY);
+    await runAt(SUNDAY_13_IN_SEOUL + DAY);
+    expect(await remindedWeeks(teacher)).toEqual([THIS_WEEK]);
+    await runAt(SUNDAY_13_IN_SEOUL + 7 * DAY);
+    expect(await remindedWeeks(teacher)).toEqual([NEXT_WEEK, THIS_WEEK]);
+  });
+
   test('none goes to a finished or empty class, a substitute, a minister or someone who turned it off', async () => {
     const finished = await newClassroom(server);
     await finished.teacher.write(finished.studentId, { attendance: 'absent' });

@@ -5,6 +5,9 @@ import { emptyReply, idParams, nextCursor, pageQuery, type Endpoint } from './en
 const priority = z.enum(['normal', 'urgent']);
 const status = z.enum(['open', 'closed']);
 
+/** How many people would be notified of what the caller writes. */
+const recipients = z.int();
+
 const comment = z.object({
   id: z.string(),
   briefingId: z.string(),
@@ -20,6 +23,7 @@ const briefing = z.object({
   departmentId: z.string(),
   studentId: z.string(),
   studentName: z.string(),
+  nameTag: z.string(),
   authorId: z.string(),
   authorName: z.string(),
   priority,
@@ -30,6 +34,8 @@ const briefing = z.object({
   lastCommentBody: z.string().nullable(),
   /** Someone else has written in it since the caller last read it. */
   unread: z.boolean(),
+  /** What is unread includes a comment. */
+  hasUnreadReply: z.boolean(),
 });
 export type Briefing = z.infer<typeof briefing>;
 
@@ -41,6 +47,10 @@ const notification = z.object({
   departmentId: z.string(),
   /** The student's name, or for a reminder the class's. Looked up on reading, never stored. */
   subjectName: z.string(),
+  /** The student's, and empty for a reminder. */
+  nameTag: z.string(),
+  /** It is about an urgent briefing that is still open. */
+  urgent: z.boolean(),
   /** The week that a reminder is about. */
   weekKey: z.string().nullable(),
   createdAt: z.string(),
@@ -56,8 +66,8 @@ export const briefingEndpoints = {
     query: pageQuery.extend({
       departmentId: idField.optional(),
       status: status.optional(),
-      /** Only briefings with a comment that the caller has not read. */
-      only: z.literal('unreadReplies').optional(),
+      /** Only briefings with something, or with a comment, that the caller has not read. */
+      only: z.enum(['unread', 'unreadReplies']).optional(),
     }),
     reply: z.object({ briefings: z.array(briefing), nextCursor }),
   },
@@ -73,7 +83,14 @@ export const briefingEndpoints = {
     path: '/briefings/:id',
     summary: 'A briefing with its comments, oldest first',
     params: idParams,
-    reply: briefing.extend({ comments: z.array(comment) }),
+    reply: briefing.extend({ comments: z.array(comment), recipients }),
+  },
+  countBriefingRecipients: {
+    method: 'GET',
+    path: '/departments/:id/briefing-recipients',
+    summary: 'How many ministers a briefing from the caller would reach',
+    params: idParams,
+    reply: z.object({ recipients }),
   },
   addComment: {
     method: 'POST',
@@ -94,7 +111,8 @@ export const briefingEndpoints = {
   listNotifications: {
     method: 'GET',
     path: '/notifications',
-    summary: "The caller's notifications, newest first",
+    summary:
+      "The caller's notifications, newest first, without reminders that have been dealt with",
     query: pageQuery.extend({ departmentId: idField.optional() }),
     reply: z.object({ notifications: z.array(notification), nextCursor }),
   },

@@ -43,7 +43,14 @@ export const briefings = pgTable(
   },
   (table) => [
     index('briefings_box').on(table.departmentId, table.openAndUrgent, table.activeAt, table.id),
-    withinDepartment('briefings_student', [table.studentId, table.departmentId], students),
+    index('briefings_open')
+      .on(table.departmentId, table.openAndUrgent, table.activeAt, table.id)
+      .where(sql`status = 'open'`),
+    index('briefings_by_student').on(table.studentId),
+    index('briefings_by_author').on(table.authorId, table.createdAt),
+    withinDepartment('briefings_student', [table.studentId, table.departmentId], students).onDelete(
+      'cascade',
+    ),
   ],
 ).enableRLS();
 
@@ -55,30 +62,42 @@ export const comments = pgTable(
     position: bigint('position', { mode: 'number' }).generatedAlwaysAsIdentity(),
     briefingId: uuid('briefing_id')
       .notNull()
-      .references(() => briefings.id),
+      .references(() => briefings.id, { onDelete: 'cascade' }),
     authorId: uuid('author_id')
       .notNull()
       .references(() => users.id),
     body: text('body').notNull(),
     createdAt: instant('created_at').notNull(),
   },
-  (table) => [index('comments_thread').on(table.briefingId, table.position)],
+  (table) => [
+    index('comments_thread').on(table.briefingId, table.position),
+    index('comments_by_author').on(table.authorId, table.createdAt),
+  ],
 ).enableRLS();
 
-export const briefingReads = pgTable(
-  'briefing_reads',
+/** A row lasts until its user reads the thread, so listing these costs nothing for the years read. */
+export const unreadBriefings = pgTable(
+  'unread_briefings',
   {
     briefingId: uuid('briefing_id')
       .notNull()
-      .references(() => briefings.id),
+      .references(() => briefings.id, { onDelete: 'cascade' }),
     userId: uuid('user_id')
       .notNull()
       .references(() => users.id),
-    /** The position of the last comment read, or 0 for the briefing alone. */
-    readThrough: bigint('read_through', { mode: 'number' }).notNull(),
+    departmentId: uuid('department_id').notNull(),
+    /** Whether what is unread includes a comment. */
+    hasReply: boolean('has_reply').notNull(),
+    // A trigger keeps these two as the briefing has them, so that one index gives the box's order.
+    openAndUrgent: boolean('open_and_urgent').notNull(),
+    activeAt: instant('active_at').notNull(),
   },
-  (table) => [
-    primaryKey({ name: 'briefing_reads_pkey', columns: [table.briefingId, table.userId] }),
+  ({ briefingId, userId, openAndUrgent, activeAt }) => [
+    primaryKey({ name: 'unread_briefings_pkey', columns: [briefingId, userId] }),
+    index('unread_briefings_box').on(userId, openAndUrgent, activeAt, briefingId),
+    index('unread_briefings_replies')
+      .on(userId, openAndUrgent, activeAt, briefingId)
+      .where(sql`has_reply`),
   ],
 ).enableRLS();
 
@@ -94,6 +113,9 @@ export const notifications = pgTable(
       .references(() => departments.id),
     type: notificationType('type').notNull(),
     refId: uuid('ref_id').notNull(),
+    briefingId: uuid('briefing_id')
+      .generatedAlwaysAs(sql`case when type <> 'reminder' then ref_id end`)
+      .references(() => briefings.id, { onDelete: 'cascade' }),
     /** Set on reminders only. */
     weekKey: date('week_key'),
     createdAt: instant('created_at').notNull(),
@@ -101,6 +123,7 @@ export const notifications = pgTable(
   },
   (table) => [
     index('notifications_inbox').on(table.userId, table.createdAt, table.id),
+    index('notifications_by_briefing').on(table.briefingId),
     uniqueIndex('notifications_one_reminder').on(table.userId, table.refId, table.weekKey),
   ],
 ).enableRLS();

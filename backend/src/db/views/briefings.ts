@@ -9,6 +9,7 @@ export const briefingDetails = pgView('briefing_details', {
   departmentId: uuid('department_id').notNull(),
   studentId: uuid('student_id').notNull(),
   studentName: text('student_name').notNull(),
+  nameTag: text('name_tag').notNull(),
   authorId: uuid('author_id').notNull(),
   authorName: text('author_name').notNull(),
   priority: briefingPriority('priority').notNull(),
@@ -19,6 +20,6 @@ export const briefingDetails = pgView('briefing_details', {
   lastCommentBody: text('last_comment_body'),
   openAndUrgent: boolean('open_and_urgent').notNull(),
   activeAt: instant('active_at').notNull(),
-  unopened: boolean('unopened').notNull(),
-  hasUnreadComment: boolean('has_unread_comment').notNull(),
+  /** Null when the caller has read it all. */
+  unreadHasReply: boolean('unread_has_reply'),
 }).existing();

@@ -21,6 +21,7 @@ export function briefingCases(_server: Server, scene: Scene): RouteCases<typeof 
       }),
     },
     getBriefing: { allowed: AUTHOR_AND_MINISTER, request: () => at(scene.briefingId) },
+    countBriefingRecipients: { allowed: MEMBERS, request: () => at(departmentId) },
     addComment: {
       allowed: AUTHOR_AND_MINISTER,
       request: () => ({ ...at(scene.briefingId), body: { id: randomUUID(), body: 'x' } }),
