@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from './limits';
-import { countCodePoints, isStorable, tidyCode, tidyName } from './text';
+import { countCodePoints, hasText, isStorable, tidyCode, tidyName } from './text';
 import { isWeekKey } from './weeks';
 
 /** Why a typed value was refused. The API shows these words, and the app translates by key. */
@@ -16,15 +16,26 @@ export const FIELD_PROBLEMS = {
   weekKey: 'must be the date of a Sunday, as YYYY-MM-DD',
 } as const;
 
-const storableText = z.string().refine(isStorable, FIELD_PROBLEMS.unstorable);
+/** Normalising takes quadratic time on a run of combining marks, so the length is checked first. */
+const typedText = (longest: number): z.ZodString =>
+  z
+    .string()
+    .refine((value) => value.length <= longest, { message: FIELD_PROBLEMS.tooLong, abort: true });
 
-const upTo = (limit: number, text: z.ZodString = storableText): z.ZodString =>
+const storable = (text: z.ZodString): z.ZodString =>
+  text.refine(isStorable, FIELD_PROBLEMS.unstorable);
+
+/** Room for decomposed Hangul and stray spaces in a short field. */
+const shortText = typedText(1000);
+
+const storableText = storable(shortText);
+
+const upTo = (limit: number, text = storable(typedText(2 * limit))): z.ZodString =>
   text
     .refine((value) => countCodePoints(value) <= limit, FIELD_PROBLEMS.tooLong)
     .meta({ maxLength: limit });
 
-const filled = (text: z.ZodString): z.ZodString =>
-  text.refine((value) => value.trim() !== '', FIELD_PROBLEMS.required);
+const filled = (text: z.ZodString): z.ZodString => text.refine(hasText, FIELD_PROBLEMS.required);
 
 export const idField = z.guid().toLowerCase();
 
@@ -34,6 +45,12 @@ export const weekKeyField = z
   .string()
   .refine(isWeekKey, FIELD_PROBLEMS.weekKey)
   .meta({ format: 'date' });
+
+/** A week in which something may be recorded. */
+export const recordedWeekField = weekKeyField.refine(
+  (weekKey) => weekKey >= String(LIMITS.earliestRecordedYear),
+  `must not be before ${LIMITS.earliestRecordedYear}`,
+);
 
 export const searchField = upTo(LIMITS.name, storableText.overwrite(tidyName));
 
@@ -57,14 +74,12 @@ export const knownPasswordField = upTo(LIMITS.passwordMax, passwordText).min(
   FIELD_PROBLEMS.required,
 );
 
-export const pinField = z
-  .string()
+export const pinField = shortText
   .overwrite(tidyCode)
   .regex(new RegExp(`^[0-9]{${LIMITS.pinDigits}}$`), FIELD_PROBLEMS.pin);
 
 /** An invite code or a password reset code. */
-export const codeField = z
-  .string()
+export const codeField = shortText
   .overwrite(tidyCode)
   .regex(new RegExp(`^[0-9A-Z]{${LIMITS.codeLength}}$`), FIELD_PROBLEMS.code);
 

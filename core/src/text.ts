@@ -10,8 +10,17 @@ export function tidyCode(typed: string): string {
     .toUpperCase();
 }
 
+/** Joiners stay, since some scripts and emoji need them between letters. */
+const INVISIBLE =
+  /[\u00ad\u115f\u1160\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\u3164\uffa0\ufeff]/g;
+
 export function tidyName(typed: string): string {
-  return typed.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return typed.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** Spaces alone, visible or not, are no text. */
+export function hasText(text: string): boolean {
+  return /[^\s\u200b-\u200d\u2060\u3164]/.test(text);
 }
 
 /** PostgreSQL cannot hold NUL, and UTF-8 cannot hold half of a surrogate pair. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import * as core from '../src';
 
 const { byName, FIELD_PROBLEMS, LIMITS } = core;
@@ -11,6 +11,7 @@ test.each([
   ['codeField', 'ab2c–ｄ3e4\u200b', 'AB2CD3E4'],
   ['emailField', ' Jiyoung＠Example.ORG ', 'jiyoung@example.org'],
   ['nameField', `\u3000${'김  하은'.normalize('NFD')}\n`, '김 하은'],
+  ['nameField', '\ufeff김\u200b하은\u00a0', '김하은'],
   ['newPasswordField', ' Ｐａｓｓ word ', ' Pass word '],
   ['memoField', ` ${'메모'.normalize('NFD')}\r\n`, ` ${'메모'.normalize('NFD')}\r\n`],
 ] as const)('%s reads %j as %j', (field, typed, read) => {
@@ -23,6 +24,7 @@ test.each([
   ['codeField', 'ABC', 'code'],
   ['emailField', 'jiyoung', 'email'],
   ['nameField', ' \u3000', 'required'],
+  ['nameField', '\u200b\u3164\u200d', 'required'],
   ['briefingField', '\n', 'required'],
   ['newPasswordField', '🙏'.repeat(7), 'passwordLength'],
   ['memoField', 'a\0', 'unstorable'],
@@ -44,6 +46,21 @@ test.each([
     expect(core[field].safeParse(character.repeat(limit)).success).toBe(true);
     expect(core[field].safeParse(character.repeat(limit + 1)).success).toBe(false);
   }
+});
+
+test.each([
+  'emailField',
+  'nameField',
+  'newPasswordField',
+  'knownPasswordField',
+  'pinField',
+  'codeField',
+] as const)('%s refuses a long run of combining marks before it normalises them', (field) => {
+  const normalize = vi.spyOn(String.prototype, 'normalize');
+  const { error } = core[field].safeParse('a' + '\u0301\u0316'.repeat(16_000));
+  const calls = normalize.mock.calls.length;
+  normalize.mockRestore();
+  expect([error?.issues[0]?.message, calls]).toEqual([FIELD_PROBLEMS.tooLong, 0]);
 });
 
 test('any well-formed memo passes unchanged, and any name tidies to one form', () => {

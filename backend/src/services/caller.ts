@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import type { Transaction } from '../db/database';
+import type { Database, Transaction } from '../db/database';
 import { startRequest } from '../db/functions/access';
 import { toSql, type ArgumentValue, type SqlCall } from '../db/sql-function';
 import { firstOrRefuse } from './refusal';
@@ -51,17 +51,32 @@ export function bypassingRowSecurity<Result>(
   });
 }
 
-/** Runs one SQL function that gives JSON, under row security and in a single round trip. */
-export async function callFunction<Result>(
-  context: CallerContext,
+async function selectJson<Result>(
+  db: Database,
   { name, values }: SqlCall<Result, ArgumentValue>,
+  start?: SqlCall<'', ArgumentValue>,
 ): Promise<Result> {
-  const placeholders = values.map((_, index) => `$${index + 4}`).join(', ');
-  const json = await context.db.call(
-    { name, text: `select ${name}(${placeholders})::text from start_request($1, $2, $3)` },
-    [...requestStart(context).values, ...values],
-  );
-  return JSON.parse(json ?? 'null') as Result;
+  const parameters: ArgumentValue[] = [];
+  const invoke = (call: Omit<SqlCall<unknown, ArgumentValue>, 'result'>): string =>
+    `${call.name}(${call.values.map((value) => `$${parameters.push(value)}`).join()})`;
+  const text = `select ${invoke({ name, values })}::text${start ? ` from ${invoke(start)}` : ''}`;
+  return JSON.parse((await db.call({ name, text }, parameters)) ?? 'null') as Result;
+}
+
+/** Runs one SQL function that gives JSON, in the restricted role and in a single round trip. */
+export function callFunction<Result>(
+  context: CallerContext,
+  call: SqlCall<Result, ArgumentValue>,
+): Promise<Result> {
+  return selectJson(context.db, call, requestStart(context));
+}
+
+/** The same, for a function that needs no caller. */
+export function callWithoutCaller<Result>(
+  db: Database,
+  call: SqlCall<Result, ArgumentValue>,
+): Promise<Result> {
+  return selectJson(db, call);
 }
 
 /** The value of a call to a SQL function, within a transaction. */

@@ -1,117 +1,96 @@
 import {
-  BLANK_RECORD,
-  byName,
+  batchedWrite,
   recordIdOf,
-  tally,
-  type ClassSummary,
-  type Named,
-  type RecordState,
+  type ErrorCode,
   type ReplyOf,
-  type Roster,
-  type RosterStudent,
-  type WeekKey,
   type WeekRecord,
 } from '@ministry-records/core';
+import type * as z from 'zod';
 import * as inSql from '../db/functions/records';
-import type { StoredRoster, StoredStudent, Written } from '../db/functions/records';
+import type { StoredWrite } from '../db/functions/records';
 import { callFunction, type CallerContext } from './caller';
-import type { BodyOf, ParamsOf, QueryOf } from './requests';
+import { firstOrRefuse, Refusal } from './refusal';
+import type { BodyOf } from './requests';
+import { authorOf, entryBy } from './stored-records';
+import { timeOf } from './time';
 
-// SQL decides and gathers. Names are sorted here, because the engines share no Korean collation.
+type Write = z.output<typeof batchedWrite>;
 
 const LATEST_STAMP = Date.UTC(9999, 0);
-
-function rosterStudent({ records, ...student }: StoredStudent, week: WeekKey): RosterStudent {
-  const states: Record<'record' | 'lastWeek', RecordState> = {
-    record: BLANK_RECORD,
-    lastWeek: BLANK_RECORD,
-  };
-  for (const { weekKey, ...state } of records) {
-    states[weekKey === week ? 'record' : 'lastWeek'] = state;
-  }
-  return { ...student, ...states };
-}
-
-function arrangeRoster(roster: StoredRoster): Roster {
-  const students = roster.students.map((student) => rosterStudent(student, roster.weekKey));
-  return { ...roster, students: students.sort(byName) };
-}
-
-function weekRecord({ state, ...place }: Written): WeekRecord {
-  return { id: recordIdOf(place.studentId, state.weekKey), ...place, ...state };
-}
 
 /** In UTC, to the millisecond, and within the years that the database accepts. */
 function storableStamp(sent: string): string {
   return new Date(Math.min(Math.max(Date.parse(sent), 0), LATEST_STAMP)).toISOString();
 }
 
-export async function getRoster(
-  context: CallerContext,
-  { id, weekKey }: ParamsOf<'getRoster'>,
-): Promise<Roster> {
-  return arrangeRoster(await callFunction(context, inSql.getRoster({ wanted: id, week: weekKey })));
-}
-
-export async function listRosters(
-  context: CallerContext,
-  { id, weekKey }: ParamsOf<'listRosters'>,
-): Promise<Roster[]> {
-  const rosters = await callFunction(context, inSql.listRosters({ department: id, week: weekKey }));
-  const classOf = (roster: Roster): Named => ({ id: roster.classId, name: roster.className });
-  return rosters.map(arrangeRoster).sort((a, b) => byName(classOf(a), classOf(b)));
-}
-
-export async function getOverview(
-  context: CallerContext,
-  { id, weekKey }: ParamsOf<'getOverview'>,
-): Promise<ClassSummary[]> {
-  const summaries = await callFunction(
-    context,
-    inSql.getOverview({ department: id, week: weekKey }),
-  );
-  return summaries.sort(byName).map(({ teachers, marks, ...summary }) => ({
-    ...summary,
-    ...tally(marks),
-    teachers: teachers
-      .sort(byName)
-      .map((teacher) => ({ id: teacher.id, displayName: teacher.name })),
+function toArguments(
+  { deviceId }: CallerContext,
+  writes: Write[],
+): { children: string[]; writes: string } {
+  const rows = writes.map((write, index) => ({
+    place: index + 1,
+    student: write.id.studentId,
+    week: write.id.weekKey,
+    device: write.writerId ? `${deviceId}/${write.writerId}` : deviceId,
+    sent: storableStamp(write.updatedAt),
+    attendance: write.attendance,
+    bulk: write.bulk,
+    memo: write.memo,
+    seen_memo_at: write.seenMemoUpdatedAt && storableStamp(write.seenMemoUpdatedAt),
   }));
+  return { children: rows.map(({ student }) => student), writes: JSON.stringify(rows) };
 }
 
-export async function getTimeline(
-  context: CallerContext,
-  studentId: string,
-  { before, limit }: QueryOf<'getTimeline'>,
-): Promise<ReplyOf<'getTimeline'>> {
-  const entries = await callFunction(
-    context,
-    inSql.getTimeline({ student: studentId, before_week: before || 'infinity', most: limit + 1 }),
-  );
-  const last = entries.length > limit ? entries[limit - 1] : undefined;
-  return { entries: entries.slice(0, limit), nextBefore: last?.weekKey ?? null };
+function weekRecord(context: CallerContext, written: StoredWrite): WeekRecord {
+  const [studentId, classId, departmentId, tappedBy, authorName, stored] = written;
+  const entry = entryBy(authorName, stored);
+  const [updatedAt, updatedBy] =
+    (entry.attendanceUpdatedAt ?? '') > (entry.memoUpdatedAt ?? '')
+      ? [entry.attendanceUpdatedAt, entry.bulkMarkedBy ?? tappedBy]
+      : [entry.memoUpdatedAt, authorOf(stored)];
+  return {
+    ...{ id: recordIdOf(studentId, entry.weekKey), studentId, classId, departmentId },
+    ...entry,
+    // An undone bulk mark may leave a record with no stamp at all.
+    updatedAt: updatedAt ?? timeOf(context),
+    updatedBy: updatedBy ?? context.userId,
+  };
 }
 
 export async function putRecord(
   context: CallerContext,
-  { studentId, weekKey }: ParamsOf<'putRecord'>['recordId'],
-  { attendance, memo, updatedAt, seenMemoUpdatedAt }: BodyOf<'putRecord'>,
+  id: Write['id'],
+  change: BodyOf<'putRecord'>,
 ): Promise<WeekRecord> {
-  const written = await callFunction(
+  const results = await callFunction(
     context,
-    inSql.putRecord({
-      student: studentId,
-      week: weekKey,
-      device: context.deviceId,
-      new_attendance: attendance ?? null,
-      new_memo: memo ?? null,
-      sent: storableStamp(updatedAt),
-      seen_memo_at: seenMemoUpdatedAt ? storableStamp(seenMemoUpdatedAt) : null,
-    }),
+    inSql.putRecords(toArguments(context, [{ ...change, id }])),
   );
-  return weekRecord(written);
+  const result = firstOrRefuse(results, 'server_error');
+  if (typeof result === 'string') throw new Refusal(result);
+  return weekRecord(context, result);
+}
+
+export async function putRecords(
+  context: CallerContext,
+  { writes }: BodyOf<'putRecords'>,
+): Promise<ReplyOf<'putRecords'>> {
+  const parsed = writes.map((write) => batchedWrite.safeParse(write).data);
+  const wellFormed = parsed.filter((write) => write !== undefined);
+  const { results, databaseId } = await callFunction(
+    context,
+    inSql.putBatch(toArguments(context, wellFormed)),
+  );
+  const answer = (
+    result: StoredWrite | ErrorCode = 'invalid_input',
+  ): ReplyOf<'putRecords'>['results'][number] =>
+    typeof result === 'string' ? { code: result } : { record: weekRecord(context, result) };
+  return { results: parsed.map((write) => answer(write && results.shift())), databaseId };
 }
 
 export async function dismissReplacedMemo(context: CallerContext, id: string): Promise<WeekRecord> {
-  return weekRecord(await callFunction(context, inSql.dismissReplacedMemo({ wanted: id })));
+  return weekRecord(
+    context,
+    await callFunction(context, inSql.dismissReplacedMemo({ wanted: id })),
+  );
 }

@@ -89,22 +89,22 @@ onEachEngine((server) => {
   test('a body that is broken, deeply nested, huge or not JSON is refused by every route', async () => {
     const scene = await newScene(server);
     const signedIn = await scene.minister.headers();
-    const cases = [
+    const casesFor = (bodyBytes?: number) => [
       ...BAD_BODIES.map((payload) => ({
         payload,
         type: 'application/json',
         code: 'invalid_input',
       })),
       {
-        payload: `"${'x'.repeat(LIMITS.requestBytes)}"`,
+        payload: `"${'x'.repeat(bodyBytes ?? LIMITS.requestBytes)}"`,
         type: 'application/json',
         code: 'too_large',
       },
       { payload: 'a=1', type: 'application/x-www-form-urlencoded', code: 'invalid_input' },
     ];
-    for (const [name, { method, path }] of withInput.filter(([, { body }]) => body)) {
+    for (const [name, { method, path, bodyBytes }] of withInput.filter(([, { body }]) => body)) {
       const url = API_ROOT + path.replace(':recordId', `${AN_ID}_2027-01-03`).replace(':id', AN_ID);
-      for (const { payload, type, code } of cases) {
+      for (const { payload, type, code } of casesFor(bodyBytes)) {
         const response = await server.api.inject({
           method,
           url,

@@ -38,6 +38,11 @@ export class Person extends Client {
     return this.outcome('putRecord', this.writeOf(...write));
   }
 
+  async versions(studentId: string, week = THIS_WEEK) {
+    const params = { recordId: recordIdOf(studentId, week) };
+    return (await this.ok('listMemoVersions', { params })).versions;
+  }
+
   roster(id: string, weekKey = THIS_WEEK) {
     return this.ok('getRoster', { params: { id, weekKey } });
   }

@@ -1,12 +1,12 @@
-import { getTableName, is } from 'drizzle-orm';
-import { PgTable } from 'drizzle-orm/pg-core';
+import { is } from 'drizzle-orm';
+import { getTableConfig, PgTable } from 'drizzle-orm/pg-core';
 import { rowsOf } from '../../src/db/engines/rows';
 import * as schema from '../../src/db/tables';
 import type { Server } from './server';
 
-export const TABLE_NAMES = Object.values(schema).flatMap((item) =>
-  is(item, PgTable) ? [getTableName(item)] : [],
-);
+export const TABLE_NAMES = Object.values(schema)
+  .flatMap((item) => (is(item, PgTable) ? [getTableConfig(item)] : []))
+  .map((table) => (table.schema ? `${table.schema}.${table.name}` : table.name));
 
 /** Changes whenever any row of any table does. */
 export async function databaseFingerprint(server: Server) {

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import { accountEndpoints } from './accounts';
 import { briefingEndpoints } from './briefings';
+import { changeEndpoints } from './changes';
 import { classEndpoints } from './classes';
 import { departmentEndpoints } from './departments';
 import { joiningEndpoints } from './joining';
@@ -11,6 +12,7 @@ export const endpoints = {
   ...accountEndpoints,
   ...joiningEndpoints,
   ...recordEndpoints,
+  ...changeEndpoints,
   ...briefingEndpoints,
   ...departmentEndpoints,
   ...classEndpoints,

@@ -1,60 +1,38 @@
 import * as z from 'zod';
-import { ATTENDANCE_STATES } from '../attendance';
-import { idField, instantField, memoField, weekKeyField } from '../fields';
+import { errorBody } from '../errors';
+import {
+  deviceIdField,
+  idField,
+  instantField,
+  memoField,
+  recordedWeekField,
+  weekKeyField,
+} from '../fields';
 import { LIMITS } from '../limits';
-import type { WeekKey } from '../weeks';
-import { idParams, pageSize, type Endpoint } from './endpoint';
+import { emptyReply, idParams, pageSize, type Endpoint } from './endpoint';
 import { named } from './joining';
-
-const attendance = z.enum(ATTENDANCE_STATES);
-
-/** Text that lost to a memo whose writer had not seen it. */
-const replacedMemo = z.object({
-  id: z.string(),
-  memo: z.string(),
-  authorName: z.string(),
-  writtenAt: z.string(),
-});
-export type ReplacedMemo = z.infer<typeof replacedMemo>;
-
-const recordState = z.object({
-  attendance,
-  memo: z.string(),
-  attendanceUpdatedAt: z.string().nullable(),
-  memoUpdatedAt: z.string().nullable(),
-  replacedMemos: z.array(replacedMemo),
-  /** Grows with every change, so that of two answers about one record the newer is known. */
-  revision: z.number(),
-});
-export type RecordState = z.infer<typeof recordState>;
-
-export const BLANK_RECORD: RecordState = {
-  attendance: 'unrecorded',
-  memo: '',
-  attendanceUpdatedAt: null,
-  memoUpdatedAt: null,
-  replacedMemos: [],
-  revision: 0,
-};
-
-const weekRecord = recordState.extend({
-  id: z.string(),
-  studentId: z.string(),
-  classId: z.string(),
-  departmentId: z.string(),
-  weekKey: z.string(),
-  updatedBy: z.string(),
-  updatedAt: z.string(),
-});
-export type WeekRecord = z.infer<typeof weekRecord>;
+import { attendance, memoVersion, recordState, timelineEntry, weekRecord } from './record-state';
 
 const rosterStudent = named.extend({
+  nameTag: z.string(),
   birthYear: z.int().nullable(),
   guardianNote: z.string(),
   record: recordState,
   lastWeek: recordState,
+  /** The latest memo before last week, when last week has none. */
+  earlierMemo: z.object({ weekKey: z.string(), memo: z.string() }).nullable(),
+  /** Judged on the weeks before this one. */
+  away: z.object({ lastPresentWeek: z.string().nullable() }).nullable(),
+  // From these two, a phone works out the two above for a week that begins offline.
+  /** The whole record that `earlierMemo` is from. */
+  earlierRecord: timelineEntry.nullable(),
+  /** Unless she came last week: her two latest marks before it, and her latest present one. */
+  earlierMarks: z.array(z.object({ weekKey: z.string(), attendance })),
 });
 export type RosterStudent = z.infer<typeof rosterStudent>;
+
+/** Those who taught the class in that week. */
+const teachers = z.array(z.object({ id: z.string(), displayName: z.string() }));
 
 const roster = z.object({
   classId: z.string(),
@@ -62,12 +40,17 @@ const roster = z.object({
   departmentId: z.string(),
   weekKey: z.string(),
   canEdit: z.boolean(),
+  /** What the caller is to this class now. A minister may record without either. */
+  duty: z.enum(['teacher', 'substitute']).nullable(),
+  teachers,
+  /** The class's first week, when that is after the week asked for. */
+  beginsOn: z.string().nullable(),
   students: z.array(rosterStudent),
 });
 export type Roster = z.infer<typeof roster>;
 
 const classSummary = named.extend({
-  teachers: z.array(z.object({ id: z.string(), displayName: z.string() })),
+  teachers,
   canEdit: z.boolean(),
   present: z.int(),
   absent: z.int(),
@@ -75,12 +58,15 @@ const classSummary = named.extend({
 });
 export type ClassSummary = z.infer<typeof classSummary>;
 
-const timelineEntry = recordState.extend({ weekKey: z.string() });
-export type TimelineEntry = z.infer<typeof timelineEntry>;
-
-export function recordIdOf(studentId: string, weekKey: WeekKey): string {
-  return `${studentId}_${weekKey}`;
-}
+const ownReplacedMemo = memoVersion.omit({ authorName: true }).extend({
+  departmentId: z.string(),
+  classId: z.string(),
+  studentId: z.string(),
+  studentName: z.string(),
+  nameTag: z.string(),
+  weekKey: z.string(),
+});
+export type OwnReplacedMemo = z.infer<typeof ownReplacedMemo>;
 
 const recordIdField = z
   .string()
@@ -88,7 +74,34 @@ const recordIdField = z
     const [studentId = '', ...rest] = recordId.split('_');
     return { studentId, weekKey: rest.join('_') };
   })
-  .pipe(z.object({ studentId: idField, weekKey: weekKeyField }));
+  .pipe(z.object({ studentId: idField, weekKey: recordedWeekField }));
+
+const recordParams = z.object({ recordId: recordIdField });
+
+const recordChange = z
+  .object({
+    attendance: attendance.optional(),
+    /** Fills only an unrecorded child. With "unrecorded", clears only the caller's own bulk mark. */
+    bulk: z.literal(true).optional(),
+    memo: memoField.optional(),
+    updatedAt: instantField,
+    /** The `memoUpdatedAt` of the text that the writer was looking at. */
+    seenMemoUpdatedAt: instantField.nullable().optional(),
+    /** Tells editors on one device apart. Each is taken to have seen its own earlier memos. */
+    writerId: deviceIdField.optional(),
+  })
+  .refine(
+    (write) => write.attendance !== undefined || write.memo !== undefined,
+    'must hold attendance or memo',
+  )
+  .refine(
+    (write) => !write.bulk || write.attendance !== undefined,
+    'bulk must come with attendance',
+  );
+
+/** A batch checks each of its writes by this, so that a malformed one stops no other. */
+export const batchedWrite = recordChange.safeExtend({ id: recordIdField });
+export type BatchedWrite = z.input<typeof batchedWrite>;
 
 const weekParams = idParams.extend({ weekKey: weekKeyField });
 
@@ -118,25 +131,46 @@ export const recordEndpoints = {
     method: 'PUT',
     path: '/records/:recordId',
     summary: 'Write attendance or a memo; for each field the latest stamp wins',
-    params: z.object({ recordId: recordIdField }),
-    body: z
-      .object({
-        attendance: attendance.optional(),
-        memo: memoField.optional(),
-        updatedAt: instantField,
-        /** The `memoUpdatedAt` of the text that the writer was looking at. */
-        seenMemoUpdatedAt: instantField.nullable().optional(),
-      })
-      .refine(
-        (write) => write.attendance !== undefined || write.memo !== undefined,
-        'must hold attendance or memo',
-      ),
+    params: recordParams,
+    body: recordChange,
     reply: weekRecord,
+  },
+  putRecords: {
+    method: 'POST',
+    path: '/records/batch',
+    summary: "Several writes in order, each a record's id with the body of its PUT",
+    bodyBytes: LIMITS.recordBatchBytes,
+    body: z.object({ writes: z.array(z.unknown()).max(LIMITS.writesPerBatch) }),
+    reply: z.object({
+      results: z.array(z.union([z.object({ record: weekRecord }), errorBody.pick({ code: true })])),
+      /** As in `getChanges`. */
+      databaseId: z.string(),
+    }),
+  },
+  listMemoVersions: {
+    method: 'GET',
+    path: '/records/:recordId/versions',
+    summary: "A memo's overwritten texts, newest first: the caller's own, or all for a minister",
+    params: recordParams,
+    reply: z.object({ versions: z.array(memoVersion) }),
+  },
+  deleteMemoVersion: {
+    method: 'DELETE',
+    path: '/memo-versions/:id',
+    summary: 'Delete an overwritten text for good',
+    params: idParams,
+    reply: emptyReply,
+  },
+  listOwnReplacedMemos: {
+    method: 'GET',
+    path: '/replaced-memos',
+    summary: "The caller's latest 50 texts that lost to a concurrent edit and are still shown",
+    reply: z.object({ replacedMemos: z.array(ownReplacedMemo) }),
   },
   dismissReplacedMemo: {
     method: 'DELETE',
     path: '/replaced-memos/:id',
-    summary: 'Stop showing a memo that lost to a concurrent edit',
+    summary: "Stop showing a memo that lost to a concurrent edit; it joins its author's versions",
     params: idParams,
     reply: weekRecord,
   },

@@ -1,16 +1,28 @@
-import type { recordEndpoints } from '@ministry-records/core';
-import * as records from '../../services/records';
-import { type Handlers } from './handler';
+import type { changeEndpoints, recordEndpoints } from '@ministry-records/core';
+import { getChanges } from '../../services/changes';
+import * as versions from '../../services/memo-versions';
+import * as writes from '../../services/records';
+import * as rosters from '../../services/rosters';
+import type { Handlers } from './handler';
 
-export const recordHandlers: Handlers<typeof recordEndpoints> = {
-  getRoster: (context, { params }) => records.getRoster(context, params),
+export const recordHandlers: Handlers<typeof recordEndpoints & typeof changeEndpoints> = {
+  getRoster: (context, { params }) => rosters.getRoster(context, params),
   listRosters: async (context, { params }) => ({
-    rosters: await records.listRosters(context, params),
+    rosters: await rosters.listRosters(context, params),
   }),
   getOverview: async (context, { params }) => ({
-    classes: await records.getOverview(context, params),
+    classes: await rosters.getOverview(context, params),
   }),
-  putRecord: (context, { params, body }) => records.putRecord(context, params.recordId, body),
-  dismissReplacedMemo: (context, { params }) => records.dismissReplacedMemo(context, params.id),
-  getTimeline: (context, { params, query }) => records.getTimeline(context, params.id, query),
+  getTimeline: (context, { params, query }) => rosters.getTimeline(context, params.id, query),
+  putRecord: (context, { params, body }) => writes.putRecord(context, params.recordId, body),
+  putRecords: (context, { body }) => writes.putRecords(context, body),
+  dismissReplacedMemo: (context, { params }) => writes.dismissReplacedMemo(context, params.id),
+  listOwnReplacedMemos: async (context) => ({
+    replacedMemos: await versions.listOwnReplacedMemos(context),
+  }),
+  listMemoVersions: async (context, { params }) => ({
+    versions: await versions.listMemoVersions(context, params.recordId),
+  }),
+  deleteMemoVersion: (context, { params }) => versions.deleteMemoVersion(context, params.id),
+  getChanges: (context, { query }) => getChanges(context, query.cursor),
 };

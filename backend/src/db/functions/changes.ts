@@ -1,0 +1,21 @@
+import type { Topic } from '@ministry-records/core';
+import { sqlFunction } from '../sql-function';
+import type { StoredWrite } from './records';
+
+export interface LogPosition {
+  run: string;
+  position: number;
+  databaseId: string;
+}
+
+export const findUnchanged = sqlFunction('find_unchanged', { asks: 'json' }).gives<
+  LogPosition & { unchanged: boolean[] }
+>();
+
+export const getChanges = sqlFunction('get_changes', {
+  cursor_run: 'text',
+  cursor_position: 'text',
+  most: 'integer',
+}).gives<LogPosition & { stale: Topic[]; records: StoredWrite[]; erasedStudentIds: string[] }>();
+
+export const pruneChanges = sqlFunction('prune_changes', {}).gives<''>();

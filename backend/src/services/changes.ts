@@ -1,0 +1,65 @@
+import { LIMITS, TOPICS, type Changes } from '@ministry-records/core';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import * as inSql from '../db/functions/changes';
+import type { LogPosition } from '../db/functions/changes';
+import { callFunction, callWithoutCaller, evaluate, type CallerContext } from './caller';
+import { inBatches } from './in-batches';
+import { entryBy } from './stored-records';
+
+interface Ask {
+  person: string;
+  version: number;
+  run: string;
+  since: string;
+}
+
+/** Gives where the log stands, or nothing if the caller has something to hear. */
+type QuickCheck = (ask: Ask) => Promise<LogPosition | undefined>;
+
+const quickChecks = new WeakMap<Database, QuickCheck>();
+
+/** Most asks find nothing new, so those that wait together share one query. */
+function quickCheckOf(db: Database): QuickCheck {
+  const check =
+    quickChecks.get(db) ??
+    inBatches(async (asks: Ask[]) => {
+      const found = await callWithoutCaller(
+        db,
+        inSql.findUnchanged({ asks: JSON.stringify(asks) }),
+      );
+      return found.unchanged.map((isUnchanged) => (isUnchanged ? found : undefined));
+    });
+  quickChecks.set(db, check);
+  return check;
+}
+
+function nothingNewAt({ run, position, databaseId }: LogPosition): Changes {
+  return { cursor: `${run}.${position}`, databaseId, stale: [], records: [], erasedStudentIds: [] };
+}
+
+export async function getChanges(context: CallerContext, cursor = ''): Promise<Changes> {
+  const [, run = '', since = '0'] = /^([0-9a-f]+)\.(\d{1,15})$/.exec(cursor) ?? [];
+  const ask = { person: context.userId, version: context.passwordVersion, run, since };
+  const unchangedAt = run && (await quickCheckOf(context.db)(ask));
+  if (unchangedAt) return nothingNewAt(unchangedAt);
+
+  const found = await callFunction(
+    context,
+    inSql.getChanges({ cursor_run: run, cursor_position: since, most: LIMITS.recordsPerChange }),
+  );
+  return {
+    ...nothingNewAt(found),
+    stale: TOPICS.filter((topic) => found.stale.includes(topic)),
+    records: found.records.map(([studentId, , departmentId, , authorName, stored]) => ({
+      ...{ studentId, departmentId },
+      ...entryBy(authorName, stored),
+    })),
+    erasedStudentIds: found.erasedStudentIds,
+  };
+}
+
+/** A cursor older than the call before this one then finds everything stale. */
+export async function pruneChanges({ db }: Context): Promise<void> {
+  await db.asOwnerBypassingRowSecurity((tx) => evaluate(tx, inSql.pruneChanges({})));
+}

@@ -1,0 +1,35 @@
+import { BLANK_RECORD, type RecordState, type TimelineEntry } from '@ministry-records/core';
+import type { Names, StoredRecord } from '../db/functions/records';
+
+const inApiForm = (moment: string | null): string | null =>
+  moment && new Date(moment).toISOString();
+
+export function recordState(stored: StoredRecord | null, names: Names): RecordState {
+  if (!stored) return BLANK_RECORD;
+  const [, attendance, attendanceAt, bulkMarkedBy, memo, memoAt, memoBy, revision, replaced] =
+    stored;
+  return {
+    attendance,
+    memo,
+    attendanceUpdatedAt: inApiForm(attendanceAt),
+    bulkMarkedBy,
+    memoUpdatedAt: inApiForm(memoAt),
+    memoAuthorName: memoBy && (names[memoBy] ?? ''),
+    replacedMemos: replaced ?? [],
+    revision,
+  };
+}
+
+export function timelineEntry(stored: StoredRecord, names: Names): TimelineEntry {
+  const [weekKey] = stored;
+  return { weekKey, ...recordState(stored, names) };
+}
+
+export function authorOf([, , , , , , memoBy]: StoredRecord): string | null {
+  return memoBy;
+}
+
+/** For a record that comes with its own author's name. */
+export function entryBy(authorName: string | null, stored: StoredRecord): TimelineEntry {
+  return timelineEntry(stored, { [authorOf(stored) ?? '']: authorName ?? '' });
+}

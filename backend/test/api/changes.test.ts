@@ -1,0 +1,124 @@
+import { TOPICS } from '@ministry-records/core';
+import { eq, sql } from 'drizzle-orm';
+import { describe, expect, test, vi } from 'vitest';
+import { rowsOf } from '../../src/db/engines/rows';
+import { users } from '../../src/db/tables';
+import { pruneChanges } from '../../src/services/changes';
+import { newClassroom } from '../support/people';
+import { onEachEngine, THIS_WEEK, times } from '../support/server';
+
+const NOTHING = { stale: [], records: [] };
+
+onEachEngine((server) => {
+  const asOwner = (work) => server.context.db.asOwnerBypassingRowSecurity(work);
+
+  /** Other tests' transactions on the same PostgreSQL can make an answer repeat an earlier one. */
+  async function settle() {
+    const [{ next }] = await asOwner((tx) =>
+      rowsOf(tx, 'select pg_current_xact_id()::text as next'),
+    );
+    await vi.waitUntil(
+      async () => {
+        const rows = await asOwner((tx) =>
+          rowsOf(tx, sql`select 1 where oldest_running_transaction() > ${next}`),
+        );
+        return rows.length > 0;
+      },
+      { timeout: 120_000, interval: 5 },
+    );
+  }
+
+  /** Gives a function that tells what she has heard since it was last called. */
+  async function follow(person) {
+    let cursor;
+    async function hear() {
+      await settle();
+      const answer = await person.ok('getChanges', { query: { cursor } });
+      cursor = answer.cursor;
+      return answer;
+    }
+    expect((await hear()).stale).toEqual(TOPICS);
+    return hear;
+  }
+
+  test("a colleague's record arrives once, and never in another department", async () => {
+    const { department, teacher, minister, studentId } = await newClassroom(server);
+    const outsider = (await newClassroom(server, department.churchId)).minister;
+    const [hear, overhear] = [await follow(teacher), await follow(outsider)];
+    await minister.write(studentId, { attendance: 'absent' });
+    await minister.write(studentId, { memo: '감기' });
+    expect(await hear()).toMatchObject({
+      stale: [],
+      records: [
+        {
+          studentId,
+          weekKey: THIS_WEEK,
+          attendance: 'absent',
+          memo: '감기',
+          memoAuthorName: '교역자',
+        },
+      ],
+    });
+    expect(await overhear()).toMatchObject(NOTHING);
+    const quiet = await hear();
+    expect(quiet).toMatchObject(NOTHING);
+    expect(JSON.stringify(quiet).length).toBeLessThan(200);
+  });
+
+  test('callers who ask together each get their own answer', async () => {
+    const rooms = await times(4, () => newClassroom(server));
+    const listeners = await Promise.all(rooms.map(({ teacher }) => follow(teacher)));
+    await rooms[2].minister.write(rooms[2].studentId, { attendance: 'present' });
+    const answers = await Promise.all(listeners.map((hear) => hear()));
+    expect(answers.map(({ records }) => records.length)).toEqual([0, 0, 1, 0]);
+  });
+
+  test('a briefing is news only to its parties', async () => {
+    const { department, teacher, minister, studentId } = await newClassroom(server);
+    const colleague = await department.addTeacher();
+    const listeners = [await follow(minister), await follow(colleague)];
+    await teacher.ok('createBriefing', { body: { studentId, priority: 'urgent', body: 'x' } });
+    expect(await Promise.all(listeners.map(async (hear) => (await hear()).stale))).toEqual([
+      ['briefings'],
+      [],
+    ]);
+  });
+
+  test('a change of class is news, and removal is the last that she hears', async () => {
+    const { department, teacher, minister, classId, studentId } = await newClassroom(server);
+    const hear = await follow(teacher);
+    await minister.ok('updateClass', { params: { id: classId }, body: { teacherUserIds: [] } });
+    expect((await hear()).stale).toEqual(['rosters', 'members']);
+    await minister.write(studentId, { memo: 'private' });
+    await department.remove(teacher);
+    expect(await hear()).toMatchObject({ stale: expect.arrayContaining(['members']), records: [] });
+    await minister.write(studentId, { attendance: 'present' });
+    expect(await hear()).toMatchObject(NOTHING);
+  });
+
+  test('a token from before a password reset is refused, though nothing else has changed', async () => {
+    const { teacher } = await newClassroom(server);
+    await asOwner((tx) =>
+      tx.update(users).set({ passwordVersion: 2 }).where(eq(users.id, teacher.id)),
+    );
+    const { cursor } = await (await newClassroom(server)).teacher.ok('getChanges', { query: {} });
+    expect(await teacher.outcome('getChanges', { query: { cursor } })).toBe('unauthenticated');
+  });
+
+  describe('everything is stale', () => {
+    test('once the log has been pruned past the cursor', async () => {
+      const { teacher, minister, studentId } = await newClassroom(server);
+      const hear = await follow(teacher);
+      await minister.write(studentId, { memo: 'x' });
+      await settle();
+      await pruneChanges(server.context);
+      await pruneChanges(server.context);
+      expect(await hear()).toMatchObject({ stale: TOPICS, records: [] });
+    });
+
+    test.each(['0123456789ab.1', 'nonsense'])('for the foreign cursor %s', async (cursor) => {
+      const { teacher } = await newClassroom(server);
+      expect((await teacher.ok('getChanges', { query: { cursor } })).stale).toEqual(TOPICS);
+    });
+  });
+});

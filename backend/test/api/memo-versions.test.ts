@@ -1,0 +1,144 @@
+import { describe, expect, test } from 'vitest';
+import { replacedMemos } from '../../src/db/tables';
+import { newClassroom } from '../support/people';
+import { DAY, first, MINUTE, onEachEngine, THIS_WEEK, times } from '../support/server';
+
+const texts = (memos) => memos.map(({ memo }) => memo);
+
+onEachEngine((server) => {
+  const minutesAgo = (minutes: number) => server.time(-minutes * MINUTE);
+
+  /** A classroom whose memo is edited by people who have each seen the last edit. */
+  async function newMemo() {
+    const classroom = await newClassroom(server);
+    let seenMemoUpdatedAt = null;
+    async function edit(person, memo) {
+      server.now += 1000;
+      const record = await person.write(classroom.studentId, { memo, seenMemoUpdatedAt });
+      seenMemoUpdatedAt = record.memoUpdatedAt;
+      return record;
+    }
+    return { ...classroom, edit };
+  }
+
+  describe('overwritten text', () => {
+    test('is kept for its author and the ministers, until one of them deletes it', async () => {
+      const { department, teacher, minister, studentId, edit } = await newMemo();
+      const colleague = await department.addTeacher(undefined, '최민호');
+      const { memoUpdatedAt } = await edit(teacher, '할머니 입원');
+      expect(await edit(colleague, '')).toMatchObject({
+        memoAuthorName: '최민호',
+        replacedMemos: [],
+      });
+
+      const kept = await teacher.versions(studentId);
+      expect(kept).toMatchObject([
+        { memo: '할머니 입원', authorName: '박지영', writtenAt: memoUpdatedAt },
+      ]);
+      expect(await minister.versions(studentId)).toEqual(kept);
+      expect(await colleague.versions(studentId)).toEqual([]);
+      await teacher.ok('deleteMemoVersion', { params: { id: first(kept).id } });
+      expect(await minister.versions(studentId)).toEqual([]);
+    });
+
+    test('is not kept when the new text contains it, or it was only spaces', async () => {
+      const { teacher, minister, studentId, edit } = await newMemo();
+      for (const memo of [' ', '감기 ', '감기, 열도 있어요']) await edit(teacher, memo);
+      await edit(minister, '어제부터 감기, 열도 있어요');
+      expect(await minister.versions(studentId)).toEqual([]);
+    });
+
+    test("is held to each author's last five, which never push out another's", async () => {
+      const { teacher, minister, studentId, edit } = await newMemo();
+      await edit(teacher, 'hers');
+      for (const memo of 'ABCDEFGH') await edit(minister, memo);
+      expect(texts(await minister.versions(studentId))).toEqual([...'GFEDC', 'hers']);
+      for (const memo of 'GH') await edit(minister, memo);
+      expect(texts(await minister.versions(studentId))).toEqual([...'GHFED', 'hers']);
+    });
+  });
+
+  describe('a collision', () => {
+    test("is not a person's own sentence that her later text contains", async () => {
+      const { teacher, minister, studentId } = await newClassroom(server);
+      await minister.write(studentId, { memo: 'His.', updatedAt: minutesAgo(5) });
+      await teacher.write(studentId, { memo: 'One.', updatedAt: minutesAgo(9) });
+      const record = await teacher.write(studentId, {
+        memo: 'One. Two.',
+        updatedAt: minutesAgo(1),
+      });
+      expect([record.memo, texts(record.replacedMemos)]).toEqual(['One. Two.', ['His.']]);
+    });
+
+    test('can be between two editors on one device, and its author can list it', async () => {
+      const { teacher, minister, classId, studentId } = await newClassroom(server);
+      await teacher.write(studentId, {
+        memo: 'second tab',
+        writerId: 'b',
+        updatedAt: minutesAgo(2),
+      });
+      await teacher.write(studentId, {
+        memo: 'first tab',
+        writerId: 'a',
+        updatedAt: minutesAgo(1),
+      });
+      const record = await teacher.write(studentId, { memo: 'reworded', writerId: 'a' });
+      expect(texts(record.replacedMemos)).toEqual(['second tab']);
+      expect((await teacher.ok('listOwnReplacedMemos')).replacedMemos).toMatchObject([
+        { memo: 'second tab', studentName: '김하은', classId, weekKey: THIS_WEEK },
+      ]);
+      expect((await minister.ok('listOwnReplacedMemos')).replacedMemos).toEqual([]);
+    });
+
+    test("is shown once for each author, and leaves the first release's alone", async () => {
+      const { department, teacher, minister, studentId } = await newClassroom(server);
+      await minister.write(studentId, { memo: 'wins' });
+      const old = {
+        studentId,
+        weekKey: THIS_WEEK,
+        departmentId: department.id,
+        authorId: teacher.id,
+      };
+      await server.context.db.asOwnerBypassingRowSecurity((tx) =>
+        tx
+          .insert(replacedMemos)
+          .values({
+            ...old,
+            memo: 'stored',
+            writtenAt: server.time(-DAY),
+            staysUntilDismissed: true,
+          }),
+      );
+      await times(30, (index) =>
+        teacher.write(studentId, { memo: `<${index}>`, updatedAt: minutesAgo(index + 1) }),
+      );
+      const record = await minister.write(studentId, { attendance: 'present' });
+      expect(texts(record.replacedMemos)).toEqual(['stored', '<0>']);
+      expect(texts(await teacher.versions(studentId))).toEqual(['<1>', '<2>', '<3>', '<4>', '<5>']);
+    });
+
+    test('becomes a version when it is dismissed', async () => {
+      const { teacher, minister, studentId } = await newClassroom(server);
+      await minister.write(studentId, { memo: 'wins' });
+      const record = await teacher.write(studentId, { memo: 'loses', updatedAt: minutesAgo(1) });
+      await minister.ok('dismissReplacedMemo', { params: { id: first(record.replacedMemos).id } });
+      expect(texts(await teacher.versions(studentId))).toEqual(['loses']);
+    });
+
+    test('is not made by phones that send again, out of order, what a restore lost', async () => {
+      const { teacher, minister, studentId } = await newClassroom(server);
+      await minister.write(studentId, { memo: 'reworded', seenMemoUpdatedAt: minutesAgo(9) });
+      const record = await teacher.write(studentId, { memo: 'first', updatedAt: minutesAgo(9) });
+      expect(record).toMatchObject({ memo: 'reworded', replacedMemos: [] });
+      expect(texts(await teacher.versions(studentId))).toEqual(['first']);
+    });
+  });
+
+  test('a record written while the clock ran a year ahead can still be changed', async () => {
+    const { teacher, studentId } = await newClassroom(server);
+    server.now += 365 * DAY;
+    await teacher.write(studentId, { attendance: 'absent' });
+    server.now -= 365 * DAY;
+    expect((await teacher.write(studentId, { attendance: 'present' })).attendance).toBe('present');
+  });
+});

@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { ATTENDANCE_STATES } from '../attendance';
+import { hasText } from '../text';
+import type { WeekKey } from '../weeks';
+
+export const attendance = z.enum(ATTENDANCE_STATES);
+
+/** Text that was overwritten. An erased account's name is empty. */
+export const memoVersion = z.object({
+  id: z.string(),
+  memo: z.string(),
+  authorName: z.string(),
+  writtenAt: z.string(),
+});
+export type MemoVersion = z.infer<typeof memoVersion>;
+
+/** Text that lost to a memo whose writer had not seen it. */
+const replacedMemo = memoVersion.extend({ authorId: z.string() });
+export type ReplacedMemo = z.infer<typeof replacedMemo>;
+
+export const recordState = z.object({
+  attendance,
+  memo: z.string(),
+  attendanceUpdatedAt: z.string().nullable(),
+  /** Whose "Mark the rest present" the attendance came from, if it was no tap. */
+  bulkMarkedBy: z.string().nullable(),
+  memoUpdatedAt: z.string().nullable(),
+  /** Who last changed the memo, which includes emptying it. */
+  memoAuthorName: z.string().nullable(),
+  replacedMemos: z.array(replacedMemo),
+  /** Grows with every change, so that of two answers about one record the newer is known. */
+  revision: z.number(),
+});
+export type RecordState = z.infer<typeof recordState>;
+
+export const BLANK_RECORD: RecordState = {
+  attendance: 'unrecorded',
+  memo: '',
+  attendanceUpdatedAt: null,
+  bulkMarkedBy: null,
+  memoUpdatedAt: null,
+  memoAuthorName: null,
+  replacedMemos: [],
+  revision: 0,
+};
+
+export const timelineEntry = recordState.extend({ weekKey: z.string() });
+export type TimelineEntry = z.infer<typeof timelineEntry>;
+
+export const weekRecord = timelineEntry.extend({
+  id: z.string(),
+  studentId: z.string(),
+  classId: z.string(),
+  departmentId: z.string(),
+  updatedBy: z.string(),
+  updatedAt: z.string(),
+});
+export type WeekRecord = z.infer<typeof weekRecord>;
+
+export function recordIdOf(studentId: string, weekKey: WeekKey): string {
+  return `${studentId}_${weekKey}`;
+}
+
+/** A blank week is left out of the timeline. */
+export function isBlank(
+  record: Pick<RecordState, 'attendance' | 'memo' | 'replacedMemos'>,
+): boolean {
+  return (
+    record.attendance === 'unrecorded' && !hasText(record.memo) && record.replacedMemos.length === 0
+  );
+}
