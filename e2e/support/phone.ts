@@ -50,6 +50,16 @@ export async function comeToForeground(page) {
   await setVisibility(page, 'visible');
 }
 
+/** Moves the server's clock to a time, and the phones' clocks by as much. They are then woken. */
+export async function moveClocks(server, iso, ...pages) {
+  const leap = Date.parse(iso) - server.now();
+  server.advance(leap);
+  for (const page of pages) {
+    await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + leap);
+    await comeToForeground(page);
+  }
+}
+
 /** Screens behind the top one stay in the page, hidden. */
 export const shown = (page, text, options = { exact: true }) =>
   page.getByText(text, options).filter({ visible: true });

@@ -8,18 +8,21 @@ import { openEmbedded } from '../../backend/src/db/engines/embedded';
 export const START = Date.parse('2027-01-10T02:00:00Z');
 export const THIS_WEEK = '2027-01-10';
 export const LAST_WEEK = '2027-01-03';
+/** Noon in Seoul on the Wednesday after it. */
+export const WEDNESDAY = '2027-01-13T03:00:00Z';
 export const MINUTE = 60_000;
 export const DAY = 24 * 60 * MINUTE;
 
 export const SECRET = 'a secret that only the browser tests use, long enough';
 
-const webRoot = process.env.WEB_ROOT ?? fileURLToPath(new URL('../../dist/web', import.meta.url));
+export const WEB_ROOT =
+  process.env.WEB_ROOT ?? fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 /** The real server and embedded database, in this process so that a test can move its clock. */
-export async function launchServer(dataDir: string) {
-  let offset = START + MINUTE - Date.now();
+export async function launchServer(dataDir: string, start = START) {
+  let offset = start + MINUTE - Date.now();
   const clock = () => Date.now() + offset;
-  const open = async (port) => {
+  const open = async (port, webRoot = WEB_ROOT) => {
     const context = { db: await openEmbedded({ dataDir }), clock, secret: SECRET };
     const http = await startServer({ ...context, host: '127.0.0.1', port, webRoot, logger: false });
     return { context, http };
@@ -64,9 +67,10 @@ export async function launchServer(dataDir: string) {
     context: () => running.context,
     advance: (ms) => void (offset += ms),
     setTime: (iso) => void (offset = Date.parse(iso) - Date.now()),
-    async restart() {
+    /** With `webRoot`, it comes back serving another build of the app, as after an upgrade. */
+    async restart(webRoot?) {
       await stop();
-      running = await open(Number(new URL(url).port));
+      running = await open(Number(new URL(url).port), webRoot);
     },
   };
 }

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { existsSync } from 'node:fs';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -13,26 +14,35 @@ async function inTemporaryFolder(work) {
 }
 
 export const test = base.extend({
-  demoFolder: [
+  /** Gives the folder of the demo church as it stands at a time. A worker seeds each time once. */
+  demoAt: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     ({}, provide) =>
-      inTemporaryFolder(async (dataDir) => {
-        const db = await openEmbedded({ dataDir });
-        await seedDemo({ db, clock: () => START, secret: SECRET });
-        await db.close();
-        await provide(dataDir);
-      }),
+      inTemporaryFolder((parent) =>
+        provide(async (time) => {
+          const dataDir = `${parent}-${time}`;
+          if (existsSync(dataDir)) return dataDir;
+          const db = await openEmbedded({ dataDir });
+          await seedDemo({ db, clock: () => time, secret: SECRET });
+          await db.close();
+          return dataDir;
+        }),
+      ),
     { scope: 'worker' },
   ],
 
   /** `test.use({ startsEmpty: true })` gives a server with no church. */
   startsEmpty: [false, { option: true }],
 
+  /** `test.use({ startsAt: WEDNESDAY })` dates the demo church and the server's clock from then. */
+  startsAt: [new Date(START).toISOString(), { option: true }],
+
   /** Each test has a server of its own, over its own copy of the demo church. */
-  server: ({ demoFolder, startsEmpty }, provide) =>
+  server: ({ demoAt, startsEmpty, startsAt }, provide) =>
     inTemporaryFolder(async (dataDir) => {
-      if (!startsEmpty) await cp(demoFolder, dataDir, { recursive: true });
-      const server = await launchServer(dataDir);
+      const start = Date.parse(startsAt);
+      if (!startsEmpty) await cp(await demoAt(start), dataDir, { recursive: true });
+      const server = await launchServer(dataDir, start);
       await provide(server);
       await server.stop();
     }),
