@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { failureCode } from '@/services/api/api-error';
 import { Button } from './button';
+import { ListCell } from './list-cell';
 import { LoadState, type Loadable } from './load-state';
 import { FailureNotice, Notice } from './notice';
 import { usePullToRefresh } from './pull-to-refresh';
@@ -29,6 +30,7 @@ interface PagedListProps<Item> {
 }
 
 export const LIST_PROPS = {
+  CellRendererComponent: ListCell,
   contentContainerStyle: { padding: 16 },
   keyboardShouldPersistTaps: 'handled',
   maintainVisibleContentPosition: { disabled: true },
