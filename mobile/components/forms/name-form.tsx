@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { nameField } from '@ministry-records/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -21,6 +21,8 @@ interface NameFormProps<Input, Reply> {
   name?: string;
   change: Change<Input, Reply>;
   toInput: (name: string) => NoInfer<Input>;
+  /** Says, in words, why a well-formed name cannot be used. */
+  problem?: (name: string) => string | undefined;
   /** Where to go once saved, if not back. */
   next?: (reply: Reply) => void;
 }
@@ -31,9 +33,13 @@ export function NameForm<Input, Reply>(props: NameFormProps<Input, Reply>): Reac
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(nameForm), defaultValues: { name } });
   const leave = useLeaveGuard(form.formState.isDirty);
-  const submit = form.handleSubmit((values) =>
-    change.mutate(toInput(values.name), { onSuccess: (reply) => leave(() => next(reply)) }),
-  );
+  const [problem, setProblem] = useState<string>();
+  const submit = form.handleSubmit((values) => {
+    const found = props.problem?.(values.name);
+    setProblem(found);
+    if (found) return;
+    change.mutate(toInput(values.name), { onSuccess: (reply) => leave(() => next(reply)) });
+  });
   return (
     <Screen
       title={title}
@@ -47,6 +53,8 @@ export function NameForm<Input, Reply>(props: NameFormProps<Input, Reply>): Reac
           name="name"
           label={label}
           hint={hint}
+          error={problem}
+          onChange={() => setProblem(undefined)}
           autoFocus
           editable={!change.isPending}
           returnKeyType="done"

@@ -3,7 +3,6 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { ToastHost } from '@/components/ui/toast-host';
 import { AccountContext, MeContext, MembershipContext, type SignInState } from '@/hooks/account';
@@ -23,19 +22,17 @@ export function AppProviders({
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const colors = useColors();
   return (
-    <GestureHandlerRootView>
-      <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.ground } }}>
-        <QueryClientProvider client={signIn.account?.queries ?? signedOutQueries}>
-          <StatusBar style="auto" />
-          <AccountContext value={signIn.account}>
-            <MeContext value={signIn.me}>
-              <MembershipContext value={signIn.membership}>{children}</MembershipContext>
-            </MeContext>
-          </AccountContext>
-          <DialogHost />
-          <ToastHost />
-        </QueryClientProvider>
-      </ThemeProvider>
-    </GestureHandlerRootView>
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.ground } }}>
+      <QueryClientProvider client={signIn.account?.queries ?? signedOutQueries}>
+        <StatusBar style="auto" />
+        <AccountContext value={signIn.account}>
+          <MeContext value={signIn.me}>
+            <MembershipContext value={signIn.membership}>{children}</MembershipContext>
+          </MeContext>
+        </AccountContext>
+        <DialogHost />
+        <ToastHost />
+      </QueryClientProvider>
+    </ThemeProvider>
   );
 }

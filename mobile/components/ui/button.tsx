@@ -29,12 +29,14 @@ interface ButtonProps {
   icon?: LucideIcon;
   busy?: boolean;
   disabled?: boolean;
+  /** For a bar that does not scroll. See Text. */
+  capped?: boolean;
   className?: string;
 }
 
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'solid', tone = 'action', icon, busy = false } = props;
-  const { disabled = false, className = '' } = props;
+  const { disabled = false, capped, className = '' } = props;
   const colors = useColors();
   const isSolid = variant === 'solid';
   const ink = isSolid ? 'on-action' : tone;
@@ -50,7 +52,7 @@ export function Button(props: ButtonProps): ReactElement {
       ) : (
         icon && <Icon as={icon} tone={ink} size={20} />
       )}
-      <Text variant="strong" tone={ink} className="shrink text-center">
+      <Text variant="strong" tone={ink} capped={capped} className="shrink text-center">
         {label}
       </Text>
     </Base>

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/announce';
 import { failureMessage } from '@/hooks/messages';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -18,6 +19,7 @@ interface NoticeProps {
 
 export function Notice({ text, tone = 'action', icon, capped }: NoticeProps): ReactElement {
   const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? text : null, true);
   return (
     <View
       role={isAlert ? 'alert' : undefined}

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/announce';
 import { problemMessage } from '@/hooks/messages';
 import { IconButton } from './button';
 import { Text } from './text';
@@ -38,6 +39,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const [revealed, setRevealed] = useState(false);
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text variant="label" tone="quiet">
@@ -97,7 +99,7 @@ export function FormField<Values extends FieldValues, Parsed>({
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error?.message && problemMessage(error.message)}
+      error={error?.message ? problemMessage(error.message) : props.error}
     />
   );
 }
