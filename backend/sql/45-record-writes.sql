@@ -143,7 +143,7 @@ begin
     returning department_id, student_id, week_key
   )
   insert into live.changes (audience, topic, student_id, week_key)
-  select department_id, 'records', student_id, week_key from stored;
+  select department_id, 'records', student_id, week_key from stored on conflict do nothing;
 end $$;
 
 -- Gives, in each write's place, the record after it or the code of its refusal. `children` are the
