@@ -16,7 +16,7 @@ begin
 end $$;
 
 grant select, insert on classes, class_staff, students, placements to ministry_app;
-grant delete on class_staff, placements to ministry_app;
+grant delete on class_staff, students, placements to ministry_app;
 grant update (name, archived) on classes to ministry_app;
 grant update (class_id, name, birth_year, guardian_note, archived) on students to ministry_app;
 grant update (first_week, last_week) on placements to ministry_app;

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { byName, LIMITS, type DepartmentClass } from '@ministry-records/core';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import {
+  byName,
+  LIMITS,
+  nameKey,
+  type DepartmentClass,
+  type StaffChange,
+} from '@ministry-records/core';
+import { and, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { lockAsMinister, requireMinister } from '../db/functions/access';
 import { classes, classStaff } from '../db/tables';
@@ -9,7 +15,7 @@ import { underRowSecurity, evaluate, type CallerContext } from './caller';
 import { firstOrRefuse, Refusal } from './refusal';
 import { hasChanges, sameAsSent, type BodyOf } from './requests';
 
-type Duty = (typeof classStaff.$inferSelect)['duty'];
+type Duty = StaffChange['duty'];
 
 export const studentCount = sql<number>`(
   select count(*)::integer from students where class_id = classes.id and not archived
@@ -20,7 +26,7 @@ export const staffOf = (duty: Duty): SQL<string[]> => sql`array(
   where class_id = classes.id and duty = ${duty} order by user_id
 )`;
 
-function readClasses(tx: Transaction, where: SQL): Promise<DepartmentClass[]> {
+export function readClasses(tx: Transaction, where: SQL): Promise<DepartmentClass[]> {
   const { id, departmentId, name, archived } = classes;
   return tx
     .select({
@@ -32,7 +38,7 @@ function readClasses(tx: Transaction, where: SQL): Promise<DepartmentClass[]> {
     .where(where);
 }
 
-export async function readClass(tx: Transaction, id: string): Promise<DepartmentClass> {
+async function readClass(tx: Transaction, id: string): Promise<DepartmentClass> {
   return firstOrRefuse(await readClasses(tx, eq(classes.id, id)));
 }
 
@@ -54,9 +60,11 @@ export function listClasses(
   });
 }
 
+const inUse = (departmentId: string): SQL | undefined =>
+  and(eq(classes.departmentId, departmentId), eq(classes.archived, false));
+
 async function checkClassLimit(tx: Transaction, departmentId: string): Promise<void> {
-  const inUse = and(eq(classes.departmentId, departmentId), eq(classes.archived, false));
-  if ((await tx.$count(classes, inUse)) > LIMITS.classesPerDepartment) {
+  if ((await tx.$count(classes, inUse(departmentId))) > LIMITS.classesPerDepartment) {
     throw new Refusal('limit_reached', {
       message: `A department holds at most ${LIMITS.classesPerDepartment} classes.`,
     });
@@ -75,11 +83,47 @@ export function createClass(
   });
 }
 
-async function assignStaff(
+/** Finds each name among the department's classes in use, and creates those that it lacks. */
+export async function classIdsByName(
+  tx: Transaction,
+  departmentId: string,
+  names: string[],
+): Promise<Map<string, string>> {
+  const existing = await tx.select().from(classes).where(inUse(departmentId));
+  const idsByKey = new Map<string, string[]>();
+  for (const { id, name } of existing) {
+    idsByKey.set(nameKey(name), [...(idsByKey.get(nameKey(name)) ?? []), id]);
+  }
+
+  const created: (typeof classes.$inferInsert)[] = [];
+  const found = new Map<string, string>();
+  for (const name of new Set(names)) {
+    const [id = randomUUID(), twin] = idsByKey.get(nameKey(name)) ?? [];
+    if (twin) {
+      throw new Refusal('invalid_input', { message: 'className: names two classes; send classId' });
+    }
+    if (!idsByKey.has(nameKey(name))) created.push({ id, departmentId, name });
+    idsByKey.set(nameKey(name), [id]);
+    found.set(name, id);
+  }
+  if (created.length > 0) {
+    await tx.insert(classes).values(created);
+    await checkClassLimit(tx, departmentId);
+  }
+  return found;
+}
+
+/** Touches only the rows that differ, since each removal is kept as the end of an assignment. */
+async function setStaff(
   tx: Transaction,
   post: { classId: string; departmentId: string; duty: Duty },
   wantedIds: string[],
 ): Promise<void> {
+  if (wantedIds.length > LIMITS.staffPerClass) {
+    throw new Refusal('limit_reached', {
+      message: `A class has at most ${LIMITS.staffPerClass} people for each duty.`,
+    });
+  }
   const members = await tx
     .select({ userId: memberDetails.userId })
     .from(memberDetails)
@@ -90,34 +134,39 @@ async function assignStaff(
         inArray(memberDetails.userId, wantedIds),
       ),
     );
-  if (members.length !== new Set(wantedIds).size) {
+  if (members.length !== wantedIds.length) {
     throw new Refusal('invalid_input', {
       message: `${post.duty}UserIds: must all be approved members of the department`,
     });
   }
-  await tx
-    .delete(classStaff)
-    .where(and(eq(classStaff.classId, post.classId), eq(classStaff.duty, post.duty)));
+  const ofPost = and(eq(classStaff.classId, post.classId), eq(classStaff.duty, post.duty));
+  await tx.delete(classStaff).where(and(ofPost, notInArray(classStaff.userId, wantedIds)));
   if (members.length > 0) {
-    await tx.insert(classStaff).values(members.map((member) => ({ ...post, ...member })));
+    const rows = members.map((member) => ({ ...post, ...member }));
+    await tx.insert(classStaff).values(rows).onConflictDoNothing();
   }
 }
 
 export function updateClass(
   context: CallerContext,
   classId: string,
-  { teacherUserIds, substituteUserIds, ...changes }: BodyOf<'updateClass'>,
+  { name, archived, staffChanges = [], ...lists }: BodyOf<'updateClass'>,
 ): Promise<DepartmentClass> {
+  const changes = { name, archived };
   return underRowSecurity(context, async (tx) => {
     const departmentId = await lockClassAsMinister(tx, classId);
     if (hasChanges(changes)) await tx.update(classes).set(changes).where(eq(classes.id, classId));
-    if (changes.archived === false) await checkClassLimit(tx, departmentId);
-    if (teacherUserIds) {
-      await assignStaff(tx, { classId, departmentId, duty: 'teacher' }, teacherUserIds);
+    if (archived === false) await checkClassLimit(tx, departmentId);
+
+    for (const duty of classStaff.duty.enumValues) {
+      const field = `${duty}UserIds` as const;
+      const ticks = staffChanges.filter((change) => change.duty === duty);
+      if (!lists[field] && ticks.length === 0) continue;
+      const wanted = new Set(lists[field] ?? (await readClass(tx, classId))[field]);
+      for (const { userId, assigned } of ticks) wanted[assigned ? 'add' : 'delete'](userId);
+      await setStaff(tx, { classId, departmentId, duty }, [...wanted]);
     }
-    if (substituteUserIds) {
-      await assignStaff(tx, { classId, departmentId, duty: 'substitute' }, substituteUserIds);
-    }
+
     const updated = await readClass(tx, classId);
     if (updated.archived && updated.studentCount > 0) throw new Refusal('class_has_students');
     return updated;

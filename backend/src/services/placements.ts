@@ -1,55 +1,112 @@
-import { addWeeks, weekKeyAt, type WeekKey } from '@ministry-records/core';
-import { and, between, eq, gte, lt, sql } from 'drizzle-orm';
-import type { Context } from '../context';
+import { addWeeks, LIMITS, type Student, type WeekKey } from '@ministry-records/core';
+import { and, eq, gte, lt, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import { placements, weekRecords } from '../db/tables';
-import { callerDepartments } from '../db/views/members';
-import { firstOrRefuse, Refusal } from './refusal';
+import { requireBegun } from '../db/functions/access';
+import { placeStudents, restoreRecordedWeeks } from '../db/functions/students';
+import { classes, placements, students, weekRecords } from '../db/tables';
+import { studentDetails } from '../db/views/students';
+import { evaluate } from './caller';
+import { readClasses } from './classes';
+import { Refusal } from './refusal';
 
-const isWritten = sql`not is_blank(${weekRecords})`;
+/** As `inArray`, but with one parameter however many ids there are. */
+export const among = (column: Column, ids: string[]): SQL =>
+  sql`${column} = any (${sql.param(ids)})`;
 
-export async function currentWeek(
-  { clock }: Context,
+/** In the order of the ids, leaving out any that is unknown or hidden. */
+export async function readStudents(tx: Transaction, ids: string[]): Promise<Student[]> {
+  const rows = await tx.select().from(studentDetails).where(among(studentDetails.id, ids));
+  const byId = new Map(rows.map((student) => [student.id, student]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+/** Waits for the records being written for these students, and holds off further ones. */
+export async function lockStudents(tx: Transaction, ids: string[]): Promise<void> {
+  const { id } = students;
+  await tx.select({ id }).from(students).where(among(id, ids)).orderBy(id).for('update');
+}
+
+const zoneOf = (departmentId: string): SQL =>
+  sql`(select timezone from caller_departments where department_id = ${departmentId})`;
+
+/** The week that is given, unless it has not begun, or else the department's current one. */
+export function begunWeek(tx: Transaction, departmentId: string, week?: WeekKey): Promise<WeekKey> {
+  const zone = zoneOf(departmentId);
+  return evaluate(tx, requireBegun({ week: week ?? sql`current_week(${zone})`, zone }));
+}
+
+export async function requireClassesIn(
   tx: Transaction,
   departmentId: string,
-): Promise<WeekKey> {
-  const { timezone } = firstOrRefuse(
-    await tx
-      .select()
-      .from(callerDepartments)
-      .where(eq(callerDepartments.departmentId, departmentId)),
-  );
-  return weekKeyAt(clock(), timezone);
-}
-
-export async function classHasRecords(tx: Transaction, classId: string): Promise<boolean> {
-  const first = await tx
-    .select({ weekKey: weekRecords.weekKey })
-    .from(placements)
-    .innerJoin(
-      weekRecords,
-      and(
-        eq(weekRecords.studentId, placements.studentId),
-        between(weekRecords.weekKey, placements.firstWeek, placements.lastWeek),
-      ),
-    )
-    .where(and(eq(placements.classId, classId), isWritten))
-    .limit(1);
-  return first.length > 0;
-}
-
-/** Takes the student off every roster from this week on, and leaves earlier ones alone. */
-export async function endPlacement(
-  tx: Transaction,
-  studentId: string,
-  week: WeekKey,
+  ids: string[],
 ): Promise<void> {
-  const ofStudent = eq(placements.studentId, studentId);
-  await tx.delete(placements).where(and(ofStudent, gte(placements.firstWeek, week)));
-  await tx
-    .update(placements)
-    .set({ lastWeek: addWeeks(week, -1) })
-    .where(and(ofStudent, gte(placements.lastWeek, week)));
+  const own = and(eq(classes.departmentId, departmentId), among(classes.id, ids));
+  if ((await tx.$count(classes, own)) < new Set(ids).size) throw new Refusal('no_access');
+}
+
+interface Placement {
+  id: string;
+  /** Null takes her off the rosters. */
+  classId: string | null;
+  fromWeek: string;
+}
+
+/** The one way onto and off the rosters. The students' rows must already name their classes. */
+export async function place(tx: Transaction, changes: Placement[]): Promise<void> {
+  const classIds = [...new Set(changes.flatMap(({ classId }) => classId ?? []))];
+  const targets = await readClasses(tx, among(classes.id, classIds));
+  if (targets.some(({ archived }) => archived)) throw new Refusal('class_archived');
+  if (targets.some(({ studentCount }) => studentCount > LIMITS.studentsPerClass)) {
+    throw new Refusal('limit_reached', {
+      message: `A class holds at most ${LIMITS.studentsPerClass} students.`,
+    });
+  }
+  await evaluate(tx, placeStudents({ changes: JSON.stringify(changes) }));
+}
+
+export interface Move {
+  /** Missing only when archiving, which leaves each student her last class. */
+  classId?: string;
+  archived: boolean;
+  fromWeek?: WeekKey;
+}
+
+/** Moves, archives or restores students of one department, whose rows are locked. */
+export async function move(
+  tx: Transaction,
+  departmentId: string,
+  chosen: Student[],
+  { classId, archived, fromWeek }: Move,
+): Promise<void> {
+  if (classId) await requireClassesIn(tx, departmentId, [classId]);
+  // Next Sunday is allowed, so that a move after the service leaves that day's count alone.
+  if (fromWeek) await begunWeek(tx, departmentId, addWeeks(fromWeek, -1));
+  if (fromWeek && chosen.some(({ earliestFromWeek }) => fromWeek < (earliestFromWeek ?? ''))) {
+    throw new Refusal('invalid_input', {
+      message: "fromWeek: must not be before the student's present placement began",
+    });
+  }
+
+  const differs = (student: Student): boolean =>
+    student.archived !== archived || student.classId !== (classId ?? student.classId);
+  const moved = fromWeek ? chosen : chosen.filter(differs);
+  if (moved.length === 0) return;
+
+  const restored = moved.filter((student) => student.archived && !archived).map(({ id }) => id);
+  if (restored.length > 0) await evaluate(tx, restoreRecordedWeeks({ restored }));
+  const changedIds = moved.filter(differs).map(({ id }) => id);
+  await tx.update(students).set({ classId, archived }).where(among(students.id, changedIds));
+
+  const thisWeek = await begunWeek(tx, departmentId);
+  const nextWeek = addWeeks(thisWeek, 1);
+  await place(
+    tx,
+    moved.map(({ id, markedThisWeek }) => ({
+      id,
+      classId: archived ? null : (classId ?? null),
+      fromWeek: fromWeek ?? (markedThisWeek && !archived ? nextWeek : thisWeek),
+    })),
+  );
 }
 
 /** Changes when the student's first placement began, unless that would hide a record or a move. */
@@ -67,7 +124,11 @@ export async function setFirstWeek(
     .returning();
   const hidden = await tx.$count(
     weekRecords,
-    and(eq(weekRecords.studentId, studentId), lt(weekRecords.weekKey, firstWeek), isWritten),
+    and(
+      eq(weekRecords.studentId, studentId),
+      lt(weekRecords.weekKey, firstWeek),
+      sql`not is_blank(${weekRecords})`,
+    ),
   );
   if (moved.length === 0 || hidden > 0) {
     throw new Refusal('invalid_input', {

@@ -1,113 +1,123 @@
-import { randomUUID } from 'node:crypto';
-import { LIMITS, type ReplyOf, type Student, type WeekKey } from '@ministry-records/core';
-import { eq, sql } from 'drizzle-orm';
+import { nameKey, type ReplyOf, type Student } from '@ministry-records/core';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import { lockAsMinister, requireMinister } from '../db/functions/access';
-import { EVERY_EARLIER_WEEK, placements, students } from '../db/tables';
+import { lockAsMinister, requireMember, requireMinister } from '../db/functions/access';
+import { departmentHasRecords, departmentOfStudent } from '../db/functions/students';
+import { toSql } from '../db/sql-function';
+import { classes, students } from '../db/tables';
 import { underRowSecurity, evaluate, type CallerContext } from './caller';
-import { lockClassAsMinister, readClass } from './classes';
 import { pageByName, type PageQuery } from './paging';
-import { classHasRecords, currentWeek, endPlacement, setFirstWeek } from './placements';
+import { begunWeek, lockStudents, move, readStudents, setFirstWeek } from './placements';
 import { firstOrRefuse, Refusal } from './refusal';
-import { hasChanges, sameAsSent, type BodyOf } from './requests';
-import { timeOf } from './time';
+import { hasChanges, type BodyOf, type QueryOf } from './requests';
 
-function readStudent(tx: Transaction, id: string): Promise<Student[]> {
-  return tx.select().from(students).where(eq(students.id, id));
-}
+export { createStudent } from './enrolment';
 
-/** Puts a student, whose row already names the class, on its rosters from a week on. */
-async function place(tx: Transaction, student: Student, firstWeek: string): Promise<void> {
-  const { id: studentId, classId, departmentId } = student;
-  const { archived, studentCount } = await readClass(tx, classId);
-  if (archived) throw new Refusal('class_archived');
-  if (studentCount > LIMITS.studentsPerClass) {
-    throw new Refusal('limit_reached', {
-      message: `A class holds at most ${LIMITS.studentsPerClass} students.`,
-    });
-  }
-  await tx.insert(placements).values({ studentId, classId, departmentId, firstWeek });
-}
-
-function refuseFuture(firstWeek: WeekKey | undefined, thisWeek: WeekKey): void {
-  if (firstWeek && firstWeek > thisWeek) throw new Refusal('future_week');
+async function readStudent(tx: Transaction, id: string): Promise<Student> {
+  return firstOrRefuse(await readStudents(tx, [id]));
 }
 
 export function getStudent(context: CallerContext, id: string): Promise<Student> {
-  return underRowSecurity(context, async (tx) => firstOrRefuse(await readStudent(tx, id)));
+  return underRowSecurity(context, (tx) => readStudent(tx, id));
 }
 
-export async function listStudents(
+async function pageOfStudents(
+  tx: Transaction,
+  where: SQL,
+  { q = '', ...page }: QueryOf<'findStudents'>,
+): Promise<ReplyOf<'listStudents'>> {
+  const { id, name, archived } = students;
+  const all = await tx.select({ id, name, archived }).from(students).where(where);
+  const wanted = nameKey(q);
+  const matches = wanted ? all.filter((student) => nameKey(student.name).includes(wanted)) : all;
+  const { items, nextCursor } = pageByName(matches, page, (student) => ({
+    group: Number(student.archived),
+    id: student.id,
+    name: student.name,
+  }));
+  const ids = items.map((student) => student.id);
+  return { students: await readStudents(tx, ids), nextCursor };
+}
+
+export function listStudents(
   context: CallerContext,
   classId: string,
   query: PageQuery,
 ): Promise<ReplyOf<'listStudents'>> {
-  const all = await underRowSecurity(context, async (tx) => {
-    await evaluate(
-      tx,
-      requireMinister({
-        department: sql`(select department_id from classes where id = ${classId})`,
-      }),
-    );
-    return tx.select().from(students).where(eq(students.classId, classId));
+  return underRowSecurity(context, async (tx) => {
+    const department = sql`(select department_id from classes where id = ${classId})`;
+    await evaluate(tx, requireMinister({ department }));
+    return pageOfStudents(tx, eq(students.classId, classId), query);
   });
-  const { items, nextCursor } = pageByName(all, query, ({ id, name, archived }) => ({
-    group: Number(archived),
-    id,
-    name,
-  }));
-  return { students: items, nextCursor };
 }
 
-export function createStudent(
+export function findStudents(
   context: CallerContext,
-  { id = randomUUID(), firstWeek, ...details }: BodyOf<'createStudent'>,
-): Promise<Student> {
-  const { classId, name } = details;
+  department: string,
+  query: QueryOf<'findStudents'>,
+): Promise<ReplyOf<'findStudents'>> {
   return underRowSecurity(context, async (tx) => {
-    const departmentId = await lockClassAsMinister(tx, classId);
-    const thisWeek = await currentWeek(context, tx, departmentId);
-    refuseFuture(firstWeek, thisWeek);
-
-    const [created] = await tx
-      .insert(students)
-      .values({ ...details, id, departmentId, createdAt: timeOf(context) })
-      .onConflictDoNothing()
-      .returning();
-    if (!created) return sameAsSent(await readStudent(tx, id), { classId, name });
-
-    // A class with no records yet is being set up, perhaps from a notebook of earlier weeks.
-    const usualStart = (await classHasRecords(tx, classId)) ? thisWeek : EVERY_EARLIER_WEEK;
-    await place(tx, created, firstWeek ?? usualStart);
-    return created;
+    await evaluate(tx, requireMember({ department }));
+    const page = await pageOfStudents(tx, eq(students.departmentId, department), query);
+    const all = await tx.select().from(classes).where(eq(classes.departmentId, department));
+    const names = new Map(all.map(({ id, name }) => [id, name]));
+    return {
+      students: page.students.map((one) => ({ ...one, className: names.get(one.classId) ?? '' })),
+      nextCursor: page.nextCursor,
+      departmentHasRecords: await evaluate(tx, departmentHasRecords({ department })),
+    };
   });
+}
+
+function lockDepartmentOf(tx: Transaction, studentId: string): Promise<string> {
+  const department = toSql(departmentOfStudent({ student: studentId }));
+  return evaluate(tx, lockAsMinister({ department }));
 }
 
 export function updateStudent(
   context: CallerContext,
   id: string,
-  { firstWeek, ...changes }: BodyOf<'updateStudent'>,
+  { firstWeek, fromWeek, classId, archived, ...details }: BodyOf<'updateStudent'>,
 ): Promise<Student> {
   return underRowSecurity(context, async (tx) => {
-    const departmentId = await evaluate(
-      tx,
-      lockAsMinister({ department: sql`(select department_id from students where id = ${id})` }),
-    );
-    if (changes.classId && (await readClass(tx, changes.classId)).departmentId !== departmentId) {
-      throw new Refusal('no_access');
+    const departmentId = await lockDepartmentOf(tx, id);
+    await lockStudents(tx, [id]);
+    const before = await readStudent(tx, id);
+    if (hasChanges(details)) await tx.update(students).set(details).where(eq(students.id, id));
+    if (hasChanges({ classId, archived })) {
+      const target = classId ?? before.classId;
+      // Giving an archived student another class restores her into it.
+      const staysArchived = before.archived && target === before.classId;
+      await move(tx, departmentId, [before], {
+        classId: target,
+        archived: archived ?? staysArchived,
+        fromWeek,
+      });
     }
-    const thisWeek = await currentWeek(context, tx, departmentId);
-    refuseFuture(firstWeek, thisWeek);
+    if (firstWeek) await setFirstWeek(tx, id, await begunWeek(tx, departmentId, firstWeek));
+    return readStudent(tx, id);
+  });
+}
 
-    const before = firstOrRefuse(await readStudent(tx, id));
-    const after = hasChanges(changes)
-      ? firstOrRefuse(await tx.update(students).set(changes).where(eq(students.id, id)).returning())
-      : before;
-    if (after.classId !== before.classId || after.archived !== before.archived) {
-      await endPlacement(tx, id, thisWeek);
-      if (!after.archived) await place(tx, after, thisWeek);
-    }
-    if (firstWeek) await setFirstWeek(tx, id, firstWeek);
-    return after;
+export function moveStudents(
+  context: CallerContext,
+  { studentIds, classId, archived, fromWeek }: BodyOf<'moveStudents'>,
+): Promise<Student[]> {
+  const ids = [...new Set(studentIds)];
+  return underRowSecurity(context, async (tx) => {
+    const departmentId = await lockDepartmentOf(tx, firstOrRefuse(ids));
+    await lockStudents(tx, ids);
+    const chosen = await readStudents(tx, ids);
+    const own = chosen.filter((student) => student.departmentId === departmentId);
+    if (own.length < ids.length) throw new Refusal('no_access');
+    await move(tx, departmentId, chosen, { classId, archived: archived ?? false, fromWeek });
+    return readStudents(tx, ids);
+  });
+}
+
+export function eraseStudent(context: CallerContext, id: string): Promise<void> {
+  return underRowSecurity(context, async (tx) => {
+    await lockDepartmentOf(tx, id);
+    await tx.delete(students).where(eq(students.id, id));
   });
 }

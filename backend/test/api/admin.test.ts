@@ -159,6 +159,21 @@ onEachEngine((server) => {
       }
     });
 
+    test('changes one tick of its staff without undoing a join made meanwhile', async () => {
+      const { department, minister, teacher, classId } = await newClassroom(server);
+      const newcomer = await department.addTeacher(classId);
+      const staffChanges = [
+        { userId: teacher.id, duty: 'teacher', assigned: false },
+        { userId: teacher.id, duty: 'substitute', assigned: true },
+      ] as const;
+      expect(
+        await minister.ok('updateClass', {
+          params: { id: classId },
+          body: { staffChanges: [...staffChanges] },
+        }),
+      ).toMatchObject({ teacherUserIds: [newcomer.id], substituteUserIds: [teacher.id] });
+    });
+
     test('is listed by name, whatever its attendance', async () => {
       const { department, minister, studentId } = await newClassroom(server);
       await minister.write(studentId, { attendance: 'present' });
@@ -233,7 +248,8 @@ onEachEngine((server) => {
       await minister.outcome('createClass', { body: { ...newClass, id: other.classId } }),
       await minister.outcome('createStudent', { body: { ...newStudent, id: other.studentId } }),
       await minister.outcome('createStudent', { body: { ...newStudent, name: '다른 아이' } }),
-    ]).toEqual(['id_taken', 'id_taken', 'id_taken']);
+      await minister.outcome('createStudent', { body: { ...newStudent, guardianNote: '땅콩' } }),
+    ]).toEqual(Array(4).fill('id_taken'));
   });
 
   test('one more than a limit is refused', async () => {

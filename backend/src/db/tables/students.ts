@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   date,
@@ -30,10 +31,13 @@ export const students = pgTable(
     guardianNote: text('guardian_note').notNull().default(''),
     archived: boolean('archived').notNull().default(false),
     createdAt: instant('created_at').notNull(),
+    /** Orders students who were added in the same millisecond. */
+    position: bigint('position', { mode: 'number' }).generatedAlwaysAsIdentity(),
   },
   (table) => [
     unique('students_in_department').on(table.id, table.departmentId),
     index('students_by_class').on(table.classId),
+    index('students_by_department').on(table.departmentId),
     withinDepartment('students_class', [table.classId, table.departmentId], classes),
   ],
 ).enableRLS();
@@ -52,7 +56,11 @@ export const placements = pgTable(
     primaryKey({ name: 'placements_pkey', columns: [table.studentId, table.firstWeek] }),
     index('placements_by_class').on(table.classId),
     check('placements_in_order', sql`${table.firstWeek} <= ${table.lastWeek}`),
-    withinDepartment('placements_student', [table.studentId, table.departmentId], students),
+    withinDepartment(
+      'placements_student',
+      [table.studentId, table.departmentId],
+      students,
+    ).onDelete('cascade'),
     withinDepartment('placements_class', [table.classId, table.departmentId], classes),
   ],
 ).enableRLS();

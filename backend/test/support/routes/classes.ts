@@ -34,6 +34,28 @@ export function classCases(_server: Server, scene: Scene): RouteCases<typeof cla
         },
       }),
     },
+    createStudents: {
+      allowed: MINISTER,
+      request: () => ({
+        body: {
+          departmentId,
+          firstWeek: LAST_WEEK,
+          students: [
+            { classId, name: '새 친구' },
+            { className: '새싹반', name: '다른 친구' },
+          ],
+        },
+      }),
+    },
+    moveStudents: {
+      allowed: MINISTER,
+      request: () => ({ body: { studentIds: [studentId], classId, fromWeek: LAST_WEEK } }),
+    },
+    findStudents: {
+      allowed: MEMBERS,
+      request: () => ({ ...at(departmentId), query: { ...page, q: '하은' } }),
+    },
+    eraseStudent: { allowed: MINISTER, disturbs: true, request: () => at(studentId) },
     getStudent: { allowed: MEMBERS, request: () => at(studentId) },
     updateStudent: {
       allowed: MINISTER,

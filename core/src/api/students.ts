@@ -1,0 +1,142 @@
+import * as z from 'zod';
+import {
+  birthYearField,
+  guardianNoteField,
+  idField,
+  nameField,
+  searchField,
+  recordedWeekField,
+} from '../fields';
+import { LIMITS } from '../limits';
+import { emptyReply, idParams, nextCursor, ownId, pageQuery, type Endpoint } from './endpoint';
+import { named } from './joining';
+
+const student = named.extend({
+  departmentId: z.string(),
+  /** The class that she is in or about to move to, or the last one of an archived student. */
+  classId: z.string(),
+  /** Tells her from a namesake in the department, and is otherwise empty. See `shownName`. */
+  nameTag: z.string(),
+  birthYear: z.int().nullable(),
+  guardianNote: z.string(),
+  archived: z.boolean(),
+  createdAt: z.string(),
+  /** Null when she is in every earlier week, or in none at all. */
+  firstWeek: z.string().nullable(),
+  /** The first Sunday of her latest placement. Null as for `firstWeek`. */
+  classSince: z.string().nullable(),
+  /** Where she was on the Sunday before `classSince`. */
+  previousClassId: z.string().nullable(),
+  /** The earliest `fromWeek` that is accepted for her. Null when any is. */
+  earliestFromWeek: z.string().nullable(),
+  /** The first Sunday that an archived student missed. */
+  archivedFrom: z.string().nullable(),
+  markedThisWeek: z.boolean(),
+});
+export type Student = z.infer<typeof student>;
+
+const students = z.object({ students: z.array(student) });
+
+const details = z.object({
+  classId: idField,
+  name: nameField,
+  birthYear: birthYearField.nullable().optional(),
+  guardianNote: guardianNoteField.optional(),
+});
+
+const newStudent = details.extend({ firstWeek: recordedWeekField.optional() });
+
+const listedStudent = details
+  .extend({ ...ownId, classId: idField.optional(), className: nameField.optional() })
+  .refine(({ classId, className }) => !classId !== !className, 'must hold classId or className');
+
+function batchOf<Item extends z.ZodType>(item: Item): z.ZodArray<Item> {
+  const most = LIMITS.studentsPerBatch;
+  return z.array(item).min(1).max(most, `must hold at most ${most}`);
+}
+
+export const studentEndpoints = {
+  listStudents: {
+    method: 'GET',
+    path: '/classes/:id/students',
+    summary: "A class's students by name, archived ones last, for the ministers",
+    params: idParams,
+    query: pageQuery,
+    reply: students.extend({ nextCursor }),
+  },
+  findStudents: {
+    method: 'GET',
+    path: '/departments/:id/students',
+    summary: "A department's students whose names contain `q`, by name, archived ones last",
+    params: idParams,
+    query: pageQuery.extend({ q: searchField.optional() }),
+    reply: z.object({
+      students: z.array(student.extend({ className: z.string() })),
+      nextCursor,
+      /** Until it has one, new students appear in every earlier week. */
+      departmentHasRecords: z.boolean(),
+    }),
+  },
+  createStudent: {
+    method: 'POST',
+    path: '/students',
+    summary: 'Add a student to a class',
+    body: newStudent.extend(ownId),
+    reply: student,
+  },
+  createStudents: {
+    method: 'POST',
+    path: '/students/batch',
+    summary: 'Add students, all or none. A className that the department lacks is created.',
+    bodyBytes: LIMITS.studentBatchBytes,
+    body: z.object({
+      departmentId: idField,
+      firstWeek: recordedWeekField.optional(),
+      students: batchOf(listedStudent),
+    }),
+    reply: students,
+  },
+  moveStudents: {
+    method: 'POST',
+    path: '/students/move',
+    summary: 'Put students in a class, or archive them, from a Sunday on; all or none',
+    bodyBytes: LIMITS.studentBatchBytes,
+    body: z
+      .object({
+        studentIds: batchOf(idField),
+        classId: idField.optional(),
+        archived: z.literal(true).optional(),
+        fromWeek: recordedWeekField.optional(),
+      })
+      .refine(({ classId, archived }) => !classId !== !archived, 'must hold classId or archived'),
+    reply: students,
+  },
+  getStudent: {
+    method: 'GET',
+    path: '/students/:id',
+    summary: 'A student, for any member of the department',
+    params: idParams,
+    reply: student,
+  },
+  updateStudent: {
+    method: 'PATCH',
+    path: '/students/:id',
+    summary: 'Edit, move, archive or restore a student',
+    params: idParams,
+    body: newStudent
+      .extend({ archived: z.boolean(), fromWeek: recordedWeekField })
+      .partial()
+      .refine(
+        ({ fromWeek, classId, archived }) => !fromWeek || classId || archived !== undefined,
+        'fromWeek must come with classId or archived',
+      ),
+    reply: student,
+  },
+  eraseStudent: {
+    method: 'DELETE',
+    path: '/students/:id',
+    summary: 'Erase a student and everything written about her, for good',
+    params: idParams,
+    reply: emptyReply,
+  },
+} as const satisfies Record<string, Endpoint>;
