@@ -3,7 +3,7 @@ import { and, desc, eq, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Transaction } from '../db/database';
 import { requireMember } from '../db/functions/access';
-import { unreadBriefings } from '../db/tables';
+import { briefings, unreadBriefings } from '../db/tables';
 import { briefingDetails } from '../db/views/briefings';
 import { evaluate, underRowSecurity, type CallerContext } from './caller';
 import { cursorTime, pageOf, readCursor } from './paging';
@@ -47,23 +47,38 @@ function amongUnread(tx: Transaction, query: BoxQuery): SQL {
     )
     .orderBy(...boxOrder(columns))
     .limit(query.limit + 1);
-  return sql`${briefingDetails.id} = any (array${page})`;
+  return page.getSQL();
+}
+
+/** Takes a page from each department, since the index gives the box's order only within one. */
+function amongAll(tx: Transaction, query: BoxQuery): SQL {
+  const page = tx
+    .select({ id: briefings.id })
+    .from(briefings)
+    .where(
+      and(
+        eq(briefings.departmentId, sql`department`),
+        onPage(briefings, query),
+        query.status && eq(briefings.status, query.status),
+      ),
+    )
+    .orderBy(...boxOrder(briefings))
+    .limit(query.limit + 1);
+  return sql`select id from unnest(my_departments()) department, lateral ${page} page`;
 }
 
 export function listBriefings(
   context: CallerContext,
   query: BoxQuery,
 ): Promise<ReplyOf<'listBriefings'>> {
-  const { departmentId, status, only, limit } = query;
+  const { departmentId, only, limit } = query;
   return underRowSecurity(context, async (tx) => {
     if (departmentId) await evaluate(tx, requireMember({ department: departmentId }));
     const rows = await tx
       .select()
       .from(briefingDetails)
       .where(
-        only
-          ? amongUnread(tx, query)
-          : and(onPage(briefingDetails, query), status && eq(briefingDetails.status, status)),
+        sql`${briefingDetails.id} = any (array(${(only ? amongUnread : amongAll)(tx, query)}))`,
       )
       .orderBy(...boxOrder(briefingDetails))
       .limit(limit + 1);

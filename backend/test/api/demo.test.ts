@@ -61,6 +61,17 @@ onEachEngine((server) => {
     ]);
   });
 
+  test('its rosters show an older memo, and children who are away', async () => {
+    const { client, membership } = await signIn(DEMO.accounts.teacher);
+    const params = { id: String(membership.classId), weekKey: THIS_WEEK };
+    const { students } = await client.ok('getRoster', { params });
+    expect(students.filter(({ away }) => away)).toMatchObject([
+      { name: '문시우', guardianNote: expect.stringContaining('010-') },
+      { name: '한소율' },
+    ]);
+    expect(students.find(({ name }) => name === '오하준')?.earlierMemo?.weekKey).toBe('2026-12-13');
+  });
+
   test('its notifications are dated after the Sundays that they are about', async () => {
     const { client } = await signIn(DEMO.accounts.teacher);
     expect((await client.ok('listNotifications', { query: {} })).notifications).toMatchObject([
