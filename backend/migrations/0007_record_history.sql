@@ -53,7 +53,7 @@ create table staff_terms (
     references classes (id, department_id) on delete cascade
 );
 create index staff_terms_by_class on staff_terms (class_id);
-create index staff_terms_by_user on staff_terms (user_id, department_id);
+create index staff_terms_by_user on staff_terms (user_id);
 -- Nobody knows when these began, so every earlier week goes on naming them.
 insert into staff_terms select class_id, user_id, duty, department_id, '-infinity' from class_staff;
 

@@ -18,7 +18,7 @@ export const staffTerms = pgTable(
   },
   (table) => [
     index('staff_terms_by_class').on(table.classId),
-    index('staff_terms_by_user').on(table.userId, table.departmentId),
+    index('staff_terms_by_user').on(table.userId),
     withinDepartment('staff_terms_class', [table.classId, table.departmentId], classes).onDelete(
       'cascade',
     ),
