@@ -1,9 +1,17 @@
+import type { Topic } from '@ministry-records/core';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { departmentKey } from '@/services/cache/cache-keys';
+import { reread } from '@/services/change-poller';
 import { useAccount, useMembership } from './account';
 
-/** Rereads all that is on screen about the department: after a change, or on a pull. */
+/** For after a change: rereads only what it can have touched. */
+export function useReread(...topics: Topic[]): () => Promise<void> {
+  const { queries } = useAccount();
+  return () => reread(queries, topics);
+}
+
+/** For a pull: rereads all that is on screen about the department. */
 export function useDepartmentRefresh(): () => Promise<void> {
   const account = useAccount();
   const { departmentId } = useMembership();

@@ -1,18 +1,18 @@
-import type { RecordState } from '@ministry-records/core';
+import type { MemoVersion } from '@ministry-records/core';
+import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
-import { isSendable } from '@/services/records/drafts';
-import type { MemoBase, RecordView } from '@/services/records/record-book';
+import { departmentKey } from '@/services/cache/cache-keys';
+import { MemoField } from '@/services/records/memo-field';
+import type { MemoStatus } from '@/services/records/record-editor';
 import { idOf, type RecordPlace } from '@/services/records/record-write';
 import { useAccount } from './account';
-import { useRefusedWrites } from './outbox';
-import { toastDiskFailure, useRecords } from './records';
+import { useChange, type Change } from './changes';
+import { toastFailure } from './messages';
+import { toastDiskFailure, useRecords, useWatched } from './records';
 
-export type MemoStatus =
-  'diskFailed' | 'unsendable' | 'typing' | 'saving' | 'willSync' | 'refused' | 'saved';
-
-const QUEUED_STATUS = { writing: 'saving', written: 'willSync', failed: 'diskFailed' } as const;
+export type { MemoStatus };
 
 interface MemoEditor {
   text: string;
@@ -20,81 +20,66 @@ interface MemoEditor {
   onFocus: () => void;
   onChangeText: (text: string) => void;
   onBlur: () => void;
-}
-
-interface Editing {
-  text: string;
-  base: MemoBase;
-}
-
-function useMemoStatus(place: RecordPlace, view: RecordView): MemoStatus | undefined {
-  const { drafts } = useAccount();
-  const draftStatus = useSyncExternalStore(drafts.subscribe, (): MemoStatus | undefined => {
-    const draft = drafts.for(place);
-    if (!draft) return undefined;
-    if (draft.diskFailed) return 'diskFailed';
-    return isSendable(draft.write) ? 'typing' : 'unsendable';
-  });
-  const isRefused = useRefusedWrites().some(
-    ({ write }) =>
-      write.field === 'memo' &&
-      idOf(write) === idOf(place) &&
-      write.updatedAt > (view.memoUpdatedAt ?? ''),
-  );
-  if (draftStatus) return draftStatus;
-  if (view.memoDisk) return QUEUED_STATUS[view.memoDisk];
-  if (isRefused) return 'refused';
-  return view.memoUpdatedAt ? 'saved' : undefined;
+  putBack: (text: string) => void;
 }
 
 /** One student's memo for one week. Mount it afresh for another. */
-export function useMemoEditor(place: RecordPlace, answer: RecordState): MemoEditor {
-  const { records, drafts } = useAccount();
-  const view = useRecords(() => records.view(place, answer));
-  const draft = useSyncExternalStore(drafts.subscribe, () => drafts.for(place)?.write);
-  // While the field has the focus it shows only this, so no refetch can move text or break Hangul.
-  const [heldText, setHeldText] = useState<string | null>(null);
-  const editing = useRef<Editing | null>(null);
-  const text = heldText ?? draft?.value ?? view.memo;
-
-  const { studentId, weekKey } = place;
-  const queueDraft = useCallback(async () => {
-    if ((await drafts.queue({ studentId, weekKey })) === 'diskFailed') toastDiskFailure();
-  }, [drafts, studentId, weekKey]);
+export function useMemoEditor(place: RecordPlace): MemoEditor {
+  const { editor } = useAccount();
+  const [field] = useState(() => new MemoField(editor, place, toastDiskFailure));
+  useSyncExternalStore(field.subscribe, field.version);
+  const shown = useWatched(editor, () => ({ text: field.text, status: field.status }));
 
   // Blur does not fire on going back, on changing tab or student, or on Android's Back key.
-  useFocusEffect(useCallback(() => () => void queueDraft(), [queueDraft]));
+  useFocusEffect(useCallback(() => () => void field.queue(), [field]));
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', queueDraft);
+    const subscription = Keyboard.addListener('keyboardDidHide', field.queue);
     return () => subscription.remove();
-  }, [queueDraft]);
+  }, [field]);
 
-  const asShown = (): Editing => ({
-    text,
-    base: { memo: view.memo, seenMemoUpdatedAt: (draft ?? view).seenMemoUpdatedAt },
+  const { focus, type, blur, putBack } = field;
+  return { ...shown, onFocus: focus, onChangeText: type, onBlur: blur, putBack };
+}
+
+interface MemoVersions {
+  versions: MemoVersion[] | undefined;
+  error: unknown;
+  refetch: () => unknown;
+  remove: Change<string>;
+}
+
+export function useMemoVersions(place: RecordPlace, enabled = true): MemoVersions {
+  const { api, store } = useAccount();
+  const { departmentId, studentId, weekKey } = place;
+  // Only a new memo, or a change in those that it replaced, makes a version.
+  const savedAs = useRecords(() => {
+    const known = store.known.get(studentId, weekKey);
+    return known?.memoUpdatedAt && known.memoUpdatedAt + known.replacedMemos.map(({ id }) => id);
   });
+  const { data, error, refetch } = useQuery({
+    queryKey: departmentKey(departmentId, 'versions', weekKey, studentId, savedAs),
+    queryFn: async () =>
+      savedAs
+        ? (await api.call('listMemoVersions', { params: { recordId: idOf(place) } })).versions
+        : [],
+    enabled,
+    staleTime: 0,
+    gcTime: 0,
+    placeholderData: (before, query) => (query?.queryKey.includes(studentId) ? before : undefined),
+  });
+  const remove = useChange(
+    (id: string) => api.call('deleteMemoVersion', { params: { id } }).catch(toastFailure),
+    refetch,
+  );
+  return { versions: data, error, refetch, remove };
+}
 
-  function hold(next: Editing | null): void {
-    editing.current = next;
-    setHeldText(next && next.text);
-  }
-
-  return {
-    text,
-    status: useMemoStatus(place, view),
-    onFocus: () => hold(asShown()),
-    onChangeText: (typed) => {
-      const before = editing.current ?? asShown();
-      // With no draft, whatever the field showed has been queued already.
-      const base = drafts.for(place) ? before.base : { ...before.base, memo: before.text };
-      void records.type(place, answer, base, typed);
-      // A keyboard may commit its last syllable after the blur.
-      if (editing.current) hold({ text: typed, base });
-      else void queueDraft();
-    },
-    onBlur: () => {
-      void queueDraft();
-      hold(null);
-    },
-  };
+/** The memo most recently queued on this phone, unless someone else's has taken its place. */
+export function useLastMemo(): { place: RecordPlace; at: number; status: MemoStatus } | undefined {
+  const { editor } = useAccount();
+  return useWatched(editor, () => {
+    const last = editor.lastMemo;
+    const status = last && editor.memoStatus(last.place, last.text);
+    return last && status && { place: last.place, at: last.at, status };
+  });
 }

@@ -1,3 +1,4 @@
+import type { Topic } from '@ministry-records/core';
 import {
   useInfiniteQuery,
   type QueryKey,
@@ -18,7 +19,7 @@ type Page<Field extends string, Item> = Record<Field, Item[]> & { nextCursor: st
 export function usePages<Field extends string, Item>(
   field: Field,
   fetchPage: (cursor: string | undefined) => Promise<Page<NoInfer<Field>, Item>>,
-  options: { queryKey: QueryKey; refetchOnWindowFocus?: boolean },
+  options: { queryKey: QueryKey; refetchOnWindowFocus?: boolean; meta?: { topic: Topic } },
 ): Pages<Item> {
   const query = useInfiniteQuery({
     ...options,

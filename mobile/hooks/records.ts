@@ -1,105 +1,108 @@
 import {
-  addWeeks,
   tally,
   type Attendance,
-  type Roster,
-  type RosterStudent,
+  type Away,
   type Tally,
+  type WeekKey,
 } from '@ministry-records/core';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { replaceEqualDeep, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo, useSyncExternalStore } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { useRef, useSyncExternalStore } from 'react';
 import { ApiError } from '@/services/api/api-error';
-import { watchNothing } from '@/services/observable';
+import { watchNothing, type Observable } from '@/services/observable';
 import type { RecordBook, RecordView } from '@/services/records/record-book';
-import type { RecordPlace } from '@/services/records/record-write';
+import { placeOf, type RosterHeading } from '@/services/records/record-editor';
+import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
 import { useAccount } from './account';
 import { toastFailure } from './messages';
 
-export type RosterHeading = Pick<Roster, 'departmentId' | 'classId' | 'weekKey'>;
+export { placeOf, type RosterHeading };
 
-export function placeOf(roster: RosterHeading, student: RosterStudent): RecordPlace {
-  const { departmentId, classId, weekKey } = roster;
-  return { departmentId, classId, weekKey, studentId: student.id, studentName: student.name };
-}
-
-export function thisWeekOf(
-  records: RecordBook,
-  roster: RosterHeading,
-  student: RosterStudent,
-): RecordView {
-  return records.view({ studentId: student.id, weekKey: roster.weekKey }, student.record);
-}
-
-export function lastWeekOf(
-  records: RecordBook,
-  roster: RosterHeading,
-  student: RosterStudent,
-): RecordView {
-  const weekKey = addWeeks(roster.weekKey, -1);
-  return records.view({ studentId: student.id, weekKey }, student.lastWeek);
-}
-
-/** Renders again only when what `select` gives has changed, compared one level deep. */
-export function useRecords<Selected>(
-  select: (records: RecordBook) => Selected,
+/** Renders again only when what `select` gives has changed. What has not keeps its identity. */
+export function useWatched<Value>(
+  service: Observable,
+  select: () => Value,
   watching = true,
-): Selected {
+): Value {
+  const last = useRef<{ select: unknown; version: number; value: Value }>(undefined);
+  return useSyncExternalStore(watching ? service.subscribe : watchNothing, () => {
+    const version = service.version();
+    // React asks several times in one render.
+    if (last.current?.select !== select || last.current.version !== version) {
+      last.current = { select, version, value: replaceEqualDeep(last.current?.value, select()) };
+    }
+    return last.current.value;
+  });
+}
+
+export function useRecords<Value>(select: (records: RecordBook) => Value, watching = true): Value {
   const { records } = useAccount();
-  const selectStably = useShallow(select);
-  return useSyncExternalStore(watching ? records.subscribe : watchNothing, () =>
-    selectStably(records),
-  );
+  return useWatched(records, () => select(records), watching);
 }
 
-/** React asks for a snapshot several times in one render. */
-function oncePerChange<Selected>(select: (records: RecordBook) => Selected): typeof select {
-  let last: { version: number; selected: Selected } | undefined;
-  return (records) => {
-    const version = records.version();
-    if (last?.version !== version) last = { version, selected: select(records) };
-    return last.selected;
-  };
-}
+export const useRecord = (studentId: string, weekKey: WeekKey): RecordView =>
+  useRecords((records) => records.view(studentId, weekKey));
 
-/** Each student's attendance, in roster order. A screen hidden behind another does no counting. */
-export function useMarks(roster: Roster | undefined): Attendance[] {
-  const select = useMemo(
-    () =>
-      oncePerChange(
-        (records) =>
-          roster?.students.map((student) => thisWeekOf(records, roster, student).attendance) ?? [],
-      ),
-    [roster],
-  );
+/** The latest memo from before that week. */
+export const useCarriedMemo = (studentId: string, weekKey: WeekKey): RecordView | undefined =>
+  useRecords((records) => records.carriedMemo(studentId, weekKey));
+
+/** Judged on the weeks before that one. */
+export const useAway = (studentId: string, weekKey: WeekKey): Away | null =>
+  useRecords((records) => records.away(studentId, weekKey));
+
+// A screen hidden behind another does no counting.
+
+export function useAwayStudents(
+  rosters: ShownRoster[] = [],
+  beforeWeek: WeekKey,
+): (Away & { roster: ShownRoster; student: ListedStudent })[] {
+  const select = (records: RecordBook): ReturnType<typeof useAwayStudents> =>
+    rosters.flatMap((roster) =>
+      roster.students.flatMap((student) => {
+        const away = records.away(student.id, beforeWeek);
+        return away ? [{ ...away, roster, student }] : [];
+      }),
+    );
   return useRecords(select, useIsFocused());
 }
 
-export function useTally(roster: Roster | undefined): Tally | undefined {
-  const marks = useMarks(roster);
-  return roster && tally(marks);
-}
+/** Each student's attendance, in roster order. */
+export const useMarks = (roster: ShownRoster | undefined): Attendance[] =>
+  useRecords((records) => (roster ? records.marks(roster) : []), useIsFocused());
+
+export const useTallies = (rosters: ShownRoster[] = []): Tally[] =>
+  useRecords((records) => rosters.map((roster) => tally(records.marks(roster))), useIsFocused());
+
+export const useTally = (roster: ShownRoster | undefined): Tally | undefined =>
+  useTallies(roster && [roster])[0];
 
 export function toastDiskFailure(): void {
   toastFailure(new ApiError('storage_failed'));
 }
 
-export async function markStudent(
-  records: RecordBook,
-  roster: RosterHeading,
-  student: RosterStudent,
-  attendance: Attendance,
-): Promise<void> {
-  if (!(await records.mark(placeOf(roster, student), student.record, attendance)))
-    toastDiskFailure();
+const tellIfFailed = (stored: Promise<boolean>): void =>
+  void stored.then((isStored) => isStored || toastDiskFailure());
+
+export function useMark(roster: RosterHeading, student: ListedStudent): (mark: Attendance) => void {
+  const { editor } = useAccount();
+  return (attendance) => tellIfFailed(editor.mark(placeOf(roster, student), attendance));
+}
+
+export function useMarkRest(roster: ShownRoster): {
+  markRest: () => void;
+  undo: () => void;
+  markedCount: number;
+} {
+  const { editor } = useAccount();
+  return {
+    markRest: () => tellIfFailed(editor.markRest(roster)),
+    undo: () => tellIfFailed(editor.undoMarkRest(roster)),
+    markedCount: useRecords(() => editor.ownBulkMarks(roster).length),
+  };
 }
 
 export function useDismissReplacedMemo(): UseMutationResult<void, unknown, string> {
-  const { api, records } = useAccount();
-  return useMutation({
-    mutationFn: async (id: string) =>
-      records.confirm(await api.call('dismissReplacedMemo', { params: { id } })),
-    onError: toastFailure,
-  });
+  const { sync } = useAccount();
+  return useMutation({ mutationFn: (id) => sync.dismissReplacedMemo(id), onError: toastFailure });
 }

@@ -1,17 +1,14 @@
-import { addWeeks, type ClassSummary, type Roster, type WeekKey } from '@ministry-records/core';
-import {
-  queryOptions,
-  useQuery,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { addWeeks, type ClassSummary, type WeekKey } from '@ministry-records/core';
+import { useQuery, type FetchQueryOptions } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo } from 'react';
 import { isOpenTo, type Account } from '@/services/account';
 import { ApiError, isRefusal } from '@/services/api/api-error';
-import { departmentKey, offlineKeys } from '@/services/cache/cache-keys';
-import { deriveOverview, deriveRoster, type ShownRoster } from '@/services/cache/cached-weeks';
+import { recordKeys } from '@/services/cache/cache-keys';
+import { rosterInWeek, type ShownRoster } from '@/services/records/rosters';
 import { chooseDepartment } from '@/stores/preferences';
 import { useAccount, useMembership } from './account';
+import { useTallies, useWatched } from './records';
 import { useCurrentWeek } from './week';
 
 export interface WeekAnswer<Data> {
@@ -30,68 +27,65 @@ export function requireDepartment<Answer extends { departmentId: string }>(
   throw new ApiError('no_access');
 }
 
-const overviewQuery = (
-  { api }: Account,
+// These queries hold no data: they decide when to ask, and the answers go to the record store.
+
+const rostersQuery = (
+  { sync }: Account,
   id: string,
   weekKey: WeekKey,
-): UseQueryOptions<ClassSummary[]> =>
-  queryOptions({
-    queryKey: offlineKeys.overview(id, weekKey),
-    queryFn: async () => (await api.call('getOverview', { params: { id, weekKey } })).classes,
-  });
+): FetchQueryOptions<null> => ({
+  queryKey: recordKeys.rosters(id, weekKey),
+  queryFn: () => sync.readRosters(id, weekKey).then(() => null),
+  staleTime: Infinity,
+  meta: { topic: 'rosters' },
+});
 
-/** What was fetched, else what can be derived, but nothing once the server has said no. */
-function useWeekAnswer<Data>(
-  { data, error, refetch }: UseQueryResult<Data>,
-  derive: () => Data | undefined,
-): WeekAnswer<Data> {
-  const isRefused = isRefusal(error);
-  const shown = useMemo(
-    () => (isRefused ? undefined : (data ?? derive())),
-    [isRefused, data, derive],
-  );
-  return { data: shown, error, refetch };
-}
-
-export function useRoster(
-  classId: string | undefined,
-  weekKey: WeekKey,
-  source: 'server' | 'cacheOnly' = 'server',
-): WeekAnswer<ShownRoster> {
-  const { api, queries } = useAccount();
+export function useRoster(classId: string | undefined, weekKey: WeekKey): WeekAnswer<ShownRoster> {
+  const { store, sync } = useAccount();
   const { departmentId } = useMembership();
   const id = classId ?? '';
-  const query = useQuery<Roster>({
-    queryKey: offlineKeys.roster(departmentId, weekKey, id),
+  const { error, refetch } = useQuery({
+    queryKey: recordKeys.roster(departmentId, weekKey, id),
     queryFn: async () =>
-      requireDepartment(departmentId, await api.call('getRoster', { params: { id, weekKey } })),
-    enabled: classId !== undefined && source === 'server',
+      requireDepartment(departmentId, await sync.readRoster(id, weekKey)).classId,
+    enabled: classId !== undefined,
+    meta: { topic: 'rosters' },
   });
-  const derive = useCallback(
-    () => deriveRoster(queries, departmentId, weekKey, id),
-    [queries, departmentId, weekKey, id],
+  const found = useWatched(store, () => store.rosters.find(id, weekKey));
+  const roster = useMemo(() => found && rosterInWeek(found, weekKey), [found, weekKey]);
+  const isShown = !isRefusal(error) && roster?.departmentId === departmentId;
+  return { data: isShown ? roster : undefined, error, refetch };
+}
+
+/** Every class of the department. A screen hidden behind another asks again when it is next shown. */
+export function useRosters(weekKey: WeekKey, wanted = true): WeekAnswer<ShownRoster[]> {
+  const account = useAccount();
+  const { store } = account;
+  const { departmentId } = useMembership();
+  const options = rostersQuery(account, departmentId, weekKey);
+  const { error, refetch } = useQuery({ ...options, enabled: useIsFocused() && wanted });
+  const found = useWatched(store, () =>
+    store.classLists
+      .find(departmentId, weekKey)
+      ?.classIds.flatMap((id) => store.rosters.find(id, weekKey) ?? []),
   );
-  return useWeekAnswer<ShownRoster>(query, derive);
+  const rosters = useMemo(() => found?.map((one) => rosterInWeek(one, weekKey)), [found, weekKey]);
+  return { data: isRefusal(error) ? undefined : rosters, error, refetch };
 }
 
 export function useOverview(weekKey: WeekKey): WeekAnswer<ClassSummary[]> {
-  const account = useAccount();
-  const { departmentId } = useMembership();
-  const derive = useCallback(
-    () => deriveOverview(account.queries, departmentId, weekKey),
-    [account, departmentId, weekKey],
+  const answer = useRosters(weekKey);
+  const tallies = useTallies(answer.data);
+  const data = answer.data?.map(
+    (roster, index) =>
+      ({
+        ...roster,
+        id: roster.classId,
+        name: roster.className,
+        ...tallies[index],
+      }) as ClassSummary,
   );
-  return useWeekAnswer(useQuery(overviewQuery(account, departmentId, weekKey)), derive);
-}
-
-async function fetchWholeWeek(account: Account, id: string, weekKey: WeekKey): Promise<void> {
-  const [{ rosters }] = await Promise.all([
-    account.api.call('listRosters', { params: { id, weekKey } }),
-    account.queries.prefetchQuery(overviewQuery(account, id, weekKey)),
-  ]);
-  for (const roster of rosters) {
-    account.queries.setQueryData(offlineKeys.roster(id, weekKey, roster.classId), roster);
-  }
+  return { ...answer, data };
 }
 
 /** Keeps this week and last, for the whole department, ready for a basement. */
@@ -99,15 +93,14 @@ export function useRostersKeptOnPhone(): void {
   const account = useAccount();
   const membership = useMembership();
   const thisWeek = useCurrentWeek();
-  const { departmentId } = membership;
-  useQuery({
-    queryKey: departmentKey(departmentId, 'recentWeeks', thisWeek),
-    queryFn: () =>
-      Promise.all(
-        [thisWeek, addWeeks(thisWeek, -1)].map((week) =>
-          fetchWholeWeek(account, departmentId, week),
-        ),
-      ),
-    enabled: isOpenTo(membership),
-  });
+  const id = isOpenTo(membership) && membership.departmentId;
+  useEffect(() => {
+    const readIfStale = (): void => {
+      for (const week of [thisWeek, addWeeks(thisWeek, -1)]) {
+        if (id) void account.queries.prefetchQuery(rostersQuery(account, id, week));
+      }
+    };
+    readIfStale();
+    return account.changes.subscribe(readIfStale);
+  }, [account, id, thisWeek]);
 }

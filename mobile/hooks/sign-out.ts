@@ -7,9 +7,9 @@ import { toastFailure } from './messages';
 /** Asks first what to do with unsent writes, if there are any. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
-  const { outbox, drafts, messages } = useAccount();
+  const { work } = useAccount();
   return async () => {
-    const count = outbox.size + drafts.size + messages.size;
+    const count = work.count();
     if (count === 0) return session.signOut('keep').catch(toastFailure);
     const answer = await ask({
       title: t('common.signOut.unsent', { count }),

@@ -1,25 +1,17 @@
-import {
-  BLANK_RECORD,
-  type RecordState,
-  type ReplyOf,
-  type RosterStudent,
-  type Student,
-  type TimelineEntry,
-  type WeekKey,
-} from '@ministry-records/core';
+import type { Student, WeekKey } from '@ministry-records/core';
 import {
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { isRefusal } from '@/services/api/api-error';
-import { departmentKey, offlineKeys } from '@/services/cache/cache-keys';
-import { cachedRecords, type ShownRoster } from '@/services/cache/cached-weeks';
+import { departmentKey, recordKeys } from '@/services/cache/cache-keys';
+import type { RecordView } from '@/services/records/record-book';
+import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
 import { useAccount, useMembership } from './account';
-import { requireDepartment, useRoster, type WeekAnswer } from './rosters';
+import { useRecords } from './records';
+import { requireDepartment, useRoster, useRosters, type WeekAnswer } from './rosters';
 
 export function useStudent(id: string, enabled = true): UseQueryResult<Student> {
   const { api } = useAccount();
@@ -29,85 +21,67 @@ export function useStudent(id: string, enabled = true): UseQueryResult<Student> 
     queryFn: async () =>
       requireDepartment(departmentId, await api.call('getStudent', { params: { id } })),
     enabled,
+    meta: { topic: 'rosters' },
   });
 }
 
 export interface StudentInWeek {
-  student: Pick<Student, 'id' | 'name' | 'birthYear'>;
+  student: Omit<ListedStudent, 'guardianNote'>;
   roster: ShownRoster;
   /** Missing when the student was in no class, or another, that week. */
-  rosterStudent: RosterStudent | undefined;
+  rosterStudent: ListedStudent | undefined;
 }
 
-/** From the roster that opened the screen. Only a bare link has to ask the server for the class. */
+/** From the roster that opened the screen, else her present class's, else whichever had her then. */
 export function useStudentInWeek(
   id: string,
   weekKey: WeekKey,
   linkedClassId: string | undefined,
 ): WeekAnswer<StudentInWeek> {
+  const isHer = (student: ListedStudent): boolean => student.id === id;
+  const lacksHer = ({ data }: WeekAnswer<ShownRoster>): boolean =>
+    !!data && !data.students.some(isHer);
   const linked = useRoster(linkedClassId, weekKey);
-  const isMissing = linked.data?.students.every((student) => student.id !== id) ?? false;
-  const profile = useStudent(id, linkedClassId === undefined || isMissing);
-  const own = useRoster(
-    linkedClassId === undefined || isMissing ? profile.data?.classId : undefined,
-    weekKey,
+  const isElsewhere = linkedClassId === undefined || lacksHer(linked);
+  const profile = useStudent(id, isElsewhere);
+  const own = useRoster(isElsewhere ? profile.data?.classId : undefined, weekKey);
+  const all = useRosters(weekKey, lacksHer(own));
+  const holding = [linked.data, ...(all.data ?? []), own.data].find((one) =>
+    one?.students.some(isHer),
   );
-  const roster = own.data ?? linked.data;
-  const rosterStudent = roster?.students.find((student) => student.id === id);
+  const roster = holding ?? (all.data || all.error ? own.data : undefined);
+  const rosterStudent = holding?.students.find(isHer);
   const student = rosterStudent ?? profile.data;
   const failed = [linked, profile, own].find(({ error }) => error);
+  const isShown = roster && student && !isRefusal(profile.error) && !isRefusal(linked.error);
   return {
-    data:
-      roster && student && !isRefusal(profile.error)
-        ? { student, roster, rosterStudent }
-        : undefined,
+    data: isShown ? { student, roster, rosterStudent } : undefined,
     error: failed?.error,
     refetch: () => failed?.refetch(),
   };
 }
 
 interface Timeline {
-  query: UseInfiniteQueryResult<InfiniteData<ReplyOf<'getTimeline'>>>;
-  entries: TimelineEntry[] | undefined;
+  query: UseInfiniteQueryResult;
+  entries: RecordView[] | undefined;
 }
 
-/** The server's pages, with what this phone knows better laid over them. */
 export function useTimeline(studentId: string): Timeline {
-  const { api, queries, records, outbox } = useAccount();
+  const { sync } = useAccount();
   const { departmentId } = useMembership();
-  useSyncExternalStore(records.subscribe, records.version);
   const query = useInfiniteQuery({
-    queryKey: offlineKeys.timeline(departmentId, studentId),
-    queryFn: ({ pageParam }) =>
-      api.call('getTimeline', {
-        params: { id: studentId },
-        query: { before: pageParam || undefined },
-      }),
+    queryKey: recordKeys.timeline(departmentId, studentId),
+    queryFn: async ({ pageParam }) =>
+      (await sync.readTimeline(departmentId, studentId, pageParam)).nextBefore ?? '',
     initialPageParam: '',
-    getNextPageParam: (page) => page.nextBefore,
+    getNextPageParam: (nextBefore) => nextBefore || null,
+    meta: { topic: 'records' },
   });
-  const pages = query.data?.pages;
-
-  const answers = new Map<WeekKey, RecordState>();
-  for (const { write } of outbox.sendable()) {
-    if (write.studentId === studentId) answers.set(write.weekKey, BLANK_RECORD);
-  }
-  const fetched = pages?.flatMap((page) => page.entries) ?? [];
-  for (const answer of [...fetched, ...cachedRecords(queries, departmentId, studentId)]) {
-    if (answer.revision > (answers.get(answer.weekKey)?.revision ?? 0))
-      answers.set(answer.weekKey, answer);
-  }
-
   // A week below the last page would hide the gap above it, unless that page cannot be had.
-  const oldestShown = query.error ? '' : (pages?.at(-1)?.nextBefore ?? '');
-  const entries = [...answers]
-    .map(([weekKey, answer]) => ({
-      ...records.view({ studentId, weekKey }, answer),
-      weekKey,
-    }))
-    .filter(({ attendance, memo }) => attendance !== 'unrecorded' || memo !== '')
-    .filter(({ weekKey }) => weekKey >= oldestShown)
-    .sort((a, b) => (a.weekKey < b.weekKey ? 1 : -1));
-  const isUnknown = isRefusal(query.error) || (!pages && entries.length === 0);
+  const oldestShown = query.error ? '' : (query.data?.pages.at(-1) ?? '');
+  const entries = useRecords((records) =>
+    records.timeline(studentId).filter(({ weekKey }) => weekKey >= oldestShown),
+  );
+  const isUnknown = isRefusal(query.error) || (!query.data && entries.length === 0);
   return { query, entries: isUnknown ? undefined : entries };
 }

@@ -1,32 +1,37 @@
-import type { Me, Membership, WeekRecord } from '@ministry-records/core';
+import {
+  TOPICS,
+  type Changes,
+  type Me,
+  type Membership,
+  type TimelineEntry,
+} from '@ministry-records/core';
 import { QueryClient, QueryObserver, type QueryKey } from '@tanstack/react-query';
-import { failureCode } from './api/api-error';
-import { SignedInApi, type TokenVault } from './api/signed-in-api';
-import type { Transport } from './api/transport';
-import { departmentOfKey, ME_KEY, offlineKeys } from './cache/cache-keys';
-import { keepPriority } from './cache/keep-priority';
-import { indexConfirmed } from './cache/confirmed-index';
+import { SignedInApi } from './api/signed-in-api';
+import { LOST_MEMOS_KEY, ME_KEY, parseKey, TOLD_MEMOS_KEY } from './cache/cache-keys';
 import { DiskCache, wipeCaches } from './cache/disk-cache';
-import type { MessageDrafts } from './message-drafts';
-import { Courier, type Schedule } from './records/courier';
-import type { Drafts } from './records/drafts';
-import type { Outbox } from './records/outbox';
+import { upgradeCache } from './cache/first-release';
+import { keepPriority } from './cache/keep-priority';
+import { ChangePoller, reread } from './change-poller';
+import type { Device } from './device';
+import { Courier } from './records/courier';
+import type { Source } from './records/known-records';
 import { RecordBook } from './records/record-book';
-import { toRequest, type RecordWrite } from './records/record-write';
-import type { UnsentWork } from './records/unsent-work';
-import { succeeds, type Storage } from './storage';
+import { placeOf, RecordEditor } from './records/record-editor';
+import { RecordStore } from './records/record-store';
+import { RecordSync } from './records/record-sync';
+import { inDepartment, type UnsentWork } from './records/unsent-work';
+import { succeeds } from './storage';
 
-/** What the phone lends an account. Tests hand in one that fails in every way. */
-export interface Device {
-  storage: Storage;
-  vault: TokenVault;
-  transport: Transport;
-  now: () => number;
-  schedule: Schedule;
-  newId: () => string;
-}
-
-const FRESH_FOR_MS = 15_000;
+const QUERY_DEFAULTS = {
+  queries: {
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    retry: false,
+    staleTime: 15_000,
+    gcTime: Infinity,
+  },
+  mutations: { networkMode: 'always' },
+} as const;
 
 export const isOpenTo = (membership: Membership): boolean =>
   membership.status === 'active' && !membership.departmentArchived;
@@ -34,141 +39,200 @@ export const isOpenTo = (membership: Membership): boolean =>
 /** All that belongs to one signed-in user. The next user gets a new one and shares none of it. */
 export class Account {
   readonly api: SignedInApi;
-  readonly outbox: Outbox;
-  readonly drafts: Drafts;
-  readonly messages: MessageDrafts;
-  readonly courier: Courier;
-  readonly records: RecordBook;
+  readonly outbox: UnsentWork['outbox'];
+  readonly drafts: UnsentWork['drafts'];
+  readonly messages: UnsentWork['messages'];
+  readonly queries = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
   readonly me: QueryObserver<Me>;
-  readonly queries = new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        refetchOnReconnect: true,
-        retry: false,
-        staleTime: FRESH_FOR_MS,
-        gcTime: Infinity,
-      },
-      mutations: { networkMode: 'always' },
-    },
-  });
-  private readonly diskCache: DiskCache;
-  private stopMakingRoom: (() => void) | undefined;
-  private openDepartmentIds: string[] | undefined;
+  readonly cache: DiskCache;
+  readonly store: RecordStore;
+  readonly records: RecordBook;
+  readonly editor: RecordEditor;
+  readonly sync: RecordSync;
+  readonly courier: Courier;
+  readonly changes: ChangePoller;
+  private readonly stops: (() => void)[] = [];
+  private memberships: Membership[] | undefined;
 
   constructor(
     accessToken: string,
     private readonly device: Device,
-    { outbox, drafts, messages }: UnsentWork,
+    readonly work: UnsentWork,
     onRefreshRefused: () => void,
   ) {
-    const { storage, now } = device;
-    this.api = new SignedInApi(accessToken, {
+    const { queries } = this;
+    const { outbox, confirmed } = work;
+    ({ outbox: this.outbox, drafts: this.drafts, messages: this.messages } = work);
+    const onForbidden = (): void => void this.rereadMe();
+    const api = (this.api = new SignedInApi(accessToken, {
       ...device,
       onRefreshRefused,
-      onForbidden: () => void this.rereadMe(),
-    });
-    const { userId } = this.api;
-    this.me = new QueryObserver<Me>(this.queries, {
+      onForbidden,
+    }));
+    const { userId } = api;
+    this.me = new QueryObserver<Me>(queries, {
       queryKey: ME_KEY,
-      queryFn: () => this.api.call('getMe', {}),
+      queryFn: () => api.call('getMe', {}),
       staleTime: 0,
+      meta: { topic: 'members' },
     });
-    this.diskCache = new DiskCache(
-      storage,
-      userId,
-      this.queries,
-      () => keepPriority(this.openMemberships() ?? [], now()),
-      () => outbox.bytes,
-    );
-    this.outbox = outbox;
-    this.drafts = drafts;
-    this.messages = messages;
-    this.courier = new Courier({
-      outbox: this.outbox,
-      send: (write) => this.send(write),
-      onConfirmed: (record) => this.records.confirm(record),
-      schedule: device.schedule,
+    const cache = (this.cache = new DiskCache(
+      device.storage,
+      `cache:${userId}:`,
+      (key) => keepPriority(key, this.memberships ?? [], device.now()),
+      () => outbox.bytes + confirmed.bytes,
+    ));
+    const store = (this.store = new RecordStore(cache, (...heard) => this.inspect(...heard)));
+    const records = (this.records = new RecordBook(store, outbox, () => ({
+      id: userId,
+      displayName: this.me.getCurrentResult().data?.displayName ?? '',
+    })));
+    this.editor = new RecordEditor({ ...device, userId, records, known: store.known, work });
+    this.sync = new RecordSync({
+      ...{ api, store, cache, work, now: device.now, isOpen: this.isOpen },
+      checkMemberships: () => this.me.refetch({ throwOnError: true }),
+      onErased: (studentIds) => this.forgetStudents(studentIds),
     });
-    this.records = new RecordBook({
-      outbox: this.outbox,
-      drafts: this.drafts,
-      now,
-      confirmed: {
-        get: indexConfirmed(this.queries),
-        put: (record) => this.keepConfirmed(record),
-      },
+    this.courier = new Courier(outbox, this.sync.deliver, device.schedule);
+    this.changes = new ChangePoller({
+      ...{ ...device, queries },
+      read: (cursor) => this.sync.readChanges(cursor),
+      onAnswer: (changes) => this.follow(changes),
     });
   }
 
-  /** Reads the cache from the phone's disk. It needs no network. */
+  /** Reads the cache from the phone's disk. It waits for no network. */
   async open(): Promise<void> {
+    const { cache, queries } = this;
     await succeeds(wipeCaches(this.device.storage, this.api.userId));
-    await this.diskCache.open();
-    this.stopMakingRoom = this.outbox.subscribe(this.diskCache.makeRoom);
-    this.me.subscribe(() => this.followMemberships());
+    const values = upgradeCache(await cache.open(), cache);
+    for (const { queryKey, data } of values) {
+      if (!parseKey(queryKey).departmentId) queries.setQueryData(queryKey, data, { updatedAt: 1 });
+    }
+    this.store.load(values);
+    void this.changes.poll();
+    this.stops.push(
+      this.outbox.subscribe(cache.makeRoom),
+      this.store.subscribe(() => this.describeOldDrafts()),
+      this.me.subscribe(() => this.followMemberships()),
+      queries.getQueryCache().subscribe((event) => {
+        if (event.type !== 'updated' || event.action.type !== 'success') return;
+        const key = [ME_KEY, TOLD_MEMOS_KEY].find(([name]) => name === event.query.queryKey[0]);
+        if (key) cache.keep(key, () => queries.getQueryData(key));
+      }),
+    );
     this.followMemberships();
+    this.describeOldDrafts();
   }
 
   async rereadMe(): Promise<void> {
     await this.me.refetch();
   }
 
+  /** For when the app comes to the front, or finds the server again. */
+  catchUp(): void {
+    this.courier.hurry();
+    void this.changes.poll();
+  }
+
+  /** For when the app leaves the front, after which its timers may not run. */
+  sendNow(): void {
+    void this.drafts.queueAll();
+    this.courier.hurry();
+  }
+
+  /** Follows what another tab has done to the disk. */
+  hear(key: string, text: string | null): void {
+    const value = this.cache.hear(key, text);
+    if (value && this.isOpen(parseKey(value.queryKey).departmentId)) this.store.load([value]);
+  }
+
+  /** For when she has left it herself. Being removed keeps her unsent work. */
+  async forgetDepartment(departmentId: string): Promise<void> {
+    await this.queries.cancelQueries({ queryKey: ME_KEY });
+    this.queries.setQueryData<Me>(
+      ME_KEY,
+      (me) =>
+        me && { ...me, memberships: me.memberships.filter((m) => m.departmentId !== departmentId) },
+    );
+    this.followMemberships();
+    await Promise.all([
+      succeeds(this.work.discard(inDepartment(departmentId))),
+      this.cache.settled,
+    ]);
+  }
+
+  async forgetStudents(studentIds: string[]): Promise<void> {
+    if (studentIds.length === 0) return;
+    const ids = new Set(studentIds);
+    const isErased = (key: QueryKey): boolean => key.some((part) => ids.has(String(part)));
+    this.store.forgetStudents(ids);
+    void this.queries.resetQueries({ predicate: ({ queryKey }) => isErased(queryKey) });
+    void this.queries.invalidateQueries({ queryKey: LOST_MEMOS_KEY });
+    const discarded = succeeds(this.work.discard(({ studentId }) => ids.has(studentId)));
+    await Promise.all([discarded, this.cache.forget(isErased)]);
+  }
+
   /** Wipes the cache. Unsent writes stay, unseen, for this user's next sign-in. */
   async close(): Promise<void> {
     this.api.end();
-    this.courier.stop();
+    for (const part of [this.courier, this.changes]) part.stop();
+    for (const stop of this.stops) stop();
     this.me.destroy();
-    this.stopMakingRoom?.();
+    this.memberships = [];
     this.outbox.setDepartments([]);
-    await Promise.all([
-      this.diskCache.close(),
-      this.outbox.storeWhatFailed(),
-      this.drafts.queueAll(),
-    ]);
+    const wiped = this.cache.forget(() => true);
+    await Promise.all([wiped, this.outbox.storeWhatFailed(), this.drafts.queueAll()]);
     this.queries.clear();
-    await succeeds(wipeCaches(this.device.storage));
   }
 
-  private async send(write: RecordWrite): Promise<WeekRecord> {
-    try {
-      return await this.api.call('putRecord', toRequest(write));
-    } catch (error) {
-      // Only the memberships tell a write to hold for a lost department from one refused for good.
-      if (failureCode(error) === 'no_access') {
-        await this.me.refetch({ cancelRefetch: false, throwOnError: true });
-      }
-      throw error;
+  private readonly isOpen = (departmentId: string): boolean =>
+    this.memberships?.some((held) => held.departmentId === departmentId) ?? false;
+
+  private follow({ erasedStudentIds }: Changes): void {
+    if (this.memberships) this.work.confirmed.expire(this.device.now(), this.isOpen);
+    void this.forgetStudents(erasedStudentIds);
+    this.courier.hurry();
+  }
+
+  private inspect(studentId: string, record: TimelineEntry, source: Source): void {
+    const { known } = this.store;
+    if (!known.isFresh(studentId, record.weekKey, source)) return;
+    if (this.work.confirmed.compareRecord(studentId, record)) void reread(this.queries, TOPICS);
+    const lostTexts = ({ replacedMemos = [] }: Partial<TimelineEntry> = {}): string =>
+      replacedMemos.flatMap(({ id, authorId }) => (authorId === this.api.userId ? id : [])).join();
+    if (lostTexts(record) !== lostTexts(known.get(studentId, record.weekKey))) {
+      void this.queries.invalidateQueries({ queryKey: LOST_MEMOS_KEY });
     }
   }
 
-  private async keepConfirmed(record: WeekRecord): Promise<void> {
-    const { departmentId, weekKey, studentId } = record;
-    if (!this.openDepartmentIds?.includes(departmentId)) return;
-    this.queries.setQueryData(offlineKeys.confirmed(departmentId, weekKey, studentId), record);
-    await this.diskCache.settled();
-  }
-
-  private openMemberships(): Membership[] | undefined {
-    return this.queries.getQueryData<Me>(ME_KEY)?.memberships.filter(isOpenTo);
+  /** Release 0.1 kept a briefing's draft under the student's id alone. */
+  private describeOldDrafts(): void {
+    for (const [id] of this.messages.all(({ departmentId }) => !departmentId)) {
+      for (const roster of this.store.rosters.all()) {
+        const student = roster.students.find((listed) => listed.id === id);
+        if (!student || this.messages.for(id).about) continue;
+        const { departmentId, studentId, studentName } = placeOf(roster, student);
+        void this.messages.update(id, {
+          about: { kind: 'briefing', departmentId, studentId, studentName },
+        });
+      }
+    }
   }
 
   private followMemberships(): void {
-    const open = this.openMemberships()?.map(({ departmentId }) => departmentId);
+    const open = this.queries.getQueryData<Me>(ME_KEY)?.memberships.filter(isOpenTo);
     if (!open) return;
-    const before = this.openDepartmentIds;
-    this.openDepartmentIds = open;
-    this.outbox.setDepartments(open);
-
-    const isLost = (key: QueryKey): boolean => {
-      const departmentId = departmentOfKey(key);
-      return departmentId !== undefined && !open.includes(departmentId);
-    };
-    this.diskCache.forget(isLost);
+    const before = this.memberships;
+    this.memberships = open;
+    const isLost = (departmentId: string): boolean => !!departmentId && !this.isOpen(departmentId);
+    const isLostKey = (key: QueryKey): boolean => isLost(parseKey(key).departmentId);
+    void this.cache.forget(isLostKey);
+    this.outbox.setDepartments(open.map(({ departmentId }) => departmentId));
     // At launch, the disk may still hold a department whose wiping was cut short.
-    if (!before || before.some((departmentId) => !open.includes(departmentId))) {
-      // Resetting, unlike removing, also empties the screens that show these queries.
-      void this.queries.resetQueries({ predicate: ({ queryKey }) => isLost(queryKey) });
-    }
+    if (before && !before.some(({ departmentId }) => isLost(departmentId))) return;
+    this.store.forgetDepartments(isLost);
+    // Resetting, unlike removing, also empties the screens that show these queries.
+    void this.queries.resetQueries({ predicate: ({ queryKey }) => isLostKey(queryKey) });
   }
 }

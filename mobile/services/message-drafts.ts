@@ -1,38 +1,56 @@
-import { endpoints } from '@ministry-records/core';
+import { endpoints, hasText } from '@ministry-records/core';
 import * as z from 'zod';
-import { keysUnder, readUnder, succeeds, type Storage } from './storage';
+import { Observable } from './observable';
+import type { Matcher } from './records/record-write';
+import { parseStored, readUnder, succeeds, type Storage } from './storage';
 
 const messageDraft = z.object({
   body: z.string(),
   priority: endpoints.createBriefing.body.shape.priority.optional(),
   /** The id under which it may already have arrived. */
   unconfirmedId: z.string().optional(),
+  /** Release 0.1 did not store this. */
+  about: z
+    .object({
+      kind: z.enum(['briefing', 'comment']),
+      departmentId: z.string(),
+      studentId: z.string(),
+      studentName: z.string(),
+    })
+    .optional(),
 });
 
 export type MessageDraft = z.infer<typeof messageDraft>;
 
-const hasText = ({ body }: MessageDraft): boolean => body.trim() !== '';
-
 /** Briefings by student and comments by briefing, kept while unsent. Only a tap ever sends one. */
-export class MessageDrafts {
-  private readonly prefix: string;
+export class MessageDrafts extends Observable {
   private readonly drafts = new Map<string, MessageDraft>();
 
   constructor(
     private readonly storage: Storage,
-    userId: string,
+    private readonly prefix: string,
   ) {
-    this.prefix = `message:${userId}:`;
+    super();
   }
 
   async load(): Promise<void> {
-    for (const { key, value } of await readUnder(this.storage, this.prefix, messageDraft)) {
-      this.drafts.set(key.slice(this.prefix.length), value);
+    for (const { key, text } of await readUnder(this.storage, this.prefix, messageDraft)) {
+      this.hear(key, text);
     }
   }
 
-  get size(): number {
-    return [...this.drafts.values()].filter(hasText).length;
+  /** Follows what another tab has done to the disk. */
+  hear(key: string, text: string | null): void {
+    if (!key.startsWith(this.prefix)) return;
+    this.drafts.set(key.slice(this.prefix.length), parseStored(text, messageDraft) ?? { body: '' });
+    this.announce();
+  }
+
+  /** Those with any text, each with its subject's id. */
+  all(matches: Matcher = () => true): [string, MessageDraft][] {
+    return [...this.drafts].filter(
+      ([subjectId, { body, about }]) => hasText(body) && matches(about ?? { studentId: subjectId }),
+    );
   }
 
   for(subjectId: string): MessageDraft {
@@ -44,8 +62,9 @@ export class MessageDrafts {
     const draft = { ...this.for(subjectId), ...change };
     const key = this.prefix + subjectId;
     this.drafts.set(subjectId, draft);
+    this.announce();
     return succeeds(
-      hasText(draft)
+      hasText(draft.body)
         ? this.storage.setItem(key, JSON.stringify(draft))
         : this.storage.multiRemove([key]),
     );
@@ -56,8 +75,14 @@ export class MessageDrafts {
     return this.update(subjectId, {});
   }
 
-  async discardAll(): Promise<void> {
-    this.drafts.clear();
-    await this.storage.multiRemove(await keysUnder(this.storage, this.prefix));
+  /** Also removes the copies that are only on disk. */
+  async discardAll(matches: Matcher): Promise<void> {
+    for (const [subjectId] of this.all(matches)) this.drafts.delete(subjectId);
+    this.announce();
+    const stored = await readUnder(this.storage, this.prefix, messageDraft);
+    const matching = stored.filter(({ key, value }) =>
+      matches(value.about ?? { studentId: key.slice(this.prefix.length) }),
+    );
+    await this.storage.multiRemove(matching.map(({ key }) => key));
   }
 }

@@ -1,11 +1,12 @@
 import type { Tokens } from '@ministry-records/core';
-import { Account, type Device } from './account';
+import { Account } from './account';
 import { ApiError } from './api/api-error';
 import { readClaims } from './api/claims';
 import { wipeCaches } from './cache/disk-cache';
+import type { Device } from './device';
 import { Observable } from './observable';
-import { loadUnsentWork, type UnsentWork } from './records/unsent-work';
-import { succeeds } from './storage';
+import { UnsentWork } from './records/unsent-work';
+import { succeeds, withRoomMade } from './storage';
 
 function failOnStorage(): never {
   throw new ApiError('storage_failed');
@@ -18,10 +19,18 @@ export class Session extends Observable {
   expired = false;
   /** Outlives a sign-out, because a write that the disk would not take exists only here. */
   private readonly unsentByUser = new Map<string, UnsentWork>();
+  private readonly workStorage: ReturnType<typeof withRoomMade>;
   private lastChange: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly device: Device) {
     super();
+    const makeRoom = async (): Promise<boolean> => this.account?.cache.giveWay() ?? false;
+    this.workStorage = withRoomMade(device.storage, makeRoom);
+  }
+
+  /** Something that a user wrote exists only in memory, and would not survive a reload. */
+  get hasUnstoredWork(): boolean {
+    return this.workStorage.hasUnstored();
   }
 
   /** Picks up the stored sign-in, with no request in the way. */
@@ -34,13 +43,21 @@ export class Session extends Observable {
     });
   }
 
+  /** Follows what another tab has done to the disk, which includes signing in and out. */
+  hear(key: string, text: string | null): void {
+    for (const work of this.unsentByUser.values()) work.hear(key, text);
+    this.account?.hear(key, text);
+    // Every key that has to do with records names its user after a colon.
+    if (!key.includes(':')) void succeeds(this.inTurn(() => this.followVault()));
+  }
+
   /** Resolves once the memberships have been asked for, so that the first screen is the right one. */
   signIn(tokens: Tokens): Promise<void> {
     return this.inTurn(async () => {
       if (this.account) await this.end(this.account);
       await this.device.vault.write(tokens);
       const account = await this.openAccount(tokens);
-      await account.me.refetch({ cancelRefetch: false });
+      await Promise.all([account.changes.poll(), account.me.refetch({ cancelRefetch: false })]);
       this.expired = false;
       this.show(account);
     }).catch(failOnStorage);
@@ -51,15 +68,9 @@ export class Session extends Observable {
     return this.inTurn(async () => {
       const { account } = this;
       if (!account) return;
-      if (unsentWrites === 'discard') {
-        await Promise.all([
-          account.drafts.discardAll(),
-          account.messages.discardAll(),
-          account.outbox.removeAll(),
-        ]);
-      }
+      if (unsentWrites === 'discard') await account.work.discard(() => true);
       await this.dropTokens(account);
-      await this.end(account);
+      await Promise.all([this.end(account), account.work.confirmed.discard(() => true)]);
     }).catch(failOnStorage);
   }
 
@@ -70,11 +81,31 @@ export class Session extends Observable {
     return done;
   }
 
+  private async followVault(): Promise<void> {
+    const tokens = await this.device.vault.read();
+    const { account } = this;
+    if (account?.api.userId === (tokens ? readClaims(tokens.accessToken).userId : undefined))
+      return;
+    this.expired = false;
+    this.show(null);
+    await account?.close();
+    if (tokens) this.show(await this.openAccount(tokens));
+  }
+
+  private async loadUnsentWork(userId: string): Promise<UnsentWork> {
+    const work = new UnsentWork(this.workStorage, userId, this.device.newId);
+    // Another tab may write while this one is reading.
+    this.unsentByUser.set(userId, work);
+    await work.load().catch((error: unknown) => {
+      this.unsentByUser.delete(userId);
+      throw error;
+    });
+    return work;
+  }
+
   private async openAccount({ accessToken }: Tokens): Promise<Account> {
-    const { storage, newId } = this.device;
     const { userId } = readClaims(accessToken);
-    const unsent = this.unsentByUser.get(userId) ?? (await loadUnsentWork(storage, userId, newId));
-    this.unsentByUser.set(userId, unsent);
+    const unsent = this.unsentByUser.get(userId) ?? (await this.loadUnsentWork(userId));
     const account = new Account(accessToken, this.device, unsent, () => {
       void this.inTurn(async () => {
         if (this.account !== account) return;

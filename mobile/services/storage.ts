@@ -17,9 +17,20 @@ export async function keysUnder(storage: Storage, prefix: string): Promise<strin
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-/** On Android an entry is a SQLite row, whose key is stored again in the index. */
+/** Android keeps UTF-8 and indexes the key. WebKit takes two bytes a character once one is Hangul. */
 export function bytesOnDisk(key: string, text: string): number {
-  return 2 * key.length + new TextEncoder().encode(text).length;
+  return 2 * key.length + Math.max(new TextEncoder().encode(text).length, 2 * text.length);
+}
+
+export function parseStored<Value>(
+  text: string | null,
+  schema: z.ZodType<Value>,
+): Value | undefined {
+  try {
+    return text === null ? undefined : schema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
 }
 
 /** A damaged entry is passed over and left in place, so that it cannot block the others. */
@@ -30,12 +41,41 @@ export async function readUnder<Value>(
 ): Promise<Stored<Value>[]> {
   const pairs = await storage.multiGet(await keysUnder(storage, prefix));
   return pairs.flatMap(([key, text]) => {
-    try {
-      return text === null ? [] : [{ key, text, value: schema.parse(JSON.parse(text)) }];
-    } catch {
-      return [];
-    }
+    const value = parseStored(text, schema);
+    return text && value ? [{ key, text, value }] : [];
   });
+}
+
+/** Tries a failed write again for as long as `makeRoom` frees some space. */
+export function withRoomMade(
+  storage: Storage,
+  makeRoom: () => Promise<boolean>,
+): Storage & { hasUnstored: () => boolean } {
+  // The newest write to each key, until the disk has it.
+  const newest = new Map<string, symbol>();
+  return {
+    hasUnstored: () => newest.size > 0,
+    getAllKeys: () => storage.getAllKeys(),
+    multiGet: (keys) => storage.multiGet(keys),
+    multiRemove(keys) {
+      for (const key of keys) newest.delete(key);
+      return storage.multiRemove(keys);
+    },
+    async setItem(key, text) {
+      const turn = Symbol();
+      newest.set(key, turn);
+      for (;;) {
+        try {
+          await storage.setItem(key, text);
+          if (newest.get(key) === turn) newest.delete(key);
+          return;
+        } catch (error) {
+          // Another try must not undo what has been done to the key since.
+          if (!(await makeRoom()) || newest.get(key) !== turn) throw error;
+        }
+      }
+    },
+  };
 }
 
 export function succeeds(work: Promise<unknown>): Promise<boolean> {

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { onForeground } from '@/services/foreground';
+import { isInFront, onForeground } from '@/services/foreground';
 
 const PROBE_EVERY_MS = 5000;
 
@@ -24,10 +24,14 @@ export function watchConnection(probe: () => void): () => void {
     useConnection.subscribe(({ online }) => report(online)),
   );
   focusManager.setEventListener((report) => onForeground(() => report()));
-  const stopListening = NetInfo.addEventListener(probe);
-  const timer = setInterval(() => useConnection.getState().online || probe(), PROBE_EVERY_MS);
+  const probeIfOffline = (): unknown => !useConnection.getState().online && isInFront() && probe();
+  const stops = [
+    NetInfo.addEventListener(() => isInFront() && probe()),
+    onForeground(probeIfOffline),
+  ];
+  const timer = setInterval(probeIfOffline, PROBE_EVERY_MS);
   return () => {
-    stopListening();
+    stops.forEach((stop) => stop());
     clearInterval(timer);
   };
 }

@@ -3,11 +3,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { randomUUID } from '@/lib/random-uuid';
-import type { Device } from '@/services/account';
 import { tokenVault } from '@/services/api/token-vault';
 import { createTransport } from '@/services/api/transport';
+import type { Device } from '@/services/device';
+import { isInFront } from '@/services/foreground';
 import { ServerClock } from '@/services/server-clock';
-import { setOnline } from './connection';
+import { setOnline, useConnection } from './connection';
 import { usePreferences } from './preferences';
 
 const clock = new ServerClock(() => Date.now(), {
@@ -28,12 +29,15 @@ export const device: Device = {
   storage: AsyncStorage,
   vault: tokenVault,
   transport: async (...call) => {
-    // Building a request can wait until the tap that caused it has been painted.
-    await new Promise((resolve) => setTimeout(resolve));
+    // A browser's disk answers at once, before the tap is painted. Out of sight, timers may not run.
+    if (Platform.OS === 'web' && isInFront()) await new Promise((resolve) => setTimeout(resolve));
     return transport(...call);
   },
   now: clock.now,
   newId: randomUUID,
+  canAsk: () => isInFront() && useConnection.getState().online,
+  // Phones have no tabs, and a page served over plain HTTP has no locks.
+  alone: async (work) => globalThis.navigator?.locks?.request('refresh', work) ?? work(),
   schedule: (task, pauseMs) => {
     const timer = setTimeout(task, pauseMs);
     return () => clearTimeout(timer);

@@ -10,7 +10,8 @@ export default function MemberLayout(): ReactElement {
   useRostersKeptOnPhone();
   return (
     <Stack
-      screenOptions={{ headerShown: false }}
+      // From iOS 26 a right swipe anywhere is Back, which would take the swipe between weeks.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ route, children }) => (
         <MemberFrame routeName={route.name}>{children}</MemberFrame>
       )}

@@ -1,48 +1,76 @@
-import { memoField } from '@ministry-records/core';
+import { memoField, shownName, type OwnReplacedMemo } from '@ministry-records/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnsavedCard } from '@/components/sync/unsaved-card';
+import { RefusedCard } from '@/components/sync/refused-card';
+import { DiscardButton, UnsavedCard } from '@/components/sync/unsaved-card';
+import { Button } from '@/components/ui/button';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useAccount } from '@/hooks/account';
-import { codeMessage, problemMessage } from '@/hooks/messages';
-import { useRefusedWrites, useUnsendableDrafts } from '@/hooks/outbox';
+import { problemMessage } from '@/hooks/messages';
+import { useLostMemos, useRefusedWrites, useUnsendableDrafts } from '@/hooks/outbox';
 import { openStudent } from '@/lib/navigation';
-import { idOf } from '@/services/records/record-write';
+import { idOf, type RecordPlace } from '@/services/records/record-write';
+import { chooseDepartment } from '@/stores/preferences';
+
+function openWeek(place: RecordPlace): void {
+  chooseDepartment(place.departmentId);
+  openStudent(place.studentId, place);
+}
+
+const nameOf = ({ studentName, nameTag }: OwnReplacedMemo): string =>
+  shownName({ name: studentName, nameTag });
 
 export default function NotSavedScreen(): ReactElement {
   const { t } = useTranslation();
-  const { outbox, drafts } = useAccount();
+  const { drafts } = useAccount();
   const refused = useRefusedWrites();
   const unsendable = useUnsendableDrafts();
+  const { lost, acknowledge } = useLostMemos();
   return (
     <Screen title={t('sync.notSaved.title')}>
       <ScrollBody>
         {unsendable.map((write) => (
           <UnsavedCard
             key={idOf(write)}
-            write={write}
+            place={write}
+            text={write.value}
             reason={problemMessage(
               memoField.safeParse(write.value).error?.issues[0]?.message ?? '',
             )}
-            remedy={{
-              label: t('sync.notSaved.edit'),
-              onPress: () => openStudent(write.studentId, write),
-            }}
-            onDiscard={() => drafts.discard(write)}
-          />
+          >
+            <Button
+              variant="plain"
+              label={t('sync.notSaved.edit')}
+              onPress={() => openWeek(write)}
+            />
+            <DiscardButton onDiscard={() => drafts.discard(write)} />
+          </UnsavedCard>
         ))}
         {refused.map((entry) => (
-          <UnsavedCard
-            key={entry.id}
-            write={entry.write}
-            reason={codeMessage(entry.refusal ?? '')}
-            remedy={{ label: t('sync.notSaved.retry'), onPress: () => void outbox.retry(entry) }}
-            onDiscard={() => outbox.remove(entry)}
-          />
+          <RefusedCard key={entry.id} refused={entry} />
         ))}
-        {refused.length + unsendable.length === 0 && (
+        {lost.map((memo) => (
+          <UnsavedCard
+            key={memo.id}
+            place={{ ...memo, studentName: nameOf(memo) }}
+            text={memo.memo}
+            reason={t('sync.lost.reason')}
+          >
+            <Button
+              variant="plain"
+              label={t('sync.lost.open')}
+              onPress={() => (acknowledge(memo.id), openWeek(memo))}
+            />
+            <Button
+              variant="plain"
+              label={t('sync.lost.acknowledge')}
+              onPress={() => acknowledge(memo.id)}
+            />
+          </UnsavedCard>
+        ))}
+        {refused.length + unsendable.length + lost.length === 0 && (
           <NothingHere icon={CircleCheck} title={t('sync.notSaved.empty')} />
         )}
       </ScrollBody>

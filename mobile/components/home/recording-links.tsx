@@ -30,7 +30,7 @@ function LastSunday({
 }): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
-  const counts = useTally(useRoster(classId ?? undefined, weekKey, 'cacheOnly').data);
+  const counts = useTally(useRoster(classId ?? undefined, weekKey).data);
   return (
     <Card>
       <ListRow

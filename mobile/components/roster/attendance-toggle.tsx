@@ -1,11 +1,12 @@
-import { NEXT_ATTENDANCE, type RosterStudent } from '@ministry-records/core';
+import type { ListedStudent } from '@/services/records/rosters';
+import { NEXT_ATTENDANCE } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/account';
-import { markStudent, thisWeekOf, useRecords, type RosterHeading } from '@/hooks/records';
+import { useMark, useRecords, type RosterHeading } from '@/hooks/records';
 import { feelTap } from '@/lib/haptics';
 import { ATTENDANCE_LOOK } from './attendance-look';
 
@@ -16,7 +17,7 @@ const TAKE_NO_FOCUS = Platform.select<object>({
 
 interface AttendanceToggleProps {
   roster: RosterHeading & { canEdit: boolean };
-  student: RosterStudent;
+  student: ListedStudent;
   /** The name that a screen reader says, which tells namesakes apart. */
   name: string;
 }
@@ -24,7 +25,8 @@ interface AttendanceToggleProps {
 export function AttendanceToggle({ roster, student, name }: AttendanceToggleProps): ReactElement {
   const { t } = useTranslation();
   const { records } = useAccount();
-  const attendance = useRecords(() => thisWeekOf(records, roster, student).attendance);
+  const mark = useMark(roster, student);
+  const attendance = useRecords(() => records.view(student.id, roster.weekKey).attendance);
   const { icon, tone, frame } = ATTENDANCE_LOOK[attendance];
   const state = t(`records.attendance.${attendance}`);
 
@@ -32,8 +34,8 @@ export function AttendanceToggle({ roster, student, name }: AttendanceToggleProp
     feelTap();
     Keyboard.dismiss();
     // Read afresh: a quick second tap can come before the first has been drawn.
-    const current = thisWeekOf(records, roster, student).attendance;
-    void markStudent(records, roster, student, NEXT_ATTENDANCE[current]);
+    const current = records.view(student.id, roster.weekKey).attendance;
+    mark(NEXT_ATTENDANCE[current]);
   }
 
   return (

@@ -17,7 +17,7 @@ interface ClassRowProps {
 
 /** Counts from the roster on the phone where there is one, because that includes unsent marks. */
 function useClassTally({ summary, weekKey }: ClassRowProps): Tally {
-  const { data: roster } = useRoster(summary.id, weekKey, 'cacheOnly');
+  const { data: roster } = useRoster(summary.id, weekKey);
   const counts = useTally(roster);
   const serverKnowsMore = roster?.derivedFrom !== undefined && summary.present + summary.absent > 0;
   return counts && !serverKnowsMore ? counts : summary;

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/account';
 import { useDateWords } from '@/hooks/dates';
 import { failureCode } from '@/services/api/api-error';
-import type { ShownRoster } from '@/services/cache/cached-weeks';
+import type { ShownRoster } from '@/services/records/rosters';
 import { displayNames } from './display-names';
 import { StatusStrip } from './status-strip';
 import { StudentRow } from './student-row';

@@ -1,4 +1,5 @@
-import { tally, type Attendance, type Roster, type Tally } from '@ministry-records/core';
+import type { ShownRoster } from '@/services/records/rosters';
+import { tally, type Attendance, type Tally } from '@ministry-records/core';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +50,7 @@ function UnrecordedNames({ names }: { names: string[] }): ReactElement {
 }
 
 interface StatusStripProps {
-  roster: Roster;
+  roster: ShownRoster;
   names: string[];
 }
 

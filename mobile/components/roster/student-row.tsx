@@ -1,9 +1,10 @@
-import type { Roster, RosterStudent } from '@ministry-records/core';
+import { addWeeks } from '@ministry-records/core';
+import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { lastWeekOf, thisWeekOf, useRecords } from '@/hooks/records';
+import { useRecords } from '@/hooks/records';
 import { openStudent } from '@/lib/navigation';
 import { AttendanceToggle } from './attendance-toggle';
 
@@ -13,8 +14,8 @@ const PREVIEW_LENGTH = 120;
 const preview = (text: string): string => text.trim().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ');
 
 interface StudentRowProps {
-  roster: Roster;
-  student: RosterStudent;
+  roster: ShownRoster;
+  student: ListedStudent;
   name: string;
   className: string;
 }
@@ -27,11 +28,11 @@ export const StudentRow = memo(function StudentRow({
 }: StudentRowProps): ReactElement {
   const { t } = useTranslation();
   const { lastMemo, lastAttendance, thisMemo } = useRecords((records) => {
-    const lastWeek = lastWeekOf(records, roster, student);
+    const lastWeek = records.view(student.id, addWeeks(roster.weekKey, -1));
     return {
       lastMemo: preview(lastWeek.memo),
       lastAttendance: lastWeek.attendance,
-      thisMemo: preview(thisWeekOf(records, roster, student).memo),
+      thisMemo: preview(records.view(student.id, roster.weekKey).memo),
     };
   });
   const lastMark =

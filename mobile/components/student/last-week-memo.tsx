@@ -1,4 +1,5 @@
-import { addWeeks, type RosterStudent } from '@ministry-records/core';
+import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
+import { addWeeks } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -6,19 +7,20 @@ import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useDateWords } from '@/hooks/dates';
-import { lastWeekOf, useRecords } from '@/hooks/records';
-import type { ShownRoster } from '@/services/cache/cached-weeks';
+import { useRecords } from '@/hooks/records';
 
 interface LastWeekMemoProps {
   roster: ShownRoster;
-  student: RosterStudent;
+  student: ListedStudent;
   className: string;
 }
 
 export function LastWeekMemo({ roster, student, className }: LastWeekMemoProps): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
-  const { attendance, memo } = useRecords((records) => lastWeekOf(records, roster, student));
+  const { attendance, memo } = useRecords((records) =>
+    records.view(student.id, addWeeks(roster.weekKey, -1)),
+  );
   const lastWeek = addWeeks(roster.weekKey, -1);
   const isKnown = (roster.derivedFrom ?? lastWeek) === lastWeek;
   return (

@@ -1,4 +1,5 @@
-import { LIMITS, type Roster, type RosterStudent } from '@ministry-records/core';
+import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
+import { LIMITS } from '@ministry-records/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -57,8 +58,8 @@ const StatusLine = memo(function StatusLine({
 });
 
 interface MemoFieldProps {
-  roster: Roster;
-  student: RosterStudent;
+  roster: ShownRoster;
+  student: ListedStudent;
   label: string;
   /** The keyboard has left little room: take what there is, and no more. */
   isCramped: boolean;
@@ -73,7 +74,7 @@ export function MemoField({
   onFocusChange,
 }: MemoFieldProps): ReactElement {
   const { t } = useTranslation();
-  const editor = useMemoEditor(placeOf(roster, student), student.record);
+  const editor = useMemoEditor(placeOf(roster, student));
   useEffect(() => () => onFocusChange(false), [onFocusChange]);
   return (
     <View className={`gap-1.5 wide:flex-1 ${isCramped ? 'min-h-0 shrink grow' : 'shrink-0 grow'}`}>

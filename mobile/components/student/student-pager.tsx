@@ -1,4 +1,4 @@
-import type { Roster } from '@ministry-records/core';
+import type { ShownRoster } from '@/services/records/rosters';
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -19,7 +19,7 @@ export function StudentPager({
   roster,
   studentId,
 }: {
-  roster: Roster;
+  roster: ShownRoster;
   studentId: string;
 }): ReactElement {
   const { t } = useTranslation();

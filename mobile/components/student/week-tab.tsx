@@ -1,4 +1,4 @@
-import type { RosterStudent } from '@ministry-records/core';
+import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
@@ -11,16 +11,15 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useDateWords } from '@/hooks/dates';
-import { thisWeekOf, useRecords } from '@/hooks/records';
+import { useRecords } from '@/hooks/records';
 import { useCurrentWeek } from '@/hooks/week';
-import type { ShownRoster } from '@/services/cache/cached-weeks';
 import { LastWeekMemo } from './last-week-memo';
 import { MemoField } from './memo-field';
 import { ReplacedMemoCard } from './replaced-memo-card';
 
 interface WeekTabProps {
   roster: ShownRoster;
-  student: RosterStudent;
+  student: ListedStudent;
   /** The keyboard is up on a small screen: show only last week's memo and the field. */
   isCramped: boolean;
   onFocusChange: (focused: boolean) => void;
@@ -30,7 +29,7 @@ export function WeekTab(props: WeekTabProps): ReactElement {
   const { roster, student, isCramped } = props;
   const { t } = useTranslation();
   const date = useDateWords().day(roster.weekKey);
-  const { memo, replacedMemos } = useRecords((records) => thisWeekOf(records, roster, student));
+  const { memo, replacedMemos } = useRecords((records) => records.view(student.id, roster.weekKey));
   const isCurrent = roster.weekKey === useCurrentWeek();
   const label = isCurrent ? t('records.student.memo') : t('records.student.memoOf', { date });
   return (

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused, usePathname } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -9,13 +9,26 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/account';
-import { useNotSavedCount, useSyncTrouble } from '@/hooks/outbox';
+import { useAnnouncement } from '@/hooks/announce';
+import {
+  useHasWaitingWrites,
+  useLostMemos,
+  useRefusedWrites,
+  useSyncTrouble,
+  useUnsendableDrafts,
+} from '@/hooks/outbox';
 import { useConnection } from '@/stores/connection';
 
 const STRIP = 'flex-row items-center justify-center gap-2 bg-banner px-4 py-1.5';
 
-function Words({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
-  return (
+interface Strip {
+  icon: LucideIcon;
+  text: string;
+  onPress?: () => void;
+}
+
+function StripView({ icon, text, onPress }: Strip): ReactElement {
+  const words = (
     <>
       <Icon as={icon} tone="snow" size={16} />
       <Text capped variant="small" tone="snow" className="shrink">
@@ -23,7 +36,15 @@ function Words({ icon, text }: { icon: LucideIcon; text: string }): ReactElement
       </Text>
     </>
   );
+  if (!onPress) return <View className={STRIP}>{words}</View>;
+  return (
+    <Pressable role="button" onPress={onPress} className={`${STRIP} min-h-11 active:opacity-70`}>
+      {words}
+    </Pressable>
+  );
 }
+
+const openNotSaved = (): void => router.navigate('/not-saved');
 
 /** Sits under the screen, not over it, so that rows stay under the finger when it appears. */
 export function SyncBanner({ linksToNotSaved }: { linksToNotSaved: boolean }): ReactElement {
@@ -31,32 +52,32 @@ export function SyncBanner({ linksToNotSaved }: { linksToNotSaved: boolean }): R
   const { courier } = useAccount();
   const online = useConnection((connection) => connection.online);
   const trouble = useSyncTrouble();
-  const count = useNotSavedCount();
+  const notSaved = useRefusedWrites().length + useUnsendableDrafts().length;
+  const lost = useLostMemos().lost.length;
+  // A briefing is never sent by itself, so beside one the banner promises only what is queued.
+  const isBesideBriefings = usePathname().startsWith('/briefing');
+  const willSync = useHasWaitingWrites(isBesideBriefings) || !isBesideBriefings;
+
+  const strips: Strip[] = [];
+  if (linksToNotSaved && notSaved + lost > 0) {
+    const text =
+      notSaved > 0
+        ? t('sync.notSaved.banner', { count: notSaved + lost })
+        : t('sync.lost.banner', { count: lost });
+    strips.push({ icon: CircleAlert, text, onPress: openNotSaved });
+  }
+  if (!online) {
+    strips.push({ icon: WifiOff, text: t(willSync ? 'common.offlineBanner' : 'errors.offline') });
+  } else if (trouble && trouble !== 'offline') {
+    strips.push({ icon: RefreshCw, text: t('records.syncTrouble'), onPress: courier.hurry });
+  }
+  useAnnouncement(useIsFocused() ? strips.map(({ text }) => text).join(' ') : '');
+
   return (
     <View aria-live="polite">
-      {count > 0 && linksToNotSaved && (
-        <Pressable
-          role="button"
-          onPress={() => router.navigate('/not-saved')}
-          className={`${STRIP} min-h-11 active:opacity-70`}
-        >
-          <Words icon={CircleAlert} text={t('sync.notSaved.banner', { count })} />
-        </Pressable>
-      )}
-      {!online && (
-        <View className={STRIP}>
-          <Words icon={WifiOff} text={t('common.offlineBanner')} />
-        </View>
-      )}
-      {online && trouble && trouble !== 'offline' && (
-        <Pressable
-          role="button"
-          onPress={courier.hurry}
-          className={`${STRIP} min-h-11 active:opacity-70`}
-        >
-          <Words icon={RefreshCw} text={t('records.syncTrouble')} />
-        </Pressable>
-      )}
+      {strips.map((strip) => (
+        <StripView key={strip.text} {...strip} />
+      ))}
     </View>
   );
 }

@@ -10,11 +10,23 @@ export const sync = {
     discard: 'Discard',
     discardTitle: 'Discard this change?',
     discardHint: 'It exists only on this phone, and cannot be brought back.',
+    moved:
+      'The student has been moved to {{className}}, so only its teachers can record that week.',
+    refusedAgain: 'Still not saved. {{reason}}',
+  },
+  lost: {
+    banner_one: 'Another memo took the place of yours. Tap to see it.',
+    banner_other: 'Other memos took the place of {{count}} of yours. Tap to see them.',
+    reason:
+      'Another memo was written at the same time and took its place. Your text is kept beside it.',
+    open: 'Open that week',
+    acknowledge: 'Got it',
   },
 };
 
 export const recordErrors = {
   read_only: 'Only the class’s teachers, substitutes and ministers can change this.',
   future_week: 'That week has not begun yet.',
-  not_on_roster: 'The student was not in a class that week.',
+  not_on_roster: 'The student was not in a class that week. They may have been moved or archived.',
+  student_erased: 'The student has been erased for good.',
 };

@@ -12,11 +12,21 @@ export const sync: typeof en.sync = {
     discard: '버리기',
     discardTitle: '이 기록을 버릴까요?',
     discardHint: '이 휴대폰에만 있는 기록이라 되살릴 수 없어요.',
+    moved: '학생이 {{className}} 소속으로 바뀌어서, 그 주는 그 반 선생님만 기록할 수 있어요.',
+    refusedAgain: '여전히 저장하지 못했어요. {{reason}}',
+  },
+  lost: {
+    banner_one: '내 메모가 다른 메모로 바뀌었어요. 눌러서 확인해 주세요.',
+    banner_other: '내 메모 {{count}}개가 다른 메모로 바뀌었어요. 눌러서 확인해 주세요.',
+    reason: '같은 때에 쓰인 다른 메모가 대신 저장됐어요. 내가 쓴 글도 그 옆에 남아 있어요.',
+    open: '그 주 열기',
+    acknowledge: '확인',
   },
 };
 
 export const recordErrors: typeof en.recordErrors = {
   read_only: '이 반의 교사, 대리 교사, 교역자만 고칠 수 있어요.',
   future_week: '아직 시작되지 않은 주예요.',
-  not_on_roster: '그 주에는 반에 속해 있지 않았던 학생이에요.',
+  not_on_roster: '그 주에는 반에 속해 있지 않았던 학생이에요. 반을 옮겼거나 보관됐을 수 있어요.',
+  student_erased: '영구 삭제된 학생이에요.',
 };

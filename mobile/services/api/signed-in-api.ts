@@ -14,6 +14,8 @@ interface SignedInOptions {
   transport: Transport;
   vault: TokenVault;
   now: () => number;
+  /** Runs the work while no other tab runs any. */
+  alone: (work: () => Promise<void>) => Promise<void>;
   onRefreshRefused: () => void;
   onForbidden: () => void;
 }
@@ -46,6 +48,19 @@ export class SignedInApi {
     }
   }
 
+  /** For a call that ends this sign-in and starts another. No refresh runs meanwhile. */
+  async replaceTokens(get: (call: SignedInApi['call']) => Promise<Tokens>): Promise<void> {
+    const { alone, vault, transport } = this.options;
+    await this.refresh();
+    const replaced = alone(async () => {
+      const old = await vault.read();
+      await this.keep(await get((name, request) => this.send(name, request)));
+      if (old) void succeeds(transport('signOut', { body: { refreshToken: old.refreshToken } }));
+    });
+    this.refreshing = succeeds(replaced).then(() => (this.refreshing = undefined));
+    await replaced;
+  }
+
   end(): void {
     this.ended = true;
   }
@@ -66,7 +81,9 @@ export class SignedInApi {
   }
 
   private refresh(): Promise<void> {
-    this.refreshing ??= this.tradeRefreshToken().finally(() => (this.refreshing = undefined));
+    this.refreshing ??= this.options
+      .alone(() => this.tradeRefreshToken())
+      .finally(() => (this.refreshing = undefined));
     return this.refreshing;
   }
 
@@ -75,10 +92,16 @@ export class SignedInApi {
    * successor is used, so a failed write, or a second browser tab, cannot strand this phone.
    */
   private async tradeRefreshToken(): Promise<void> {
-    const { vault, transport } = this.options;
+    const { vault, transport, now } = this.options;
     const stored = await vault.read();
     this.requireLive();
     if (!stored || readClaims(stored.accessToken).userId !== this.userId) this.giveUp();
+    const { expiresAt } = readClaims(stored.accessToken);
+    if (expiresAt > Math.max(now(), readClaims(this.accessToken).expiresAt)) {
+      // Another tab has just refreshed.
+      this.accessToken = stored.accessToken;
+      return;
+    }
 
     const tokens = await transport('refresh', { body: { refreshToken: stored.refreshToken } })
       .finally(() => this.requireLive())
@@ -86,8 +109,12 @@ export class SignedInApi {
         if (failureCode(error) === 'refresh_refused') this.giveUp();
         throw error;
       });
+    await this.keep(tokens);
+  }
+
+  private async keep(tokens: Tokens): Promise<void> {
     this.accessToken = tokens.accessToken;
-    await succeeds(vault.write(tokens));
+    await succeeds(this.options.vault.write(tokens));
   }
 
   private giveUp(): never {
@@ -96,7 +123,7 @@ export class SignedInApi {
     throw new ApiError('session_ended');
   }
 
-  private requireLive(): void {
+  requireLive(): void {
     if (this.ended) throw new ApiError('session_ended');
   }
 }

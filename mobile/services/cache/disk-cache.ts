@@ -1,140 +1,114 @@
-import { hashKey, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { hashKey, type QueryKey } from '@tanstack/react-query';
 import * as z from 'zod';
-import { bytesOnDisk, keysUnder, readUnder, succeeds, type Storage } from '../storage';
-import type { PriorityOf } from './keep-priority';
+import { bytesOnDisk, keysUnder, parseStored, readUnder, succeeds, type Storage } from '../storage';
+import { PRIORITY } from './keep-priority';
 
-// Android's AsyncStorage holds 6 MB in all and 2 MB a value.
+// Android's AsyncStorage holds 6 MB in all and 2 MB a value. WebKit holds 5 MiB.
 const MOST_BYTES = 3_000_000;
-const MOST_BYTES_WITH_OUTBOX = 5_000_000;
+const MOST_BYTES_WITH_WRITES = 5_000_000;
 const MOST_BYTES_A_VALUE = 1_500_000;
 // Evicting well below the bound spares a sort on every later write.
 const SHARE_LEFT_BY_EVICTING = 0.9;
 
-const CACHE_PREFIX = 'cache:';
-
-const storedAnswer = z.object({
-  queryKey: z.array(z.unknown()),
-  updatedAt: z.number(),
-  data: z.unknown(),
-});
-
-interface Kept {
-  queryKey: QueryKey;
-  updatedAt: number;
-  bytes: number;
-}
+const cached = z.object({ queryKey: z.array(z.unknown()), data: z.unknown() });
+export type Cached = z.infer<typeof cached>;
 
 /** Wipes every cache on this phone, or every one but this user's. */
 export async function wipeCaches(storage: Storage, exceptUserId?: string): Promise<void> {
-  const keys = await keysUnder(storage, CACHE_PREFIX);
-  await storage.multiRemove(
-    keys.filter((key) => !key.startsWith(`${CACHE_PREFIX}${exceptUserId}:`)),
-  );
+  const keys = await keysUnder(storage, 'cache:');
+  await storage.multiRemove(keys.filter((key) => !key.startsWith(`cache:${exceptUserId}:`)));
 }
 
-/** Mirrors the query cache to disk, one value per query, within a bound. */
+/** Copies of the server's answers, within a bound. A failure here costs only a copy. */
 export class DiskCache {
-  private readonly prefix: string;
-  private readonly kept = new Map<string, Kept>();
-  private readonly changed = new Set<Query>();
+  private readonly kept = new Map<string, { queryKey: QueryKey; bytes: number }>();
+  private readonly due = new Set<string>();
   private totalBytes = 0;
-  private writing: Promise<unknown> = Promise.resolve();
-  private unsubscribe: (() => void) | undefined;
+  /** Settles once everything so far has been offered to the disk. */
+  settled: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly storage: Storage,
-    userId: string,
-    private readonly queries: QueryClient,
-    private readonly currentPriority: () => PriorityOf,
-    private readonly outboxBytes: () => number,
-  ) {
-    this.prefix = `${CACHE_PREFIX}${userId}:`;
+    private readonly prefix: string,
+    private readonly priorityOf: (key: QueryKey) => number,
+    private readonly bytesOfWrites: () => number,
+  ) {}
+
+  async open(): Promise<Cached[]> {
+    const stored = await readUnder(this.storage, this.prefix, cached);
+    for (const { key, text, value } of stored) this.count(key, value.queryKey, text);
+    return stored.map(({ value }) => value);
   }
 
-  async open(): Promise<void> {
-    for (const { key, text, value } of await readUnder(this.storage, this.prefix, storedAnswer)) {
-      const { queryKey, updatedAt, data } = value;
-      this.queries.setQueryData(queryKey, data, { updatedAt });
-      this.count(key, { queryKey, updatedAt, bytes: bytesOnDisk(key, text) });
-    }
-    this.unsubscribe = this.queries.getQueryCache().subscribe((event) => {
-      if (event.type !== 'updated' || event.action.type !== 'success') return;
-      if (this.changed.size === 0) this.inTurn(() => this.writeChanged());
-      this.changed.add(event.query);
+  /** Takes note of what another tab has stored, and returns it. */
+  hear(key: string, text: string | null): Cached | undefined {
+    const value = key.startsWith(this.prefix) ? parseStored(text, cached) : undefined;
+    this.count(key, value?.queryKey, text ?? '');
+    return value;
+  }
+
+  /** `read` is called when the disk is free, so that many changes make one write. */
+  keep(queryKey: QueryKey, read: () => unknown): void {
+    const key = this.prefix + hashKey(queryKey);
+    if (this.due.has(key)) return;
+    this.due.add(key);
+    void this.inTurn(async () => {
+      const data = this.due.delete(key) ? read() : undefined;
+      const text = JSON.stringify({ queryKey, data });
+      if (!data || bytesOnDisk(key, text) > MOST_BYTES_A_VALUE) return this.remove([key]);
+      this.count(key, queryKey, text);
+      await this.evict(this.mostBytes());
+      // An older copy left in its place could bring back what has since been erased.
+      if (this.kept.has(key)) await this.storage.setItem(key, text).catch(() => this.remove([key]));
     });
   }
 
-  /** Resolves once every answer so far has been offered to the disk. */
-  async settled(): Promise<void> {
-    await this.writing;
-  }
-
-  forget(isLost: (key: QueryKey) => boolean): void {
-    this.inTurn(() =>
-      this.remove([...this.kept].filter(([, kept]) => isLost(kept.queryKey)).map(([key]) => key)),
+  forget(matches: (key: QueryKey) => boolean): Promise<boolean> {
+    return this.inTurn(() =>
+      this.remove([...this.kept].flatMap(([key, kept]) => (matches(kept.queryKey) ? [key] : []))),
     );
   }
 
-  /** The outbox is never evicted, so the cache gives way as it grows. */
+  /** Unsent writes are never evicted, so the cache shrinks as they grow. */
   readonly makeRoom = (): void => {
-    if (this.totalBytes > this.mostBytes()) this.inTurn(() => this.evict(this.currentPriority()));
+    if (this.totalBytes > this.mostBytes()) void this.inTurn(() => this.evict(this.mostBytes()));
   };
 
-  async close(): Promise<void> {
-    this.unsubscribe?.();
-    this.changed.clear();
-    await this.settled();
+  /** For a disk that is full sooner than we reckoned. Resolves to whether any room was made. */
+  async giveWay(): Promise<boolean> {
+    const before = this.totalBytes;
+    await succeeds(this.evict(before / 2));
+    return this.totalBytes < before;
   }
 
-  // A failure costs only a copy of what the server has.
-  private inTurn(work: () => Promise<void>): void {
-    this.writing = succeeds(this.writing.then(work));
-  }
-
-  private async writeChanged(): Promise<void> {
-    const priorityOf = this.currentPriority();
-    for (const query of this.changed) {
-      this.changed.delete(query);
-      if (priorityOf(query.queryKey) !== undefined) await succeeds(this.write(query, priorityOf));
-    }
-  }
-
-  private async write({ queryKey, state }: Query, priorityOf: PriorityOf): Promise<void> {
-    if (state.data === undefined) return;
-    const key = this.prefix + hashKey(queryKey);
-    const updatedAt = state.dataUpdatedAt;
-    const text = JSON.stringify({ queryKey, updatedAt, data: state.data });
-    const bytes = bytesOnDisk(key, text);
-    if (bytes > MOST_BYTES_A_VALUE) return this.remove([key]);
-    this.count(key, { queryKey, updatedAt, bytes });
-    await this.evict(priorityOf);
-    if (this.kept.has(key)) await this.storage.setItem(key, text);
+  private inTurn(work: () => Promise<void>): Promise<boolean> {
+    return (this.settled = succeeds(this.settled.then(work)));
   }
 
   private mostBytes(): number {
-    return Math.min(MOST_BYTES, MOST_BYTES_WITH_OUTBOX - this.outboxBytes());
+    return Math.min(MOST_BYTES, MOST_BYTES_WITH_WRITES - this.bytesOfWrites());
   }
 
-  private async evict(priorityOf: PriorityOf): Promise<void> {
-    if (this.totalBytes <= this.mostBytes()) return;
-    const bytesWanted = this.mostBytes() * SHARE_LEFT_BY_EVICTING;
+  private async evict(mostBytes: number): Promise<void> {
+    if (this.totalBytes <= mostBytes) return;
     let bytesLeft = this.totalBytes;
     const leastWorthKeeping = [...this.kept]
-      .map(([key, kept]) => ({ key, ...kept, worth: priorityOf(kept.queryKey) ?? -1 }))
-      .sort((a, b) => a.worth - b.worth || a.updatedAt - b.updatedAt)
-      .filter(({ bytes }) => (bytesLeft -= bytes) + bytes > bytesWanted)
-      .map(({ key }) => key);
-    await this.remove(leastWorthKeeping);
+      .map(([key, { queryKey, bytes }]) => ({ key, bytes, priority: this.priorityOf(queryKey) }))
+      .filter(({ priority }) => priority < PRIORITY.account)
+      .sort((a, b) => a.priority - b.priority)
+      .filter(({ bytes }) => (bytesLeft -= bytes) + bytes > mostBytes * SHARE_LEFT_BY_EVICTING);
+    await this.remove(leastWorthKeeping.map(({ key }) => key));
   }
 
   private async remove(keys: string[]): Promise<void> {
     if (keys.length > 0) await this.storage.multiRemove(keys);
-    for (const key of keys) this.count(key, undefined);
+    for (const key of keys) this.count(key, undefined, '');
   }
 
-  private count(key: string, kept: Kept | undefined): void {
-    this.totalBytes += (kept?.bytes ?? 0) - (this.kept.get(key)?.bytes ?? 0);
-    if (kept) this.kept.set(key, kept);
-    else this.kept.delete(key);
+  private count(key: string, queryKey: QueryKey | undefined, text: string): void {
+    const bytes = queryKey ? bytesOnDisk(key, text) : 0;
+    this.totalBytes += bytes - (this.kept.get(key)?.bytes ?? 0);
+    this.kept.delete(key);
+    if (queryKey) this.kept.set(key, { queryKey, bytes });
   }
 }

@@ -1,41 +1,46 @@
-import type { WeekRecord } from '@ministry-records/core';
+import { LIMITS } from '@ministry-records/core';
 import { failureCode, isRefusal, type FailureCode } from '../api/api-error';
 import { Observable } from '../observable';
-import type { Outbox, OutboxEntry } from './outbox';
-import type { RecordWrite } from './record-write';
+import type { Outbox } from './outbox';
+import type { OutboxEntry } from './write-queue';
 
 const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 30_000;
+// A character takes at most six bytes in JSON. Staying far under the limit spares a weak signal.
+const MOST_CHARACTERS = LIMITS.recordBatchBytes / 12;
 
 /** Runs `task` after a pause, and returns a way to cancel it. */
 export type Schedule = (task: () => void, pauseMs: number) => () => void;
 
-interface CourierOptions {
-  outbox: Outbox;
-  send: (write: RecordWrite) => Promise<WeekRecord>;
-  /** Awaited before the write leaves the outbox, so that it is always in one place or the other. */
-  onConfirmed: (record: WeekRecord) => Promise<void>;
-  schedule: Schedule;
-}
+/** Takes each write of a batch out of the queue, as confirmed or as refused, or else rejects. */
+export type Deliver = (batch: OutboxEntry[]) => Promise<void>;
 
-/** Carries the outbox to the server, one write at a time, and never gives up on one. */
+/** Carries the outbox to the server, one batch at a time, and never gives up on a write. */
 export class Courier extends Observable {
-  /** Why the first write in line has not gone through, while that lasts. */
+  /** Why the first writes in line have not gone through, while that lasts. */
   trouble: FailureCode | undefined;
   private sending = false;
   private stopped = false;
   private pauseMs = FIRST_PAUSE_MS;
+  private mostWrites: number = LIMITS.writesPerBatch;
   private cancelPause: (() => void) | undefined;
 
-  constructor(private readonly options: CourierOptions) {
+  constructor(
+    private readonly outbox: Outbox,
+    private readonly deliver: Deliver,
+    private readonly schedule: Schedule,
+  ) {
     super();
-    options.outbox.subscribe(() => void this.sendAll());
+    outbox.subscribe(() => void this.sendAll());
   }
 
-  /** Cuts a pause short, when there is reason to think that the server is back. */
+  /** Cuts a pause short, and takes over the writes of other tabs, which may have been closed. */
   readonly hurry = (): void => {
     this.endPause();
-    void this.options.outbox.storeWhatFailed();
+    for (const entry of this.outbox.sendable()) {
+      if (entry.origin === 'otherTab') entry.origin = 'disk';
+    }
+    void this.outbox.storeWhatFailed();
     void this.sendAll();
   };
 
@@ -49,28 +54,40 @@ export class Courier extends Observable {
     this.cancelPause = undefined;
   }
 
-  private nextEntry(): OutboxEntry | undefined {
+  private nextBatch(): OutboxEntry[] | undefined {
     if (this.stopped || this.cancelPause) return undefined;
-    return this.options.outbox.takeNext();
+    const batch: OutboxEntry[] = [];
+    let characters = 0;
+    for (const entry of this.outbox.sendable()) {
+      characters += entry.write.value.length;
+      if (batch.length === this.mostWrites || characters > MOST_CHARACTERS) break;
+      if (entry.disk === 'writing') return undefined;
+      batch.push(entry);
+    }
+    if (batch.every(({ origin }) => origin === 'otherTab')) return undefined;
+    for (const entry of batch) entry.mayBeSent = true;
+    return batch;
   }
 
   private async sendAll(): Promise<void> {
     if (this.sending) return;
     this.sending = true;
-    for (let entry = this.nextEntry(); entry; entry = this.nextEntry()) await this.deliver(entry);
+    for (let batch = this.nextBatch(); batch; batch = this.nextBatch()) await this.send(batch);
     this.sending = false;
-    // The write that was in trouble may have been held or discarded since.
+    if (this.outbox.waiting.size === 0) this.mostWrites = LIMITS.writesPerBatch;
+    // The writes that were in trouble may have been held or discarded since.
     if (!this.cancelPause) this.setTrouble(undefined);
   }
 
-  private async deliver(entry: OutboxEntry): Promise<void> {
-    const { outbox, send, onConfirmed } = this.options;
+  private async send(batch: OutboxEntry[]): Promise<void> {
     try {
-      await onConfirmed(await send(entry.write));
-      await outbox.remove(entry);
+      await this.deliver(batch);
     } catch (error) {
-      if (!isRefusal(error)) return this.pause(failureCode(error));
-      await outbox.refuse(entry, error.code);
+      const code = failureCode(error);
+      // A weak signal may carry less, and one bad write must not take the others with it.
+      if (code === 'timeout' || isRefusal(error)) this.mostWrites = Math.ceil(batch.length / 2);
+      if (!isRefusal(error)) return this.pause(code);
+      if (batch[0] && batch.length === 1) await this.outbox.refuse(batch[0], code);
     }
     this.pauseMs = FIRST_PAUSE_MS;
     this.setTrouble(undefined);
@@ -78,7 +95,7 @@ export class Courier extends Observable {
 
   private pause(trouble: FailureCode): void {
     if (this.stopped) return;
-    this.cancelPause = this.options.schedule(this.hurry, this.pauseMs);
+    this.cancelPause = this.schedule(this.hurry, this.pauseMs);
     this.pauseMs = Math.min(this.pauseMs * 2, LONGEST_PAUSE_MS);
     this.setTrouble(trouble);
   }

@@ -1,8 +1,8 @@
 import { memoField } from '@ministry-records/core';
 import { Observable } from '../observable';
-import { keysUnder, readUnder, succeeds, type Storage } from '../storage';
+import { readUnder, succeeds, type Storage } from '../storage';
 import type { Outbox } from './outbox';
-import { idOf, memoWrite, type MemoWrite, type RecordAddress } from './record-write';
+import { idOf, memoWrite, type Matcher, type MemoWrite, type RecordAddress } from './record-write';
 
 export interface Draft {
   write: MemoWrite;
@@ -13,26 +13,25 @@ export const isSendable = (write: MemoWrite): boolean => memoField.safeParse(wri
 
 /** Memos still being typed. Each keystroke goes to disk, in case the app never gets another. */
 export class Drafts extends Observable {
-  private readonly prefix: string;
   private readonly drafts = new Map<string, Draft>();
 
   constructor(
     private readonly storage: Storage,
-    userId: string,
+    private readonly prefix: string,
     private readonly outbox: Outbox,
   ) {
     super();
-    this.prefix = `draft:${userId}:`;
   }
 
   async load(): Promise<void> {
-    for (const { value: write } of await readUnder(this.storage, this.prefix, memoWrite)) {
+    const stored = await readUnder(this.storage, this.prefix, memoWrite);
+    stored.sort((a, b) => Date.parse(a.value.updatedAt) - Date.parse(b.value.updatedAt));
+    for (const { value: write } of stored) {
       // The app may have stopped after the outbox took its copy and before this one was removed.
-      const wasQueued = this.outbox.stampsFor(write, 'memo').some((at) => at >= write.updatedAt);
-      if (wasQueued) await this.discard(write);
+      if (this.queuedSince(write).length > 0) await this.removeFromDisk(write);
+      else if (isSendable(write)) await this.handOver(write);
       else this.drafts.set(idOf(write), { write, diskFailed: false });
     }
-    await this.queueAll();
   }
 
   get size(): number {
@@ -43,11 +42,13 @@ export class Drafts extends Observable {
     return this.drafts.get(idOf(address));
   }
 
+  all(matches: Matcher = () => true): MemoWrite[] {
+    return [...this.drafts.values()].map(({ write }) => write).filter(matches);
+  }
+
   /** Drafts that the server would refuse, such as one over the limit. They wait to be mended. */
   unsendable(): MemoWrite[] {
-    return [...this.drafts.values()]
-      .map(({ write }) => write)
-      .filter((write) => this.outbox.isVisible(write) && !isSendable(write));
+    return this.all().filter((write) => this.outbox.isVisible(write) && !isSendable(write));
   }
 
   /** Resolves to whether the text reached the phone's disk. */
@@ -55,9 +56,7 @@ export class Drafts extends Observable {
     const draft = { write, diskFailed: this.for(write)?.diskFailed ?? false };
     this.drafts.set(idOf(write), draft);
     this.announce();
-    const written = await succeeds(
-      this.storage.setItem(this.prefix + idOf(write), JSON.stringify(write)),
-    );
+    const written = await succeeds(this.storage.setItem(this.keyOf(write), JSON.stringify(write)));
     if (draft.diskFailed === written) {
       draft.diskFailed = !written;
       this.announce();
@@ -65,32 +64,58 @@ export class Drafts extends Observable {
     return written;
   }
 
-  /** Hands a draft to the outbox. Its copy on disk goes only once the outbox has its own. */
   async queue(address: RecordAddress): Promise<'stored' | 'diskFailed' | 'nothingToSend'> {
     const draft = this.for(address);
     if (!draft || !isSendable(draft.write)) return 'nothingToSend';
-    const added = this.outbox.add(draft.write);
+    const stored = this.handOver(draft.write);
     this.drafts.delete(idOf(address));
     this.announce();
-    if (!(await added)) return 'diskFailed';
-    // By now the key may hold newer text, which is still being typed or is not yet safe.
-    const newestDisk = this.outbox.waitingFor(address, 'memo')?.disk ?? 'written';
-    if (!this.for(address) && newestDisk === 'written') await this.discard(address);
-    return 'stored';
+    return (await stored) ? 'stored' : 'diskFailed';
   }
 
   async queueAll(): Promise<void> {
-    await Promise.all([...this.drafts.values()].map(({ write }) => this.queue(write)));
+    await Promise.all(this.all().map((write) => this.queue(write)));
   }
 
   async discard(address: RecordAddress): Promise<void> {
-    if (this.drafts.delete(idOf(address))) this.announce();
-    await succeeds(this.storage.multiRemove([this.prefix + idOf(address)]));
+    const draft = this.for(address);
+    if (!draft) return;
+    this.drafts.delete(idOf(address));
+    this.announce();
+    await this.removeFromDisk(draft.write);
   }
 
-  async discardAll(): Promise<void> {
-    this.drafts.clear();
+  /** Also removes the copies that are only on disk. */
+  async discardAll(matches: Matcher): Promise<void> {
+    for (const write of this.all(matches)) this.drafts.delete(idOf(write));
     this.announce();
-    await this.storage.multiRemove(await keysUnder(this.storage, this.prefix));
+    const stored = await readUnder(this.storage, this.prefix, memoWrite);
+    await this.storage.multiRemove(stored.flatMap(({ key, value }) => (matches(value) ? key : [])));
+  }
+
+  /** A draft's copy on disk goes only once the outbox has its own. */
+  private async handOver(write: MemoWrite): Promise<boolean> {
+    if (!(await this.outbox.add(write))) return false;
+    // By now the key may hold newer text, which is still being typed or is not yet safe.
+    const typed = this.for(write)?.write;
+    const isSafe = (this.queuedSince(write).at(-1)?.disk ?? 'written') === 'written';
+    if (isSafe && (!typed || typed.writerId !== write.writerId)) await this.removeFromDisk(write);
+    return true;
+  }
+
+  private queuedSince(draft: MemoWrite): ReturnType<Outbox['writesTo']> {
+    return this.outbox
+      .writesTo(draft, 'memo')
+      .filter(({ write }) => write.field === 'memo' && write.writerId === draft.writerId)
+      .filter(({ write }) => write.updatedAt >= draft.updatedAt);
+  }
+
+  private removeFromDisk(write: MemoWrite): Promise<boolean> {
+    return succeeds(this.storage.multiRemove([this.keyOf(write)]));
+  }
+
+  /** Two tabs may be typing one memo. */
+  private keyOf(write: MemoWrite): string {
+    return this.prefix + idOf(write) + (write.writerId ? `:${write.writerId}` : '');
   }
 }

@@ -1,79 +1,85 @@
 import { Observable } from '../observable';
-import type { OutboxDisk, QueuedWrite } from './outbox-disk';
-import { idOf, type RecordAddress, type RecordField, type RecordWrite } from './record-write';
+import type { Matcher, QueuedWrite, RecordAddress, RecordField, RecordWrite } from './record-write';
+import type { WriteDisk } from './write-disk';
+import { WriteQueue, type OutboxEntry } from './write-queue';
 
-export interface OutboxEntry extends QueuedWrite {
-  disk: 'writing' | 'written' | 'failed';
-  /**
-   * A copy may still be on its way. Such a write stays in line until it is answered, so that the
-   * server knows that copy for a replay and cannot let it undo a newer edit.
-   */
-  mayBeSent: boolean;
-  /** Older writes to the same field. They leave the disk only once this one is safe. */
-  replacedIds: string[];
+/** A bulk mark depends on what it finds, and another writer's memo may not have been seen. */
+function carriesOn(newer: RecordWrite, older: RecordWrite): boolean {
+  if (newer.updatedAt < older.updatedAt) return false;
+  if (newer.field === 'attendance') return !newer.bulk;
+  return older.field === 'memo' && newer.writerId === older.writerId;
 }
 
-const slotOf = (address: RecordAddress, field: RecordField): string => `${idOf(address)}/${field}`;
-
-const slotOfEntry = ({ write }: OutboxEntry): string => slotOf(write, write.field);
+const found = (queued: QueuedWrite, origin: OutboxEntry['origin']): OutboxEntry => ({
+  ...queued,
+  origin,
+  disk: 'written',
+  mayBeSent: true,
+  replacedIds: [],
+});
 
 /** One user's unsent writes, in order. It sends nothing. */
 export class Outbox extends Observable {
-  private readonly waiting = new Set<OutboxEntry>();
-  private readonly newestBySlot = new Map<string, OutboxEntry>();
-  private readonly refused = new Set<OutboxEntry>();
+  readonly waiting = new WriteQueue();
+  private readonly refused = new WriteQueue();
   private departmentIds = new Set<string>();
-  private lastOrder = 0;
 
   constructor(
-    private readonly disk: OutboxDisk,
+    private readonly disk: WriteDisk<QueuedWrite>,
     private readonly newId: () => string,
   ) {
     super();
   }
 
   async load(): Promise<void> {
-    for (const queued of await this.disk.readAll()) {
-      const entry: OutboxEntry = { ...queued, disk: 'written', mayBeSent: true, replacedIds: [] };
-      this.lastOrder = queued.order;
-      if (entry.refusal) this.refused.add(entry);
-      else this.addToQueue(entry);
-    }
+    for (const queued of await this.disk.readAll()) this.place(found(queued, 'disk'));
+  }
+
+  /** Follows what another tab has done to the disk. */
+  hear(key: string, text: string | null): void {
+    const change = this.disk.hear(key, text);
+    if (!change) return;
+    if (change.kept) this.place(found(change.kept, 'otherTab'));
+    else this.drop(change.id);
     this.announce();
   }
 
   /** Shows at once, and resolves to whether the write reached the phone's disk. */
   add(write: RecordWrite): Promise<boolean> {
-    return this.enqueue({ id: this.newId(), write, mayBeSent: false, replacedIds: [] });
+    const queued = { id: this.newId(), order: this.nextOrder(write), write };
+    const entry = { ...found(queued, 'here'), mayBeSent: false };
+    const older = this.waiting.ofField(write, write.field).at(-1);
+    // Text that the new memo lacks is sent first, so that the server keeps it as a version.
+    const isCovered = write.field !== 'memo' || write.value.includes(older?.write.value ?? '');
+    if (older && !older.mayBeSent && isCovered && carriesOn(write, older.write)) {
+      this.absorb(entry, older);
+    }
+    return this.enqueue(entry);
   }
 
-  waitingFor(address: RecordAddress, field: RecordField): OutboxEntry | undefined {
-    return this.newestBySlot.get(slotOf(address, field));
+  /** Puts a write that the server has lost back in its first place. */
+  addAgain({ id, order, write }: QueuedWrite): Promise<boolean> {
+    return this.enqueue(found({ id, order, write }, 'disk'));
   }
 
-  /** The stamps that a new edit of this field has to be later than. */
-  stampsFor(address: RecordAddress, field: RecordField): string[] {
-    const slot = slotOf(address, field);
-    return [this.newestBySlot.get(slot), ...this.refused].flatMap((entry) =>
-      entry && slotOfEntry(entry) === slot ? [entry.write.updatedAt] : [],
-    );
+  /** The waiting and refused writes to a field. A new edit has to be later than them all. */
+  writesTo(address: RecordAddress, field: RecordField): OutboxEntry[] {
+    return [...this.waiting.ofField(address, field), ...this.refused.ofField(address, field)];
   }
 
   /** The writes that may be shown and sent: those of departments that the user is in now. */
   *sendable(): Generator<OutboxEntry> {
-    for (const entry of this.waiting) if (this.isVisible(entry.write)) yield entry;
-  }
-
-  /** The write to send now, if any. It stays in line until it is removed or refused. */
-  takeNext(): OutboxEntry | undefined {
-    const [first] = this.sendable();
-    if (!first || first.disk === 'writing') return undefined;
-    first.mayBeSent = true;
-    return first;
+    for (const entry of this.waiting.inOrder()) if (this.isVisible(entry.write)) yield entry;
   }
 
   refusals(): OutboxEntry[] {
-    return [...this.refused].filter((entry) => this.isVisible(entry.write));
+    return [...this.refused.inOrder()].filter((entry) => this.isVisible(entry.write));
+  }
+
+  all(matches: Matcher = () => true): OutboxEntry[] {
+    return [...this.waiting.inOrder(), ...this.refused.inOrder()].filter(({ write }) =>
+      matches(write),
+    );
   }
 
   isVisible(write: RecordWrite): boolean {
@@ -95,71 +101,80 @@ export class Outbox extends Observable {
   }
 
   /** Forgets writes that the server has, or that the user has discarded. */
-  async remove(...entries: OutboxEntry[]): Promise<void> {
-    for (const entry of entries) {
-      this.removeFromQueue(entry);
-      this.refused.delete(entry);
-    }
+  async remove(writes: QueuedWrite[]): Promise<void> {
+    const entries = writes.flatMap(({ id }) => this.waiting.get(id) ?? this.refused.get(id) ?? []);
+    if (entries.length === 0) return;
+    for (const { id } of entries) this.drop(id);
     this.announce();
     await this.disk.remove(entries.flatMap((entry) => [...entry.replacedIds, entry.id]));
   }
 
-  removeAll(): Promise<void> {
-    return this.remove(...this.waiting, ...this.refused);
-  }
-
   async refuse(entry: OutboxEntry, refusal: string): Promise<void> {
-    if (!this.isVisible(entry.write) || !this.removeFromQueue(entry)) return;
-    // A newer edit of the field carries this one on, and will get its own answer.
-    const newer = this.newestBySlot.get(slotOfEntry(entry));
-    if (newer) return void newer.replacedIds.push(...entry.replacedIds, entry.id);
-    entry.refusal = refusal;
-    this.refused.add(entry);
-    this.announce();
-    await this.store(entry);
+    const { id, write } = entry;
+    if (!this.isVisible(write) || !this.waiting.delete(id)) return;
+    // A newer edit of the field will get its own answer.
+    const newer = this.waiting.ofField(write, write.field).at(-1);
+    if (newer && carriesOn(newer.write, write)) return this.absorb(newer, entry);
+    await this.enqueue({ ...entry, refusal });
   }
 
   /** The stamp stays, so that a retried write cannot beat edits made since. */
-  async retry(entry: OutboxEntry): Promise<void> {
-    const { id, write, replacedIds } = entry;
-    if (this.refused.delete(entry)) await this.enqueue({ id, write, replacedIds, mayBeSent: true });
+  async retry(id: string): Promise<void> {
+    const entry = this.refused.get(id);
+    if (!entry) return;
+    const order = this.nextOrder(entry.write);
+    await this.enqueue({ ...entry, order, refusal: undefined, origin: 'disk' });
+  }
+
+  /** Resolves once the write waits no longer, to the code of its refusal if there was one. */
+  outcomeOf(id: string): Promise<string | undefined> {
+    return new Promise((resolve) => {
+      const stop = this.subscribe(() => {
+        if (this.waiting.get(id)) return;
+        stop();
+        resolve(this.refused.get(id)?.refusal);
+      });
+    });
   }
 
   async storeWhatFailed(): Promise<void> {
-    const failed = [...this.waiting, ...this.refused].filter(({ disk }) => disk === 'failed');
+    const failed = this.all().filter(({ disk }) => disk === 'failed');
     await Promise.all(failed.map((entry) => this.store(entry)));
   }
 
-  private enqueue(fresh: Omit<OutboxEntry, 'order' | 'disk'>): Promise<boolean> {
-    this.lastOrder += 1;
-    const entry: OutboxEntry = { ...fresh, order: this.lastOrder, disk: 'writing' };
-    this.addToQueue(entry);
+  /** Follows the stamps, so that writes of two tabs or two launches fall into one order. */
+  private nextOrder({ updatedAt }: RecordWrite): number {
+    return Math.max(this.waiting.lastOrder + 1, Date.parse(updatedAt));
+  }
+
+  private absorb(newer: OutboxEntry, older: OutboxEntry): void {
+    this.drop(older.id);
+    newer.replacedIds.push(...older.replacedIds, older.id);
+  }
+
+  private enqueue(entry: OutboxEntry): Promise<boolean> {
+    entry.disk = 'writing';
+    this.place(entry);
     this.announce();
     return this.store(entry);
   }
 
-  private addToQueue(entry: OutboxEntry): void {
-    this.waiting.add(entry);
-    const rival = this.newestBySlot.get(slotOfEntry(entry));
-    if (rival && rival.write.updatedAt > entry.write.updatedAt) return;
-    this.newestBySlot.set(slotOfEntry(entry), entry);
-    if (!rival || rival.mayBeSent) return;
-    this.waiting.delete(rival);
-    entry.replacedIds.push(...rival.replacedIds, rival.id);
+  private place(entry: OutboxEntry): void {
+    this.drop(entry.id);
+    (entry.refusal ? this.refused : this.waiting).add(entry);
   }
 
-  private removeFromQueue(entry: OutboxEntry): boolean {
-    const slot = slotOfEntry(entry);
-    if (this.newestBySlot.get(slot) === entry) this.newestBySlot.delete(slot);
-    return this.waiting.delete(entry);
+  private drop(id: string): void {
+    this.waiting.delete(id);
+    this.refused.delete(id);
   }
 
   private async store(entry: OutboxEntry): Promise<boolean> {
     const { id, order, write, refusal } = entry;
     const written = await this.disk.put({ id, order, write, refusal });
     if (entry.disk !== 'written') entry.disk = written ? 'written' : 'failed';
-    this.announce();
     if (written) void this.disk.remove(entry.replacedIds.splice(0));
+    this.announce();
     return entry.disk === 'written';
   }
 }

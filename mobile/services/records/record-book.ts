@@ -1,101 +1,95 @@
-import type { Attendance, RecordState, WeekRecord } from '@ministry-records/core';
+import {
+  awayAfter,
+  BLANK_RECORD,
+  hasText,
+  isBlank,
+  type Attendance,
+  type Away,
+  type TimelineEntry,
+  type WeekKey,
+} from '@ministry-records/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { Observable } from '../observable';
-import type { Drafts } from './drafts';
-import type { Outbox, OutboxEntry } from './outbox';
-import { stampAfter, type RecordAddress, type RecordField, type RecordPlace } from './record-write';
+import type { Outbox } from './outbox';
+import type { RecordStore } from './record-store';
+import { idOf } from './record-write';
+import type { ShownRoster } from './rosters';
+import type { OutboxEntry } from './write-queue';
 
-/** The text that an edit starts from. */
-export interface MemoBase {
-  memo: string;
-  /** The stamp of the server's memo that this text descends from. */
-  seenMemoUpdatedAt: string | null;
-}
-
-export interface RecordView extends RecordState, MemoBase {
+export interface RecordView extends TimelineEntry {
   /** Where the unsent memo stands, if there is one. */
-  memoDisk: OutboxEntry['disk'] | undefined;
+  memoDisk?: OutboxEntry['disk'];
 }
 
-interface RecordBookOptions {
-  outbox: Outbox;
-  drafts: Drafts;
-  now: () => number;
-  /** The server's replies to our writes, which a roster fetched earlier would not show. */
-  confirmed: {
-    get: (address: RecordAddress) => WeekRecord | undefined;
-    /** Takes effect at once, and resolves when the disk has been tried. */
-    put: (record: WeekRecord) => Promise<void>;
-  };
-}
-
-/** Reads and edits records as the teacher sees them: the newest answer under her unsent writes. */
+/** The one way to read a record: the server's newest word, under this user's unsent edits. */
 export class RecordBook extends Observable {
-  constructor(private readonly options: RecordBookOptions) {
+  private readonly views = new Map<string, RecordView>();
+
+  constructor(
+    private readonly store: RecordStore,
+    private readonly outbox: Outbox,
+    private readonly user: () => { id: string; displayName: string },
+  ) {
     super();
-    options.outbox.subscribe(() => this.announce());
+    for (const part of [store, outbox]) part.subscribe(() => this.announce());
   }
 
-  async confirm(record: WeekRecord): Promise<void> {
-    const { confirmed } = this.options;
-    if ((confirmed.get(record)?.revision ?? 0) > record.revision) return;
-    await confirmed.put(record);
-    this.announce();
+  /** The same object for as long as nothing in it changes. */
+  view(studentId: string, weekKey: WeekKey): RecordView {
+    const known = this.store.known.get(studentId, weekKey);
+    const address = { studentId, weekKey };
+    const marks = this.outbox.waiting.ofField(address, 'attendance');
+    const memo = this.outbox.waiting.ofField(address, 'memo').at(-1);
+    if (known && !memo && marks.length === 0) return known;
+
+    const { id, displayName } = this.user();
+    const view: RecordView = { ...(known ?? BLANK_RECORD), weekKey };
+    for (const { write } of marks) {
+      if (write.field !== 'attendance') continue;
+      const isUndo = write.value === 'unrecorded';
+      if (write.bulk && (isUndo ? view.bulkMarkedBy !== id : view.attendance !== 'unrecorded'))
+        continue;
+      view.attendance = write.value;
+      view.bulkMarkedBy = write.bulk && !isUndo ? id : null;
+    }
+    if (memo) {
+      const { value, updatedAt } = memo.write;
+      Object.assign(view, {
+        memo: value,
+        memoUpdatedAt: updatedAt,
+        memoAuthorName: displayName,
+        memoDisk: memo.disk,
+      });
+    }
+    const stable = replaceEqualDeep(this.views.get(idOf(address)), view);
+    this.views.set(idOf(address), stable);
+    return stable;
   }
 
-  view(address: RecordAddress, answer: RecordState): RecordView {
-    const { outbox } = this.options;
-    const known = this.newestAnswer(address, answer);
-    const mark = outbox.waitingFor(address, 'attendance')?.write;
-    const queuedMemo = outbox.waitingFor(address, 'memo');
-    const memo = queuedMemo?.write;
-    return {
-      attendance: mark?.field === 'attendance' ? mark.value : known.attendance,
-      attendanceUpdatedAt: mark?.updatedAt ?? known.attendanceUpdatedAt,
-      memo: memo?.value ?? known.memo,
-      memoUpdatedAt: memo?.updatedAt ?? known.memoUpdatedAt,
-      seenMemoUpdatedAt: memo?.field === 'memo' ? memo.seenMemoUpdatedAt : known.memoUpdatedAt,
-      memoDisk: queuedMemo?.disk,
-      replacedMemos: known.replacedMemos,
-      revision: known.revision,
-    };
+  marks({ students, weekKey }: ShownRoster): Attendance[] {
+    return students.map(({ id }) => this.view(id, weekKey).attendance);
   }
 
-  /** Resolves to whether the mark reached the phone's disk. */
-  mark(place: RecordPlace, answer: RecordState, value: Attendance): Promise<boolean> {
-    const updatedAt = this.nextStamp(place, answer, 'attendance');
-    return this.options.outbox.add({ ...place, field: 'attendance', value, updatedAt });
+  carriedMemo(studentId: string, weekKey: WeekKey): RecordView | undefined {
+    return this.weeksBefore(studentId, weekKey).find(({ memo }) => hasText(memo));
   }
 
-  /**
-   * Keeps the text as a draft, or drops the draft when the text is back to where it began.
-   * Resolves to false when a draft did not reach the phone's disk.
-   */
-  async type(
-    place: RecordPlace,
-    answer: RecordState,
-    base: MemoBase,
-    value: string,
-  ): Promise<boolean> {
-    const { drafts } = this.options;
-    if (value === base.memo) return drafts.discard(place).then(() => true);
-    return drafts.keep({
-      ...place,
-      field: 'memo',
-      value,
-      updatedAt: this.nextStamp(place, answer, 'memo'),
-      seenMemoUpdatedAt: base.seenMemoUpdatedAt,
-    });
+  away(studentId: string, weekKey: WeekKey): Away | null {
+    return awayAfter(this.weeksBefore(studentId, weekKey));
   }
 
-  private newestAnswer(address: RecordAddress, answer: RecordState): RecordState {
-    const reply = this.options.confirmed.get(address);
-    return reply && reply.revision > answer.revision ? reply : answer;
+  /** Leaves out a week of which only the mark is known, since it would seem to have no memo. */
+  timeline(studentId: string): RecordView[] {
+    const isWhole = (view: RecordView): boolean =>
+      view.revision > 0 || view !== this.store.known.get(studentId, view.weekKey);
+    return this.weeksBefore(studentId, '~').filter((view) => !isBlank(view) && isWhole(view));
   }
 
-  private nextStamp(place: RecordPlace, answer: RecordState, field: RecordField): string {
-    const { outbox, drafts, now } = this.options;
-    const known = this.newestAnswer(place, answer)[`${field}UpdatedAt`];
-    const drafted = field === 'memo' ? drafts.for(place)?.write.updatedAt : undefined;
-    return stampAfter([known, drafted, ...outbox.stampsFor(place, field)], now());
+  /** Newest first. */
+  private weeksBefore(studentId: string, before: WeekKey): RecordView[] {
+    const unsent = this.outbox.waiting.ofStudent(studentId).map(({ write }) => write);
+    const weeks = new Set([...this.store.known.of(studentId), ...unsent].map((r) => r.weekKey));
+    const earlier = [...weeks].filter((week) => week < before).sort();
+    return earlier.reverse().map((week) => this.view(studentId, week));
   }
 }

@@ -1,7 +1,7 @@
 import {
   ATTENDANCE_STATES,
   recordIdOf,
-  type RequestOf,
+  type BatchedWrite,
   type WeekKey,
 } from '@ministry-records/core';
 import * as z from 'zod';
@@ -22,6 +22,7 @@ export type RecordPlace = z.infer<typeof recordPlace>;
 const attendanceWrite = recordPlace.extend({
   field: z.literal('attendance'),
   value: z.enum(ATTENDANCE_STATES),
+  bulk: z.literal(true).optional(),
   updatedAt: z.string(),
 });
 
@@ -30,10 +31,22 @@ export const memoWrite = recordPlace.extend({
   value: z.string(),
   updatedAt: z.string(),
   seenMemoUpdatedAt: z.string().nullable(),
+  /** Shared by memos of which each was written in sight of the one before. */
+  writerId: z.string().optional(),
 });
 
-export const recordWrite = z.discriminatedUnion('field', [attendanceWrite, memoWrite]);
+const recordWrite = z.discriminatedUnion('field', [attendanceWrite, memoWrite]);
 
+export const queuedWrite = z.object({
+  id: z.string(),
+  /** Its place in the queue. */
+  order: z.number(),
+  write: recordWrite,
+  /** The error code, once the server has refused it for good. */
+  refusal: z.string().optional(),
+});
+
+export type QueuedWrite = z.infer<typeof queuedWrite>;
 export type MemoWrite = z.infer<typeof memoWrite>;
 export type RecordWrite = z.infer<typeof recordWrite>;
 export type RecordField = RecordWrite['field'];
@@ -43,16 +56,19 @@ export interface RecordAddress {
   weekKey: WeekKey;
 }
 
+/** Picks out what belongs to a department or to some children. */
+export type Matcher = (about: { departmentId?: string; studentId: string }) => boolean;
+
 export function idOf({ studentId, weekKey }: RecordAddress): string {
   return recordIdOf(studentId, weekKey);
 }
 
-export function toRequest(write: RecordWrite): RequestOf<'putRecord'> {
+export function toRequest(write: RecordWrite): BatchedWrite {
   const change =
     write.field === 'memo'
-      ? { memo: write.value, seenMemoUpdatedAt: write.seenMemoUpdatedAt }
-      : { attendance: write.value };
-  return { params: { recordId: idOf(write) }, body: { ...change, updatedAt: write.updatedAt } };
+      ? { memo: write.value, seenMemoUpdatedAt: write.seenMemoUpdatedAt, writerId: write.writerId }
+      : { attendance: write.value, bulk: write.bulk };
+  return { id: idOf(write), ...change, updatedAt: write.updatedAt };
 }
 
 /** Now, but always later than the values being replaced, whatever the phone's clock says. */

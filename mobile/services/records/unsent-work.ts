@@ -1,27 +1,56 @@
 import { MessageDrafts } from '../message-drafts';
 import type { Storage } from '../storage';
+import { confirmedEdit, ConfirmedEdits } from './confirmed-edits';
 import { Drafts } from './drafts';
 import { Outbox } from './outbox';
-import { OutboxDisk } from './outbox-disk';
+import { queuedWrite, type Matcher } from './record-write';
+import { WriteDisk } from './write-disk';
 
-/** What one user has written on this phone that the server does not have yet. */
-export interface UnsentWork {
-  outbox: Outbox;
-  drafts: Drafts;
-  messages: MessageDrafts;
-}
+/** A message draft of release 0.1 may not say its department, and then counts for any. */
+export const inDepartment =
+  (id: string): Matcher =>
+  ({ departmentId = id }) =>
+    departmentId === id;
 
-/** Rejects when the disk cannot be read, rather than overlook a write. */
-export async function loadUnsentWork(
-  storage: Storage,
-  userId: string,
-  newId: () => string,
-): Promise<UnsentWork> {
-  const outbox = new Outbox(new OutboxDisk(storage, userId), newId);
-  const drafts = new Drafts(storage, userId, outbox);
-  const messages = new MessageDrafts(storage, userId);
-  await outbox.load();
-  await drafts.load();
-  await messages.load();
-  return { outbox, drafts, messages };
+/** What one user has written on this phone that the server lacks, or may yet lose. */
+export class UnsentWork {
+  readonly outbox: Outbox;
+  readonly drafts: Drafts;
+  readonly messages: MessageDrafts;
+  readonly confirmed: ConfirmedEdits;
+
+  constructor(storage: Storage, userId: string, newId: () => string) {
+    this.outbox = new Outbox(new WriteDisk(storage, `outbox:${userId}:`, queuedWrite), newId);
+    this.drafts = new Drafts(storage, `draft:${userId}:`, this.outbox);
+    this.messages = new MessageDrafts(storage, `message:${userId}:`);
+    const confirmedDisk = new WriteDisk(storage, `confirmed:${userId}:`, confirmedEdit);
+    this.confirmed = new ConfirmedEdits(confirmedDisk, this.outbox);
+  }
+
+  /** Rejects when the disk cannot be read, rather than overlook a write. */
+  async load(): Promise<void> {
+    await Promise.all([this.outbox.load(), this.messages.load(), this.confirmed.load()]);
+    await this.drafts.load();
+  }
+
+  /** Follows what another tab has done to the disk. */
+  hear(key: string, text: string | null): void {
+    for (const part of [this.outbox, this.messages, this.confirmed]) part.hear(key, text);
+  }
+
+  count(matches?: Matcher): number {
+    return [this.outbox, this.drafts, this.messages].reduce(
+      (sum, part) => sum + part.all(matches).length,
+      0,
+    );
+  }
+
+  async discard(matches: Matcher): Promise<void> {
+    await Promise.all([
+      this.drafts.discardAll(matches),
+      this.messages.discardAll(matches),
+      this.outbox.remove(this.outbox.all(matches)),
+      this.confirmed.discard(matches),
+    ]);
+  }
 }

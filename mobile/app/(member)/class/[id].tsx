@@ -14,7 +14,7 @@ export default function ClassRosterScreen(): ReactElement {
   const weekKey = useLinkedWeek(week);
   const roster = useRoster(id, weekKey);
   // Keeps the title steady while an older week loads.
-  const thisWeek = useRoster(id, useCurrentWeek(), 'cacheOnly');
+  const thisWeek = useRoster(id, useCurrentWeek());
   return (
     <Screen title={(roster.data ?? thisWeek.data)?.className ?? t('records.roster.title')}>
       <WeekPager weekKey={weekKey} onChange={(chosen) => router.setParams({ week: chosen })}>

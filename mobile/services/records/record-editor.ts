@@ -1,0 +1,141 @@
+import { shownName, type Attendance } from '@ministry-records/core';
+import { Observable } from '../observable';
+import { isSendable } from './drafts';
+import type { KnownRecords } from './known-records';
+import type { RecordBook } from './record-book';
+import { stampAfter, type MemoWrite, type RecordField, type RecordPlace } from './record-write';
+import type { ListedStudent, ShownRoster } from './rosters';
+import type { UnsentWork } from './unsent-work';
+
+export type MemoStatus =
+  'diskFailed' | 'unsendable' | 'typing' | 'saving' | 'willSync' | 'refused' | 'saved';
+
+const QUEUED_STATUS = { writing: 'saving', written: 'willSync', failed: 'diskFailed' } as const;
+
+/** What an edit starts from. */
+export interface MemoBase extends Pick<MemoWrite, 'seenMemoUpdatedAt' | 'writerId'> {
+  memo: string;
+}
+
+export type RosterHeading = Pick<ShownRoster, 'departmentId' | 'classId' | 'weekKey'>;
+
+export function placeOf(roster: RosterHeading, student: ListedStudent): RecordPlace {
+  const { departmentId, classId, weekKey } = roster;
+  return { departmentId, classId, weekKey, studentId: student.id, studentName: shownName(student) };
+}
+
+interface EditorOptions {
+  userId: string;
+  records: RecordBook;
+  known: KnownRecords;
+  work: UnsentWork;
+  now: () => number;
+  newId: () => string;
+}
+
+/** Turns taps and typing into stamped writes. Each resolves to whether the phone's disk took it. */
+export class RecordEditor extends Observable {
+  /** The memo most recently queued from a field. */
+  lastMemo: { place: RecordPlace; text: string; at: number } | undefined;
+
+  constructor(private readonly options: EditorOptions) {
+    super();
+    for (const part of [options.records, options.work.drafts])
+      part.subscribe(() => this.announce());
+  }
+
+  mark(place: RecordPlace, value: Attendance, bulk?: true): Promise<boolean> {
+    const updatedAt = this.nextStamp(place, 'attendance');
+    return this.options.work.outbox.add({ ...place, field: 'attendance', value, bulk, updatedAt });
+  }
+
+  markRest(roster: ShownRoster): Promise<boolean> {
+    const marks = this.options.records.marks(roster);
+    const rest = roster.students.filter((_, index) => marks[index] === 'unrecorded');
+    return this.markInBulk(roster, rest, 'present');
+  }
+
+  undoMarkRest(roster: ShownRoster): Promise<boolean> {
+    return this.markInBulk(roster, this.ownBulkMarks(roster), 'unrecorded');
+  }
+
+  ownBulkMarks({ students, weekKey }: ShownRoster): ListedStudent[] {
+    const { records, userId } = this.options;
+    return students.filter(({ id }) => records.view(id, weekKey).bulkMarkedBy === userId);
+  }
+
+  memoText(place: RecordPlace): string {
+    const { records, work } = this.options;
+    return work.drafts.for(place)?.write.value ?? records.view(place.studentId, place.weekKey).memo;
+  }
+
+  /** Only this tab's own unsent text is carried on by the same writer: another tab may be typing. */
+  memoBase(place: RecordPlace): MemoBase {
+    const { records, work, newId } = this.options;
+    const { memo, memoUpdatedAt } = records.view(place.studentId, place.weekKey);
+    const queued = work.outbox.waiting.ofField(place, 'memo').at(-1);
+    const own = work.drafts.for(place)?.write ?? (queued?.origin === 'here' && queued.write);
+    return own && own.field === 'memo'
+      ? { memo, seenMemoUpdatedAt: own.seenMemoUpdatedAt, writerId: own.writerId }
+      : { memo, seenMemoUpdatedAt: memoUpdatedAt, writerId: newId() };
+  }
+
+  /** Keeps the text as a draft, or drops the draft when the text is back to where it began. */
+  type(place: RecordPlace, { memo, ...base }: MemoBase, value: string): Promise<boolean> {
+    const { drafts } = this.options.work;
+    if (value === memo) return drafts.discard(place).then(() => true);
+    const updatedAt = this.nextStamp(place, 'memo');
+    return drafts.keep({ ...place, ...base, field: 'memo', value, updatedAt });
+  }
+
+  hasDraft(place: RecordPlace): boolean {
+    return this.options.work.drafts.for(place) !== undefined;
+  }
+
+  async queueMemo(place: RecordPlace): Promise<boolean> {
+    const { work, now } = this.options;
+    const draft = work.drafts.for(place)?.write;
+    if (draft && isSendable(draft)) this.lastMemo = { place, text: draft.value, at: now() };
+    return (await work.drafts.queue(place)) !== 'diskFailed';
+  }
+
+  /** Never "saved" unless `text` is the memo that the server has. */
+  memoStatus(place: RecordPlace, text: string): MemoStatus | undefined {
+    const { records, work } = this.options;
+    const draft = work.drafts.for(place);
+    if (draft?.diskFailed) return 'diskFailed';
+    if (draft) return isSendable(draft.write) ? 'typing' : 'unsendable';
+    const { memo, memoDisk, memoUpdatedAt, replacedMemos } = records.view(
+      place.studentId,
+      place.weekKey,
+    );
+    if (memoDisk) return QUEUED_STATUS[memoDisk];
+    const isRefused = work.outbox
+      .writesTo(place, 'memo')
+      .some(
+        ({ write }) =>
+          write.updatedAt > (memoUpdatedAt ?? '') || (write.value === text && text !== memo),
+      );
+    if (isRefused) return 'refused';
+    const hasLost = replacedMemos.some(({ authorId }) => authorId === this.options.userId);
+    const isHersOnTop = this.lastMemo?.text === memo;
+    return memoUpdatedAt && memo === text && (!hasLost || isHersOnTop) ? 'saved' : undefined;
+  }
+
+  private async markInBulk(
+    roster: ShownRoster,
+    students: ListedStudent[],
+    value: Attendance,
+  ): Promise<boolean> {
+    const stored = students.map((student) => this.mark(placeOf(roster, student), value, true));
+    return (await Promise.all(stored)).every(Boolean);
+  }
+
+  private nextStamp(place: RecordPlace, field: RecordField): string {
+    const { known, work, now } = this.options;
+    const drafted = field === 'memo' ? work.drafts.for(place)?.write.updatedAt : undefined;
+    const unsent = work.outbox.writesTo(place, field).map(({ write }) => write.updatedAt);
+    const stored = known.get(place.studentId, place.weekKey)?.[`${field}UpdatedAt`];
+    return stampAfter([stored, drafted, ...unsent], now());
+  }
+}
