@@ -1,4 +1,4 @@
--- Memberships and departments: what a member sees of them, and how they change.
+-- Memberships and departments: what a member sees of them.
 
 -- Why joins with a department's present PIN wait for approval, if they do.
 create view pin_states as
@@ -16,7 +16,24 @@ create view department_details with (security_barrier) as
     (
       select count(*)::integer from memberships m
       where m.department_id = d.id and m.status = 'pending'
-    ) as pending_count
+    ) as pending_count,
+    (
+      -- One who has already gone again is listed too, since she could read everything meanwhile.
+      select coalesce(json_agg(json_build_object(
+        'id', m.id, 'displayName', u.display_name, 'role', m.role, 'joinedAt', iso(m.joined_at),
+        'className', (select name from classes where id = m.chosen_class_id),
+        'hasLeft', m.status = 'ended'
+      ) order by m.joined_at, m.id), '[]')
+      from memberships own
+      join memberships m on m.department_id = own.department_id and m.id <> own.id
+        and m.joined_at >= coalesce(own.joins_seen_through + interval '1 millisecond', own.joined_at)
+      join users u on u.id = m.user_id
+      where own.department_id = d.id and own.user_id = caller_id()
+        and (m.status = 'active' or (m.status = 'ended' and m.departed_at >= m.joined_at))
+    ) as new_joins,
+    array(
+      select name from departments where church_id = d.church_id and id <> d.id order by name
+    ) as other_department_names
   from departments d
   left join pin_states p on p.department_id = d.id
   where d.id = any ((select ministered_departments(true))::uuid[]);
@@ -64,84 +81,48 @@ begin
   return (
     select json_build_object(
       'id', u.id, 'email', u.email, 'displayName', u.display_name,
-      'locale', u.locale, 'remindersOn', u.reminders_on,
+      'locale', u.locale, 'localeChosen', u.locale_chosen, 'remindersOn', u.reminders_on,
       'memberships', array(
         select membership_json(m) from member_details m
         where m.user_id = u.id order by m.joined_at, m.id
+      ),
+      'lostMemberships', array(
+        select json_build_object(
+          'id', m.id, 'reason', m.notice, 'departmentName', d.name, 'churchName', c.name
+        )
+        from memberships m
+        join departments d on d.id = m.department_id
+        join churches c on c.id = d.church_id
+        where m.user_id = u.id and m.notice is not null order by m.joined_at, m.id
       )
     )
     from users u where u.id = caller_id()
   );
 end $$;
 
--- An admitted member teaches the class that she chose. One who has gone teaches nothing.
-create function keep_class_staff() returns trigger language plpgsql as $$
-begin
-  if new.status = 'ended' then
-    delete from class_staff where user_id = new.user_id and department_id = new.department_id;
-  elsif new.status = 'active' and old.status is distinct from 'active' then
-    insert into class_staff (class_id, user_id, duty, department_id)
-    select id, new.user_id, 'teacher', department_id
-    from classes where id = new.chosen_class_id and not archived
-    on conflict do nothing;
-  end if;
-  return null;
-end $$;
-
-create trigger keep_class_staff after insert or update of status on memberships
-  for each row execute function keep_class_staff();
-
-create function approve_membership(membership uuid) returns json
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  perform lock_as_minister((select department_id from memberships where id = membership));
-  update memberships set status = 'active' where id = membership and status <> 'ended';
-  if not found then perform refuse('no_access'); end if;
-  return (select membership_json(m) from member_details m where m.id = membership);
-end $$;
-
-create function end_membership(membership uuid) returns json
-language plpgsql security definer set search_path = public, pg_temp as $$
+-- Who left or was removed lately, with the classes that she had then.
+create function list_former_members(department uuid, days integer) returns json
+language plpgsql stable security definer set search_path = public, pg_temp as $$
 declare
-  ending member_details;
+  since timestamptz := clock_now() - make_interval(hours => 24 * days);
 begin
-  perform lock_subject(department_id::text) from memberships where id = membership;
-  select * into ending from member_details where id = membership;
-  if not found then perform refuse('no_access'); end if;
-
-  update memberships set status = 'ended' where id = membership;
-  if ending.role = 'minister' and not exists (
-    select from memberships
-    where department_id = ending.department_id and role = 'minister' and status = 'active'
-  ) then
-    perform refuse('last_minister');
-  end if;
-
-  -- Whoever was removed still knows the PIN.
-  if ending.user_id <> caller_id() then
-    update department_pins set member_removed = true where department_id = ending.department_id;
-  end if;
-  return '{}';
-end $$;
-
--- A minister of a church starts another department there, as its only member.
-create function create_department(new_id uuid, church uuid, new_name text, most integer) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  if not exists (select from caller_departments where church_id = church and role = 'minister') then
-    perform refuse('no_access');
-  end if;
-  perform lock_subject(church::text);
-
-  insert into departments (id, church_id, name) values (new_id, church, new_name)
-  on conflict do nothing;
-  if not found then return; end if;
-  if (select count(*) from departments where church_id = church) > most then
-    perform refuse('limit_reached');
-  end if;
-
-  insert into memberships (user_id, department_id, role, status, joined_at)
-  values (caller_id(), new_id, 'minister', 'active', clock_now());
+  perform require_minister(department);
+  return (
+    select coalesce(json_agg(json_build_object(
+      'id', m.id, 'displayName', u.display_name,
+      'email', case when u.display_name <> '' then u.email end,
+      'departure', m.departure, 'departedAt', iso(m.departed_at),
+      'joinedAt', case when m.joined_at <= m.departed_at then iso(m.joined_at) end,
+      'classes', array(
+        select json_build_object('id', k.id, 'name', k.name, 'duty', s.duty)
+        from staff_terms s join classes k on k.id = s.class_id
+        where s.user_id = m.user_id and s.department_id = department and s.ended_at = m.departed_at
+        group by k.id, s.duty order by s.duty, k.name collate "C"
+      )
+    )), '[]')
+    from memberships m join users u on u.id = m.user_id
+    where m.department_id = department and m.status <> 'active' and m.departed_at > since
+  );
 end $$;
 
 create policy members_read on departments for select using (

@@ -1,37 +1,41 @@
-import type { Me, Tokens } from '@ministry-records/core';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Locale, Me, Tokens } from '@ministry-records/core';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import type { Transaction } from '../db/database';
+import { lockSubject } from '../db/functions/access';
 import * as inSql from '../db/functions/members';
-import { passwordResets, signIns, users } from '../db/tables';
-import {
-  beginAttempt,
-  countFailure,
-  emailThrottle,
-  forgetFailures,
-  unlessRefused,
-} from './attempts';
-import { callFunction, bypassingRowSecurity, type CallerContext } from './caller';
+import { users } from '../db/tables';
+import { beginAttempt, countFailure, emailThrottle, unlessRefused } from './attempts';
+import { callFunction, bypassingRowSecurity, evaluate, type CallerContext } from './caller';
 import { hashPassword, inHashingSlot, passwordMatches } from './passwords';
 import { firstOrRefuse } from './refusal';
 import { hasChanges, type BodyOf } from './requests';
-import { keyedHash } from './secrets';
 import { startSignIn } from './sign-ins';
 import { timeOf } from './time';
 
-const callerColumns = { userId: users.id, passwordVersion: users.passwordVersion };
+export const callerColumns = { userId: users.id, passwordVersion: users.passwordVersion };
+
+const localeChoice = ({ locale }: { locale?: Locale }): { localeChosen?: true } =>
+  locale ? { localeChosen: true } : {};
+
+/** Makes two claims on one email run in turn, so that the second is told it is taken. */
+export async function lockEmail(tx: Transaction, email: string): Promise<void> {
+  await evaluate(tx, lockSubject({ subject: `email:${email}` }));
+}
 
 export async function register(
   context: Context,
   { password, ...account }: BodyOf<'register'>,
 ): Promise<Tokens> {
   const passwordHash = await hashPassword(password);
-  const created = await context.db.asOwnerBypassingRowSecurity((tx) =>
-    tx
+  const created = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
+    await lockEmail(tx, account.email);
+    return tx
       .insert(users)
-      .values({ ...account, passwordHash, createdAt: timeOf(context) })
+      .values({ ...account, ...localeChoice(account), passwordHash, createdAt: timeOf(context) })
       .onConflictDoNothing()
-      .returning(callerColumns),
-  );
+      .returning(callerColumns);
+  });
   return startSignIn(context, firstOrRefuse(created, 'email_taken'));
 }
 
@@ -57,39 +61,6 @@ export async function signIn(
   return startSignIn(context, unlessRefused(outcome));
 }
 
-export async function resetPassword(
-  context: Context,
-  { email, code, password }: BodyOf<'resetPassword'>,
-): Promise<void> {
-  const throttle = emailThrottle(context, 'reset', email);
-  const passwordHash = await hashPassword(password);
-  const outcome = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
-    await beginAttempt(context, tx, throttle);
-    const [reset] = await tx
-      .delete(passwordResets)
-      .where(
-        and(
-          eq(
-            passwordResets.userId,
-            tx.select({ id: users.id }).from(users).where(eq(users.email, email)),
-          ),
-          eq(passwordResets.codeHash, keyedHash(context, 'reset', code)),
-          gt(passwordResets.expiresAt, timeOf(context)),
-        ),
-      )
-      .returning();
-    if (!reset) return countFailure(context, tx, throttle, 'reset_code_invalid');
-
-    await tx
-      .update(users)
-      .set({ passwordHash, passwordVersion: sql`${users.passwordVersion} + 1` })
-      .where(eq(users.id, reset.userId));
-    await tx.delete(signIns).where(eq(signIns.userId, reset.userId));
-    return forgetFailures(tx, emailThrottle(context, 'password', email));
-  });
-  unlessRefused(outcome);
-}
-
 export function getMe(context: CallerContext): Promise<Me> {
   return callFunction(context, inSql.getMe({}));
 }
@@ -97,7 +68,10 @@ export function getMe(context: CallerContext): Promise<Me> {
 export async function updateMe(context: CallerContext, changes: BodyOf<'updateMe'>): Promise<Me> {
   if (hasChanges(changes)) {
     await bypassingRowSecurity(context, (tx) =>
-      tx.update(users).set(changes).where(eq(users.id, context.userId)),
+      tx
+        .update(users)
+        .set({ ...changes, ...localeChoice(changes) })
+        .where(eq(users.id, context.userId)),
     );
   }
   return getMe(context);

@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@ministry-records/core';
-import { and, gt, inArray } from 'drizzle-orm';
+import { and, gt, inArray, lt } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { lockSubject } from '../db/functions/access';
@@ -20,7 +20,10 @@ export interface Throttle {
 }
 
 /** PINs and invite codes share one count. */
-export function joiningThrottle({ userId, deviceId }: CallerContext): Throttle {
+export function joiningThrottle({
+  userId,
+  deviceId,
+}: Pick<CallerContext, 'userId' | 'deviceId'>): Throttle {
   const subjects = [`account:${userId}`, ...(deviceId ? [`device:${deviceId}`] : [])];
   return { subjects, lockingFailure: 5, lockedCode: 'pin_locked' };
 }
@@ -33,6 +36,11 @@ export function emailThrottle(
 ): Throttle {
   const subjects = [`${guessed}:${keyedHash(context, 'email', email)}`];
   return { subjects, lockingFailure: 10, lockedCode: 'too_many_requests' };
+}
+
+/** For the password that a signed-in person gives to change or erase her account. */
+export function ownPasswordThrottle(userId: string): Throttle {
+  return { subjects: [`own:${userId}`], lockingFailure: 10, lockedCode: 'too_many_requests' };
 }
 
 type Attempt = typeof attempts.$inferSelect;
@@ -56,7 +64,12 @@ export async function beginAttempt(
     .select()
     .from(attempts)
     .where(
-      and(inArray(attempts.subject, throttle.subjects), gt(attempts.expiresAt, timeOf(context))),
+      and(
+        inArray(attempts.subject, throttle.subjects),
+        gt(attempts.expiresAt, timeOf(context)),
+        // A lock made while the clock ran far ahead must not last until that time comes.
+        lt(attempts.expiresAt, timeOf(context, 2 * WINDOW)),
+      ),
     );
   const lock = lockAmong(recent, throttle);
   if (lock) throw lock;
@@ -88,7 +101,8 @@ export async function countFailure(
   return lockAmong(rows, throttle) ?? new Refusal(wrongCode);
 }
 
-export async function forgetFailures(tx: Transaction, { subjects }: Throttle): Promise<void> {
+export async function forgetFailures(tx: Transaction, ...throttles: Throttle[]): Promise<void> {
+  const subjects = throttles.flatMap((throttle) => throttle.subjects);
   await tx.delete(attempts).where(inArray(attempts.subject, subjects));
 }
 

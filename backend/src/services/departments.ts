@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, type Department, type Membership, type ReplyOf } from '@ministry-records/core';
-import { eq } from 'drizzle-orm';
+import {
+  LIMITS,
+  MEMBER_LIMITS,
+  type ClassDuties,
+  type Department,
+  type ReplyOf,
+} from '@ministry-records/core';
+import { eq, getViewSelectedFields, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { requireMinister } from '../db/functions/access';
 import * as inSql from '../db/functions/members';
@@ -50,27 +56,57 @@ export function updateDepartment(
   });
 }
 
+const classDuties = sql<ClassDuties>`(
+  select coalesce(json_agg(
+    json_build_object('id', k.id, 'name', k.name, 'duty', s.duty) order by s.duty, k.name collate "C"
+  ), '[]')
+  from class_staff s join classes k on k.id = s.class_id
+  where s.user_id = member_details.user_id and s.department_id = member_details.department_id
+    and not k.archived
+)`;
+
 export async function listMembers(
   context: CallerContext,
-  departmentId: string,
+  id: string,
   query: PageQuery,
 ): Promise<ReplyOf<'listMembers'>> {
+  const { departmentId, ...columns } = getViewSelectedFields(memberDetails);
   const all = await underRowSecurity(context, async (tx) => {
-    await evaluate(tx, requireMinister({ department: departmentId }));
-    return tx.select().from(memberDetails).where(eq(memberDetails.departmentId, departmentId));
+    await evaluate(tx, requireMinister({ department: id }));
+    return tx
+      .select({ ...columns, classes: classDuties })
+      .from(memberDetails)
+      .where(eq(departmentId, id));
   });
-  const { items, nextCursor } = pageByName(all, query, ({ id, displayName, status }) => ({
-    group: status === 'pending' ? 0 : 1,
+  const { items, nextCursor } = pageByName(all, query, (member) => ({
+    group: member.status === 'pending' ? 0 : 1,
+    id: member.id,
+    name: member.displayName,
+  }));
+  return { members: items, nextCursor };
+}
+
+export async function listFormerMembers(
+  context: CallerContext,
+  department: string,
+  query: PageQuery,
+): Promise<ReplyOf<'listFormerMembers'>> {
+  const days = MEMBER_LIMITS.formerMemberDays;
+  const all = await callFunction(context, inSql.listFormerMembers({ department, days }));
+  const { items, nextCursor } = pageByName(all, query, ({ id, displayName, departedAt }) => ({
+    group: -Date.parse(departedAt),
     id,
     name: displayName,
   }));
-  return { members: items.map(({ departmentId: _, ...member }) => member), nextCursor };
+  return { members: items, nextCursor };
 }
 
-export function approveMembership(context: CallerContext, id: string): Promise<Membership> {
-  return callFunction(context, inSql.approveMembership({ membership: id }));
-}
-
-export async function endMembership(context: CallerContext, id: string): Promise<void> {
-  await callFunction(context, inSql.endMembership({ membership: id }));
+export async function markJoinsSeen(
+  context: CallerContext,
+  department: string,
+  through: string,
+): Promise<void> {
+  // Joins that are still to come cannot have been seen.
+  const seen = new Date(Math.max(0, Math.min(Date.parse(through), context.clock()))).toISOString();
+  await callFunction(context, inSql.markJoinsSeen({ department, through: seen }));
 }

@@ -1,144 +1,110 @@
-import type { Membership } from '@ministry-records/core';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { LIMITS, type InviteOffer, type Membership } from '@ministry-records/core';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import { lockSubject } from '../db/functions/access';
-import { churches, classes, departments, invites, memberships } from '../db/tables';
-import { memberDetails, pinStates } from '../db/views/members';
+import * as inSql from '../db/functions/members';
+import { churches, departments, invites } from '../db/tables';
 import { beginAttempt, countFailure, joiningThrottle, unlessRefused } from './attempts';
 import { evaluate, bypassingRowSecurity, type CallerContext } from './caller';
-import { firstOrRefuse, Refusal } from './refusal';
+import { Refusal } from './refusal';
 import type { BodyOf } from './requests';
 import { keyedHash } from './secrets';
 import { timeOf } from './time';
 import { readTicket } from './tokens';
 
-type Seat = Omit<typeof memberships.$inferInsert, 'userId' | 'joinedAt'>;
-
-async function ownMembership(
-  { userId }: CallerContext,
-  tx: Transaction,
-  departmentId: string,
-): Promise<Membership[]> {
-  const rows = await tx
-    .select({ membership: sql<Membership>`membership_json(${memberDetails})` })
-    .from(memberDetails)
-    .where(and(eq(memberDetails.userId, userId), eq(memberDetails.departmentId, departmentId)));
-  return rows.map((row) => row.membership);
-}
-
-async function takeSeat(context: CallerContext, tx: Transaction, seat: Seat): Promise<Membership> {
-  const joined = { ...seat, joinedAt: timeOf(context) };
-  await tx
-    .insert(memberships)
-    .values({ ...joined, userId: context.userId })
-    .onConflictDoUpdate({ target: [memberships.userId, memberships.departmentId], set: joined });
-  return firstOrRefuse(await ownMembership(context, tx, seat.departmentId));
-}
-
-/** Holds the department's other membership changes back until this transaction ends. */
-async function admitsMembers(tx: Transaction, departmentId: string): Promise<boolean> {
-  await evaluate(tx, lockSubject({ subject: departmentId }));
-  const open = await tx
-    .select({ id: departments.id })
-    .from(departments)
-    .innerJoin(churches, eq(churches.id, departments.churchId))
-    .where(
-      and(
-        eq(departments.id, departmentId),
-        eq(departments.archived, false),
-        eq(churches.active, true),
-      ),
-    );
-  return open.length > 0;
-}
+type Invite = typeof invites.$inferSelect & { churchName: string };
 
 export async function join(
   context: CallerContext,
   { joinTicket, classId }: BodyOf<'join'>,
 ): Promise<Membership> {
   const { departmentId, pinIssueId } = await readTicket(context, joinTicket);
-  return bypassingRowSecurity(context, async (tx) => {
-    if (!(await admitsMembers(tx, departmentId))) throw new Refusal('no_access');
-    const chosen = classId
-      ? firstOrRefuse(
-          await tx
-            .select({ archived: classes.archived })
-            .from(classes)
-            .where(and(eq(classes.id, classId), eq(classes.departmentId, departmentId))),
-        )
-      : undefined;
-
-    const [existing] = await ownMembership(context, tx, departmentId);
-    if (existing) return existing;
-
-    const pin = firstOrRefuse(
-      await tx
-        .select()
-        .from(pinStates)
-        .where(and(eq(pinStates.departmentId, departmentId), eq(pinStates.issueId, pinIssueId))),
-      'pin_changed',
-    );
-    if (chosen?.archived) throw new Refusal('class_archived');
-    return takeSeat(context, tx, {
-      departmentId,
-      chosenClassId: classId,
-      role: 'teacher',
-      status: pin.guard ? 'pending' : 'active',
-    });
-  });
+  return bypassingRowSecurity(context, (tx) =>
+    evaluate(
+      tx,
+      inSql.joinAsTeacher({ department: departmentId, pin_issue: pinIssueId, class: classId }),
+    ),
+  );
 }
 
-async function startDepartment(tx: Transaction, churchId: string, name?: string): Promise<string> {
-  if (!name) throw new Refusal('department_name_required');
-  return firstOrRefuse(await tx.insert(departments).values({ churchId, name }).returning()).id;
-}
-
-async function spendInvite(
+/** Counts a wrong guess when the code names no live invite, or when `act` gives nothing for it. */
+async function withInvite<Result>(
   context: CallerContext,
-  tx: Transaction,
-  { code, departmentName }: BodyOf<'redeemInvite'>,
-): Promise<Membership | undefined> {
-  const matchesCode = eq(invites.codeHash, keyedHash(context, 'invite', code));
-  const [invite] = await tx
-    .select({
-      churchId: invites.churchId,
-      departmentId: invites.departmentId,
-      usedBy: invites.usedBy,
-    })
-    .from(invites)
-    .innerJoin(churches, eq(churches.id, invites.churchId))
-    .where(and(matchesCode, gt(invites.expiresAt, timeOf(context)), eq(churches.active, true)))
-    .for('update', { of: invites });
-  if (!invite) return undefined;
-
-  // After a lost reply, the holder is told again what she already has.
-  if (invite.usedBy === context.userId && invite.departmentId) {
-    const held = await ownMembership(context, tx, invite.departmentId);
-    return held.find(({ role }) => role === 'minister');
-  }
-  if (invite.usedBy) return undefined;
-
-  const departmentId =
-    invite.departmentId ?? (await startDepartment(tx, invite.churchId, departmentName));
-  if (!(await admitsMembers(tx, departmentId))) return undefined;
-  await tx.update(invites).set({ usedBy: context.userId, departmentId }).where(matchesCode);
-  return takeSeat(context, tx, {
-    departmentId,
-    chosenClassId: null,
-    role: 'minister',
-    status: 'active',
-  });
-}
-
-export async function redeemInvite(
-  context: CallerContext,
-  body: BodyOf<'redeemInvite'>,
-): Promise<Membership> {
+  code: string,
+  act: (tx: Transaction, invite: Invite) => Promise<Result | null>,
+): Promise<Result> {
   const throttle = joiningThrottle(context);
   const outcome = await bypassingRowSecurity(context, async (tx) => {
     await beginAttempt(context, tx, throttle);
-    const membership = await spendInvite(context, tx, body);
-    return membership ?? countFailure(context, tx, throttle, 'invite_not_recognised');
+    const [found] = await tx
+      .select({ invite: invites, churchName: churches.name })
+      .from(invites)
+      .innerJoin(churches, eq(churches.id, invites.churchId))
+      .where(
+        and(
+          eq(invites.codeHash, keyedHash(context, 'invite', code)),
+          gt(invites.expiresAt, timeOf(context)),
+          eq(churches.active, true),
+        ),
+      );
+    const result = found && (await act(tx, { ...found.invite, churchName: found.churchName }));
+    return result ?? countFailure(context, tx, throttle, 'invite_not_recognised');
   });
   return unlessRefused(outcome);
+}
+
+export function checkInvite(context: CallerContext, code: string): Promise<InviteOffer> {
+  return withInvite(context, code, async (tx, { churchId, churchName, departmentId, usedBy }) => {
+    if (usedBy) return null;
+    const existing = departmentId
+      ? []
+      : await tx.select().from(departments).where(eq(departments.churchId, churchId));
+    return {
+      church: { id: churchId, name: churchName },
+      departmentNames: existing.map(({ name }) => name).sort(),
+    };
+  });
+}
+
+async function becomeMinister(
+  tx: Transaction,
+  { churchId, departmentId }: Invite,
+  newName: string | undefined,
+): Promise<Membership | null> {
+  if (departmentId) return evaluate(tx, inSql.joinAsMinister({ department: departmentId }));
+  if (!newName) throw new Refusal('department_name_required');
+  return evaluate(
+    tx,
+    inSql.startDepartment({
+      new_id: randomUUID(),
+      church: churchId,
+      new_name: newName,
+      most: LIMITS.departmentsPerChurch,
+    }),
+  );
+}
+
+export function redeemInvite(
+  context: CallerContext,
+  { code, departmentName }: BodyOf<'redeemInvite'>,
+): Promise<Membership> {
+  return withInvite(context, code, async (tx, invite) => {
+    const { departmentId: department, usedBy, codeHash } = invite;
+    // After a lost reply, the holder is told again what she already has.
+    if (usedBy === context.userId) {
+      const held = await evaluate(tx, inSql.ownMembership({ department }));
+      return held?.role === 'minister' ? held : null;
+    }
+    // The department is locked before the invite, as it is when the invite's maker is removed.
+    if (department && !(await evaluate(tx, inSql.admitsMembers({ department })))) return null;
+    const isUnused = and(eq(invites.codeHash, codeHash), isNull(invites.usedBy));
+    if ((await tx.select().from(invites).where(isUnused).for('update')).length === 0) return null;
+
+    const membership = await becomeMinister(tx, invite, departmentName);
+    await tx
+      .update(invites)
+      .set({ usedBy: context.userId, departmentId: membership?.departmentId })
+      .where(isUnused);
+    return membership;
+  });
 }

@@ -23,7 +23,7 @@ export async function passwordMatches(
   stored: string | undefined,
   password: string,
 ): Promise<boolean> {
-  if (stored !== undefined) return verify(stored, password);
+  if (stored) return verify(stored, password);
   await hash(password, COST);
   return false;
 }

@@ -1,13 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { byName, LIMITS, type JoinOffer, type Named } from '@ministry-records/core';
+import { byName, type JoinOffer, type Named } from '@ministry-records/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { lockAsMinister } from '../db/functions/access';
-import { churches, classes, departmentPins, departments } from '../db/tables';
+import { churches, departmentPins, departments, memberships } from '../db/tables';
 import { beginAttempt, countFailure, joiningThrottle, unlessRefused } from './attempts';
 import { evaluate, bypassingRowSecurity, type CallerContext } from './caller';
-import { staffOf, studentCount } from './classes';
+import { classesOnOffer } from './memberships';
 import { firstOrRefuse, Refusal } from './refusal';
 import type { BodyOf } from './requests';
 import { keyedHash, randomPin } from './secrets';
@@ -36,21 +36,6 @@ function holderOf(context: Context, holders: PinHolder[], digits: string): PinHo
 
 const nameOnly = ({ id, name }: Named): Named => ({ id, name });
 
-export async function searchChurches(context: CallerContext, search = ''): Promise<Named[]> {
-  const active = await bypassingRowSecurity(context, (tx) =>
-    tx
-      .select({ id: churches.id, name: churches.name })
-      .from(churches)
-      .where(eq(churches.active, true)),
-  );
-  const fold = (text: string): string => text.normalize('NFKC').replaceAll(' ', '').toLowerCase();
-  const wanted = fold(search);
-  return active
-    .filter(({ name }) => fold(name).includes(wanted))
-    .sort(byName)
-    .slice(0, LIMITS.listPage);
-}
-
 /** Locks the church's row, so that its wrong PINs are counted in the order they were tried. */
 async function churchOfPin(tx: Transaction, churchId?: string): Promise<Named | undefined> {
   const candidates = await tx
@@ -64,18 +49,6 @@ async function churchOfPin(tx: Transaction, churchId?: string): Promise<Named | 
   return candidates[0];
 }
 
-async function classesOnOffer(
-  tx: Transaction,
-  departmentId: string,
-): Promise<JoinOffer['classes']> {
-  const hasTeacher = sql<boolean>`cardinality(${staffOf('teacher')}) > 0`;
-  const offered = await tx
-    .select({ id: classes.id, name: classes.name, studentCount, hasTeacher })
-    .from(classes)
-    .where(and(eq(classes.departmentId, departmentId), eq(classes.archived, false)));
-  return offered.sort(byName);
-}
-
 export async function verifyPin(
   context: CallerContext,
   { pin, churchId }: BodyOf<'verifyPin'>,
@@ -86,8 +59,8 @@ export async function verifyPin(
     const church = await churchOfPin(tx, churchId);
     if (!church) return countFailure(context, tx, throttle, 'pin_not_recognised');
 
-    const open = (await departmentsOf(tx, church.id)).filter(({ archived }) => !archived);
-    const department = holderOf(context, open, pin);
+    const all = await departmentsOf(tx, church.id);
+    const department = holderOf(context, all, pin);
     if (!department?.pin) {
       await tx
         .update(churches)
@@ -95,11 +68,26 @@ export async function verifyPin(
         .where(eq(churches.id, church.id));
       return countFailure(context, tx, throttle, 'pin_not_recognised');
     }
+    if (department.archived) throw new Refusal('department_archived');
+    // Someone who is already waiting now knows this PIN too.
+    await tx
+      .update(memberships)
+      .set({ pinIssueId: department.pin.issueId })
+      .where(
+        and(
+          eq(memberships.userId, context.userId),
+          eq(memberships.departmentId, department.id),
+          eq(memberships.status, 'pending'),
+        ),
+      );
     return {
       ticket: { departmentId: department.id, pinIssueId: department.pin.issueId },
       church,
       department: nameOnly(department),
-      departments: open.map(nameOnly).sort(byName),
+      departments: all
+        .filter(({ archived }) => !archived)
+        .map(nameOnly)
+        .sort(byName),
       classes: await classesOnOffer(tx, department.id),
     };
   });

@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
-import type { Tokens } from '@ministry-records/core';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { ACCOUNT_LIMITS, type Tokens } from '@ministry-records/core';
+import { and, between, count, desc, eq, gt, inArray, max, ne } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { refreshTokens, signIns, users } from '../db/tables';
 import type { Caller } from './caller';
 import { firstOrRefuse, Refusal } from './refusal';
 import { keyedHash } from './secrets';
-import { DAY, timeOf } from './time';
+import { DAY, MINUTE, timeOf } from './time';
 import { issueAccessToken } from './tokens';
 
 const REFRESH_LIFETIME = 90 * DAY;
@@ -26,8 +26,52 @@ async function addRefreshToken(
   return token;
 }
 
+async function endIdlestSignIns(tx: Transaction, userId: string): Promise<void> {
+  const idlest = tx
+    .select({ id: signIns.id })
+    .from(signIns)
+    .innerJoin(refreshTokens, eq(refreshTokens.signInId, signIns.id))
+    .where(eq(signIns.userId, userId))
+    .groupBy(signIns.id)
+    .orderBy(desc(max(refreshTokens.expiresAt)))
+    .offset(ACCOUNT_LIMITS.signIns - 1);
+  await tx.delete(signIns).where(inArray(signIns.id, idlest));
+}
+
+async function refuseIfRefreshingTooOften(
+  context: Context,
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  const issuedThisHour = between(
+    refreshTokens.expiresAt,
+    timeOf(context, REFRESH_LIFETIME - 60 * MINUTE),
+    timeOf(context, REFRESH_LIFETIME),
+  );
+  const { issued } = firstOrRefuse(
+    await tx
+      .select({ issued: count() })
+      .from(refreshTokens)
+      .innerJoin(signIns, eq(signIns.id, refreshTokens.signInId))
+      .where(and(eq(signIns.userId, userId), issuedThisHour)),
+  );
+  if (issued >= ACCOUNT_LIMITS.refreshesPerHour) throw new Refusal('too_many_requests');
+}
+
+/** Spent tokens are kept only to notice a stolen one, and the latest are enough for that. */
+async function forgetOldestTokens(tx: Transaction, signInId: string, inUse: string): Promise<void> {
+  const oldest = tx
+    .select({ hash: refreshTokens.hash })
+    .from(refreshTokens)
+    .where(and(eq(refreshTokens.signInId, signInId), ne(refreshTokens.hash, inUse)))
+    .orderBy(desc(refreshTokens.expiresAt))
+    .offset(ACCOUNT_LIMITS.tokensPerSignIn - 2);
+  await tx.delete(refreshTokens).where(inArray(refreshTokens.hash, oldest));
+}
+
 export async function startSignIn(context: Context, caller: Caller): Promise<Tokens> {
   const refreshToken = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
+    await endIdlestSignIns(tx, caller.userId);
     const { id } = firstOrRefuse(
       await tx.insert(signIns).values(caller).returning({ id: signIns.id }),
     );
@@ -57,6 +101,8 @@ export async function refreshSignIn(context: Context, token: string): Promise<To
       await tx.delete(signIns).where(eq(signIns.id, signIn.id));
       return undefined;
     }
+    await refuseIfRefreshingTooOften(context, tx, signIn.userId);
+    await forgetOldestTokens(tx, signIn.id, hash);
     await tx.update(signIns).set({ lastUsedHash: hash }).where(eq(signIns.id, signIn.id));
     await tx
       .update(refreshTokens)

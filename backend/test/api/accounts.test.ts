@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { ACCOUNT_LIMITS } from '@ministry-records/core';
 import { eq } from 'drizzle-orm';
 import { decodeJwt } from 'jose';
 import { describe, expect, test } from 'vitest';
 import { attempts, refreshTokens, signIns, users } from '../../src/db/tables';
 import { issuePasswordReset } from '../../src/services/operator';
+import { startSignIn } from '../../src/services/sign-ins';
 import { pruneExpired } from '../../src/services/upkeep';
 import { countOf, DAY, first, MINUTE, onEachEngine, times } from '../support/server';
 
@@ -66,8 +68,12 @@ onEachEngine((server) => {
     test('keeps its settings on the server', async () => {
       const client = holding(await register());
       const body = { displayName: '지영', locale: 'en', remindersOn: false } as const;
+      expect(await client.ok('getMe')).toMatchObject({ localeChosen: false });
       await client.ok('updateMe', { body });
-      expect(await client.ok('updateMe', { body: {} })).toMatchObject(body);
+      expect(await client.ok('updateMe', { body: {} })).toMatchObject({
+        ...body,
+        localeChosen: true,
+      });
     });
   });
 
@@ -149,6 +155,52 @@ onEachEngine((server) => {
     });
   });
 
+  describe('changing credentials', () => {
+    test('needs the password, and a new one ends every other sign-in and reset code', async () => {
+      const phone = await register();
+      const { email } = phone;
+      const { code } = await issuePasswordReset(server.context, email);
+      const change = (currentPassword: string) =>
+        holding(phone).send('changeCredentials', {
+          body: { currentPassword, password: 'a new password' },
+        });
+      expect((await change('a guess')).outcome).toBe('wrong_credentials');
+
+      const { answer: renewed } = await change(password);
+      await holding(await refresh(renewed)).ok('getMe');
+      expect(await holding(phone).outcome('getMe')).toBe('unauthenticated');
+      expect(await tryRefresh(phone)).toBe('refresh_refused');
+      expect(await trySignIn(email)).toBe('wrong_credentials');
+      expect(await trySignIn(email, 'a new password')).toBe('ok');
+      expect(await visitor.outcome('resetPassword', { body: { email, code, password } })).toBe(
+        'reset_code_invalid',
+      );
+    });
+
+    test('gives a free email to one account only, and ends no sign-in', async () => {
+      const both = [await register(), await register()];
+      const email = `${randomUUID()}@example.org`;
+      const body = { currentPassword: password, email: ` ${email.toUpperCase()}` };
+      const outcomes = await Promise.all(
+        both.map((account) => holding(account).outcome('changeCredentials', { body })),
+      );
+      expect(countOf(outcomes)).toEqual({ ok: 1, email_taken: 1 });
+      const winner = first(both.filter((_, index) => outcomes[index] === 'ok'));
+      expect(await trySignIn(winner.email)).toBe('wrong_credentials');
+      expect(await trySignIn(email)).toBe('ok');
+      expect(await tryRefresh(winner)).toBe('ok');
+    });
+
+    test('locks after ten wrong passwords, and so does erasing', async () => {
+      const client = holding(await register());
+      const body = { currentPassword: 'no' };
+      await times(10, () => client.outcome('changeCredentials', { body }));
+      expect(await client.outcome('eraseAccount', { body: { password } })).toBe(
+        'too_many_requests',
+      );
+    });
+  });
+
   describe('tokens', () => {
     test('give access for 15 minutes', async () => {
       const tokens = await register();
@@ -193,6 +245,47 @@ onEachEngine((server) => {
       const latest = await refresh(tokens);
       server.now += 90 * DAY;
       expect(await tryRefresh(latest)).toBe('refresh_refused');
+    });
+
+    test('are limited for one account by the hour, and by how many are kept', async () => {
+      let tokens = await register();
+      const userId = String(decodeJwt(tokens.accessToken).sub);
+      const { db } = server.context;
+      const asOwner = db.asOwnerBypassingRowSecurity.bind(db);
+      const { id: signInId } = first(
+        await asOwner((tx) => tx.select().from(signIns).where(eq(signIns.userId, userId))),
+      );
+      const addSpent = (count: number, minutesAgo: number) => {
+        const expiresAt = server.time(90 * DAY - minutesAgo * MINUTE);
+        const rows = Array.from({ length: count }, () => ({
+          hash: randomUUID(),
+          signInId,
+          expiresAt,
+        }));
+        return asOwner((tx) => tx.insert(refreshTokens).values(rows));
+      };
+      await addSpent(ACCOUNT_LIMITS.tokensPerSignIn, 120);
+      await addSpent(ACCOUNT_LIMITS.refreshesPerHour - 2, 1);
+      tokens = { ...tokens, ...(await refresh(tokens)) };
+      expect(await tryRefresh(tokens)).toBe('too_many_requests');
+      expect(
+        await asOwner(async (tx) => tx.$count(refreshTokens, eq(refreshTokens.signInId, signInId))),
+      ).toBe(ACCOUNT_LIMITS.tokensPerSignIn);
+
+      server.now += 60 * MINUTE;
+      expect(await tryRefresh(tokens)).toBe('ok');
+    });
+
+    test('end for the idlest sign-in when an account has too many', async () => {
+      const idle = await register();
+      const caller = { userId: String(decodeJwt(idle.accessToken).sub), passwordVersion: 1 };
+      server.now += MINUTE;
+      const kept = await startSignIn(server.context, caller);
+      server.now += MINUTE;
+      for (let count = 1; count < ACCOUNT_LIMITS.signIns; count += 1) {
+        await startSignIn(server.context, caller);
+      }
+      expect([await tryRefresh(idle), await tryRefresh(kept)]).toEqual(['refresh_refused', 'ok']);
     });
 
     test('are not stored, and end on signing out', async () => {

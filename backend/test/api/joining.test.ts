@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MEMBER_LIMITS } from '@ministry-records/core';
 import { describe, expect, test } from 'vitest';
 import { invites } from '../../src/db/tables';
 import { addInvite, setChurchActive } from '../../src/services/operator';
@@ -166,6 +167,39 @@ onEachEngine((server) => {
       expect(membership).toMatchObject({ churchId, role: 'minister', departmentName: '유치부' });
       // The reply was lost, and she sends it again.
       expect(await person.ok('redeemInvite', { body })).toEqual(membership);
+    });
+
+    test('names its church and the departments that exist, without being used', async () => {
+      const { churchId } = await newDepartment(server);
+      const { inviteCode: code } = await addInvite(server.context, { churchId });
+      const person = await newPerson(server);
+      expect(await person.ok('checkInvite', { body: { code } })).toEqual({
+        church: { id: churchId, name: '한빛교회' },
+        departmentNames: ['초등부'],
+      });
+      expect(await redeem(person, code)).toBe('ok');
+      const checks = await times(5, () => person.outcome('checkInvite', { body: { code } }));
+      expect(countOf(checks)).toEqual({ invite_not_recognised: 4, pin_locked: 1 });
+    });
+
+    test('from a minister opens her own department, and dies with her membership', async () => {
+      const department = await newDepartment(server);
+      const second = await department.addMinister();
+      const invite = async () =>
+        (await second.ok('inviteMinister', { params: { id: department.id } })).inviteCode;
+      const [used, keptBack] = [await invite(), await invite()];
+      const person = await newPerson(server);
+      expect(await redeem(person, used)).toBe('ok');
+      expect(await person.memberships()).toMatchObject([
+        { departmentId: department.id, role: 'minister' },
+      ]);
+
+      const more = await times(MEMBER_LIMITS.openInvites, () =>
+        second.outcome('inviteMinister', { params: { id: department.id } }),
+      );
+      expect(countOf(more)).toEqual({ ok: MEMBER_LIMITS.openInvites - 1, limit_reached: 1 });
+      await department.remove(second);
+      expect(await redeem(second, keptBack)).toBe('invite_not_recognised');
     });
 
     test('has no look-alike characters and is not stored', async () => {

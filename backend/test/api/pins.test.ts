@@ -4,7 +4,7 @@ import { churches, departmentPins } from '../../src/db/tables';
 import { setChurchActive } from '../../src/services/operator';
 import { regeneratePin, verifyPin } from '../../src/services/pins';
 import { newChurch, newClassroom, newDepartment, newPerson, type Person } from '../support/people';
-import { countOf, first, MINUTE, onEachEngine, times } from '../support/server';
+import { countOf, DAY, first, MINUTE, onEachEngine, times } from '../support/server';
 
 type Department = Awaited<ReturnType<typeof newDepartment>>;
 
@@ -72,9 +72,9 @@ onEachEngine((server) => {
         body: { archived: true },
       });
 
-      for (const department of [inactive, archived]) {
-        expect(await enter(person, department, department.pin)).toBe('pin_not_recognised');
-      }
+      const tries = await times(6, () => enter(person, archived, archived.pin));
+      expect(countOf(tries)).toEqual({ department_archived: 6 });
+      expect(await enter(person, inactive, inactive.pin)).toBe('pin_not_recognised');
       for (const joinTicket of tickets) {
         expect(await person.outcome('join', { body: { joinTicket } })).toBe('no_access');
       }
@@ -91,6 +91,22 @@ onEachEngine((server) => {
     }
     await setChurchActive(server.context, churchId, false);
     expect(await search('푸른')).toEqual([]);
+  });
+
+  test('churches that share a name are numbered, in the list and behind their links', async () => {
+    const older = await newChurch(server, 'Asia/Seoul', '쌍둥이교회');
+    server.now += MINUTE;
+    const newer = await newChurch(server, 'Asia/Seoul', '쌍둥이 교회');
+    const person = await newPerson(server);
+    const { churches: listed } = await person.ok('listChurches', { query: { q: '쌍둥이' } });
+    expect(Object.fromEntries(listed.map(({ id, nameTag }) => [id, nameTag]))).toEqual({
+      [older.churchId]: '1',
+      [newer.churchId]: '2',
+    });
+    const link = { params: { id: newer.churchId } };
+    expect(await server.client().ok('getChurch', link)).toMatchObject({ nameTag: '2' });
+    await setChurchActive(server.context, newer.churchId, false);
+    expect(await server.client().outcome('getChurch', link)).toBe('no_access');
   });
 
   describe('wrong PINs', () => {
@@ -111,6 +127,15 @@ onEachEngine((server) => {
       server.now += 1;
       expect(await guess(person, department)).toBe('pin_not_recognised');
       expect(await enter(person, department, department.pin)).toBe('ok');
+    });
+
+    test('made while the clock ran a year ahead lock nobody once it is corrected', async () => {
+      const department = await newDepartment(server);
+      const person = await newPerson(server);
+      server.now += 365 * DAY;
+      await times(5, () => guess(person, department));
+      server.now -= 365 * DAY;
+      expect(await guess(person, department)).toBe('pin_not_recognised');
     });
 
     test('count over any ten minutes', async () => {

@@ -8,10 +8,19 @@ import {
   tokenField,
 } from '../fields';
 import { emptyReply, type Endpoint } from './endpoint';
-import { membership } from './joining';
+import { lostMembership, membership } from './joining';
 
 export const LOCALES = ['ko', 'en'] as const;
 export type Locale = (typeof LOCALES)[number];
+
+export const ACCOUNT_LIMITS = {
+  /** Past this, the one used least recently ends. */
+  signIns: 50,
+  /** Tokens issued within an hour, past which a refresh is refused. A phone needs four. */
+  refreshesPerHour: 300,
+  /** Past this, a sign-in's oldest are forgotten. */
+  tokensPerSignIn: 1000,
+} as const;
 
 const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokens>;
@@ -21,8 +30,11 @@ const me = z.object({
   email: z.string(),
   displayName: z.string(),
   locale: z.enum(LOCALES),
+  /** False while `locale` is only the default. */
+  localeChosen: z.boolean(),
   remindersOn: z.boolean(),
   memberships: z.array(membership),
+  lostMemberships: z.array(lostMembership),
 });
 export type Me = z.infer<typeof me>;
 
@@ -76,7 +88,7 @@ export const accountEndpoints = {
   resetPassword: {
     method: 'POST',
     path: '/auth/password-reset',
-    summary: "Set a new password with the operator's one-time code",
+    summary: 'Set a new password with a one-time code',
     open: true,
     body: z.object({ email: emailField, code: codeField, password: newPasswordField }),
     reply: emptyReply,
@@ -90,5 +102,23 @@ export const accountEndpoints = {
       .object({ displayName: nameField, locale: z.enum(LOCALES), remindersOn: z.boolean() })
       .partial(),
     reply: me,
+  },
+  changeCredentials: {
+    method: 'POST',
+    path: '/me/credentials',
+    summary: 'Change the email or the password. A new password ends every other sign-in.',
+    body: z.object({
+      currentPassword: knownPasswordField,
+      email: emailField.optional(),
+      password: newPasswordField.optional(),
+    }),
+    reply: tokens,
+  },
+  eraseAccount: {
+    method: 'POST',
+    path: '/me/erase',
+    summary: 'Erase the account for good. What it wrote stays, with no name.',
+    body: z.object({ password: knownPasswordField }),
+    reply: emptyReply,
   },
 } as const satisfies Record<string, Endpoint>;

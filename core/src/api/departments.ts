@@ -1,7 +1,29 @@
 import * as z from 'zod';
-import { idField, nameField } from '../fields';
-import { idParams, nextCursor, ownId, pageQuery, renameOrArchive, type Endpoint } from './endpoint';
+import { idField, instantField, nameField } from '../fields';
+import {
+  emptyReply,
+  idParams,
+  nextCursor,
+  ownId,
+  pageQuery,
+  renameOrArchive,
+  type Endpoint,
+} from './endpoint';
 import { membership, named } from './joining';
+
+export const DEPARTURES = ['left', 'removed'] as const;
+
+export const MEMBER_LIMITS = {
+  /** How long someone who has gone stays on the list of former members. */
+  formerMemberDays: 90,
+  /** Unused invites that a department's ministers have made. */
+  openInvites: 20,
+} as const;
+
+const newJoin = membership
+  .pick({ id: true, role: true, className: true, joinedAt: true })
+  .extend({ displayName: z.string(), hasLeft: z.boolean() });
+export type NewJoin = z.infer<typeof newJoin>;
 
 const department = named.extend({
   churchId: z.string(),
@@ -11,13 +33,37 @@ const department = named.extend({
   /** Why joins with the present PIN wait for approval, if they do. */
   pinGuard: z.enum(['wrongPins', 'memberRemoved']).nullable(),
   pendingCount: z.int(),
+  /** Joins that the caller has not marked as seen, oldest first. */
+  newJoins: z.array(newJoin),
+  otherDepartmentNames: z.array(z.string()),
 });
 export type Department = z.infer<typeof department>;
 
+const classDuties = z.array(named.extend({ duty: z.enum(['teacher', 'substitute']) }));
+export type ClassDuties = z.infer<typeof classDuties>;
+
 const member = membership
   .pick({ id: true, userId: true, classId: true, className: true, role: true, status: true })
-  .extend({ joinedAt: z.string(), displayName: z.string(), email: z.string() });
+  .extend({
+    joinedAt: z.string(),
+    displayName: z.string(),
+    email: z.string(),
+    classes: classDuties,
+  });
 export type Member = z.infer<typeof member>;
+
+const formerMember = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  /** Null once the account is erased. */
+  email: z.string().nullable(),
+  /** Null when she has since asked to join again. */
+  joinedAt: z.string().nullable(),
+  departure: z.enum(DEPARTURES),
+  departedAt: z.string(),
+  classes: classDuties,
+});
+export type FormerMember = z.infer<typeof formerMember>;
 
 export const departmentEndpoints = {
   createDepartment: {
@@ -56,5 +102,28 @@ export const departmentEndpoints = {
     params: idParams,
     query: pageQuery,
     reply: z.object({ members: z.array(member), nextCursor }),
+  },
+  listFormerMembers: {
+    method: 'GET',
+    path: '/departments/:id/former-members',
+    summary: 'Who left or was removed in the last 90 days, latest first',
+    params: idParams,
+    query: pageQuery,
+    reply: z.object({ members: z.array(formerMember), nextCursor }),
+  },
+  markJoinsSeen: {
+    method: 'POST',
+    path: '/departments/:id/joins-seen',
+    summary: "Take the joins up to a time out of the caller's `newJoins`",
+    params: idParams,
+    body: z.object({ through: instantField }),
+    reply: emptyReply,
+  },
+  inviteMinister: {
+    method: 'POST',
+    path: '/departments/:id/invites',
+    summary: 'An invite code that makes one person a minister of this department',
+    params: idParams,
+    reply: z.object({ inviteCode: z.string() }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -24,12 +24,38 @@ export const membership = z.object({
 });
 export type Membership = z.infer<typeof membership>;
 
+export const LOSS_REASONS = [
+  'declined',
+  'removed',
+  'departmentArchived',
+  'churchInactive',
+] as const;
+
+/** Why someone is shut out of a department, until she dismisses it. */
+export const lostMembership = membership
+  .pick({ id: true, departmentName: true, churchName: true })
+  .extend({ reason: z.enum(LOSS_REASONS) });
+export type LostMembership = z.infer<typeof lostMembership>;
+
+/** Churches that share a name are numbered in `nameTag`, oldest first. Otherwise it is empty. */
+const listedChurch = named.extend({ nameTag: z.string() });
+export type ListedChurch = z.infer<typeof listedChurch>;
+
+const offeredClasses = z.array(named.extend({ studentCount: z.int(), hasTeacher: z.boolean() }));
+
+const inviteOffer = z.object({
+  church: named,
+  /** The church's departments, when the invite starts another. Otherwise empty. */
+  departmentNames: z.array(z.string()),
+});
+export type InviteOffer = z.infer<typeof inviteOffer>;
+
 const joinOffer = z.object({
   joinTicket: z.string(),
   church: named,
   department: named,
   departments: z.array(named),
-  classes: z.array(named.extend({ studentCount: z.int(), hasTeacher: z.boolean() })),
+  classes: offeredClasses,
 });
 export type JoinOffer = z.infer<typeof joinOffer>;
 
@@ -39,7 +65,15 @@ export const joiningEndpoints = {
     path: '/churches',
     summary: 'The first 50 active churches whose name holds the search text',
     query: z.object({ q: searchField.optional() }),
-    reply: z.object({ churches: z.array(named) }),
+    reply: z.object({ churches: z.array(listedChurch) }),
+  },
+  getChurch: {
+    method: 'GET',
+    path: '/churches/:id',
+    summary: "The active church that an invitation's link names",
+    open: true,
+    params: idParams,
+    reply: listedChurch,
   },
   verifyPin: {
     method: 'POST',
@@ -55,6 +89,13 @@ export const joiningEndpoints = {
     body: z.object({ joinTicket: tokenField, classId: idField.nullable().default(null) }),
     reply: membership,
   },
+  checkInvite: {
+    method: 'POST',
+    path: '/invites/check',
+    summary: 'Which church an unused invite code is for, without using it',
+    body: z.object({ code: codeField }),
+    reply: inviteOffer,
+  },
   redeemInvite: {
     method: 'POST',
     path: '/invites/redeem',
@@ -65,10 +106,36 @@ export const joiningEndpoints = {
   approveMembership: {
     method: 'PATCH',
     path: '/memberships/:id',
-    summary: 'Approve a pending join',
+    summary: "Approve a pending join with `status`, or else change one's own class with `classId`",
     params: idParams,
-    body: z.object({ status: z.literal('active') }),
+    body: z
+      .object({ status: z.literal('active').optional(), classId: idField.nullable().optional() })
+      .refine(
+        ({ status, classId }) => status || classId !== undefined,
+        'must hold status or classId',
+      ),
     reply: membership,
+  },
+  listClassChoices: {
+    method: 'GET',
+    path: '/memberships/:id/classes',
+    summary: 'The classes that its holder could change to, and whether she still may',
+    params: idParams,
+    reply: z.object({ canChange: z.boolean(), classes: offeredClasses }),
+  },
+  dismissLostMembership: {
+    method: 'POST',
+    path: '/memberships/:id/dismiss',
+    summary: 'Stop being told why a membership was lost',
+    params: idParams,
+    reply: emptyReply,
+  },
+  makeResetCode: {
+    method: 'POST',
+    path: '/memberships/:id/reset-code',
+    summary: "A password reset code for someone who only teaches in the caller's departments",
+    params: idParams,
+    reply: z.object({ code: z.string() }),
   },
   endMembership: {
     method: 'DELETE',

@@ -9,9 +9,18 @@ export const memberErrors = {
   ticket_invalid: { status: 403, message: 'That join ticket is not yours. Enter the PIN again.' },
   ticket_expired: { status: 403, message: 'That join ticket has expired. Enter the PIN again.' },
   pin_changed: { status: 403, message: 'The PIN has changed. Ask your minister for the new one.' },
+  operator_only: {
+    status: 403,
+    message: 'This account reaches beyond your departments, so only the operator can reset it.',
+  },
   pin_not_recognised: { status: 404, message: 'PIN not recognised.' },
   invite_not_recognised: { status: 404, message: 'That invite code is wrong, used or expired.' },
   email_taken: { status: 409, message: 'That email already has an account.' },
+  department_archived: { status: 409, message: "That PIN's department is archived." },
+  already_recorded: {
+    status: 409,
+    message: 'You have written records here, so a minister changes your class.',
+  },
   last_minister: { status: 409, message: 'A department must keep at least one minister.' },
   department_name_required: {
     status: 422,

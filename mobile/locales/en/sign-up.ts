@@ -100,7 +100,11 @@ export const memberErrors = {
   pin_not_recognised: 'PIN not recognised',
   invite_not_recognised: 'That code is wrong, used or expired.',
   email_taken: 'This email already has an account. Please sign in.',
-  last_minister: 'A department’s last minister cannot leave or be removed.',
+  operator_only:
+    'This person is also a minister, or belongs to a department that is not yours. Only whoever runs the server can make this code.',
+  department_archived: 'That PIN is right, but its department is archived. Ask your minister.',
+  already_recorded: 'You have begun recording, so your minister changes your class.',
+  last_minister: 'A department’s last minister cannot leave. Invite another minister first.',
   department_name_required: 'Name your first department.',
   pin_locked: 'Too many wrong tries. Please wait.',
 };

@@ -102,7 +102,11 @@ export const memberErrors: typeof en.memberErrors = {
   pin_not_recognised: 'PIN이 맞지 않아요',
   invite_not_recognised: '코드가 맞지 않거나, 이미 쓰였거나, 기한이 지났어요.',
   email_taken: '이미 가입된 이메일이에요. 로그인해 주세요.',
-  last_minister: '부서의 마지막 교역자는 나가거나 내보낼 수 없어요.',
+  operator_only:
+    '교역자이거나 다른 부서에도 속한 분이에요. 이분의 코드는 서버 담당자만 만들 수 있어요.',
+  department_archived: 'PIN은 맞지만 보관된 부서예요. 교역자에게 물어봐 주세요.',
+  already_recorded: '이미 기록을 시작해서, 반은 교역자가 바꿔 드려요.',
+  last_minister: '부서의 마지막 교역자는 나갈 수 없어요. 먼저 다른 교역자를 초대해 주세요.',
   department_name_required: '첫 부서의 이름을 정해 주세요.',
   pin_locked: '여러 번 틀렸어요. 잠시 기다려 주세요.',
 };

@@ -4,6 +4,7 @@ import { instant } from './columns';
 
 export const locale = pgEnum('locale', LOCALES);
 
+/** An erased account keeps its row, with no name and with its id in place of the email. */
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
   email: text('email').notNull().unique(),
@@ -12,6 +13,7 @@ export const users = pgTable('users', {
   passwordVersion: integer('password_version').notNull().default(1),
   displayName: text('display_name').notNull(),
   locale: locale('locale').notNull().default('ko'),
+  localeChosen: boolean('locale_chosen').notNull().default(false),
   remindersOn: boolean('reminders_on').notNull().default(true),
   createdAt: instant('created_at').notNull(),
 }).enableRLS();
@@ -52,6 +54,8 @@ export const passwordResets = pgTable('password_resets', {
     .primaryKey()
     .references(() => users.id),
   codeHash: text('code_hash').notNull(),
+  /** The minister who made it, or null for the operator. */
+  issuedBy: uuid('issued_by').references(() => users.id),
   expiresAt: instant('expires_at').notNull(),
 }).enableRLS();
 

@@ -1,3 +1,5 @@
+import { DEPARTURES, LOSS_REASONS } from '@ministry-records/core';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -18,6 +20,8 @@ import { instant } from './columns';
 
 export const memberRole = pgEnum('member_role', ['teacher', 'minister']);
 export const memberStatus = pgEnum('member_status', ['active', 'pending', 'ended']);
+export const memberDeparture = pgEnum('member_departure', DEPARTURES);
+export const memberNotice = pgEnum('member_notice', LOSS_REASONS);
 export const classDuty = pgEnum('class_duty', ['teacher', 'substitute']);
 
 /** A reference that cannot point into another department. */
@@ -77,6 +81,8 @@ export const invites = pgTable('invites', {
     .notNull()
     .references(() => churches.id),
   departmentId: uuid('department_id').references(() => departments.id),
+  /** The minister who made it, or null for the operator. */
+  issuedBy: uuid('issued_by').references(() => users.id),
   usedBy: uuid('used_by').references(() => users.id),
   expiresAt: instant('expires_at').notNull(),
 }).enableRLS();
@@ -113,10 +119,23 @@ export const memberships = pgTable(
     role: memberRole('role').notNull(),
     status: memberStatus('status').notNull(),
     joinedAt: instant('joined_at').notNull(),
+    /** The latest of the department's PINs that she has entered. */
+    pinIssueId: uuid('pin_issue_id'),
+    /** How she last stopped being an active member. Asking to join again does not clear it. */
+    departure: memberDeparture('departure'),
+    departedAt: instant('departed_at'),
+    /** Why she is shut out, until she dismisses it. */
+    notice: memberNotice('notice'),
+    /** A minister has been shown the joins up to this time. */
+    joinsSeenThrough: instant('joins_seen_through'),
   },
   (table) => [
     unique('memberships_once').on(table.userId, table.departmentId),
-    index('memberships_department').on(table.departmentId),
+    index('memberships_department').on(table.departmentId, table.joinedAt),
+    index('memberships_present')
+      .on(table.departmentId)
+      .where(sql`status <> 'ended'`),
+    index('memberships_departed').on(table.departmentId, table.departedAt),
     withinDepartment('memberships_class', [table.chosenClassId, table.departmentId], classes),
   ],
 ).enableRLS();

@@ -1,4 +1,5 @@
-import { boolean, integer, pgView, text, uuid } from 'drizzle-orm/pg-core';
+import type { NewJoin } from '@ministry-records/core';
+import { boolean, integer, json, pgView, text, uuid } from 'drizzle-orm/pg-core';
 import { memberRole } from '../tables';
 import { instant } from '../tables/columns';
 
@@ -23,6 +24,8 @@ export const departmentDetails = pgView('department_details', {
   pinUpdatedAt: instant('pin_updated_at'),
   pinGuard: text('pin_guard', { enum: ['wrongPins', 'memberRemoved'] }),
   pendingCount: integer('pending_count').notNull(),
+  newJoins: json('new_joins').$type<NewJoin[]>().notNull(),
+  otherDepartmentNames: text('other_department_names').array().notNull(),
 }).existing();
 
 export const memberDetails = pgView('member_details', {

@@ -4,8 +4,12 @@ import type {
   departmentEndpoints,
 } from '@ministry-records/core';
 import * as accounts from '../../services/accounts';
+import * as churches from '../../services/churches';
+import * as codes from '../../services/codes';
+import * as credentials from '../../services/credentials';
 import * as departments from '../../services/departments';
 import * as joining from '../../services/joining';
+import * as memberships from '../../services/memberships';
 import * as pins from '../../services/pins';
 import * as signIns from '../../services/sign-ins';
 import { checkDatabase } from '../../services/upkeep';
@@ -18,17 +22,30 @@ export const memberHandlers: Handlers<
   signIn: (context, { body }) => accounts.signIn(context, body),
   refresh: (context, { body }) => signIns.refreshSignIn(context, body.refreshToken),
   signOut: (context, { body }) => signIns.endSignIn(context, body.refreshToken).then(empty),
-  resetPassword: (context, { body }) => accounts.resetPassword(context, body).then(empty),
+  resetPassword: (context, { body }) => credentials.resetPassword(context, body).then(empty),
   getMe: (context) => accounts.getMe(context),
   updateMe: (context, { body }) => accounts.updateMe(context, body),
+  changeCredentials: (context, { body }) => credentials.changeCredentials(context, body),
+  eraseAccount: (context, { body }) => credentials.eraseAccount(context, body.password).then(empty),
+  getChurch: (context, { params }) => churches.getChurch(context, params.id),
   listChurches: async (context, { query }) => ({
-    churches: await pins.searchChurches(context, query.q),
+    churches: await churches.searchChurches(context, query.q),
   }),
   verifyPin: (context, { body }) => pins.verifyPin(context, body),
   join: (context, { body }) => joining.join(context, body),
+  checkInvite: (context, { body }) => joining.checkInvite(context, body.code),
   redeemInvite: (context, { body }) => joining.redeemInvite(context, body),
-  approveMembership: (context, { params }) => departments.approveMembership(context, params.id),
-  endMembership: (context, { params }) => departments.endMembership(context, params.id).then(empty),
+  approveMembership: (context, { params, body }) =>
+    body.status
+      ? memberships.approve(context, params.id)
+      : memberships.changeOwnClass(context, params.id, body.classId ?? null),
+  listClassChoices: (context, { params }) => memberships.listClassChoices(context, params.id),
+  dismissLostMembership: (context, { params }) =>
+    memberships.dismissNotice(context, params.id).then(empty),
+  makeResetCode: async (context, { params }) => ({
+    code: await codes.makeResetCode(context, params.id),
+  }),
+  endMembership: (context, { params }) => memberships.end(context, params.id).then(empty),
   createDepartment: (context, { body }) => departments.createDepartment(context, body),
   getDepartment: (context, { params }) => departments.getDepartment(context, params.id),
   updateDepartment: (context, { params, body }) =>
@@ -37,5 +54,12 @@ export const memberHandlers: Handlers<
     pin: await pins.regeneratePin(context, params.id),
   }),
   listMembers: (context, { params, query }) => departments.listMembers(context, params.id, query),
+  listFormerMembers: (context, { params, query }) =>
+    departments.listFormerMembers(context, params.id, query),
+  markJoinsSeen: (context, { params, body }) =>
+    departments.markJoinsSeen(context, params.id, body.through).then(empty),
+  inviteMinister: async (context, { params }) => ({
+    inviteCode: await codes.inviteMinister(context, params.id),
+  }),
   health: (context) => checkDatabase(context).then(() => ({ status: 'ok' })),
 };

@@ -6,10 +6,22 @@ import type {
 } from '@ministry-records/core';
 import { addInvite, issuePasswordReset } from '../../../src/services/operator';
 import { startSignIn } from '../../../src/services/sign-ins';
+import { givePassword } from '../credentials';
 import { newPerson, type Person } from '../people';
 import type { Scene } from '../requests';
 import { type Server } from '../server';
 import { ANYONE, at, MINISTER, page, SIGNED_IN, type RouteCases } from './route-case';
+
+const HOLDER = ["the class's teacher"];
+
+/** A last minister cannot erase her account. */
+async function keepAnotherMinister(person: Person) {
+  for (const { role, departmentId: id } of await person.memberships()) {
+    if (role !== 'minister') continue;
+    const { inviteCode: code } = await person.ok('inviteMinister', at(id));
+    await (await newPerson(person.server)).ok('redeemInvite', { body: { code } });
+  }
+}
 
 export function memberCases(
   server: Server,
@@ -51,6 +63,21 @@ export function memberCases(
       allowed: SIGNED_IN,
       request: () => ({ body: { displayName: '새 이름', locale: 'en', remindersOn: true } }),
     },
+    changeCredentials: {
+      allowed: SIGNED_IN,
+      request: async (caller) => ({
+        body: { currentPassword: await givePassword(caller), email: account().email },
+      }),
+    },
+    eraseAccount: {
+      allowed: SIGNED_IN,
+      disturbs: true,
+      request: async (caller) => {
+        await keepAnotherMinister(caller);
+        return { body: { password: await givePassword(caller) } };
+      },
+    },
+    getChurch: { allowed: ANYONE, request: () => at(churchId) },
     listChurches: { allowed: SIGNED_IN, request: () => ({ query: { q: '교회' } }) },
     verifyPin: { allowed: SIGNED_IN, request: () => ({ body: { pin: department.pin, churchId } }) },
     join: {
@@ -58,6 +85,12 @@ export function memberCases(
       disturbs: true,
       request: async (caller) => ({
         body: { joinTicket: await department.ticketFor(caller), classId },
+      }),
+    },
+    checkInvite: {
+      allowed: SIGNED_IN,
+      request: async () => ({
+        body: { code: (await addInvite(server.context, { churchId })).inviteCode },
       }),
     },
     redeemInvite: {
@@ -72,6 +105,9 @@ export function memberCases(
       allowed: MINISTER,
       request: () => ({ ...at(teacher.membershipId), body: { status: 'active' } }),
     },
+    listClassChoices: { allowed: HOLDER, request: () => at(teacher.membershipId) },
+    dismissLostMembership: { allowed: HOLDER, request: () => at(teacher.membershipId) },
+    makeResetCode: { allowed: MINISTER, request: () => at(teacher.membershipId) },
     endMembership: {
       allowed: MINISTER,
       request: async () => at((await department.addTeacher()).membershipId),
@@ -87,6 +123,12 @@ export function memberCases(
     },
     regeneratePin: { allowed: MINISTER, disturbs: true, request: () => at(departmentId) },
     listMembers: { allowed: MINISTER, request: () => ({ ...at(departmentId), query: page }) },
+    listFormerMembers: { allowed: MINISTER, request: () => ({ ...at(departmentId), query: page }) },
+    markJoinsSeen: {
+      allowed: MINISTER,
+      request: () => ({ ...at(departmentId), body: { through: server.time() } }),
+    },
+    inviteMinister: { allowed: MINISTER, request: () => at(departmentId) },
     health: { allowed: ANYONE, request: () => ({}) },
   };
 }

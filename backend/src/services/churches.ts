@@ -1,0 +1,41 @@
+import { byName, LIMITS, shownName, type ListedChurch, type Named } from '@ministry-records/core';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Transaction } from '../db/database';
+import { churches } from '../db/tables';
+import { bypassingRowSecurity, type CallerContext } from './caller';
+import { firstOrRefuse } from './refusal';
+
+/** Equal for names that differ only in case, width and spaces. */
+export const churchNameKey = (name: string): string =>
+  name.normalize('NFKC').replace(/\s/g, '').toLowerCase();
+
+async function activeChurches(tx: Transaction): Promise<ListedChurch[]> {
+  const active = await tx
+    .select({ id: churches.id, name: churches.name })
+    .from(churches)
+    .where(eq(churches.active, true))
+    .orderBy(churches.registeredAt, churches.id);
+  const namesakes = new Map<string, typeof active>();
+  for (const church of active) {
+    const key = churchNameKey(church.name);
+    namesakes.set(key, [...(namesakes.get(key) ?? []), church]);
+  }
+  return [...namesakes.values()].flatMap((group) =>
+    group.map((church, index) => ({ ...church, nameTag: group.length > 1 ? `${index + 1}` : '' })),
+  );
+}
+
+export async function searchChurches(context: CallerContext, search = ''): Promise<ListedChurch[]> {
+  const wanted = churchNameKey(search);
+  const sortKey = (church: ListedChurch): Named => ({ id: church.id, name: shownName(church) });
+  return (await bypassingRowSecurity(context, activeChurches))
+    .filter(({ name }) => churchNameKey(name).includes(wanted))
+    .sort((a, b) => byName(sortKey(a), sortKey(b)))
+    .slice(0, LIMITS.listPage);
+}
+
+export async function getChurch({ db }: Context, id: string): Promise<ListedChurch> {
+  const active = await db.asOwnerBypassingRowSecurity(activeChurches);
+  return firstOrRefuse(active.filter((church) => church.id === id));
+}

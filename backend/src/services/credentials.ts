@@ -1,0 +1,148 @@
+import type { Tokens } from '@ministry-records/core';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Transaction } from '../db/database';
+import { leaveEverything, mayResetPassword } from '../db/functions/members';
+import { memberships, passwordResets, signIns, users } from '../db/tables';
+import { callerColumns, lockEmail } from './accounts';
+import {
+  beginAttempt,
+  countFailure,
+  emailThrottle,
+  forgetFailures,
+  joiningThrottle,
+  ownPasswordThrottle,
+  unlessRefused,
+} from './attempts';
+import { bypassingRowSecurity, evaluate, type CallerContext } from './caller';
+import { hashPassword, inHashingSlot, passwordMatches } from './passwords';
+import { firstOrRefuse, Refusal } from './refusal';
+import type { BodyOf } from './requests';
+import { keyedHash } from './secrets';
+import { startSignIn } from './sign-ins';
+import { timeOf } from './time';
+
+/** Ends every sign-in and reset code of the account, and every access token with them. */
+async function replacePassword(tx: Transaction, id: string, passwordHash: string): Promise<void> {
+  await tx.delete(passwordResets).where(eq(passwordResets.userId, id));
+  await tx
+    .update(users)
+    .set({ passwordHash, passwordVersion: sql`${users.passwordVersion} + 1` })
+    .where(eq(users.id, id));
+  await tx.delete(signIns).where(eq(signIns.userId, id));
+}
+
+export async function resetPassword(
+  context: Context,
+  { email, code, password }: BodyOf<'resetPassword'>,
+): Promise<void> {
+  const throttle = emailThrottle(context, 'reset', email);
+  const passwordHash = await hashPassword(password);
+  const outcome = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
+    await beginAttempt(context, tx, throttle);
+    const [reset] = await tx
+      .delete(passwordResets)
+      .where(
+        and(
+          eq(
+            passwordResets.userId,
+            tx.select({ id: users.id }).from(users).where(eq(users.email, email)),
+          ),
+          eq(passwordResets.codeHash, keyedHash(context, 'reset', code)),
+          gt(passwordResets.expiresAt, timeOf(context)),
+        ),
+      )
+      .returning();
+    if (!reset) return countFailure(context, tx, throttle, 'reset_code_invalid');
+
+    const { userId, issuedBy } = reset;
+    if (issuedBy) {
+      if (!(await evaluate(tx, mayResetPassword({ minister: issuedBy, person: userId })))) {
+        return new Refusal('reset_code_invalid');
+      }
+      // That she was declined or removed elsewhere is not this minister's to learn.
+      await tx
+        .update(memberships)
+        .set({ notice: null })
+        .where(and(eq(memberships.userId, userId), eq(memberships.status, 'ended')));
+    }
+    await replacePassword(tx, userId, passwordHash);
+    return forgetFailures(
+      tx,
+      emailThrottle(context, 'password', email),
+      ownPasswordThrottle(userId),
+    );
+  });
+  unlessRefused(outcome);
+}
+
+/** An unlocked phone is not proof enough. Gives the account's email. */
+async function requireOwnPassword(context: CallerContext, password: string): Promise<string> {
+  const throttle = ownPasswordThrottle(context.userId);
+  const outcome = await inHashingSlot(async () => {
+    const account = await bypassingRowSecurity(context, async (tx) => {
+      await beginAttempt(context, tx, throttle);
+      return firstOrRefuse(await tx.select().from(users).where(eq(users.id, context.userId)));
+    });
+    if (await passwordMatches(account.passwordHash, password)) return account.email;
+    return bypassingRowSecurity(context, (tx) =>
+      countFailure(context, tx, throttle, 'wrong_credentials'),
+    );
+  });
+  return unlessRefused(outcome);
+}
+
+/** Failure counts are kept under a hash of the email, which must not outlive it. */
+function forgetEmail(context: Context, tx: Transaction, email: string): Promise<void> {
+  return forgetFailures(
+    tx,
+    emailThrottle(context, 'password', email),
+    emailThrottle(context, 'reset', email),
+  );
+}
+
+export async function changeCredentials(
+  context: CallerContext,
+  { currentPassword, email, password }: BodyOf<'changeCredentials'>,
+): Promise<Tokens> {
+  const { userId, passwordVersion } = context;
+  const oldEmail = await requireOwnPassword(context, currentPassword);
+  const passwordHash = password && (await hashPassword(password));
+  const caller = await bypassingRowSecurity(context, async (tx) => {
+    const isCaller = eq(users.id, userId);
+    // A reset or an erasure that got in first wins.
+    const isUnchanged = and(isCaller, eq(users.passwordVersion, passwordVersion));
+    firstOrRefuse(
+      await tx.select().from(users).where(isUnchanged).for('no key update'),
+      'unauthenticated',
+    );
+    if (email && email !== oldEmail) {
+      await lockEmail(tx, email);
+      if (await tx.$count(users, eq(users.email, email))) {
+        throw new Refusal('email_taken');
+      }
+      await tx.update(users).set({ email }).where(isCaller);
+      await forgetEmail(context, tx, oldEmail);
+    }
+    if (passwordHash) await replacePassword(tx, userId, passwordHash);
+    return firstOrRefuse(await tx.select(callerColumns).from(users).where(isCaller));
+  });
+  return startSignIn(context, caller);
+}
+
+/** The row stays, because records and briefings point to it. */
+export async function eraseAccount(context: CallerContext, password: string): Promise<void> {
+  const { userId } = context;
+  const email = await requireOwnPassword(context, password);
+  await bypassingRowSecurity(context, async (tx) => {
+    await evaluate(tx, leaveEverything({}));
+    await replacePassword(tx, userId, '');
+    await tx.update(users).set({ displayName: '', email: userId }).where(eq(users.id, userId));
+    await forgetEmail(context, tx, email);
+    await forgetFailures(
+      tx,
+      ownPasswordThrottle(userId),
+      joiningThrottle({ userId, deviceId: '' }),
+    );
+  });
+}
