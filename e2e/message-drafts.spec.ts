@@ -32,8 +32,9 @@ test('an unsent briefing or comment outlives leaving and a restart, and still ar
   await answer(page, 'Keep the draft');
 
   await regainSignal(page);
-  await page.reload();
-  await button(page, 'Send briefing').click();
+  await page.goto('/briefings');
+  await expect(listRow(page, '강수아')).toContainText(`${TEXT}UrgentBriefing · Not sent`);
+  await listRow(page, '강수아').click();
   await expect(body).toHaveValue(TEXT);
   await loseNextReply(page, '/briefings');
   await button(page, 'Send').click();

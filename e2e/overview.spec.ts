@@ -11,7 +11,7 @@ test('check 11: a substitute can edit the class, and another teacher can only re
   await openAs(page, server, SUBSTITUTE);
   await openTab(page, 'Department');
   await expect(listRow(page, '소망반')).toContainText('박지영');
-  await expect(listRow(page, '소망반')).toContainText('Attendance 86% · 5 unrecorded');
+  await expect(listRow(page, '소망반')).toContainText('5 unrecorded · 86%');
   await listRow(page, '소망반').click();
   await toggle(page, '오하준').click();
   await expect(toggle(page, '오하준')).toHaveAccessibleName('오하준: Present');
@@ -24,7 +24,7 @@ test('check 11: a substitute can edit the class, and another teacher can only re
       }),
     );
   await back(page);
-  await expect(listRow(page, '소망반')).toContainText('Attendance 88% · 4 unrecorded');
+  await expect(listRow(page, '소망반')).toContainText('4 unrecorded · 88%');
 
   const colleague = await newPhone();
   await openAs(colleague, server, TEACHER);

@@ -1,26 +1,45 @@
-import type { Briefing, ReplyOf, RequestOf } from '@ministry-records/core';
+import type { Briefing, ReplyOf } from '@ministry-records/core';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useAccount, useMembership } from './account';
 import { useChange, type Change } from './changes';
-import { useDraftSending } from './message-drafts';
-import { useNewsOptions, useNewsRefresh } from './notifications';
+import { useReread } from './department-refresh';
+import { useDraftSending, type DraftSubject } from './message-drafts';
+import { useAllNewsOptions, useNewsOptions } from './notifications';
 import { usePages, type Pages } from './pages';
 import { requireDepartment } from './rosters';
 
 export type Thread = ReplyOf<'getBriefing'>;
 
-type BoxFilter = Pick<RequestOf<'listBriefings'>['query'], 'status' | 'only' | 'limit'>;
+export const BOX_FILTERS = ['open', 'closed', 'unread'] as const;
+export type BoxFilter = (typeof BOX_FILTERS)[number];
 
+/** Open and closed are the shown department's. What is unread comes from all of hers. */
 export function useBriefings(filter: BoxFilter): Pages<Briefing> {
   const { api } = useAccount();
   const { departmentId } = useMembership();
+  const query = filter === 'unread' ? { only: filter } : { status: filter, departmentId };
   return usePages(
     'briefings',
-    (cursor) => api.call('listBriefings', { query: { ...filter, departmentId, cursor } }),
-    useNewsOptions('box', filter),
+    (cursor) => api.call('listBriefings', { query: { ...query, cursor } }),
+    useAllNewsOptions('box', filter),
   );
+}
+
+export const useUnreadBriefings = (): Pages<Briefing> => useBriefings('unread');
+
+/** A teacher always has a minister, since the last one cannot go. */
+export function useIsOnlyMinister(): boolean {
+  const { api } = useAccount();
+  const { departmentId: id, role } = useMembership();
+  const { data } = useQuery({
+    ...useNewsOptions('recipients'),
+    queryFn: () => api.call('countBriefingRecipients', { params: { id } }),
+    meta: { topic: 'members' },
+    enabled: role === 'minister',
+  });
+  return data?.recipients === 0;
 }
 
 /** Marks the thread read whenever something new in it comes on screen. */
@@ -38,7 +57,7 @@ export function useThread(id: string): UseQueryResult<Thread> {
     mutationFn: async () => {
       await api.call('updateBriefing', { params: { id }, body: { read: true } });
     },
-    onSuccess: useNewsRefresh(),
+    onSuccess: useReread('briefings'),
   });
   const showsNews = useIsFocused() && thread.isSuccess && !thread.isFetching && thread.data.unread;
   useEffect(() => {
@@ -47,22 +66,26 @@ export function useThread(id: string): UseQueryResult<Thread> {
   return thread;
 }
 
-export function useSendBriefing(studentId: string): Change<Pick<Briefing, 'priority' | 'body'>> {
+export function useSendBriefing(
+  student: DraftSubject,
+): Change<Pick<Briefing, 'priority' | 'body'>> {
   const { api } = useAccount();
-  return useDraftSending(studentId, (body) =>
-    api.call('createBriefing', { body: { ...body, studentId } }),
+  return useDraftSending(student, (body) =>
+    api.call('createBriefing', { body: { ...body, studentId: student.id } }),
   );
 }
 
-export function useAddComment(id: string): Change<{ body: string }> {
+export function useAddComment(briefing: DraftSubject): Change<{ body: string }> {
   const { api } = useAccount();
-  return useDraftSending(id, (body) => api.call('addComment', { params: { id }, body }));
+  return useDraftSending(briefing, (body) =>
+    api.call('addComment', { params: { id: briefing.id }, body }),
+  );
 }
 
 export function useSetBriefingStatus(id: string): Change<Briefing['status']> {
   const { api } = useAccount();
   return useChange(
     (status) => api.call('updateBriefing', { params: { id }, body: { status } }),
-    useNewsRefresh(),
+    useReread('briefings'),
   );
 }

@@ -1,51 +1,102 @@
-import { useEffect } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { UseFormSubscribe } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { flashMessage } from '@/lib/toast';
 import type { MessageDraft } from '@/services/message-drafts';
 import { useAccount } from './account';
 import { useCreation, type Change } from './changes';
+import { useReread } from './department-refresh';
 import { useLeaveGuard } from './leave-guard';
-import { useNewsRefresh } from './notifications';
-import { toastDiskFailure } from './records';
+import { toastDiskFailure, useWatched } from './records';
 
-/** Copies a form to the phone's disk as it is typed, and on leaving asks whether to keep it. */
-export function useDraftOnDisk<Values extends MessageDraft>(
-  subjectId: string,
-  subscribe: UseFormSubscribe<Values>,
-  hasText: boolean,
-): ReturnType<typeof useLeaveGuard> {
+/** What a draft is about: a student for a briefing, or a briefing for a comment. */
+export interface DraftSubject {
+  id: string;
+  about: NonNullable<MessageDraft['about']>;
+}
+
+export function useStoredDraft({ id }: DraftSubject): MessageDraft {
   const { messages } = useAccount();
+  return useWatched(messages, () => messages.for(id));
+}
+
+/**
+ * Copies a form to the phone's disk as it is typed, and on leaving asks whether to keep it.
+ * What is on its way cannot be called back, so then she just leaves, and is told how it ended.
+ */
+export function useDraftOnDisk<Values extends MessageDraft>(
+  subject: DraftSubject,
+  subscribe: UseFormSubscribe<Values>,
+  { hasText, isSending }: { hasText: boolean; isSending: boolean },
+): ReturnType<typeof useLeaveGuard> {
+  const { t } = useTranslation();
+  const { messages } = useAccount();
+  const { id, about } = subject;
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
         callback: async ({ values }) => {
-          if (!(await messages.update(subjectId, values))) toastDiskFailure();
+          if (!(await messages.update(id, { ...values, about }))) toastDiskFailure();
         },
       }),
-    [messages, subjectId, subscribe],
+    [messages, id, about, subscribe],
   );
-  return useLeaveGuard(hasText, () => void messages.discard(subjectId));
+  const mayHaveArrived = {
+    title: t('briefings.drafts.mayHaveArrived'),
+    message: t('briefings.drafts.mayHaveArrivedHint'),
+  };
+  return useLeaveGuard(
+    hasText && !isSending,
+    () => void messages.discard(id),
+    useStoredDraft(subject).unconfirmedId ? mayHaveArrived : undefined,
+  );
 }
 
-/** The id is kept with the draft, so sending again makes no duplicate even after a restart. */
-export function useDraftSending<Input extends MessageDraft>(
-  subjectId: string,
-  send: (input: Input & { id: string }) => Promise<unknown>,
-): Change<Input> {
+/**
+ * The id is kept with the draft, so sending again makes no duplicate even after a restart. The form
+ * holds it too, since a try that she walked away from may arrive, and clear the draft, while it is open.
+ */
+function useKeptId(subject: DraftSubject): RefObject<string | undefined> {
   const { messages } = useAccount();
-  return useCreation<Input, unknown>(
-    async (input) => {
-      await send(input);
-      if (messages.for(subjectId).body === input.body) await messages.discard(subjectId);
-    },
-    useNewsRefresh(),
-    {
+  const [keptId] = useState(() => {
+    let id = messages.for(subject.id).unconfirmedId;
+    return {
       get current(): string | undefined {
-        return messages.for(subjectId).unconfirmedId;
+        return id;
       },
       set current(unconfirmedId) {
-        void messages.update(subjectId, { unconfirmedId });
+        id = unconfirmedId;
+        void messages.update(subject.id, { unconfirmedId, about: subject.about });
       },
-    },
-  );
+    };
+  });
+  return keptId;
+}
+
+export function useDraftSending<Input extends MessageDraft>(
+  subject: DraftSubject,
+  send: (input: Input & { id: string }) => Promise<unknown>,
+): Change<Input> {
+  const { t } = useTranslation();
+  const { messages } = useAccount();
+  const hasLeft = useRef(false);
+  useEffect(() => {
+    hasLeft.current = false;
+    return () => void (hasLeft.current = true);
+  }, []);
+
+  async function sendAndTell(input: Input & { id: string }): Promise<void> {
+    try {
+      await send(input);
+    } catch (error) {
+      if (hasLeft.current) flashMessage('error', t('briefings.drafts.keptAfterFailure'));
+      throw error;
+    }
+    if (messages.for(subject.id).body === input.body) await messages.discard(subject.id);
+    const { kind } = subject.about;
+    if (kind === 'briefing' || hasLeft.current)
+      flashMessage('success', t(`briefings.sent.${kind}`));
+  }
+  return useCreation(sendAndTell, useReread('briefings'), useKeptId(subject));
 }

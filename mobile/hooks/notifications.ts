@@ -1,10 +1,13 @@
 import type { AppNotification } from '@ministry-records/core';
 import type { QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { isOpenTo } from '@/services/account';
+import { departmentKey } from '@/services/cache/cache-keys';
 import { onForeground } from '@/services/foreground';
-import { createPollingNotifier, listenForNews, newsKey } from '@/services/notifier';
-import { useAccount, useMembership } from './account';
+import { createPollingNotifier, listenForNews } from '@/services/notifier';
+import { useAccount, useMe, useMembership } from './account';
 import { useChange, type Change } from './changes';
+import { useReread } from './department-refresh';
 import { usePages, type Pages } from './pages';
 
 const notifier = createPollingNotifier(onForeground);
@@ -14,27 +17,38 @@ export function useNotifier(): void {
   useEffect(() => listenForNews(notifier, queries), [queries]);
 }
 
-/** The notifier decides when news is read again, so coming to the foreground asks only once. */
-export function useNewsOptions(...rest: unknown[]): {
+interface NewsOptions {
   queryKey: QueryKey;
-  refetchOnWindowFocus: false;
-} {
-  return { queryKey: newsKey(useMembership().departmentId, ...rest), refetchOnWindowFocus: false };
+  meta: { topic: 'briefings' };
 }
 
-export function useNewsRefresh(): () => Promise<void> {
-  const { queries } = useAccount();
-  const { queryKey } = useNewsOptions();
-  return () => queries.invalidateQueries({ queryKey });
+export function useNewsOptions(...rest: unknown[]): NewsOptions {
+  const queryKey = departmentKey(useMembership().departmentId, 'news', ...rest);
+  return { queryKey, meta: { topic: 'briefings' } };
+}
+
+/** For a list from all her departments. Its key names them, so one that she loses drops out at once. */
+export function useAllNewsOptions(...rest: unknown[]): NewsOptions {
+  const open = useMe().memberships.filter(isOpenTo);
+  return useNewsOptions(...rest, ...open.map(({ departmentId }) => departmentId));
+}
+
+/** Names a department of hers, unless it is the one being shown. */
+export function useOtherDepartmentName(departmentId: string): string | undefined {
+  const shown = useMembership();
+  const other = useMe().memberships.find((it) => it.departmentId === departmentId);
+  if (!other || departmentId === shown.departmentId) return undefined;
+  return other.churchId === shown.churchId
+    ? other.departmentName
+    : `${other.churchName} ${other.departmentName}`;
 }
 
 export function useNotifications(): Pages<AppNotification> {
   const { api } = useAccount();
-  const { departmentId } = useMembership();
   return usePages(
     'notifications',
-    (cursor) => api.call('listNotifications', { query: { departmentId, cursor } }),
-    useNewsOptions('notifications'),
+    (cursor) => api.call('listNotifications', { query: { cursor } }),
+    useAllNewsOptions('notifications'),
   );
 }
 
@@ -42,6 +56,6 @@ export function useReadNotification(): Change<string> {
   const { api } = useAccount();
   return useChange(
     (id: string) => api.call('readNotification', { params: { id } }),
-    useNewsRefresh(),
+    useReread('briefings'),
   );
 }

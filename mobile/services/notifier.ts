@@ -1,5 +1,4 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import { departmentKey } from './cache/cache-keys';
+import type { QueryClient } from '@tanstack/react-query';
 
 /** The seam for push delivery. */
 export interface Notifier {
@@ -14,17 +13,10 @@ export function createPollingNotifier(onForeground: Notifier['onReceive']): Noti
   return { register: async () => null, onReceive: onForeground };
 }
 
-const NEWS = 'news';
-
-/** Briefings and notifications: the queries that a notifier's signal makes stale. */
-export function newsKey(departmentId: string, ...rest: unknown[]): QueryKey {
-  return departmentKey(departmentId, NEWS, ...rest);
-}
-
 /** Rereads the news on screen at each signal, and the rest when next shown. Returns a way to stop. */
 export function listenForNews(notifier: Notifier, queries: QueryClient): () => void {
   void notifier.register();
   return notifier.onReceive(
-    () => void queries.invalidateQueries({ predicate: ({ queryKey }) => queryKey[2] === NEWS }),
+    () => void queries.invalidateQueries({ predicate: ({ meta }) => meta?.topic === 'briefings' }),
   );
 }

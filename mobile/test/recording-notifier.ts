@@ -5,11 +5,9 @@ export class RecordingNotifier implements Notifier {
   calls = [];
   private handlers = new Set<() => void>();
 
-  constructor(private token: string | null = null) {}
-
   async register() {
     this.calls.push('register');
-    return this.token;
+    return null;
   }
 
   onReceive(handler) {

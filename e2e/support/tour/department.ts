@@ -2,9 +2,11 @@ import { button, MINISTER, openAs } from '../phone';
 import { JOY_CLASS } from '../records';
 import { rowTitled, tab } from './steps';
 
-export async function oversee(page, server, { common, briefings }, stop) {
+export async function oversee(page, server, { common, briefings, department }, stop) {
   await openAs(page, server, MINISTER);
   await stop('minister-home', rowTitled(page, JOY_CLASS));
+  await tab(page, common.tabs.department);
+  await stop('minister-department', button(page, department.copy));
   await tab(page, common.tabs.briefings);
   await stop('briefings', rowTitled(page, '임건우').filter({ visible: true }));
   await rowTitled(page, '임건우').click();

@@ -1,18 +1,27 @@
-import type { Briefing } from '@ministry-records/core';
+import { shownName, type Briefing } from '@ministry-records/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useDateWords } from '@/hooks/dates';
+import { useOtherDepartmentName } from '@/hooks/notifications';
 import { Byline } from './byline';
 import { openBriefing } from './open-briefing';
 
 export function BriefingRow({ briefing }: { briefing: Briefing }): ReactElement {
-  const { id, studentName, body, unread, priority, authorName } = briefing;
+  const { id, departmentId, studentName, nameTag, body, unread, priority } = briefing;
+  const { t } = useTranslation();
+  const department = useOtherDepartmentName(departmentId);
+  const author = briefing.authorName || t('common.formerMember');
   const lastActive = useDateWords().ago(briefing.lastCommentAt ?? briefing.createdAt);
   return (
-    <ListRow title={studentName} unread={unread} onPress={() => openBriefing(id)}>
+    <ListRow
+      title={shownName({ name: studentName, nameTag })}
+      unread={unread}
+      onPress={() => openBriefing(id, departmentId)}
+    >
       <Text numberOfLines={2}>{body.trim().split('\n', 1)[0]}</Text>
-      <Byline text={`${authorName} · ${lastActive}`} isUrgent={priority === 'urgent'} />
+      <Byline parts={[department, author, lastActive]} isUrgent={priority === 'urgent'} />
     </ListRow>
   );
 }

@@ -5,7 +5,12 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
-export function Byline({ text, isUrgent }: { text: string; isUrgent: boolean }): ReactElement {
+interface BylineProps {
+  parts: (string | undefined)[];
+  isUrgent?: boolean;
+}
+
+export function Byline({ parts, isUrgent }: BylineProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -18,7 +23,7 @@ export function Byline({ text, isUrgent }: { text: string; isUrgent: boolean }):
         </View>
       )}
       <Text variant="small" tone="quiet" className="shrink">
-        {text}
+        {parts.filter(Boolean).join(' · ')}
       </Text>
     </View>
   );

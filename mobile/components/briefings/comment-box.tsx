@@ -7,10 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SendProblem } from '@/components/forms/send-problem';
 import { IconButton } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { FormField } from '@/components/ui/text-field';
-import { useAccount } from '@/hooks/account';
-import { useAddComment } from '@/hooks/briefings';
-import { useDraftOnDisk } from '@/hooks/message-drafts';
+import { useMembership } from '@/hooks/account';
+import { useAddComment, type Thread } from '@/hooks/briefings';
+import { useDraftOnDisk, useStoredDraft, type DraftSubject } from '@/hooks/message-drafts';
 
 const commentForm = endpoints.addComment.body.pick({ body: true });
 
@@ -18,18 +19,25 @@ const commentForm = endpoints.addComment.body.pick({ body: true });
 const COUNT_FROM = LIMITS.comment * 0.8;
 
 interface CommentBoxProps {
-  briefingId: string;
+  thread: Thread;
+  studentName: string;
   onSent: () => void;
 }
 
-export function CommentBox({ briefingId, onSent }: CommentBoxProps): ReactElement {
+export function CommentBox({ thread, studentName, onSent }: CommentBoxProps): ReactElement {
   const { t } = useTranslation();
-  const add = useAddComment(briefingId);
-  const { body } = useAccount().messages.for(briefingId);
+  const { id, departmentId, studentId, authorId, recipients } = thread;
+  const isAuthor = useMembership().userId === authorId;
+  const subject: DraftSubject = {
+    id,
+    about: { kind: 'comment', departmentId, studentId, studentName },
+  };
+  const add = useAddComment(subject);
+  const { body } = useStoredDraft(subject);
   const form = useForm({ resolver: zodResolver(commentForm), defaultValues: { body } });
   const text = useWatch({ control: form.control, name: 'body' });
   const hasText = text.trim() !== '';
-  useDraftOnDisk(briefingId, form.subscribe, hasText);
+  useDraftOnDisk(subject, form.subscribe, { hasText, isSending: add.isPending });
 
   function clear(sent: string): void {
     // Whatever was typed while it was on its way stays in the box.
@@ -43,6 +51,13 @@ export function CommentBox({ briefingId, onSent }: CommentBoxProps): ReactElemen
 
   return (
     <View className="gap-2 px-4 py-2">
+      {recipients === 0 && (
+        <Notice
+          capped
+          tone="absent"
+          text={t(isAuthor ? 'briefings.onlyMinister' : 'briefings.authorLeft')}
+        />
+      )}
       <SendProblem error={add.error} />
       <View className="-mr-2 flex-row items-end gap-1">
         <View className="flex-1">

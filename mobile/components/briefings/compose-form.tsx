@@ -11,33 +11,31 @@ import { Choice } from '@/components/ui/choice';
 import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { FormField } from '@/components/ui/text-field';
-import { useAccount } from '@/hooks/account';
-import { useSendBriefing } from '@/hooks/briefings';
-import { useDraftOnDisk } from '@/hooks/message-drafts';
-import { flashMessage } from '@/lib/toast';
+import { useMembership } from '@/hooks/account';
+import { useIsOnlyMinister, useSendBriefing } from '@/hooks/briefings';
+import { useDraftOnDisk, useStoredDraft, type DraftSubject } from '@/hooks/message-drafts';
 
 const briefingForm = endpoints.createBriefing.body.pick({ priority: true, body: true });
 
 export function ComposeForm({ student }: { student: Named }): ReactElement {
   const { t } = useTranslation();
-  const send = useSendBriefing(student.id);
-  const draft = useAccount().messages.for(student.id);
+  const { departmentId } = useMembership();
+  const { id, name: studentName } = student;
+  const subject: DraftSubject = {
+    id,
+    about: { kind: 'briefing', departmentId, studentId: id, studentName },
+  };
+  const send = useSendBriefing(subject);
+  const draft = useStoredDraft(subject);
+  const isOnlyMinister = useIsOnlyMinister();
   const { control, subscribe, handleSubmit } = useForm({
     resolver: zodResolver(briefingForm),
     defaultValues: { priority: draft.priority ?? 'normal', body: draft.body },
   });
   const { value: chosen, onChange: choose } = useController({ control, name: 'priority' }).field;
-  const leave = useDraftOnDisk(
-    student.id,
-    subscribe,
-    useWatch({ control, name: 'body' }).trim() !== '',
-  );
-
-  function finish(): void {
-    flashMessage('success', t('briefings.compose.sent'));
-    leave();
-  }
-  const submit = handleSubmit((values) => send.mutate(values, { onSuccess: finish }));
+  const hasText = useWatch({ control, name: 'body' }).trim() !== '';
+  const leave = useDraftOnDisk(subject, subscribe, { hasText, isSending: send.isPending });
+  const submit = handleSubmit((values) => send.mutate(values, { onSuccess: () => leave() }));
 
   return (
     <Screen
@@ -46,6 +44,7 @@ export function ComposeForm({ student }: { student: Named }): ReactElement {
       footer={<SubmitBar label={t('briefings.compose.send')} change={send} onPress={submit} />}
     >
       <ScrollBody>
+        {isOnlyMinister && <Notice tone="absent" text={t('briefings.onlyMinister')} />}
         <View
           role="radiogroup"
           aria-label={t('briefings.priority.label')}
@@ -71,7 +70,7 @@ export function ComposeForm({ student }: { student: Named }): ReactElement {
           className="h-44"
           editable={!send.isPending}
         />
-        <Notice icon={BellOff} text={t('briefings.compose.noPush')} />
+        {!isOnlyMinister && <Notice icon={BellOff} text={t('briefings.compose.noPush')} />}
         <Notice icon={Lock} text={t('briefings.compose.audience')} />
       </ScrollBody>
     </Screen>

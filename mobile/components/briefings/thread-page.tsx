@@ -1,4 +1,4 @@
-import type { BriefingComment } from '@ministry-records/core';
+import { shownName, type BriefingComment } from '@ministry-records/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -21,11 +21,12 @@ import { Byline } from './byline';
 import { CommentBox } from './comment-box';
 
 function Comment({ comment }: { comment: BriefingComment }): ReactElement {
+  const { t } = useTranslation();
   const { ago } = useDateWords();
   const isOwn = comment.authorId === useMembership().userId;
   return (
     <View className={`gap-1 rounded-card p-4 ${isOwn ? 'ml-8 bg-action-soft' : 'mr-8 bg-card'}`}>
-      <Byline text={`${comment.authorName} · ${ago(comment.createdAt)}`} isUrgent={false} />
+      <Byline parts={[comment.authorName || t('common.formerMember'), ago(comment.createdAt)]} />
       <Text selectable>{comment.body}</Text>
     </View>
   );
@@ -57,6 +58,7 @@ export function ThreadPage({ thread, error, onRefresh }: ThreadPageProps): React
   const { t } = useTranslation();
   const { day } = useDateWords();
   const { role } = useMembership();
+  const studentName = shownName({ name: thread.studentName, nameTag: thread.nameTag });
   const isClosed = thread.status === 'closed';
   const scroll = useRef<ScrollView>(null);
   // The newest comment is what the reader came for when it is unread, or is her own.
@@ -67,7 +69,7 @@ export function ThreadPage({ thread, error, onRefresh }: ThreadPageProps): React
   };
   return (
     <Screen
-      title={thread.studentName}
+      title={studentName}
       subtitle={`${t('briefings.thread.title')} · ${t(`briefings.status.${thread.status}`)}`}
       action={
         <IconButton
@@ -77,7 +79,14 @@ export function ThreadPage({ thread, error, onRefresh }: ThreadPageProps): React
           onPress={() => openStudent(thread.studentId)}
         />
       }
-      footer={<CommentBox briefingId={thread.id} onSent={() => (followsEnd.current = true)} />}
+      footer={
+        <CommentBox
+          key={thread.id}
+          thread={thread}
+          studentName={studentName}
+          onSent={() => (followsEnd.current = true)}
+        />
+      }
     >
       <ScrollView
         ref={scroll}
@@ -89,7 +98,7 @@ export function ThreadPage({ thread, error, onRefresh }: ThreadPageProps): React
       >
         <Card className="gap-2 p-4">
           <Byline
-            text={`${thread.authorName} · ${day(thread.createdAt)}`}
+            parts={[thread.authorName || t('common.formerMember'), day(thread.createdAt)]}
             isUrgent={thread.priority === 'urgent'}
           />
           <Text selectable>{thread.body}</Text>

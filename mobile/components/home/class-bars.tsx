@@ -1,20 +1,49 @@
-import type { WeekKey } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ClassProgressRow } from '@/components/roster/class-rows';
+import { View } from 'react-native';
+import { progressText, TallyBar } from '@/components/roster/tally-bar';
 import { Section } from '@/components/ui/card';
-import { LoadState } from '@/components/ui/load-state';
-import { useOverview } from '@/hooks/rosters';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { useMembership } from '@/hooks/account';
+import { useWeekWords } from '@/hooks/dates';
+import type { Standing } from '@/hooks/home';
+import { openRoster } from '@/lib/navigation';
 
-export function ClassBars({ weekKey }: { weekKey: WeekKey }): ReactElement | null {
+function ClassBar({ standing }: { standing: Standing }): ReactElement {
   const { t } = useTranslation();
-  const overview = useOverview(weekKey);
-  if (!overview.data) return <LoadState query={overview} />;
-  if (overview.data.length === 0) return null;
+  const { sunday, fromToday } = useWeekWords();
+  const { classId, name, duty, leadsWithLast, lastWeek, thisWeek } = standing;
+  const { weekKey, counts } = leadsWithLast ? lastWeek : thisWeek;
+  const detail = [
+    sunday(weekKey),
+    fromToday(weekKey),
+    duty === 'substitute' && t('home.substitute'),
+  ];
   return (
-    <Section title={t('home.classes')}>
-      {overview.data.map((summary) => (
-        <ClassProgressRow key={summary.id} summary={summary} weekKey={weekKey} />
+    <ListRow
+      title={name}
+      detail={detail.filter(Boolean).join(' · ')}
+      trailing={
+        <Text capped variant="strong">
+          {counts ? progressText(counts) : '–'}
+        </Text>
+      }
+      onPress={() => classId && openRoster(classId, weekKey)}
+    >
+      <View className="pt-1">{counts && <TallyBar counts={counts} look="progress" />}</View>
+    </ListRow>
+  );
+}
+
+export function ClassBars({ classes }: { classes: Standing[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const { role } = useMembership();
+  if (classes.length === 0) return null;
+  return (
+    <Section title={t(role === 'minister' ? 'home.classes' : 'home.otherClasses')}>
+      {classes.map((standing) => (
+        <ClassBar key={standing.classId} standing={standing} />
       ))}
     </Section>
   );

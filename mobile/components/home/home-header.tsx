@@ -1,4 +1,4 @@
-import type { Tally, WeekKey } from '@ministry-records/core';
+import { progress } from '@ministry-records/core';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -13,11 +13,19 @@ import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/account';
 import { useColors } from '@/hooks/colors';
 import { useDateWords } from '@/hooks/dates';
-import { useTally } from '@/hooks/records';
-import { useRoster } from '@/hooks/rosters';
+import type { Standing } from '@/hooks/home';
+import { useToday } from '@/hooks/week';
 
-function Progress({ counts }: { counts: Tally | undefined }): ReactElement {
+function Progress({ main }: { main: Standing }): ReactElement {
   const { t } = useTranslation();
+  const { day } = useDateWords();
+  const isWeekday = useToday().daysToSunday > 0;
+  const current = { ...main.thisWeek, label: t('home.recorded') };
+  const last = {
+    ...main.lastWeek,
+    label: t('home.lastSunday', { date: day(main.lastWeek.weekKey) }),
+  };
+  const [first, second] = main.leadsWithLast ? [last, current] : [current, last];
   return (
     <View
       testID="home-progress"
@@ -25,45 +33,61 @@ function Progress({ counts }: { counts: Tally | undefined }): ReactElement {
     >
       <View className="flex-row items-center gap-2">
         <Text tone="mist" className="flex-1">
-          {t('home.recorded')}
+          {first.label}
         </Text>
-        <Text variant="title" tone="snow">
-          {counts ? progressText(counts) : '–'}
+        <Text capped variant="title" tone="snow">
+          {first.counts ? progressText(first.counts) : '–'}
         </Text>
       </View>
-      {counts ? (
-        <TallyBar counts={counts} look="night" />
+      {first.counts ? (
+        <TallyBar counts={first.counts} look="night" />
       ) : (
         <View className="h-2 rounded-full bg-glass" />
+      )}
+      {isWeekday && (!second.counts || progress(second.counts).total > 0) && (
+        <View className="flex-row items-center gap-2">
+          <Text variant="small" tone="mist" className="flex-1">
+            {second.label}
+          </Text>
+          <Text variant="small" tone="mist">
+            {second.counts ? progressText(second.counts) : '–'}
+          </Text>
+        </View>
       )}
     </View>
   );
 }
 
-export function HomeHeader({ weekKey }: { weekKey: WeekKey }): ReactElement {
+export function HomeHeader({ main }: { main: Standing }): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const colors = useColors();
-  const { classId, className, departmentName, churchName } = useMembership();
-  const counts = useTally(useRoster(classId ?? undefined, weekKey).data);
+  const { role, departmentName, churchName } = useMembership();
+  const { week, daysToSunday: days } = useToday();
   const isFocused = useIsFocused();
+  const when = days === 0 ? 'today' : days === 1 ? 'tomorrow' : 'inDays';
+  const place = [
+    churchName,
+    main.classId && departmentName,
+    main.duty === 'substitute' && t('home.substitute'),
+  ];
   return (
     <Gradient colors={[colors['night-start'], colors['night-end']]}>
       {isFocused && <StatusBar style="light" />}
       <View className={`${COLUMN} gap-1 p-5 pt-6`}>
         <View className="mb-1 flex-row items-center gap-2">
           <Icon as={Calendar} tone="gold" size={18} />
-          <Text tone="mist" className="flex-1">
-            {t('home.weekOf', { date: day(weekKey) })}
+          <Text capped tone="mist" className="flex-1">
+            {t(`home.sunday.${when}`, { date: day(week), days })}
           </Text>
         </View>
-        <Text role="heading" variant="display" tone="snow">
-          {className ?? departmentName}
+        <Text capped role="heading" variant="display" tone="snow">
+          {main.name}
         </Text>
-        <Text variant="small" tone="mist">
-          {className ? `${churchName} · ${departmentName}` : churchName}
+        <Text capped variant="small" tone="mist">
+          {place.filter(Boolean).join(' · ')}
         </Text>
-        {classId && <Progress counts={counts} />}
+        {(main.classId || role === 'minister') && <Progress main={main} />}
       </View>
     </Gradient>
   );

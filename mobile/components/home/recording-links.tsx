@@ -1,6 +1,6 @@
-import { addWeeks, progress, type WeekKey } from '@ministry-records/core';
+import { progress, type Tally, type WeekKey } from '@ministry-records/core';
 import { router } from 'expo-router';
-import History from 'lucide-react-native/icons/history';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -8,64 +8,84 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { NothingHere } from '@/components/ui/nothing-here';
-import { ListRow } from '@/components/ui/list-row';
 import { useMembership } from '@/hooks/account';
 import { useDateWords } from '@/hooks/dates';
-import { useTally } from '@/hooks/records';
-import { useRoster } from '@/hooks/rosters';
-import { useChurchDate } from '@/hooks/week';
-import { openRoster } from '@/lib/navigation';
+import type { Standing } from '@/hooks/home';
+import { useToday } from '@/hooks/week';
+import { openRoster, weekParams } from '@/lib/navigation';
 
-function openOverview(week: WeekKey): void {
-  router.navigate({ pathname: '/department', params: { week } });
+function openDepartment(week?: WeekKey): void {
+  router.navigate({ pathname: '/department', params: weekParams(week) });
 }
 
-/** From Monday on, the Sunday that a teacher has in mind is already last week. */
-function LastSunday({
-  weekKey,
-  classId,
-}: {
-  weekKey: WeekKey;
-  classId: string | null;
-}): ReactElement {
+const hasStudents = (counts: Tally | undefined): boolean => !counts || progress(counts).total > 0;
+
+function workLeft(counts: Tally | undefined): 'record' | 'finish' | 'addMemos' {
+  if (!counts || progress(counts).recorded === 0) return 'record';
+  return counts.unrecorded > 0 ? 'finish' : 'addMemos';
+}
+
+function ClassLinks({ main, classId }: { main: Standing; classId: string }): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
-  const counts = useTally(useRoster(classId ?? undefined, weekKey).data);
-  return (
-    <Card>
-      <ListRow
-        icon={History}
-        title={t('home.lastSunday', { date: day(weekKey) })}
-        detail={counts && t('home.lastSundayDetail', progress(counts))}
-        onPress={() => (classId ? openRoster(classId, weekKey) : openOverview(weekKey))}
+  const { thisWeek, lastWeek, leadsWithLast } = main;
+  const isWeekday = useToday().daysToSunday > 0;
+  const toThisWeek = (): void => openRoster(classId, thisWeek.weekKey);
+  const toLastWeek = {
+    label: t(`home.${workLeft(lastWeek.counts)}`, { date: day(lastWeek.weekKey) }),
+    onPress: () => openRoster(classId, lastWeek.weekKey),
+  };
+  return leadsWithLast ? (
+    <>
+      <Button icon={PencilLine} {...toLastWeek} />
+      <Button
+        variant="outline"
+        label={`${t('home.continue')} · ${day(thisWeek.weekKey)}`}
+        onPress={toThisWeek}
       />
-    </Card>
+    </>
+  ) : (
+    <>
+      <Button icon={PencilLine} label={t('home.continue')} onPress={toThisWeek} />
+      {isWeekday && hasStudents(lastWeek.counts) && <Button variant="outline" {...toLastWeek} />}
+    </>
   );
 }
 
-export function RecordingLinks({ weekKey }: { weekKey: WeekKey }): ReactElement {
+function DepartmentLinks({ main }: { main: Standing }): ReactElement | null {
   const { t } = useTranslation();
-  const { classId, role } = useMembership();
-  const isSunday = useChurchDate() === weekKey;
-  if (!classId && role === 'teacher') {
-    return (
-      <Card>
-        <NothingHere icon={Users} title={t('home.noClass')} hint={t('home.noClassHint')}>
-          <Button label={t('home.seeClasses')} onPress={() => openOverview(weekKey)} />
-        </NothingHere>
-      </Card>
-    );
-  }
+  const { day } = useDateWords();
+  const { thisWeek, lastWeek, leadsWithLast } = main;
+  const { weekKey, counts } = leadsWithLast ? lastWeek : thisWeek;
+  if (!hasStudents(counts)) return null;
   return (
     <>
-      {classId && (
+      <Button
+        icon={LayoutGrid}
+        label={t('home.seeAttendance', { date: day(weekKey) })}
+        onPress={() => openDepartment(weekKey)}
+      />
+      {leadsWithLast && (
         <Button
-          icon={PencilLine}
-          label={t('home.continue')}
-          onPress={() => openRoster(classId, weekKey)}
+          variant="outline"
+          label={t('home.seeThisWeek', { date: day(thisWeek.weekKey) })}
+          onPress={() => openDepartment(thisWeek.weekKey)}
         />
       )}
-      {!isSunday && <LastSunday weekKey={addWeeks(weekKey, -1)} classId={classId} />}
     </>
+  );
+}
+
+export function RecordingLinks({ main }: { main: Standing }): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useMembership();
+  if (main.classId) return <ClassLinks main={main} classId={main.classId} />;
+  if (role === 'minister') return <DepartmentLinks main={main} />;
+  return (
+    <Card>
+      <NothingHere icon={Users} title={t('home.noClass')} hint={t('home.noClassHint')}>
+        <Button label={t('home.seeClasses')} onPress={() => openDepartment()} />
+      </NothingHere>
+    </Card>
   );
 }

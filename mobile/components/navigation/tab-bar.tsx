@@ -10,6 +10,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useUnreadBriefings } from '@/hooks/briefings';
 import { feelTap } from '@/lib/haptics';
 import type { common } from '@/locales/en';
 
@@ -20,19 +21,49 @@ const TABS: { route: string; name: keyof typeof common.tabs; icon: LucideIcon }[
   { route: 'settings', name: 'settings', icon: Settings },
 ];
 
+const LARGEST_COUNT = 9;
+const BADGE_ID = 'unread-count';
+
+function UnreadBadge({ shown }: { shown: string }): ReactElement {
+  return (
+    <View
+      id={BADGE_ID}
+      testID="unread-count"
+      className="absolute left-1/2 top-[3px] ml-[5px] h-[20px] min-w-[20px] items-center justify-center rounded-full bg-action px-[5px]"
+    >
+      <Text
+        variant="label"
+        tone="on-action"
+        allowFontScaling={false}
+        className="!text-[13px] !leading-[18px]"
+      >
+        {shown}
+      </Text>
+    </View>
+  );
+}
+
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const count = useUnreadBriefings().items?.length ?? 0;
+  const unread = count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : String(count);
   return (
     <View className="border-t border-line bg-card">
       <View role="tablist" className={`${COLUMN} flex-row`}>
         {TABS.map(({ route, name, icon }) => {
           const selected = state.routes[state.index]?.name === route;
           const tone = selected ? 'action' : 'quiet';
+          const hasBadge = name === 'briefings' && count > 0;
           return (
             <Pressable
               key={route}
               role="tab"
+              aria-label={t(`common.tabs.${name}`)}
               aria-selected={selected}
+              aria-describedby={hasBadge ? BADGE_ID : undefined}
+              accessibilityHint={
+                hasBadge ? t('briefings.box.unreadCount', { number: unread }) : undefined
+              }
               onPress={() => {
                 feelTap();
                 navigation.navigate(route);
@@ -52,6 +83,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               >
                 {t(`common.tabs.${name}`)}
               </Text>
+              {hasBadge && <UnreadBadge shown={unread} />}
             </Pressable>
           );
         })}

@@ -1,36 +1,45 @@
-import type { AppNotification } from '@ministry-records/core';
+import { shownName, type AppNotification } from '@ministry-records/core';
 import Bell from 'lucide-react-native/icons/bell';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Byline } from '@/components/briefings/byline';
 import { openBriefing } from '@/components/briefings/open-briefing';
 import { ListRow } from '@/components/ui/list-row';
-import { useDateWords } from '@/hooks/dates';
-import { useReadNotification } from '@/hooks/notifications';
+import { useDateWords, useWeekWords } from '@/hooks/dates';
+import { useOtherDepartmentName, useReadNotification } from '@/hooks/notifications';
 import { openRoster } from '@/lib/navigation';
+import { chooseDepartment } from '@/stores/preferences';
 
-const ICONS = { reply: Reply, newBriefing: MessageSquare, reminder: Bell };
+export const NEWS_ICONS = { reply: Reply, newBriefing: MessageSquare, reminder: Bell };
 
 export function NotificationRow({ notification }: { notification: AppNotification }): ReactElement {
-  const { id, type, refId, subjectName, weekKey, createdAt, read } = notification;
+  const { id, type, refId, departmentId, subjectName, nameTag, weekKey, read } = notification;
   const { t } = useTranslation();
-  const { ago, day } = useDateWords();
+  const { ago } = useDateWords();
+  const { sunday } = useWeekWords();
+  const department = useOtherDepartmentName(departmentId);
   const markRead = useReadNotification();
 
   function open(): void {
     if (!read) markRead.mutate(id);
-    if (type === 'reminder') openRoster(refId, weekKey ?? undefined);
-    else openBriefing(refId);
+    if (!weekKey) return openBriefing(refId, departmentId);
+    chooseDepartment(departmentId);
+    openRoster(refId, weekKey);
   }
 
   return (
     <ListRow
-      icon={ICONS[type]}
-      title={t(`notifications.types.${type}`, { name: subjectName })}
-      detail={weekKey ? t('records.week.sunday', { date: day(weekKey) }) : ago(createdAt)}
+      icon={NEWS_ICONS[type]}
+      title={t(`notifications.types.${type}`, { name: shownName({ name: subjectName, nameTag }) })}
       unread={!read}
       onPress={open}
-    />
+    >
+      <Byline
+        parts={[department, weekKey ? sunday(weekKey) : ago(notification.createdAt)]}
+        isUrgent={notification.urgent}
+      />
+    </ListRow>
   );
 }

@@ -1,6 +1,18 @@
 export const briefings = {
   priority: { label: 'Priority', normal: 'Normal', urgent: 'Urgent' },
-  status: { open: 'Open', closed: 'Closed' },
+  status: { open: 'Open', closed: 'Closed', unread: 'Unread' },
+  sent: { briefing: 'Briefing sent', comment: 'Comment sent' },
+  onlyMinister: 'You are the only minister here, so this will reach nobody else.',
+  authorLeft: 'The writer has left the department, and will not see a reply.',
+  drafts: {
+    title: 'Drafts',
+    unsent: 'Not sent',
+    unconfirmed: 'May not have arrived',
+    mayHaveArrived: 'This may already have arrived',
+    mayHaveArrivedHint:
+      'Discarding the draft does not take it back. Keep it and send again to be sure; it will not be doubled.',
+    keptAfterFailure: 'That may not have arrived. Its draft is in the briefing box.',
+  },
   compose: {
     title: 'Send briefing',
     noPush:
@@ -8,7 +20,6 @@ export const briefings = {
     body: 'What should your minister know?',
     audience: 'Only you and the department’s ministers can read it.',
     send: 'Send',
-    sent: 'Briefing sent',
   },
   box: {
     title: 'Briefing box',
@@ -16,6 +27,8 @@ export const briefings = {
     teacherHint: 'To send one, open a student from your roster.',
     ministerHint: 'Briefings from your teachers appear here.',
     closedHint: 'Briefings that a minister has closed appear here.',
+    unreadHint: 'You have read every briefing and reply.',
+    unreadCount: '{{number}} unread',
   },
   thread: {
     title: 'Briefing',
@@ -34,10 +47,9 @@ export const notifications = {
   seeAll: 'All notifications',
   empty: 'No notifications',
   emptyHint: 'Replies, new briefings and reminders appear here.',
-  replyCard: 'Reply about {{name}}',
-  moreReplies: 'More replies in the briefing box',
+  moreUnread: 'More unread briefings',
   types: {
-    reply: 'New comment about {{name}}',
+    reply: 'Reply about {{name}}',
     newBriefing: 'New briefing about {{name}}',
     reminder: '{{name}} has unrecorded students',
   },

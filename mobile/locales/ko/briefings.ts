@@ -2,14 +2,25 @@ import type * as en from '../en/briefings';
 
 export const briefings: typeof en.briefings = {
   priority: { label: '중요도', normal: '보통', urgent: '긴급' },
-  status: { open: '진행 중', closed: '완료' },
+  status: { open: '진행 중', closed: '완료', unread: '안 읽음' },
+  sent: { briefing: '브리핑을 보냈어요', comment: '댓글을 보냈어요' },
+  onlyMinister: '이 부서에 다른 교역자가 없어서, 보내도 받는 사람이 없어요.',
+  authorLeft: '쓴 분이 부서를 떠나서 답글을 볼 수 없어요.',
+  drafts: {
+    title: '쓰던 글',
+    unsent: '보내지 않음',
+    unconfirmed: '전달됐는지 확인 안 됨',
+    mayHaveArrived: '이미 전달됐을 수도 있어요',
+    mayHaveArrivedHint:
+      '쓰던 글을 지워도 전달된 글은 취소되지 않아요. 남겨 두었다가 다시 보내도 두 번 가지 않아요.',
+    keptAfterFailure: '전달되지 않았을 수 있어요. 쓰던 글은 브리핑함에 있어요.',
+  },
   compose: {
     title: '브리핑 보내기',
     noPush: '긴급 브리핑도 교역자가 앱을 열어야 볼 수 있어요. 급한 일은 전화해 주세요.',
     body: '교역자에게 전할 내용',
     audience: '나와 부서 교역자만 읽을 수 있어요.',
     send: '보내기',
-    sent: '브리핑을 보냈어요',
   },
   box: {
     title: '브리핑함',
@@ -17,6 +28,8 @@ export const briefings: typeof en.briefings = {
     teacherHint: '출석부에서 학생 이름을 누르면 브리핑을 보낼 수 있어요.',
     ministerHint: '선생님들이 보낸 브리핑이 여기에 모여요.',
     closedHint: '교역자가 완료한 브리핑이 여기에 모여요.',
+    unreadHint: '브리핑과 답글을 모두 읽었어요.',
+    unreadCount: '안 읽은 글 {{number}}개',
   },
   thread: {
     title: '브리핑',
@@ -35,10 +48,9 @@ export const notifications: typeof en.notifications = {
   seeAll: '알림 모두 보기',
   empty: '알림이 없어요',
   emptyHint: '답글과 새 브리핑, 기록 알림이 여기에 모여요.',
-  replyCard: '{{name}} 브리핑에 답글이 왔어요',
-  moreReplies: '브리핑함에서 답글 더 보기',
+  moreUnread: '안 읽은 브리핑 더 보기',
   types: {
-    reply: '{{name}} 브리핑의 새 댓글',
+    reply: '{{name}} 브리핑에 답글이 왔어요',
     newBriefing: '{{name}} 학생의 새 브리핑',
     reminder: '{{name}}에 미기록 학생이 있어요',
   },

@@ -4,32 +4,49 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MinisterPrompts } from '@/components/admin/minister-prompts';
 import { ClassBars } from '@/components/home/class-bars';
 import { HomeHeader } from '@/components/home/home-header';
+import { NotSeenLately } from '@/components/home/not-seen-lately';
 import { RecordingLinks } from '@/components/home/recording-links';
-import { LatestNotifications } from '@/components/notifications/latest-notifications';
-import { ReplyCard } from '@/components/notifications/reply-card';
+import { UnreadNews } from '@/components/notifications/unread-news';
+import { LoadState } from '@/components/ui/load-state';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { COLUMN } from '@/components/ui/screen';
 import { useMembership } from '@/hooks/account';
 import { useDepartmentRefresh, useRefreshOnFocus } from '@/hooks/department-refresh';
-import { useCurrentWeek } from '@/hooks/week';
+import { useHome } from '@/hooks/home';
 
 export default function HomeScreen(): ReactElement {
-  const { role } = useMembership();
-  const weekKey = useCurrentWeek();
+  const isMinister = useMembership().role === 'minister';
+  const { main, listed, rosters } = useHome();
   const { top } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(useDepartmentRefresh());
   useRefreshOnFocus();
+  const classBars = <ClassBars classes={listed} />;
+  const notSeen = <NotSeenLately rosters={rosters.data} />;
   return (
     <View className="flex-1 bg-ground">
       <View className="bg-night-start" style={{ height: top }} />
       <ScrollView refreshControl={refreshControl}>
-        <HomeHeader weekKey={weekKey} />
+        <HomeHeader main={main} />
         <View className={`${COLUMN} gap-3 p-4`}>
-          <RecordingLinks weekKey={weekKey} />
-          {role === 'minister' && <MinisterPrompts />}
-          <ReplyCard />
-          <LatestNotifications />
-          {role === 'minister' && <ClassBars weekKey={weekKey} />}
+          {rosters.data || main.classId ? (
+            <RecordingLinks main={main} />
+          ) : (
+            <LoadState query={rosters} />
+          )}
+          {isMinister ? (
+            <>
+              <MinisterPrompts />
+              <UnreadNews />
+              {notSeen}
+              {classBars}
+            </>
+          ) : (
+            <>
+              {classBars}
+              {notSeen}
+              <UnreadNews />
+            </>
+          )}
         </View>
       </ScrollView>
     </View>

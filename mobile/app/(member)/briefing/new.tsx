@@ -1,8 +1,10 @@
+import { shownName } from '@ministry-records/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ComposeForm } from '@/components/briefings/compose-form';
 import { LoadingScreen } from '@/components/forms/loading-screen';
+import { useBriefingDrafts } from '@/hooks/outbox';
 import { useStudentInWeek } from '@/hooks/students';
 import { useLinkedWeek } from '@/hooks/week';
 import { isRefusal } from '@/services/api/api-error';
@@ -15,10 +17,11 @@ export default function BriefingComposeScreen(): ReactElement {
     week?: string;
   }>();
   const found = useStudentInWeek(studentId, useLinkedWeek(week), classId);
+  const draft = useBriefingDrafts().find(({ subjectId }) => subjectId === studentId);
   // Held once known, so that the text outlives the student being moved to another class meanwhile.
-  const [student, setStudent] = useState(found.data?.student);
-  if (!student && found.data) setStudent(found.data.student);
-  if (!student || isRefusal(found.error))
+  const [name, setName] = useState(draft?.studentName);
+  if (!name && found.data) setName(shownName(found.data.student));
+  if (!name || isRefusal(found.error))
     return <LoadingScreen title={t('briefings.compose.title')} query={found} />;
-  return <ComposeForm student={student} />;
+  return <ComposeForm student={{ id: studentId, name }} />;
 }

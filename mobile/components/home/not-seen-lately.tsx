@@ -1,0 +1,62 @@
+import { addWeeks, byName, shownName } from '@ministry-records/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallButton, hasPhoneNumber } from '@/components/student/guardian-note';
+import { Section } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { useMembership } from '@/hooks/account';
+import { useWeekWords } from '@/hooks/dates';
+import { useAwayStudents } from '@/hooks/records';
+import { useCurrentWeek } from '@/hooks/week';
+import { openStudent } from '@/lib/navigation';
+import type { ShownRoster } from '@/services/records/rosters';
+
+const SHOWN_AT_FIRST = 5;
+
+/** Her children who are away, or for a minister the department's. Today's marks count. */
+export function NotSeenLately({ rosters }: { rosters?: ShownRoster[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const { lastPresent } = useWeekWords();
+  const { role } = useMembership();
+  const [showsAll, setShowsAll] = useState(false);
+  const hers = useMemo(
+    () => rosters?.filter(({ duty }) => role === 'minister' || duty) ?? [],
+    [rosters, role],
+  );
+  const away = [...useAwayStudents(hers, addWeeks(useCurrentWeek(), 1))].sort((a, b) =>
+    byName(a.student, b.student),
+  );
+  if (away.length === 0) return null;
+  const shown = showsAll ? away : away.slice(0, SHOWN_AT_FIRST);
+  return (
+    <Section title={t('home.notSeen')}>
+      {shown.map(({ roster, student, lastPresentWeek }) => {
+        const name = shownName(student);
+        const seen = lastPresent({ lastPresentWeek });
+        return (
+          <View key={student.id} testID="not-seen">
+            <ListRow
+              title={name}
+              detail={hers.length > 1 ? `${roster.className} · ${seen}` : seen}
+              trailing={
+                hasPhoneNumber(student.guardianNote) ? <View className="w-12" /> : undefined
+              }
+              onPress={() => openStudent(student.id, roster)}
+            />
+            {/* A button may not hold another, so this one lies over the room left for it. */}
+            <View
+              pointerEvents="box-none"
+              className="absolute bottom-0 right-3 top-0 justify-center"
+            >
+              <CallButton name={name} note={student.guardianNote} />
+            </View>
+          </View>
+        );
+      })}
+      {shown.length < away.length && (
+        <ListRow title={t('common.showMore')} onPress={() => setShowsAll(true)} />
+      )}
+    </Section>
+  );
+}

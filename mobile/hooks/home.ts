@@ -1,0 +1,77 @@
+import { addWeeks, type Tally, type WeekKey } from '@ministry-records/core';
+import { leadsWithLastSunday, sumTallies } from '@/services/leading-week';
+import type { ShownRoster } from '@/services/records/rosters';
+import { useMembership } from './account';
+import { useTallies } from './records';
+import { useRosters, type WeekAnswer } from './rosters';
+import { useToday } from './week';
+
+export interface WeekFigures {
+  weekKey: WeekKey;
+  /** Undefined until the week is on the phone. */
+  counts: Tally | undefined;
+}
+
+/** A class, or with no `classId` the whole department, on the two Sundays that Home is about. */
+export interface Standing {
+  classId: string | null;
+  name: string;
+  duty: ShownRoster['duty'];
+  thisWeek: WeekFigures;
+  lastWeek: WeekFigures;
+  leadsWithLast: boolean;
+}
+
+interface Home {
+  /** What the header and the main button are about. */
+  main: Standing;
+  /** Her other classes, or for a minister every class. */
+  listed: Standing[];
+  rosters: WeekAnswer<ShownRoster[]>;
+}
+
+/** Counts by class, and under null for the department. */
+function useCounts(rosters: ShownRoster[] | undefined): (id: string | null) => Tally | undefined {
+  const tallies = useTallies(rosters);
+  return (id) =>
+    rosters && sumTallies(tallies.filter((_, at) => !id || rosters[at]?.classId === id));
+}
+
+export function useHome(): Home {
+  const { role, classId: ownClassId, className, departmentName } = useMembership();
+  const { week, daysToSunday } = useToday();
+  const lastWeek = addWeeks(week, -1);
+  const rosters = useRosters(week);
+  const countsNow = useCounts(rosters.data);
+  const countsBefore = useCounts(useRosters(lastWeek).data);
+
+  const standing = (classId: string | null, name: string, duty: Standing['duty']): Standing => ({
+    classId,
+    name,
+    duty,
+    thisWeek: { weekKey: week, counts: countsNow(classId) },
+    lastWeek: { weekKey: lastWeek, counts: countsBefore(classId) },
+    leadsWithLast: leadsWithLastSunday(role, daysToSunday, countsBefore(classId)),
+  });
+  const classes = (rosters.data ?? []).map((it) => standing(it.classId, it.className, it.duty));
+  // Her membership names her class before any roster has come.
+  const own = ownClassId ? [standing(ownClassId, className ?? '', 'teacher')] : [];
+  const taught = [...own, ...classes.filter(({ duty }) => duty === 'teacher')];
+  const hers = taught.length > 0 ? taught : classes.filter(({ duty }) => duty);
+  const main =
+    hers.find((it) => it.leadsWithLast && it.lastWeek.counts?.unrecorded) ??
+    hers[0] ??
+    standing(null, departmentName, null);
+
+  const isListed = ({ classId, duty }: Standing): boolean =>
+    role === 'minister' || (duty !== null && classId !== main.classId);
+  return { main, listed: classes.filter(isListed), rosters };
+}
+
+/** The Sunday that the department's figures open on. */
+export function useReportedWeek(): WeekKey {
+  const { week, daysToSunday } = useToday();
+  const lastWeek = addWeeks(week, -1);
+  const counts = useCounts(useRosters(lastWeek).data)(null);
+  return leadsWithLastSunday('minister', daysToSunday, counts) ? lastWeek : week;
+}
