@@ -1,4 +1,6 @@
-import helmet from '@fastify/helmet';
+import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
+import { Socket } from 'node:net';
+import os from 'node:os';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { API_ROOT, LIMITS, SERVER_TIME_HEADER } from '@ministry-records/core';
@@ -9,11 +11,13 @@ import Fastify, {
   type FastifyReply,
 } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Context } from '../context';
 import { Refusal } from '../services/refusal';
 import { timeOf } from '../services/time';
 import { registerEndpoints } from './endpoints';
 import { answerError } from './errors';
+import { sendLargeAnswersFromDisk } from './large-answers';
 
 export interface ApiOptions {
   /** The addresses of proxies whose X-Forwarded-For is believed. */
@@ -22,9 +26,11 @@ export interface ApiOptions {
   logger?: boolean | { stream: { write(line: string): void } };
   /** Off only in tests and benchmarks, where every request comes from one address. */
   addressLimits?: boolean;
+  /** Where large answers wait while they are downloaded. */
+  answerFolder?: string;
 }
 
-const SECURITY_HEADERS = {
+const SECURITY_POLICY = {
   contentSecurityPolicy: {
     directives: {
       fontSrc: ["'self'", 'data:'],
@@ -34,6 +40,13 @@ const SECURITY_HEADERS = {
     },
   },
 };
+
+/** They are the same for every answer, so they are worked out once. */
+function securityHeaders(): OutgoingHttpHeaders {
+  const response = new ServerResponse(new IncomingMessage(new Socket()));
+  helmet(SECURITY_POLICY)(response.req, response, () => undefined);
+  return response.getHeaders();
+}
 
 /** Clients name a content type even when they send no body, and Fastify would refuse that. */
 function acceptEmptyBodies(api: FastifyInstance): void {
@@ -52,7 +65,12 @@ function acceptEmptyBodies(api: FastifyInstance): void {
 /** The server with the API under /api. It is not yet ready, so more can be registered on it. */
 export async function buildApi(
   context: Context,
-  { trustProxy = false, logger = false, addressLimits = true }: ApiOptions = {},
+  {
+    trustProxy = false,
+    logger = false,
+    addressLimits = true,
+    answerFolder = os.tmpdir(),
+  }: ApiOptions = {},
 ): Promise<FastifyInstance> {
   const addApiHeaders = (reply: FastifyReply): FastifyReply =>
     reply.header(SERVER_TIME_HEADER, timeOf(context)).header('cache-control', 'no-store');
@@ -63,11 +81,17 @@ export async function buildApi(
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.requestBytes,
     requestTimeout: 30_000,
+    // Ends a download that has stalled.
+    connectionTimeout: 60_000,
     // A request that arrives during shutdown is served, rather than refused in another format.
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) => answerError(error, request, addApiHeaders(reply)),
   });
-  await app.register(helmet, SECURITY_HEADERS);
+  const headers = securityHeaders();
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
 
   await app.register(
     async (api) => {
@@ -80,6 +104,7 @@ export async function buildApi(
         addApiHeaders(reply);
         done();
       });
+      sendLargeAnswersFromDisk(api, answerFolder);
       acceptEmptyBodies(api);
 
       if (addressLimits) await api.register(rateLimit, { global: false });

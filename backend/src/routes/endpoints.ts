@@ -8,6 +8,7 @@ import {
   type EndpointName,
 } from '@ministry-records/core';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import pLimit from 'p-limit';
 import type { Context } from '../context';
 import type { CallerContext } from '../services/caller';
 import { Refusal } from '../services/refusal';
@@ -25,7 +26,16 @@ const ADDRESS_LIMITS: Partial<Record<EndpointName, number>> = {
   verifyPin: 600,
   redeemInvite: 120,
   regeneratePin: 120,
+  changeCredentials: 60,
+  eraseAccount: 60,
+  checkInvite: 120,
+  getChurch: 600,
+  makeResetCode: 120,
+  inviteMinister: 120,
 };
+
+/** These may give many megabytes, and take several times that to make, so they take turns. */
+const LARGE_ANSWERS: EndpointName[] = ['listRosters'];
 
 /** The types of `handlers` tie each one to its endpoint, which a loop over them all cannot say. */
 type AnyHandler = (context: Context, request: FastifyRequest) => Promise<unknown>;
@@ -53,6 +63,7 @@ function deviceIdOf(request: FastifyRequest): string {
 
 export function registerEndpoints(api: FastifyInstance, context: Context): void {
   const readAccessToken = accessTokenReader(context);
+  const inTurn = pLimit(1);
   api.decorateRequest('callerContext', null);
 
   async function requireSignIn(request: FastifyRequest): Promise<void> {
@@ -67,6 +78,8 @@ export function registerEndpoints(api: FastifyInstance, context: Context): void 
   for (const name of Object.keys(endpoints) as EndpointName[]) {
     const endpoint: Endpoint = endpoints[name];
     const handler = handlers[name] as unknown as AnyHandler;
+    const answer = (request: FastifyRequest): Promise<unknown> =>
+      handler(endpoint.open ? context : request.getDecorator('callerContext'), request);
     const max = ADDRESS_LIMITS[name];
     api.route({
       method: endpoint.method,
@@ -75,8 +88,7 @@ export function registerEndpoints(api: FastifyInstance, context: Context): void 
       schema: schemaOf(name, endpoint),
       config: { rateLimit: max ? { max, timeWindow: MINUTE } : false },
       onRequest: endpoint.open ? [] : [requireSignIn],
-      handler: (request) =>
-        handler(endpoint.open ? context : request.getDecorator('callerContext'), request),
+      handler: LARGE_ANSWERS.includes(name) ? (request) => inTurn(answer, request) : answer,
     });
   }
 }

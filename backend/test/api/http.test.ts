@@ -1,3 +1,6 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
 import { SERVER_TIME_HEADER } from '@ministry-records/core';
 import { sql } from 'drizzle-orm';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
@@ -7,7 +10,7 @@ import { DatabaseUnavailableError } from '../../src/db/database';
 import { buildApi, type ApiOptions } from '../../src/routes/api';
 import { issueAccessToken } from '../../src/services/tokens';
 import { newClassroom, newDepartment, newPerson, Person } from '../support/people';
-import { countOf, MINUTE, onEachEngine, Server, times } from '../support/server';
+import { countOf, MINUTE, onEachEngine, Server, THIS_WEEK, times } from '../support/server';
 
 onEachEngine((server) => {
   /** Another server on the same database. */
@@ -42,6 +45,25 @@ onEachEngine((server) => {
       expect(headers['content-security-policy']).not.toMatch(/upgrade-insecure|https:/);
     },
   );
+
+  test('a large answer is sent whole from the disk, and leaves no file', async () => {
+    const { minister, classId } = await newClassroom(server);
+    const memo = '긴 메모🙏'.repeat(400);
+    await times(70, async (index) => {
+      const { id } = await minister.ok('createStudent', {
+        body: { classId, name: `학생 ${index}` },
+      });
+      await minister.ok('putRecord', minister.writeOf(id, { memo }));
+    });
+    const answerFolder = fs.mkdtempSync(path.join(os.tmpdir(), 'ministry-'));
+    const person = new Person(await serverWith({ answerFolder }), minister.id);
+    const roster = { params: { id: classId, weekKey: THIS_WEEK } };
+    const { students } = await person.ok('getRoster', roster);
+    expect(students.filter(({ record }) => record.memo === memo)).toHaveLength(70);
+    // Only an empty folder can be removed.
+    fs.rmdirSync(answerFolder);
+    expect((await person.ok('getRoster', roster)).students).toEqual(students);
+  });
 
   test('a body that is not JSON is refused as such', async () => {
     const response = await server.api.inject({
