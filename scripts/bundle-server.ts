@@ -1,7 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
 import { build, type Plugin } from 'esbuild';
 import manifest from '../package.json';
+import { createAtomically } from '../backend/src/db/engines/disk';
 import { ROOT } from './processes';
 
 // The CommonJS packages in the bundle need `require` for Node's own modules.
@@ -32,10 +34,25 @@ function noticesFor(inputs: string[]): string {
     .join('\n\n');
 }
 
+/** An archive of a new embedded database. Making one takes seconds, so it is kept for later builds. */
+async function emptyDatabase(): Promise<string> {
+  const version = manifest.dependencies['@electric-sql/pglite'];
+  const file = path.join(ROOT, `node_modules/.cache/empty-database-${version}.tgz`);
+  if (fs.existsSync(file)) return file;
+  const pglite = await PGlite.create();
+  const archive = Buffer.from(await (await pglite.dumpDataDir('gzip')).arrayBuffer());
+  await pglite.close();
+  fs.mkdirSync(path.dirname(file), { recursive: true });
+  const draft = `${file}.${process.pid}.partial`;
+  await createAtomically(file, () => fs.promises.writeFile(draft, archive), draft);
+  return file;
+}
+
 /** Writes the command and its SQL into a folder, and gives the command's path. */
 export async function bundleServer(dist: string): Promise<string> {
   const outfile = path.join(dist, 'bin/ministry-records.js');
   const common = { absWorkingDir: ROOT, bundle: true, platform: 'node', target: 'node20' } as const;
+  fs.rmSync(path.dirname(outfile), { recursive: true, force: true });
   await build({
     ...common,
     entryPoints: ['backend/src/cli/launch.ts'],
@@ -45,8 +62,12 @@ export async function bundleServer(dist: string): Promise<string> {
   });
   const { metafile } = await build({
     ...common,
-    entryPoints: ['backend/src/cli/main.ts'],
-    outfile: path.join(dist, 'bin/main.mjs'),
+    entryPoints: ['backend/src/cli/main.ts', 'backend/src/db/engines/database-thread.ts'],
+    outdir: path.join(dist, 'bin'),
+    entryNames: '[name]',
+    outExtension: { '.js': '.mjs' },
+    // Else the main thread would load PGlite too, which it needs only when run from its sources.
+    splitting: true,
     format: 'esm',
     external: Object.keys(manifest.dependencies),
     banner: { js: BANNER },
@@ -56,6 +77,7 @@ export async function bundleServer(dist: string): Promise<string> {
     legalComments: 'none',
     metafile: true,
   });
+  fs.copyFileSync(await emptyDatabase(), path.join(dist, 'bin/empty-database.tgz'));
   // The launcher is CommonJS wherever the folder is put.
   fs.writeFileSync(path.join(dist, 'bin/package.json'), '{ "type": "commonjs" }\n');
   fs.chmodSync(outfile, 0o755);

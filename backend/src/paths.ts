@@ -4,3 +4,7 @@ import { fileURLToPath } from 'node:url';
 export const MIGRATIONS_FOLDER = fileURLToPath(new URL('../migrations', import.meta.url));
 export const ROUTINES_FOLDER = fileURLToPath(new URL('../sql', import.meta.url));
 export const WEB_ROOT = fileURLToPath(new URL('../../dist/web', import.meta.url));
+
+// Only a build has these, beside the bundle.
+export const DATABASE_THREAD = fileURLToPath(new URL('database-thread.mjs', import.meta.url));
+export const EMPTY_DATABASE = fileURLToPath(new URL('empty-database.tgz', import.meta.url));

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
-import type { Database } from '../src/db/database';
 import { adoptPglite } from '../src/db/engines/embedded';
+import type { PooledDatabase } from '../src/db/engines/pooled';
 import { openPostgres } from '../src/db/engines/postgres';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
@@ -61,6 +61,6 @@ const postgres = {
 };
 
 /** Each `open` gives a fresh, migrated database, which `close` throws away. */
-export const ENGINES: { name: string; open(): Promise<Database> }[] = POSTGRES_URL
+export const ENGINES: { name: string; open(): Promise<PooledDatabase> }[] = POSTGRES_URL
   ? [embedded, postgres]
   : [embedded];

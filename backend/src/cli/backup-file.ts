@@ -2,24 +2,32 @@ import fs from 'node:fs';
 import { pipeline as connect, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
-import { sql } from 'drizzle-orm';
 import * as z from 'zod';
-import { appliedMigrations } from '../db/engines/migrate';
-import { exportRows, type Batch } from '../db/engines/transfer';
+import { countRows, exportRows, type Batch, type Counts } from '../db/engines/transfer';
+import { timeOf } from '../services/time';
 import { plainMessage } from './plain-message';
 import type { Store } from './store';
 
-// A backup is gzipped text: this header, a line for each batch of rows, and a last line.
+// A backup is gzipped text: this header, a line for each batch of rows, and a last line. The one
+// made before an upgrade must open in the older release, so the header may only gain fields.
 const header = z.object({
   format: z.literal('ministry-records backup 1'),
   createdAt: z.string(),
   migrations: z.int().positive(),
   secret: z.string(),
   isDemo: z.boolean(),
+  /** The first release wrote none. */
+  counts: z.record(z.string(), z.int()).optional(),
 });
 const LAST_LINE = 'end';
 
+export interface BackupSummary {
+  counts: Record<'churches' | 'accounts' | 'students' | 'records', number>;
+  latestRecordAt: string | null;
+}
+
 export interface Backup extends z.infer<typeof header> {
+  /** It ends with an error unless the file is whole. */
   batches: AsyncIterable<Batch>;
 }
 
@@ -27,24 +35,28 @@ export interface Backup extends z.infer<typeof header> {
 export function writeBackup(
   { context, isDemo }: Pick<Store, 'context' | 'isDemo'>,
   output: Writable,
+  signal?: AbortSignal,
 ): Promise<void> {
-  return context.db.asOwnerBypassingRowSecurity(async (tx) => {
-    await tx.execute(sql`set transaction isolation level repeatable read, read only`);
-    const first: z.infer<typeof header> = {
-      format: header.shape.format.value,
-      createdAt: new Date(context.clock()).toISOString(),
-      migrations: await appliedMigrations(tx),
-      secret: context.secret,
-      isDemo,
-    };
+  const createdAt = timeOf(context);
+  return context.db.readSnapshot(async (snapshot) => {
     async function* lines(): AsyncGenerator<string> {
+      const first: z.infer<typeof header> = {
+        format: header.shape.format.value,
+        createdAt,
+        migrations: snapshot.migrations,
+        secret: context.secret,
+        isDemo,
+        counts: await countRows(snapshot),
+      };
       yield `${JSON.stringify(first)}\n`;
-      for await (const { table, rows } of exportRows(tx)) yield `${table}\t${rows}\n`;
+      for await (const { table, rows } of exportRows(snapshot)) yield `${table}\t${rows}\n`;
       yield `${LAST_LINE}\n`;
     }
     const source = lines();
-    // If the reader goes away, no query may outlive the transaction.
-    await pipeline(source, createGzip({ level: 3 }), output).finally(() => source.return(null));
+    // If the reader goes away, no query may outlive the snapshot.
+    await pipeline(source, createGzip({ level: 3 }), output, { signal }).finally(() =>
+      source.return(null),
+    );
   });
 }
 
@@ -85,4 +97,57 @@ export async function readBackup(file: string): Promise<Backup> {
   } catch {
     throw new Error(`${file} is not a backup that this release can read.`);
   }
+}
+
+function parseRows({ table, rows }: Batch, file: string): Record<string, unknown>[] {
+  try {
+    return JSON.parse(rows);
+  } catch {
+    // The parser's own message would quote a memo.
+    throw new Error(`${file} is not a readable backup (its ${table} are damaged).`);
+  }
+}
+
+/** Reads every row, and refuses a file that holds other than its header promises. */
+export async function checkBackup(file: string): Promise<BackupSummary> {
+  const { counts: promised = {}, batches } = await readBackup(file);
+  const found: Counts = {};
+  let latest = 0;
+  for await (const batch of batches) {
+    const rows = parseRows(batch, file);
+    found[batch.table] = (found[batch.table] ?? 0) + rows.length;
+    if (batch.table !== 'week_records') continue;
+    for (const { attendance_at, memo_at } of rows) {
+      for (const stamp of [attendance_at, memo_at]) {
+        if (typeof stamp === 'string') latest = Math.max(latest, Date.parse(stamp));
+      }
+    }
+  }
+  const rowsIn = (table: string): number => found[table] ?? 0;
+  for (const [table, count] of Object.entries(promised)) {
+    if (rowsIn(table) === count) continue;
+    throw new Error(
+      `${file} is not a complete backup. It holds ${rowsIn(table)} of the ${count} rows of ${table}.`,
+    );
+  }
+  return {
+    counts: {
+      churches: rowsIn('churches'),
+      accounts: rowsIn('users'),
+      students: rowsIn('students'),
+      records: rowsIn('week_records'),
+    },
+    latestRecordAt: latest > 0 ? new Date(latest).toISOString() : null,
+  };
+}
+
+/** Has `write` fill a new private file, and reads it back. */
+export async function writeAndCheck(
+  file: string,
+  write: (output: Writable) => Promise<void>,
+): Promise<BackupSummary> {
+  const handle = await fs.promises.open(file, 'wx', 0o600);
+  const output = handle.createWriteStream({ flush: true });
+  await write(output).finally(() => output.destroy());
+  return checkBackup(file);
 }

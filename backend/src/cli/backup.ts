@@ -1,21 +1,28 @@
-import { once } from 'node:events';
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { createAtomically } from '../db/engines/disk';
-import { holdsDatabase } from '../db/engines/embedded';
+import { writeAndCheck, type BackupSummary } from './backup-file';
 import { submit } from './operations';
 import type { Settings } from './settings';
 
-export async function backUp(settings: Settings, file: string): Promise<void> {
-  if (settings.databaseUrl === undefined && !holdsDatabase(settings.dataDir)) {
-    throw new Error(`There is no database in ${settings.dataDir}. Check DATA_DIR.`);
-  }
-  if (fs.existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
+export async function backUp(settings: Settings, file: string): Promise<BackupSummary> {
+  const taken = new Error(`${file} already exists. Choose another name.`);
+  if (fs.existsSync(file)) throw taken;
   const folder = path.dirname(file);
   if (!fs.existsSync(folder)) throw new Error(`There is no folder ${folder}.`);
-  await createAtomically(file, async (draft) => {
-    const output = fs.createWriteStream(draft, { flags: 'wx', mode: 0o600 });
-    await once(output, 'open');
-    await submit(settings, { name: 'backup' }, output);
-  });
+  return createAtomically(
+    file,
+    async (draft) => {
+      const summary = await writeAndCheck(draft, (output) =>
+        submit(settings, { name: 'backup' }, output),
+      );
+      // Of two backups with one name, the first to finish claims it.
+      await fs.promises.writeFile(file, '', { flag: 'wx' }).catch((error) => {
+        throw error.code === 'EEXIST' ? taken : error;
+      });
+      return summary;
+    },
+    `${file}.${randomUUID()}.partial`,
+  );
 }

@@ -3,19 +3,30 @@ import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
 import { DataFolderInUseError } from '../db/engines/folder-lock';
+import { listAccounts } from '../services/account-list';
 import {
-  addChurch,
   addInvite,
+  editChurch,
   issuePasswordReset,
   listChurches,
+  registerChurch,
   setChurchActive,
 } from '../services/operator';
 import { writeBackup } from './backup-file';
+import { ForeignFolderError } from './data-folder';
 import { askServer, NobodyListeningError } from './operator-socket';
 import type { Settings } from './settings';
-import { openStore, type Store } from './store';
+import { openStore, type Purpose, type Store } from './store';
 
-const SERVICES = { addChurch, addInvite, issuePasswordReset, listChurches, setChurchActive };
+const SERVICES = {
+  addInvite,
+  editChurch,
+  issuePasswordReset,
+  listAccounts,
+  listChurches,
+  registerChurch,
+  setChurchActive,
+};
 
 type ServiceName = keyof typeof SERVICES;
 type InputOf<Name extends ServiceName> =
@@ -23,6 +34,11 @@ type InputOf<Name extends ServiceName> =
 type ResultOf<Name extends ServiceName> = Awaited<ReturnType<(typeof SERVICES)[Name]>>;
 
 export type Order = { name: 'backup' } | { name: ServiceName; input: unknown[] };
+
+const PURPOSES: Partial<Record<Order['name'], Purpose>> = {
+  backup: 'copy',
+  registerChurch: 'create',
+};
 
 const LOCK_PATIENCE_MS = 20_000;
 
@@ -37,17 +53,22 @@ export async function perform(store: Store, order: Order, output: Writable): Pro
 export async function submit(settings: Settings, order: Order, output: Writable): Promise<void> {
   const giveUpAt = Date.now() + LOCK_PATIENCE_MS;
   for (;;) {
+    let obstacle: Error;
     try {
-      const store = await openStore(settings);
+      const store = await openStore(settings, PURPOSES[order.name] ?? 'manage');
       return await perform(store, order, output).finally(store.close);
     } catch (error) {
-      if (!(error instanceof DataFolderInUseError) || Date.now() > giveUpAt) throw error;
+      // Root may not open another user's database, but may ask that user's server.
+      const isRootsLimit = error instanceof ForeignFolderError && process.getuid?.() === 0;
+      if (!(isRootsLimit || error instanceof DataFolderInUseError)) throw error;
+      obstacle = error;
     }
     try {
       return await askServer(settings.dataDir, order, output);
     } catch (error) {
       if (!(error instanceof NobodyListeningError)) throw error;
     }
+    if (obstacle instanceof ForeignFolderError || Date.now() > giveUpAt) throw obstacle;
     await sleep(100);
   }
 }

@@ -7,10 +7,10 @@ import { json, text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { plainMessage } from './plain-message';
 
-const SOCKET_FILE = 'operator.sock';
+export const SOCKET_FILE = 'operator.sock';
 const HAS_SOCKET_FILES = process.platform !== 'win32';
 
-/** A backup holds the database, so a reader that stops reading is cut off. */
+/** A backup slows writes a little, so a reader that stops reading is cut off. */
 const IDLE_LIMIT_MS = 30_000;
 
 /** The server is starting or stopping, or the lock's holder is another command. */

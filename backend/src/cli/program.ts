@@ -1,14 +1,22 @@
 import path from 'node:path';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
-import type { ChurchListing } from '../services/operator';
 import { backUp } from './backup';
 import { serveDemo } from './demo';
 import { DEMO } from './demo-data';
 import { operate } from './operations';
 import { restore } from './restore';
 import { serve } from './serve';
-import { readSettings, SETTINGS_HELP, type Settings } from './settings';
+import { readSettings, SETTINGS_HELP, sourceOf, type Settings } from './settings';
+import {
+  accountLines,
+  churchLines,
+  demoLines,
+  inviteLine,
+  printable,
+  summaryLines,
+  undoneLines,
+} from './wording';
 
 interface Output {
   json?: boolean;
@@ -17,7 +25,7 @@ interface Output {
 const settings = (): Settings => readSettings(process.env);
 
 function report({ json }: Output, result: object, ...lines: string[]): void {
-  console.log(json ? JSON.stringify(result) : lines.join('\n'));
+  console.log(json ? JSON.stringify(result) : lines.map(printable).join('\n'));
 }
 
 function command(parent: Command, usage: string, description: string): Command {
@@ -26,28 +34,6 @@ function command(parent: Command, usage: string, description: string): Command {
     .description(description)
     .option('--json', 'print the result as JSON');
 }
-
-const inviteLine = (inviteCode: string): string =>
-  `Invite code for a minister (one use, 7 days): ${inviteCode}`;
-
-const churchLines = ({ id, name, timezone, active, departments }: ChurchListing): string[] => [
-  `${id}  ${name}  ${timezone}${active ? '' : '  (inactive)'}`,
-  ...departments.map((part) => `  ${part.id}  ${part.name}${part.archived ? '  (archived)' : ''}`),
-];
-
-const demoLines = (url: string, dataDir: string): string[] => [
-  `The Ministry Records demo is at ${url}`,
-  '',
-  `  Create an account and enter the PIN ${DEMO.pin},`,
-  `  or sign in with the password ${DEMO.password} as:`,
-  `    ${DEMO.accounts.teacher}  (teacher)`,
-  `    ${DEMO.accounts.substitute}  (substitute)`,
-  `    ${DEMO.accounts.minister}  (minister)`,
-  `    ${DEMO.accounts.youth}  (minister of another department, PIN ${DEMO.youthPin})`,
-  '',
-  `Its data is kept in ${dataDir}`,
-  'Set DATA_DIR to that folder to try the other commands on it. Ctrl+C stops the demo.',
-];
 
 function addServerCommands(program: Command): void {
   command(program, 'serve', 'serve the API at /api and the web app at /').action((output: Output) =>
@@ -68,16 +54,25 @@ function addChurchCommands(church: Command): void {
   command(church, 'add <name>', 'register a church, with an invite for its first minister')
     .requiredOption('--timezone <zone>', 'where its Sundays begin and end, such as Asia/Seoul')
     .action(async (name: string, { timezone, ...output }: Output & { timezone: string }) => {
-      const added = await operate(settings(), 'addChurch', { name, timezone });
+      const added = await operate(settings(), 'registerChurch', { name, timezone });
       report(output, added, `Church id: ${added.churchId}`, inviteLine(added.inviteCode));
     });
   command(church, 'list', 'list the churches and their departments').action(
     async (output: Output) => {
       const churches = await operate(settings(), 'listChurches');
       const lines = churches.flatMap(churchLines);
-      report(output, { churches }, lines.join('\n') || 'No churches yet. Use "church add".');
+      if (lines.length === 0) lines.push('No churches yet. Use "church add".');
+      report(output, { churches }, ...lines);
     },
   );
+  command(church, 'edit <id>', "correct a church's name or time zone")
+    .option('--name <name>', 'its name, as teachers search for it')
+    .option('--timezone <zone>', 'records stay in the weeks that they were made for')
+    .action(async (id: string, options: Output & { name?: string; timezone?: string }) => {
+      const { name, timezone } = options;
+      const edited = await operate(settings(), 'editChurch', id, { name, timezone });
+      report(options, edited, `The church is ${edited.name}, in ${edited.timezone}.`);
+    });
   for (const [usage, description, active] of [
     ['deactivate <id>', 'shut everyone out of a church, and keep its data', false],
     ['activate <id>', 'open a deactivated church again', true],
@@ -87,6 +82,17 @@ function addChurchCommands(church: Command): void {
       report(output, { churchId, active }, `The church is ${active ? 'active' : 'inactive'}.`);
     });
   }
+}
+
+function addAccountCommands(account: Command): void {
+  command(account, 'list', 'list the accounts, with their emails and memberships')
+    .option('--search <text>', 'part of a name or an email')
+    .action(async (options: Output & { search?: string }) => {
+      const accounts = await operate(settings(), 'listAccounts', options.search ?? '');
+      const lines = accounts.flatMap(accountLines);
+      if (lines.length === 0) lines.push('No account was found.');
+      report(options, { accounts }, ...lines);
+    });
 }
 
 function addCodeCommands(program: Command): void {
@@ -112,14 +118,29 @@ function addBackupCommands(program: Command): void {
   command(program, 'backup <file>', 'write the database and its secret to a new file').action(
     async (given: string, output: Output) => {
       const file = path.resolve(given);
-      await backUp(settings(), file);
-      report(output, { file }, `Backed up to ${file}`, 'It holds every memo. Keep it private.');
+      const source = sourceOf(settings());
+      const summary = await backUp(settings(), file);
+      report(
+        output,
+        { file, source, ...summary },
+        `Backed up to ${file}`,
+        `  From:           ${source}`,
+        ...summaryLines(summary),
+        'It holds every memo. Keep it private, and keep a copy on another machine.',
+      );
     },
   );
   command(program, 'restore <file>', 'load a backup into an empty DATA_DIR or DATABASE_URL').action(
     async (file: string, output: Output) => {
-      const createdAt = await restore(settings(), file);
-      report(output, { createdAt }, `Restored the backup of ${createdAt}.`);
+      const restored = await restore(settings(), file);
+      const undone = undoneLines(restored.createdAt);
+      report(
+        output,
+        { ...restored, warning: undone.join(' ') },
+        `Restored the backup of ${restored.createdAt}.`,
+        ...summaryLines(restored),
+        ...undone,
+      );
     },
   );
 }
@@ -132,6 +153,7 @@ export function buildProgram(): Command {
     .addHelpText('afterAll', SETTINGS_HELP);
   addServerCommands(program);
   addChurchCommands(program.command('church').description('register and manage churches'));
+  addAccountCommands(program.command('account').description('find people'));
   addCodeCommands(program);
   addBackupCommands(program);
   return program;

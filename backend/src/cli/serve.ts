@@ -13,7 +13,7 @@ const stopSignal = (): Promise<unknown> =>
 /** Serves until it is told to stop, then finishes its requests and closes the store. */
 export async function runServer(
   store: Store,
-  { host, port, trustProxy, dataDir, databaseUrl }: Settings,
+  { host, port, trustProxy, dataDir, databaseUrl }: Omit<Settings, 'backupDir'>,
   announce: (url: string) => void,
 ): Promise<void> {
   const stopping = stopSignal();
@@ -32,6 +32,8 @@ export async function runServer(
       webRoot: WEB_ROOT,
       logger: { stream: process.stderr },
       extraJobs: store.jobs,
+      // The system's temporary folder may be in memory.
+      ...(databaseUrl === undefined && { answerFolder: dataDir }),
     });
     opened.push(server);
     announce(server.url);

@@ -1,6 +1,11 @@
 import path from 'node:path';
 import * as z from 'zod';
 
+export const BACKUP_FOLDER = 'backups';
+
+export const SHORTEST_SECRET = 32;
+export const SECRET_RULE = `must have at least ${SHORTEST_SECRET} characters. \`openssl rand -hex 32\` makes one.`;
+
 const PORT_RULE = 'must be a number from 0 to 65535.';
 
 const proxyList = z
@@ -21,14 +26,12 @@ const environment = z.object({
     .refine((text) => /^\d+$/.test(text) && Number(text) <= 65535, PORT_RULE)
     .default('4000'),
   DATA_DIR: z.string().default('data'),
+  BACKUP_DIR: z.string().optional(),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://USER:PASSWORD@HOST/DATABASE.')
     .optional(),
-  SECRET: z
-    .string()
-    .min(32, 'must have at least 32 characters. `openssl rand -hex 32` makes one.')
-    .optional(),
+  SECRET: z.string().min(SHORTEST_SECRET, SECRET_RULE).optional(),
   TRUST_PROXY: proxyList.optional(),
 });
 
@@ -37,6 +40,7 @@ Settings, read from the environment:
   HOST          address to listen on (default: 127.0.0.1)
   PORT          port to listen on (default: 4000)
   DATA_DIR      folder of the embedded database and its secret (default: ./data)
+  BACKUP_DIR    folder of its daily backups (default: DATA_DIR/backups)
   DATABASE_URL  a PostgreSQL database to use in place of the embedded one
   SECRET        signs tokens and keys PINs; required with DATABASE_URL
   TRUST_PROXY   addresses of the proxies whose X-Forwarded-For is believed`;
@@ -45,6 +49,7 @@ export interface Settings {
   host: string;
   port: number;
   dataDir: string;
+  backupDir: string;
   databaseUrl?: string;
   secret?: string;
   trustProxy?: string;
@@ -59,8 +64,14 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     host: given.HOST,
     port: Number(given.PORT),
     dataDir: path.resolve(given.DATA_DIR),
+    backupDir: path.resolve(given.BACKUP_DIR ?? path.join(given.DATA_DIR, BACKUP_FOLDER)),
     databaseUrl: given.DATABASE_URL,
     secret: given.SECRET,
     trustProxy: given.TRUST_PROXY?.join(),
   };
+}
+
+/** Where the database is, without any password. */
+export function sourceOf({ dataDir, databaseUrl }: Settings): string {
+  return databaseUrl?.replace(/\/\/.*@/s, '//').replace(/\?.*/s, '') ?? dataDir;
 }

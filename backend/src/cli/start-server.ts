@@ -5,7 +5,8 @@ import { scheduleJobs, type Job } from '../jobs/schedule';
 import { sendDueReminders } from '../jobs/reminders';
 import { buildApi, type ApiOptions } from '../routes/api';
 import { serveWeb } from '../routes/web';
-import { pruneExpired } from '../services/upkeep';
+import { pruneChanges } from '../services/changes';
+import { pruneCautiously } from '../services/upkeep';
 import { plainMessage } from './plain-message';
 
 export interface ServerOptions extends Context, ApiOptions {
@@ -61,7 +62,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const schedule = scheduleJobs(
     [
       { name: 'reminders', when: '* * * * *', run: () => sendDueReminders(context) },
-      { name: 'pruning', when: '17 * * * *', run: () => pruneExpired(context) },
+      { name: 'pruning', when: '17 * * * *', run: () => pruneCautiously(context) },
+      { name: 'change log', when: '47 * * * *', run: () => pruneChanges(context) },
       ...extraJobs,
     ],
     (job, error) => app.log.error({ job: job.name, reason: plainMessage(error) }, 'job failed'),

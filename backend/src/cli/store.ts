@@ -1,11 +1,17 @@
+import { createHmac } from 'node:crypto';
 import type { Context } from '../context';
-import { openLockedFolder, type FirstContents } from '../db/engines/embedded';
+import { connectFolder, holdsDatabase } from '../db/engines/embedded';
 import { openUnderLock } from '../db/engines/folder-lock';
 import { vacuumAndCheckpoint } from '../db/engines/housekeeping';
-import { openPostgres } from '../db/engines/postgres';
+import { knownMigrations } from '../db/engines/migrate';
+import { readNote, writeNote } from '../db/engines/notes';
+import { closeOnFailure, type PooledDatabase } from '../db/engines/pooled';
+import { connectPostgres } from '../db/engines/postgres';
 import type { Job } from '../jobs/schedule';
-import { isDemoFolder, secretOf } from './data-folder';
-import type { Settings } from './settings';
+import { backUpBeforeUpgrade, backUpDaily } from './automatic-backups';
+import { isDemoFolder, requireOwnFolder, secretOf } from './data-folder';
+import { plainMessage } from './plain-message';
+import { sourceOf, type Settings } from './settings';
 
 /** The database that the settings name, open, with its secret. */
 export interface Store {
@@ -16,18 +22,26 @@ export interface Store {
   close(): Promise<void>;
 }
 
+/** Only "serve" and "create" may make a database, and "copy" does not upgrade one either. */
+export type Purpose = 'serve' | 'create' | 'manage' | 'copy';
+
+const mayCreate = (purpose: Purpose): boolean => purpose === 'serve' || purpose === 'create';
+
+const noDatabase = (settings: Settings): Error =>
+  new Error(
+    `There is no database in ${sourceOf(settings)}. Check DATA_DIR and DATABASE_URL, or begin with "church add".`,
+  );
+
+/** In the form of the server's own log, which does not exist yet. */
+const logWarning = (msg: string, details: object = {}): void =>
+  console.error(JSON.stringify({ level: 40, time: Date.now(), ...details, msg }));
+
 export function requireSecret({ secret }: Settings): string {
   if (secret !== undefined) return secret;
   throw new Error('With DATABASE_URL, set SECRET too: the same one for every server and command.');
 }
 
-/** For a caller that holds the folder's lock. */
-export async function openFolderStore(
-  dataDir: string,
-  secret: string,
-  contents?: FirstContents,
-): Promise<Store> {
-  const db = await openLockedFolder(dataDir, contents);
+export function folderStore(db: PooledDatabase, dataDir: string, secret: string): Store {
   return {
     context: { db, clock: Date.now, secret },
     isDemo: isDemoFolder(dataDir),
@@ -36,14 +50,64 @@ export async function openFolderStore(
   };
 }
 
-export async function openStore(settings: Settings): Promise<Store> {
-  const { dataDir, databaseUrl } = settings;
-  if (databaseUrl === undefined) {
-    return openUnderLock(dataDir, async () =>
-      openFolderStore(dataDir, await secretOf(dataDir, settings.secret)),
-    );
-  }
+async function openFolder(settings: Settings, purpose: Purpose): Promise<Store> {
+  const { dataDir, backupDir } = settings;
+  const secret = await secretOf(dataDir, settings.secret);
+  const db = await connectFolder(dataDir);
+  const store = folderStore(db, dataDir, secret);
+  await closeOnFailure(db, async () => {
+    if (purpose === 'copy') return;
+    const applied = await db.appliedMigrations();
+    if (applied < knownMigrations() && !store.isDemo) {
+      await backUpBeforeUpgrade(store.context, backupDir, applied).catch((error: unknown) =>
+        logWarning('job failed', { job: 'backup before upgrade', reason: plainMessage(error) }),
+      );
+    }
+    await db.migrate();
+  });
+  const run: Job['run'] = (signal) => backUpDaily(store.context, backupDir, signal);
+  return { ...store, jobs: [...store.jobs, { name: 'backup', when: '7 * * * *', run }] };
+}
+
+const fingerprintOf = (secret: string): string =>
+  createHmac('sha256', secret).update('fingerprint').digest('hex');
+
+export function rememberSecret(db: PooledDatabase, secret: string): Promise<void> {
+  return db.asOwnerBypassingRowSecurity((tx) =>
+    writeNote(tx, 'secret fingerprint', fingerprintOf(secret)),
+  );
+}
+
+/** The secret is the one that a server last started with. Only a server can bring in another. */
+async function openServerDatabase(
+  url: string,
+  settings: Settings,
+  purpose: Purpose,
+): Promise<Store> {
   const secret = requireSecret(settings);
-  const db = await openPostgres({ url: databaseUrl });
+  const db = connectPostgres(url);
+  await closeOnFailure(db, async () => {
+    const isNew = (await db.appliedMigrations()) === 0;
+    if (isNew && !mayCreate(purpose)) throw noDatabase(settings);
+    const known = isNew
+      ? undefined
+      : await db.asOwnerBypassingRowSecurity((tx) => readNote(tx, 'secret fingerprint'));
+    if (known !== undefined && known !== fingerprintOf(secret)) {
+      if (purpose !== 'serve') {
+        throw new Error("SECRET differs from the server's. Set the one that it last started with.");
+      }
+      logWarning('SECRET has changed, which ends every sign-in, PIN and open code');
+    }
+    if (purpose !== 'copy') await db.migrate();
+    if (isNew || purpose === 'serve') await rememberSecret(db, secret);
+  });
   return { context: { db, clock: Date.now, secret }, isDemo: false, jobs: [], close: db.close };
+}
+
+export async function openStore(settings: Settings, purpose: Purpose = 'serve'): Promise<Store> {
+  const { dataDir, databaseUrl } = settings;
+  if (databaseUrl !== undefined) return openServerDatabase(databaseUrl, settings, purpose);
+  requireOwnFolder(dataDir);
+  if (!holdsDatabase(dataDir) && !mayCreate(purpose)) throw noDatabase(settings);
+  return openUnderLock(dataDir, () => openFolder(settings, purpose));
 }

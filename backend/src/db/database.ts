@@ -16,6 +16,17 @@ export interface PreparedCall {
   text: string;
 }
 
+/** The tables as they stood at one moment, however long they take to read. */
+export interface Snapshot {
+  migrations: number;
+  tables: { name: string; pages: number }[];
+  /** Selects `value` from the rows on a range of a table's pages. Each row is a text named `json`. */
+  select(
+    value: string,
+    ...part: [table: string, from: number, to: number]
+  ): Promise<{ value: string | null }[]>;
+}
+
 /** What both engines offer. A promise resolves only after its commit has reached the disk. */
 export interface Database {
   /** A transaction in the restricted role, with this user as the caller. */
@@ -24,6 +35,8 @@ export interface Database {
   asOwnerBypassingRowSecurity<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   /** Runs one statement in the restricted role. */
   call(statement: PreparedCall, parameters: readonly ArgumentValue[]): Promise<string | null>;
+  /** Other work goes on meanwhile. */
+  readSnapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 

@@ -4,20 +4,24 @@ export interface Job {
   name: string;
   /** A cron pattern. */
   when: string;
-  run(): Promise<unknown>;
+  /** The signal tells a long job to give up, because the server is stopping. */
+  run(signal: AbortSignal): Promise<unknown>;
 }
 
 export interface Schedule {
-  /** Resolves once the jobs that are running have finished. */
+  /** Resolves once the jobs that are running have finished or given up. */
   stop(): Promise<void>;
 }
+
+const PATIENCE_MS = 10_000;
 
 /** Runs each job now, in case its time passed while no server ran, and then on its schedule. */
 export function scheduleJobs(jobs: Job[], onFailure: (job: Job, error: unknown) => void): Schedule {
   const running = new Map<Job, Promise<unknown>>();
+  const stopping = new AbortController();
   const start = (job: Job): void => {
     if (running.has(job)) return;
-    const run = job.run().catch((error: unknown) => onFailure(job, error));
+    const run = job.run(stopping.signal).catch((error: unknown) => onFailure(job, error));
     running.set(
       job,
       run.finally(() => running.delete(job)),
@@ -28,7 +32,9 @@ export function scheduleJobs(jobs: Job[], onFailure: (job: Job, error: unknown) 
   return {
     stop: async () => {
       for (const timer of timers) timer.stop();
+      const patience = setTimeout(() => stopping.abort(), PATIENCE_MS);
       await Promise.all(running.values());
+      clearTimeout(patience);
     },
   };
 }

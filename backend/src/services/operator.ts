@@ -3,14 +3,12 @@ import { and, eq, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
-import { churches, departments, invites, passwordResets, users } from '../db/tables';
+import { churches, departments, users } from '../db/tables';
+import { churchNameKey } from './churches';
+import { storeInvite, storeResetCode } from './codes';
 import { refusalFor } from './failures';
 import { firstOrRefuse, Refusal } from './refusal';
-import { keyedHash, randomCode } from './secrets';
-import { DAY, timeOf } from './time';
-
-const INVITE_LIFETIME = 7 * DAY;
-const RESET_LIFETIME = DAY;
+import { timeOf } from './time';
 
 export interface ChurchListing {
   id: string;
@@ -20,6 +18,9 @@ export interface ChurchListing {
   registeredAt: string;
   departments: { id: string; name: string; archived: boolean }[];
 }
+
+type TypedChurch = { name: string; timezone: string };
+type AddedChurch = { churchId: string; inviteCode: string };
 
 const mistake = (message: string): Refusal => new Refusal('invalid_input', { message });
 
@@ -36,6 +37,13 @@ function parseId(kind: string, typed: string): string {
   const { data } = idField.safeParse(typed.trim());
   if (!data) throw noSuch(kind, typed);
   return data;
+}
+
+async function churchWithId(tx: Transaction, typed: string): Promise<typeof churches.$inferSelect> {
+  const id = parseId('church', typed);
+  const [church] = await tx.select().from(churches).where(eq(churches.id, id));
+  if (!church) throw noSuch('church', id);
+  return church;
 }
 
 /**
@@ -56,32 +64,58 @@ async function knownTimeZone(tx: Transaction, typed: string): Promise<string> {
   }
 }
 
-async function storeInvite(
-  context: Context,
-  tx: Transaction,
-  target: { churchId: string; departmentId?: string },
-): Promise<string> {
-  const code = randomCode();
-  await tx.insert(invites).values({
-    ...target,
-    codeHash: keyedHash(context, 'invite', code),
-    expiresAt: timeOf(context, INVITE_LIFETIME),
-  });
-  return code;
+/** Teachers find their church by its name, so no two may look alike. */
+async function refuseTwin(tx: Transaction, name: string): Promise<void> {
+  await tx.execute(sql`select lock_subject('church names')`);
+  const all = await tx.select({ id: churches.id, name: churches.name }).from(churches);
+  const twin = all.find((church) => churchNameKey(church.name) === churchNameKey(name));
+  if (!twin) return;
+  throw mistake(
+    `A church named "${twin.name}" already exists (${twin.id}). If this is another, add its town to the name.`,
+  );
 }
 
-export function addChurch(
+async function insertChurch(
   context: Context,
-  typed: { name: string; timezone: string },
-): Promise<{ churchId: string; inviteCode: string }> {
+  tx: Transaction,
+  typed: TypedChurch,
+): Promise<AddedChurch> {
+  const church = {
+    name: parse(nameField, "church's name", typed.name),
+    timezone: await knownTimeZone(tx, typed.timezone),
+    registeredAt: timeOf(context),
+  };
+  const { id: churchId } = firstOrRefuse(await tx.insert(churches).values(church).returning());
+  return { churchId, inviteCode: await storeInvite(context, tx, { churchId }) };
+}
+
+/** For sample data. Unlike `registerChurch` it allows namesakes, as the first release did. */
+export function addChurch(context: Context, typed: TypedChurch): Promise<AddedChurch> {
+  return context.db.asOwnerBypassingRowSecurity((tx) => insertChurch(context, tx, typed));
+}
+
+export function registerChurch(context: Context, typed: TypedChurch): Promise<AddedChurch> {
   return context.db.asOwnerBypassingRowSecurity(async (tx) => {
-    const church = {
-      name: parse(nameField, "church's name", typed.name),
-      timezone: await knownTimeZone(tx, typed.timezone),
-      registeredAt: timeOf(context),
-    };
-    const { id: churchId } = firstOrRefuse(await tx.insert(churches).values(church).returning());
-    return { churchId, inviteCode: await storeInvite(context, tx, { churchId }) };
+    await refuseTwin(tx, parse(nameField, "church's name", typed.name));
+    return insertChurch(context, tx, typed);
+  });
+}
+
+export function editChurch(
+  context: Context,
+  typedId: string,
+  typed: Partial<TypedChurch>,
+): Promise<TypedChurch & { churchId: string }> {
+  return context.db.asOwnerBypassingRowSecurity(async (tx) => {
+    if (typed.name === undefined && typed.timezone === undefined) {
+      throw mistake('Give --name, --timezone or both.');
+    }
+    const church = await churchWithId(tx, typedId);
+    const name = parse(nameField, "church's name", typed.name ?? church.name);
+    const timezone = await knownTimeZone(tx, typed.timezone ?? church.timezone);
+    if (churchNameKey(name) !== churchNameKey(church.name)) await refuseTwin(tx, name);
+    await tx.update(churches).set({ name, timezone }).where(eq(churches.id, church.id));
+    return { churchId: church.id, name, timezone };
   });
 }
 
@@ -115,10 +149,8 @@ export function addInvite(
   typed: { churchId: string; departmentId?: string },
 ): Promise<{ inviteCode: string }> {
   return context.db.asOwnerBypassingRowSecurity(async (tx) => {
-    const churchId = parseId('church', typed.churchId);
-    const [church] = await tx.select().from(churches).where(eq(churches.id, churchId));
-    if (!church) throw noSuch('church', churchId);
-    if (!church.active) throw mistake('That church is inactive. Activate it first.');
+    const { id: churchId, active } = await churchWithId(tx, typed.churchId);
+    if (!active) throw mistake('That church is inactive. Activate it first.');
     if (typed.departmentId === undefined) {
       return { inviteCode: await storeInvite(context, tx, { churchId }) };
     }
@@ -143,16 +175,6 @@ export function issuePasswordReset(
     const email = parse(emailField, 'email', typedEmail);
     const [user] = await tx.select({ id: users.id }).from(users).where(eq(users.email, email));
     if (!user) throw mistake(`No account has the email ${email}.`);
-
-    const code = randomCode();
-    const reset = {
-      codeHash: keyedHash(context, 'reset', code),
-      expiresAt: timeOf(context, RESET_LIFETIME),
-    };
-    await tx
-      .insert(passwordResets)
-      .values({ userId: user.id, ...reset })
-      .onConflictDoUpdate({ target: passwordResets.userId, set: reset });
-    return { code };
+    return { code: await storeResetCode(context, tx, user.id) };
   });
 }

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
+import { checkBackup } from '../../src/cli/backup-file';
 import { createScratchDatabase, POSTGRES_URL, runSql } from '../engines';
 import { MINISTER, setUpClassroom, signUp } from './classroom';
 import type { Installation } from './command';
@@ -10,8 +11,18 @@ import { refusal, createSandbox } from './sandbox';
 const sandbox = createSandbox();
 const AWKWARD_MEMO = '줄\n바꿈\r\n\ttab \u2028 \u2029 "\'; drop table users; -- \\N 🙏\nend\n';
 
-const rowLines = (file: string) =>
-  gunzipSync(fs.readFileSync(file)).toString().split('\n').slice(1);
+function rowsIn(file: string) {
+  const lines = gunzipSync(fs.readFileSync(file)).toString().split('\n').slice(1, -2);
+  const batches = lines.map((line) => line.split('\t'));
+  return batches
+    .flatMap(([table, rows]) =>
+      rows
+        .slice(2, -2)
+        .split('},{')
+        .map((row) => table + row),
+    )
+    .sort();
+}
 
 async function backUp(installation: Installation) {
   const file = sandbox.newPath('backup');
@@ -39,7 +50,7 @@ async function backUpWhileWriting() {
   await stop();
 
   async function expectEverythingIn(target: Installation) {
-    expect(rowLines(await backUp(target))).toEqual(rowLines(await backingUp));
+    expect(rowsIn(await backUp(target))).toEqual(rowsIn(await backingUp));
     const restored = (await target.start()).api;
     expect(await room.memos(restored)).toEqual([AWKWARD_MEMO, expect.stringMatching(/^memo \d+$/)]);
     expect(await restored.status('signIn', { body: MINISTER })).toBe(200);
@@ -70,6 +81,8 @@ test('a backup made while serving restores whole, and a damaged one not at all',
     [whole.subarray(0, -20), /not a readable backup/],
     [gzipSync('something else\n'), /not a backup/],
     [gzipSync(text.replace(/end\n$/, '')), /not a complete backup/],
+    [gzipSync(text.replace(/\nweek_records\t[^\n]*/, '')), /0 of the 2 rows of week_records/],
+    [gzipSync(text.replace('"심방 요청"', '심방 요청')), /its briefings are damaged/],
     [gzipSync(text.replace(/"migrations":\d+/, '"migrations":999')), /newer release/],
   ] as const) {
     const damaged = sandbox.newPath('damaged');
@@ -77,8 +90,27 @@ test('a backup made while serving restores whole, and a damaged one not at all',
     expect(await target.run(['restore', damaged])).toEqual(refusal(message));
   }
 
-  await target.json('restore', file);
+  const { stdout } = await target.run(['restore', file]);
+  expect(stdout).toMatch(/Everything after 2\d{3}-.*\(today\) is undone\.\nMembers removed since/);
   await expectEverythingIn(target);
+});
+
+test('a backup says what it holds, and of two with one name one is refused', async () => {
+  const source = sandbox.install();
+  const { api } = await source.start();
+  const room = await setUpClassroom(source, api, 3);
+  const { memoUpdatedAt } = await api.ok('putRecord', room.memoWrite(0, '메모'), room.token);
+  const folder = sandbox.newPath('backups');
+  fs.mkdirSync(folder);
+  const file = path.join(folder, 'one');
+  const both = await Promise.all([1, 2].map(() => source.run(['backup', file, '--json'])));
+  const [made, refused] = both.sort((a, b) => a.code - b.code);
+  expect(refused).toEqual(refusal(/already exists/));
+  const counts = { churches: 1, accounts: 1, students: 3, records: 1 };
+  const summary = { counts, latestRecordAt: memoUpdatedAt };
+  expect(JSON.parse(made.stdout)).toEqual({ file, source: source.variables.DATA_DIR, ...summary });
+  expect(await checkBackup(file)).toEqual(summary);
+  expect(fs.readdirSync(folder)).toEqual(['one']);
 });
 
 test.skipIf(!POSTGRES_URL)(
@@ -111,6 +143,9 @@ test.skipIf(!POSTGRES_URL)(
     );
     await target.json('restore', file);
     expect(await target.run(['restore', file])).toEqual(refusal(/already holds data/));
+    expect((await target.json('backup', sandbox.newPath('backup'))).source).toBe(
+      url.replace(/\/\/.*@/, '//'),
+    );
     await expectEverythingIn(target);
     expect(fs.existsSync(target.variables.DATA_DIR)).toBe(false);
   },

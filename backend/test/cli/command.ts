@@ -5,7 +5,14 @@ import { apiAt } from './http';
 export type Variables = Record<string, string>;
 
 // The developer's own settings must never reach a command under test.
-const NO_SETTINGS = { HOST: '', PORT: '0', DATABASE_URL: '', SECRET: '', TRUST_PROXY: '' };
+const NO_SETTINGS = {
+  HOST: '',
+  PORT: '0',
+  BACKUP_DIR: '',
+  DATABASE_URL: '',
+  SECRET: '',
+  TRUST_PROXY: '',
+};
 
 /** The built command, run as an operator would run it. */
 export class Installation {

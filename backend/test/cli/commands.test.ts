@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { DEMO } from '../../src/cli/demo-data';
 import { readSettings } from '../../src/cli/settings';
 import { MINISTER, PASSWORD, setUpClassroom, signUp } from './classroom';
@@ -20,9 +20,13 @@ test('help and bad usage touch no data', async () => {
   expect(await installation.run(['serve'], { DATABASE_URL: 'postgres://127.0.0.1:1/x' })).toEqual(
     refusal(/set SECRET/),
   );
-  expect(await installation.run(['backup', sandbox.newPath('backup')])).toEqual(
-    refusal(/no database/),
-  );
+  for (const command of [
+    ['church', 'list'],
+    ['account', 'list'],
+    ['backup', sandbox.newPath('backup')],
+  ]) {
+    expect(await installation.run(command)).toEqual(refusal(/no database/));
+  }
   expect(fs.existsSync(installation.variables.DATA_DIR)).toBe(false);
 });
 
@@ -73,6 +77,14 @@ test('every command works through a running server, and after it has stopped', a
   await api.ok('resetPassword', { body: { ...renewed, code } });
   expect(await api.status('signIn', { body: renewed })).toBe(200);
 
+  await installation.json('church', 'edit', churchId, '--name', '새빛교회');
+  expect(await installation.run(['church', 'add', '새빛 교회', '--timezone', 'UTC'])).toEqual(
+    refusal(/already exists/),
+  );
+  expect((await installation.run(['account', 'list', '--search', 'SECOND'])).stdout).toBe(
+    '박지영  second@example.org\n  새빛교회, 초등부: minister\n',
+  );
+
   await installation.json('church', 'deactivate', churchId);
   expect(await api.status('getDepartment', { params: { id: departmentId } }, token)).toBe(403);
 
@@ -93,12 +105,44 @@ test('every command works through a running server, and after it has stopped', a
 
   expect(await installation.run(['serve'], { SECRET: 'x'.repeat(32) })).toEqual(refusal(/differs/));
   const secret = fs.readFileSync(path.join(dataDir, 'secret'), 'utf8').trim();
+  fs.writeFileSync(path.join(dataDir, 'secret'), 'x\n');
+  expect(await installation.run(['serve'])).toEqual(refusal(/at least 32 characters/));
   fs.rmSync(path.join(dataDir, 'secret'));
   expect(await installation.run(['serve'])).toEqual(refusal(/secret is missing/));
   const again = await installation.start(['serve'], { SECRET: secret });
   expect(await again.api.status('getDepartment', { params: { id: departmentId } }, token)).toBe(
     200,
   );
+});
+
+test.runIf(process.getuid?.() === 0)(
+  "root may ask a user's server, but not open her folder",
+  async () => {
+    const installation = sandbox.install();
+    const database = path.join(installation.variables.DATA_DIR, 'database');
+    await installation.json('church', 'add', '한빛교회', '--timezone', 'UTC');
+    const server = await installation.start();
+    fs.chownSync(database, 1, 1);
+    expect((await installation.json('backup', sandbox.newPath('backup'))).counts.churches).toBe(1);
+    await server.stop();
+    for (const command of [['backup', sandbox.newPath('backup')], ['serve']]) {
+      expect(await installation.run(command)).toEqual(refusal(/belongs to the user \w+/));
+    }
+  },
+);
+
+test('a backup that fails is logged, and serving goes on', async () => {
+  const installation = sandbox.install({ BACKUP_DIR: sandbox.newPath('backups') });
+  await installation.json('church', 'add', '한빛교회', '--timezone', 'UTC');
+  fs.writeFileSync(installation.variables.BACKUP_DIR, 'not a folder');
+  const { api, printed, stop } = await installation.start();
+  await vi.waitFor(() => expect(printed.stderr).toMatch(/"job":"backup".*job failed/), 30_000);
+  await api.ok('health', {});
+  await stop();
+
+  fs.rmSync(installation.variables.BACKUP_DIR);
+  await (await installation.start()).stop();
+  expect(fs.readdirSync(installation.variables.BACKUP_DIR)).toHaveLength(1);
 });
 
 test('the demo keeps its data, and stays apart from a real server', async () => {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { CALLER_SETTING, RESTRICTED_ROLE, type Database } from '../../src/db/database';
@@ -40,6 +41,21 @@ describe.each(ENGINES)('the $name engine', ({ open }) => {
       divisors.map((divisor) => db.call(half, [divisor]).catch((error) => error.code)),
     );
     expect(answers).toEqual(divisors.map((_, index) => ['22012', '2', '22P02', '5'][index % 4]));
+  });
+
+  test('runs no call inside the transaction of another request', async () => {
+    const slowOwner = () =>
+      db.asOwnerBypassingRowSecurity(async (tx) => {
+        await sleep(5);
+        return (await rowsOf(tx, 'select current_user = session_user as is_owner'))[0].is_owner;
+      });
+    const answers = await Promise.all(
+      Array.from({ length: 30 }, async (_, index) => {
+        await sleep(index);
+        return index % 3 === 0 ? slowOwner() : db.call(who, []);
+      }),
+    );
+    expect(answers).toEqual(answers.map((_, index) => index % 3 === 0 || `${RESTRICTED_ROLE}:`));
   });
 
   test('keeps nothing of a transaction that throws', async () => {

@@ -100,6 +100,24 @@ describe.skipIf(!POSTGRES_URL)('on PostgreSQL', () => {
     expect(await installation.run(['serve'])).toEqual(refusal(/newer release/));
   });
 
+  test('a command needs a database and the secret that the server last started with', async () => {
+    const url = await scratchUrl();
+    const installation = sandbox.install({ DATABASE_URL: url, SECRET });
+    const other = { SECRET: 'o'.repeat(32) };
+    const list = (variables = {}) => installation.run(['church', 'list'], variables);
+    expect(await list()).toEqual(refusal(/no database/));
+    expect(await runSql(url, "select from pg_tables where schemaname = 'public'")).toEqual([]);
+
+    await installation.json('church', 'add', '한빛교회', '--timezone', 'UTC');
+    expect(await installation.run(['backup', sandbox.newPath('backup')], other)).toEqual(
+      refusal(/SECRET differs/),
+    );
+    const { stderr } = await (await installation.start(['serve'], other)).stop();
+    expect(stderr).toMatch('SECRET has changed');
+    expect((await list(other)).stdout).toMatch('한빛교회');
+    expect(await list()).toEqual(refusal(/SECRET differs/));
+  });
+
   test('while the database is away requests get 503, and then they recover', async () => {
     const url = await scratchUrl();
     const relay = await relayTo(url);

@@ -8,7 +8,11 @@ import { openEmbedded } from '../../src/db/engines/embedded';
 import { answersOf, folderFormatOf } from './answers';
 
 const now = Date.now();
-const context = { db: await openEmbedded({}), clock: () => now, secret: 'the secret of a sample' };
+const context = {
+  db: await openEmbedded({}),
+  clock: () => now,
+  secret: 'the secret of a sample, which is public',
+};
 await seedDemo(context);
 
 const backup = fs.createWriteStream(new URL(`${version}.backup`, import.meta.url));

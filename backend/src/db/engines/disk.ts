@@ -1,39 +1,39 @@
-import fs from 'node:fs';
+import fs from 'node:fs/promises';
 import path from 'node:path';
 
-function syncPath(target: string): void {
-  const isFolder = fs.statSync(target).isDirectory();
+async function syncPath(target: string): Promise<void> {
+  const isFolder = (await fs.stat(target)).isDirectory();
   // Windows cannot sync a folder.
   if (isFolder && process.platform === 'win32') return;
-  const descriptor = fs.openSync(target, isFolder ? 'r' : 'r+');
-  try {
-    fs.fsyncSync(descriptor);
-  } finally {
-    fs.closeSync(descriptor);
-  }
+  const file = await fs.open(target, isFolder ? 'r' : 'r+');
+  await file.sync().finally(() => file.close());
 }
 
-function syncTree(target: string): void {
-  if (fs.statSync(target).isDirectory()) {
-    for (const name of fs.readdirSync(target)) syncTree(path.join(target, name));
+async function syncTree(target: string): Promise<void> {
+  if ((await fs.stat(target)).isDirectory()) {
+    for (const name of await fs.readdir(target)) await syncTree(path.join(target, name));
   }
-  syncPath(target);
+  await syncPath(target);
 }
 
-/** Makes a file or folder under another name first, so a crash leaves all of it or none. */
-export async function createAtomically(
+/**
+ * Makes a file or folder under another name first, so a crash leaves all of it or none. A caller
+ * that holds no lock needs a draft name of its own.
+ */
+export async function createAtomically<Result>(
   target: string,
-  make: (draft: string) => Promise<void>,
-): Promise<void> {
-  const draft = `${target}.partial`;
-  const discardDraft = (): void => fs.rmSync(draft, { recursive: true, force: true });
-  discardDraft();
+  make: (draft: string) => Promise<Result>,
+  draft = `${target}.partial`,
+): Promise<Result> {
+  const discardDraft = (): Promise<void> => fs.rm(draft, { recursive: true, force: true });
+  await discardDraft();
   try {
-    await make(draft);
-    syncTree(draft);
-    fs.renameSync(draft, target);
-    syncPath(path.dirname(target));
+    const result = await make(draft);
+    await syncTree(draft);
+    await fs.rename(draft, target);
+    await syncPath(path.dirname(target));
+    return result;
   } finally {
-    discardDraft();
+    await discardDraft();
   }
 }

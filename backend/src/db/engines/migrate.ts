@@ -4,7 +4,9 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import { MIGRATIONS_FOLDER } from '../../paths';
 import { RESTRICTED_ROLE, type Transaction } from '../database';
+import { ENSURE_NOTES } from './notes';
 import { createRoutines, dropRoutines, routinesAreCurrent } from './routines';
+import { hasTable } from './rows';
 
 const MIGRATION_LOCK = "hashtext('ministry-records migrations')";
 const SOURCE = { migrationsFolder: MIGRATIONS_FOLDER };
@@ -38,7 +40,8 @@ const ENSURE_ROLE = `
 export const knownMigrations = (): number => readMigrationFiles(SOURCE).length;
 
 export async function appliedMigrations(db: Transaction): Promise<number> {
-  return db.$count(sql`drizzle.__drizzle_migrations`);
+  const history = 'drizzle.__drizzle_migrations';
+  return (await hasTable(db, history)) ? db.$count(sql.raw(history)) : 0;
 }
 
 async function apply(client: pg.ClientBase, migrations: MigrationMeta[]): Promise<void> {
@@ -58,7 +61,7 @@ async function apply(client: pg.ClientBase, migrations: MigrationMeta[]): Promis
 export async function migrateAsOwner(client: pg.PoolClient, count: number): Promise<void> {
   await client.query(`select pg_advisory_lock(${MIGRATION_LOCK})`);
   await client.query(ENSURE_ROLE);
-  await client.query(`begin; ${ENSURE_HISTORY}`);
+  await client.query(`begin; ${ENSURE_HISTORY}; ${ENSURE_NOTES}`);
   const applied = await appliedMigrations(drizzle(client));
   if (applied > count) {
     throw new Error('A newer release has already upgraded this database, so it was left alone.');

@@ -7,7 +7,8 @@ import {
   type Database,
   type Transaction,
 } from '../database';
-import { knownMigrations, migrateAsOwner } from './migrate';
+import { appliedMigrations, knownMigrations, migrateAsOwner } from './migrate';
+import { readInOneTransaction } from './snapshots';
 
 /** Connection faults, exhausted resources, shutdowns, I/O errors and a read-only standby. */
 const UNAVAILABLE_STATES = /^(08|53|57P|58|25006)/;
@@ -17,6 +18,17 @@ const SESSION_SETUP = `set role ${RESTRICTED_ROLE}; set timezone = 'UTC'; set ji
 export interface PooledDatabase extends Database {
   /** Runs a command that no transaction may hold, such as VACUUM, as the tables' owner. */
   maintain(command: string): Promise<void>;
+  /** Zero for a database that was never set up. */
+  appliedMigrations(): Promise<number>;
+  /** Close the database if this fails. */
+  migrate(count?: number): Promise<void>;
+}
+
+type Work<Result> = (client: pg.PoolClient) => Promise<Result>;
+
+interface Loan {
+  client: Promise<pg.PoolClient>;
+  borrowers: number;
 }
 
 function unavailable(cause: unknown): DatabaseUnavailableError {
@@ -32,10 +44,7 @@ function driverError(error: unknown): pg.DatabaseError | undefined {
 }
 
 /** Both engines speak PostgreSQL's protocol to the same driver, so rows and errors look alike. */
-export async function openPooled(
-  config: pg.PoolConfig,
-  migrations = knownMigrations(),
-): Promise<PooledDatabase> {
+export function connectPool(config: pg.PoolConfig): PooledDatabase {
   const losses = new WeakMap<pg.ClientBase, Error>();
   const restingClients = new WeakSet<pg.ClientBase>();
   const pool = new pg.Pool(config);
@@ -43,30 +52,46 @@ export async function openPooled(
   // The pool has already dropped the idle connection, and opens another when asked.
   pool.on('error', () => undefined);
 
-  async function withConnection<Result>(
-    work: (client: pg.PoolClient) => Promise<Result>,
-  ): Promise<Result> {
-    const client = await pool.connect().catch((error: unknown) => {
-      throw unavailable(error);
-    });
+  // Where the driver may pipeline, single statements share a connection until other work asks for it.
+  let sharedLoan: Loan | undefined;
+
+  async function withConnection<Result>(work: Work<Result>, mayShare = false): Promise<Result> {
+    const loan = (mayShare && sharedLoan) || { client: pool.connect(), borrowers: 0 };
+    sharedLoan = mayShare ? loan : undefined;
+    loan.borrowers += 1;
+    let client: pg.PoolClient | undefined;
     try {
+      client = await loan.client;
       return await work(client);
     } catch (error) {
+      if (!client) throw unavailable(error);
       const refusal = driverError(error);
       if (refusal?.severity === 'FATAL') losses.set(client, refusal);
       const cause = UNAVAILABLE_STATES.test(refusal?.code ?? '') ? refusal : losses.get(client);
       throw cause ? unavailable(cause) : error;
     } finally {
-      client.release(losses.get(client));
+      loan.borrowers -= 1;
+      if (loan.borrowers === 0) {
+        if (sharedLoan === loan) sharedLoan = undefined;
+        client?.release(losses.get(client));
+      }
     }
   }
 
-  function restricted<Result>(work: (client: pg.PoolClient) => Promise<Result>): Promise<Result> {
+  function restricted<Result>(work: Work<Result>, mayShare = false): Promise<Result> {
     return withConnection(async (client) => {
       if (!restingClients.has(client)) {
         await client.query(SESSION_SETUP);
         restingClients.add(client);
       }
+      return work(client);
+    }, mayShare);
+  }
+
+  function asOwner<Result>(work: Work<Result>): Promise<Result> {
+    return withConnection(async (client) => {
+      restingClients.delete(client);
+      await client.query('set role none');
       return work(client);
     });
   }
@@ -90,14 +115,7 @@ export async function openPooled(
     });
   }
 
-  await withConnection((client) => migrateAsOwner(client, migrations)).catch(
-    async (error: unknown) => {
-      await pool.end();
-      throw driverError(error) ?? error;
-    },
-  );
-
-  return {
+  const db: PooledDatabase = {
     asUser: (userId, work) =>
       transaction(`set local ${CALLER_SETTING} = ${pg.escapeLiteral(userId)}`, work),
     asOwnerBypassingRowSecurity: (work) => transaction('set local role none', work),
@@ -111,13 +129,29 @@ export async function openPooled(
           rowMode: 'array',
         });
         return rows[0]?.[0] ?? null;
-      }),
-    maintain: (command) =>
-      withConnection(async (client) => {
-        restingClients.delete(client);
-        await client.query('set role none');
-        await client.query(command);
-      }),
+      }, config.pipeline),
+    readSnapshot: (read) => readInOneTransaction(db, read),
+    maintain: (command) => asOwner(async (client) => void (await client.query(command))),
+    appliedMigrations: () => asOwner((client) => appliedMigrations(drizzle(client))),
+    migrate: (count = knownMigrations()) => asOwner((client) => migrateAsOwner(client, count)),
     close: () => pool.end(),
   };
+  return db;
 }
+
+/** Gives the database once it is prepared, or closes it. */
+export async function closeOnFailure(
+  db: PooledDatabase,
+  prepare: () => Promise<void>,
+): Promise<PooledDatabase> {
+  try {
+    await prepare();
+    return db;
+  } catch (error) {
+    await db.close();
+    throw driverError(error) ?? error;
+  }
+}
+
+export const migrated = (db: PooledDatabase, count?: number): Promise<PooledDatabase> =>
+  closeOnFailure(db, () => db.migrate(count));

@@ -1,5 +1,17 @@
-import type { Database } from '../database';
-import { openPooled } from './pooled';
+import { connectPool, migrated, type PooledDatabase } from './pooled';
+
+/** It leaves the schema as it is. */
+export function connectPostgres(url: string): PooledDatabase {
+  return connectPool({
+    connectionString: url,
+    application_name: 'ministry-records',
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 5 * 60_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
+}
 
 interface PostgresOptions {
   url: string;
@@ -7,17 +19,6 @@ interface PostgresOptions {
   migrations?: number;
 }
 
-export function openPostgres({ url, migrations }: PostgresOptions): Promise<Database> {
-  return openPooled(
-    {
-      connectionString: url,
-      application_name: 'ministry-records',
-      max: 10,
-      connectionTimeoutMillis: 10_000,
-      idleTimeoutMillis: 5 * 60_000,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: 10_000,
-    },
-    migrations,
-  );
+export function openPostgres({ url, migrations }: PostgresOptions): Promise<PooledDatabase> {
+  return migrated(connectPostgres(url), migrations);
 }

@@ -10,3 +10,7 @@ export async function rowsOf<Row extends pg.QueryResultRow>(
   const result = await tx.execute(typeof query === 'string' ? sql.raw(query) : query);
   return (result as pg.QueryResult<Row>).rows;
 }
+
+export async function hasTable(tx: Transaction, name: string): Promise<boolean> {
+  return (await rowsOf(tx, sql`select where to_regclass(${name}) is not null`)).length > 0;
+}

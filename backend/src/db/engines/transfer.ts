@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Transaction } from '../database';
+import type { Snapshot, Transaction } from '../database';
 import { rowsOf } from './rows';
 
 /** Rows of one table. They stay JSON text, since JavaScript would round a bigint. */
@@ -8,7 +8,9 @@ export interface Batch {
   rows: string;
 }
 
-const BATCH_ROWS = 500;
+// Each query then takes a few milliseconds, and a batch has a few hundred rows.
+const PAGES_TO_EXPORT = 16;
+const PAGES_TO_COUNT = 256;
 
 const TABLES = `
   select relname::text as name, (
@@ -34,26 +36,37 @@ const SEQUENCE_CATCH_UPS = `
     pg_get_serial_sequence(format('%I.%I', table_schema, table_name), column_name) as sequence
   where table_schema = 'public' and (is_identity = 'YES' or column_default like 'nextval(%')`;
 
-const listTables = (tx: Transaction): Promise<{ name: string; columns: string }[]> =>
-  rowsOf(tx, TABLES);
+/** How many rows each table has. */
+export type Counts = Record<string, number>;
 
-/** Every row of every table, a few hundred at a time. */
-export async function* exportRows(tx: Transaction): AsyncGenerator<Batch> {
-  for (const { name } of await listTables(tx)) {
-    await tx.execute(sql`declare exported no scroll cursor for
-      select row_to_json(whole_row)::text as json from ${sql.identifier(name)} whole_row`);
-    for (;;) {
-      const rows = await rowsOf<{ json: string }>(tx, `fetch ${BATCH_ROWS} from exported`);
-      if (rows.length === 0) break;
-      yield { table: name, rows: `[${rows.map(({ json }) => json).join()}]` };
+export async function countRows({ tables, select }: Snapshot): Promise<Counts> {
+  const counts: Counts = {};
+  for (const { name, pages } of tables) {
+    let total = 0;
+    for (let page = 0; page < pages; page += PAGES_TO_COUNT) {
+      const [part] = await select('count(*) as value', name, page, page + PAGES_TO_COUNT);
+      total += Number(part?.value);
     }
-    await tx.execute(sql`close exported`);
+    counts[name] = total;
+  }
+  return counts;
+}
+
+/** Every row of every table. */
+export async function* exportRows({ tables, select }: Snapshot): AsyncGenerator<Batch> {
+  const joined = "string_agg(json, ',') as value";
+  for (const { name, pages } of tables) {
+    for (let page = 0; page < pages; page += PAGES_TO_EXPORT) {
+      const [part] = await select(joined, name, page, page + PAGES_TO_EXPORT);
+      if (part?.value) yield { table: name, rows: `[${part.value}]` };
+    }
   }
 }
 
 /** Fills an empty database whose schema is the one that the rows came from. */
 export async function importRows(tx: Transaction, batches: AsyncIterable<Batch>): Promise<void> {
-  const columnsOf = new Map((await listTables(tx)).map(({ name, columns }) => [name, columns]));
+  const tables = await rowsOf<{ name: string; columns: string }>(tx, TABLES);
+  const columnsOf = new Map(tables.map(({ name, columns }) => [name, columns]));
   const checks = await rowsOf<{ suspend: string; resume: string }>(tx, CHECKS_TO_SUSPEND);
   for (const { suspend } of checks) await rowsOf(tx, suspend);
   for (const name of columnsOf.keys()) {
