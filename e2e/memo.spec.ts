@@ -1,12 +1,5 @@
 import { addWeeks } from '@ministry-records/core';
-import {
-  button,
-  comeToForeground,
-  loseSignal,
-  MINISTER,
-  setVisibility,
-  shown,
-} from './support/phone';
+import { button, loseSignal, MINISTER, setVisibility, shown } from './support/phone';
 import {
   HAEUN,
   lastWeekMemo,
@@ -15,6 +8,7 @@ import {
   openJoyRoster,
   recordOf,
   row,
+  writeAs,
   writeMemo,
 } from './support/records';
 import { LAST_WEEK, THIS_WEEK } from './support/server';
@@ -31,7 +25,8 @@ test("check 4: a memo is saved on leaving the field, under last week's", async (
   const writes = [];
   page.on(
     'request',
-    (request) => request.method() === 'PUT' && writes.push(request.postDataJSON()),
+    (request) =>
+      request.url().endsWith('/records/batch') && writes.push(...request.postDataJSON().writes),
   );
   await row(page, HAEUN).click();
 
@@ -67,7 +62,7 @@ test('check 5: Cumulative lists recorded weeks, newest first, unsent edits inclu
   await page.getByRole('tab', { name: 'Cumulative' }).click();
   const entries = page.getByTestId('timeline-entry');
   await expect(entries).toHaveCount(3);
-  await expect(entries.first()).toHaveText('Jan 3AbsentGrandma in hospital');
+  await expect(entries.first()).toHaveText('Jan 3Absent이은혜Grandma in hospital');
   await expect(entries.locator('svg')).toHaveCount(3);
   const dates = (await entries.allInnerTexts())
     .slice(1)
@@ -78,7 +73,7 @@ test('check 5: Cumulative lists recorded weeks, newest first, unsent edits inclu
   await page.getByRole('tab', { name: 'This week' }).click();
   await memoField(page).fill('Not sent yet');
   await page.getByRole('tab', { name: 'Cumulative' }).click();
-  await expect(entries.first()).toHaveText('Jan 10UnrecordedNot sent yet');
+  await expect(entries.first()).toHaveText('Jan 10Unrecorded박지영Not sent yet');
 });
 
 test('Cumulative loads twelve weeks at a time, and says when there are none', async ({
@@ -139,6 +134,7 @@ test('a memo arrives after going back, changing student, backgrounding or being 
   await button(page, `Next student: ${third}`).dispatchEvent('click');
   await expect(page.getByRole('heading')).toHaveText(third);
   await expect(memoField(page)).toHaveValue('');
+  await expect(page.getByTestId('left-memo-status')).toHaveText(`${second} · Saved`);
   await expectMemo(server, second, '다음 학생');
 
   await memoField(page).fill('전화가 왔');
@@ -172,7 +168,7 @@ test("a refetch leaves Hangul in mid-composition alone, and keeps the other writ
   page,
   server,
 }) => {
-  const { students } = await openJoyRoster(page, server);
+  await openJoyRoster(page, server);
   await row(page, HAEUN).click();
   await memoField(page).click();
   const keyboard = await page.context().newCDPSession(page);
@@ -181,14 +177,10 @@ test("a refetch leaves Hangul in mid-composition alone, and keeps the other writ
   const commit = (text) => keyboard.send('Input.insertText', { text });
   for (const step of ['ㅎ', '하']) await compose(step);
 
-  const minister = await server.as(MINISTER);
-  const recordId = `${students.find(({ name }) => name === HAEUN).id}_${THIS_WEEK}`;
-  const body = {
+  await writeAs(server, MINISTER, HAEUN, THIS_WEEK, {
     attendance: 'present',
     memo: 'Phoned the family',
-    updatedAt: new Date(server.now()).toISOString(),
-  };
-  await minister.call('putRecord', { params: { recordId }, body });
+  });
   await page.clock.setSystemTime(Date.now() + 20_000);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(button(page, `${HAEUN}: Present`)).toBeVisible();
@@ -203,7 +195,7 @@ test("a refetch leaves Hangul in mid-composition alone, and keeps the other writ
   await expectMemo(server, HAEUN, '할머니');
 
   const replaced = page.getByTestId('replaced-memo');
-  await expect(replaced).toContainText(minister.me.displayName);
+  await expect(replaced).toContainText('이은혜');
   await expect(replaced).toContainText('Phoned the family');
   await button(page, 'Dismiss').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Dismiss' }).click();
@@ -235,12 +227,8 @@ test("with the keyboard up, last week's memo and the whole field stay in view", 
   page,
   server,
 }) => {
-  const { students } = await openJoyRoster(page, server);
-  const recordId = `${students.find(({ name }) => name === HAEUN).id}_${LAST_WEEK}`;
-  const body = { memo: '긴 메모 '.repeat(400), updatedAt: new Date(server.now()).toISOString() };
-  await (await server.as(MINISTER)).call('putRecord', { params: { recordId }, body });
-  await page.clock.setSystemTime(Date.now() + 20_000);
-  await comeToForeground(page);
+  await writeAs(server, MINISTER, HAEUN, LAST_WEEK, { memo: '긴 메모 '.repeat(400) });
+  await openJoyRoster(page, server);
   await row(page, HAEUN).click();
   await expect(lastWeekMemo(page)).toContainText('긴 메모');
 

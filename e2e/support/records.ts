@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, MINISTER, openAs, TEACHER } from './phone';
+import { MINISTER, openAs, TEACHER } from './phone';
 import { THIS_WEEK } from './server';
 
 export const JOY_CLASS = '기쁨반';
@@ -17,6 +17,14 @@ export async function recordOf(server, name, weekKey = THIS_WEEK) {
   return students.find((student) => student.name === name).record;
 }
 
+/** Writes to a record of the class of five through the API, as someone who has not seen it. */
+export async function writeAs(server, email, name, weekKey, change) {
+  const { students } = await rosterOf(server);
+  const recordId = `${students.find((student) => student.name === name).id}_${weekKey}`;
+  const body = { ...change, updatedAt: new Date(server.now()).toISOString() };
+  return (await server.as(email)).call('putRecord', { params: { recordId }, body });
+}
+
 /** Makes the demo's teacher the teacher of the class of five, and of no other. */
 export async function assignJoyClass(server) {
   const [minister, teacher] = [await server.as(MINISTER), await server.as(TEACHER)];
@@ -29,7 +37,7 @@ export async function assignJoyClass(server) {
 }
 
 export async function continueRecording(page) {
-  await button(page, 'Continue recording').click();
+  await page.getByRole('button', { name: 'Continue recording' }).click();
   await expect(strip(page)).toBeVisible();
 }
 
@@ -49,13 +57,25 @@ export async function waitForOfflineCopy(page) {
 }
 
 export const strip = (page) => page.getByTestId('status-strip').filter({ visible: true });
+export const shownWeek = (page) => page.getByTestId('shown-week').filter({ visible: true });
 export const toggle = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}: `) });
 export const row = (page, name) => page.getByRole('link', { name });
 export const memoField = (page) => page.getByRole('textbox');
 export const memoStatus = (page) => page.getByTestId('memo-status');
-export const lastWeekMemo = (page) => page.getByTestId('last-week');
+export const lastWeekMemo = (page) => page.getByTestId('last-week').filter({ visible: true });
 
 export async function writeMemo(page, text) {
   await memoField(page).fill(text);
   await page.getByRole('heading').click();
+}
+
+/** One finger, from one point to another. */
+export async function drag(page, [fromX, fromY], [toX, toY]) {
+  const touch = await page.context().newCDPSession(page);
+  const send = (type, ...touchPoints) =>
+    touch.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await send('touchStart', { x: fromX, y: fromY });
+  for (let share = 1 / 8; share <= 1; share += 1 / 8)
+    await send('touchMove', { x: fromX + (toX - fromX) * share, y: fromY + (toY - fromY) * share });
+  await send('touchEnd');
 }

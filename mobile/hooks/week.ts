@@ -13,7 +13,8 @@ export function useToday(): Today {
 
 export const useCurrentWeek = (): WeekKey => useToday().week;
 
-export const useChurchDate = (): string => useToday().date;
+/** From Monday to Saturday, the current week's Sunday has not happened yet. */
+export const useIsToCome = (week: WeekKey): boolean => week > useToday().date;
 
 /** The week in a link. Without a usable one it is the week in which the screen opened, and stays so. */
 export function useLinkedWeek(linked: string | undefined): WeekKey {

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 /** A screen opened by a link has nothing behind it. */
 export function leaveScreen(): void {
@@ -21,9 +21,23 @@ export function openRoster(classId: string, week?: string): void {
   router.navigate({ pathname: '/class/[id]', params: { id: classId, ...weekParams(week) } });
 }
 
-export function openStudent(id: string, from?: { classId: string; weekKey: string }): void {
-  const params = from ? { id, classId: from.classId, ...weekParams(from.weekKey) } : { id };
-  router.navigate({ pathname: '/student/[id]', params });
+interface ClassInWeek {
+  classId: string;
+  weekKey: string;
+}
+
+const studentLink = (id: string, from?: ClassInWeek): Href => ({
+  pathname: '/student/[id]',
+  params: from ? { id, classId: from.classId, ...weekParams(from.weekKey) } : { id },
+});
+
+export function openStudent(id: string, from?: ClassInWeek): void {
+  router.navigate(studentLink(id, from));
+}
+
+/** Another week of the student on screen, on top, so that Back returns to her timeline. */
+export function pushStudentWeek(id: string, from: ClassInWeek): void {
+  router.push(studentLink(id, from));
 }
 
 /** One class's memos, or without a class the whole department's. */

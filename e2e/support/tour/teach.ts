@@ -12,9 +12,13 @@ export async function teach(
   const { students } = await assignJoyClass(server);
   await openAs(page, server, TEACHER);
   await stop('home', page.getByRole('img', { name: common.unread }).first());
-  await button(page, home.continue).click();
+  await page.getByRole('button', { name: home.continue }).click();
   for (const index of [0, 1, 1, 2]) await toggle(page, students[index].name).tap();
   await stop('roster', row(page, HAEUN));
+  await button(page, records.memos.link).click();
+  await button(page, records.week.previous).click();
+  await stop('week-memos', row(page, HAEUN));
+  await button(page, common.back).click();
   await row(page, HAEUN).click();
   await memoField(page).fill(memo);
   await button(page, records.student.done).click();

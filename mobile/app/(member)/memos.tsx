@@ -1,18 +1,64 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WeekMemos } from '@/components/roster/week-memos';
 import { WeekPager } from '@/components/roster/week-pager';
-import { Screen } from '@/components/ui/screen';
+import { LoadState } from '@/components/ui/load-state';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { useMembership } from '@/hooks/account';
+import { useLastKnown } from '@/hooks/last-known';
+import { useRoster, useRosters, type WeekAnswer } from '@/hooks/rosters';
 import { useLinkedWeek } from '@/hooks/week';
+import type { ShownRoster } from '@/services/records/rosters';
 
-export default function WeekMemosScreen(): ReactElement {
+interface MemosPageProps {
+  weekKey: string;
+  subtitle: string | undefined;
+  namesClasses: boolean;
+  query: WeekAnswer<ShownRoster[]>;
+}
+
+const chooseWeek = (week: string): void => router.setParams({ week });
+
+function MemosPage({ subtitle, ...list }: MemosPageProps): ReactElement {
   const { t } = useTranslation();
-  const weekKey = useLinkedWeek(useLocalSearchParams<{ week?: string }>().week);
+  const { weekKey, query } = list;
   return (
-    <Screen title={t('records.memos.title')}>
-      <WeekPager weekKey={weekKey} onChange={(week) => router.setParams({ week })}>
-        {null}
+    <Screen title={t('records.memos.title')} subtitle={subtitle}>
+      <WeekPager weekKey={weekKey} onChange={chooseWeek}>
+        {query.data ? (
+          <WeekMemos key={weekKey} {...list} rosters={query.data} onChooseWeek={chooseWeek} />
+        ) : (
+          <ScrollBody>
+            <LoadState query={query} offlineTitle={t('records.week.notOnPhone')} />
+          </ScrollBody>
+        )}
       </WeekPager>
     </Screen>
   );
+}
+
+function ClassMemos({ classId, weekKey }: { classId: string; weekKey: string }): ReactElement {
+  const { data, ...query } = useRoster(classId, weekKey);
+  return (
+    <MemosPage
+      weekKey={weekKey}
+      subtitle={useLastKnown(data?.className)}
+      namesClasses={false}
+      query={{ ...query, data: data && [data] }}
+    />
+  );
+}
+
+function DepartmentMemos({ weekKey }: { weekKey: string }): ReactElement {
+  const { departmentName } = useMembership();
+  const query = useRosters(weekKey);
+  return <MemosPage weekKey={weekKey} subtitle={departmentName} namesClasses query={query} />;
+}
+
+export default function WeekMemosScreen(): ReactElement {
+  const { week, classId } = useLocalSearchParams<{ week?: string; classId?: string }>();
+  const weekKey = useLinkedWeek(week);
+  if (classId) return <ClassMemos classId={classId} weekKey={weekKey} />;
+  return <DepartmentMemos weekKey={weekKey} />;
 }

@@ -14,7 +14,7 @@ export function FixedHeight({
       <View aria-hidden className="opacity-0 web:invisible">
         {largest}
       </View>
-      <View className="absolute inset-0 justify-center overflow-hidden">{children}</View>
+      <View className="absolute inset-0 overflow-hidden">{children}</View>
     </View>
   );
 }

@@ -1,42 +1,98 @@
-import type { ShownRoster } from '@/services/records/rosters';
-import { memo, type ReactElement } from 'react';
+import { addWeeks, type WeekKey } from '@ministry-records/core';
+import Check from 'lucide-react-native/icons/check';
+import { memo, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useMarkRest } from '@/hooks/records';
+import { useDateWords } from '@/hooks/dates';
+import { useMarkRest, useTally } from '@/hooks/records';
+import { useIsToCome } from '@/hooks/week';
 import { feelTap } from '@/lib/haptics';
-import { FixedHeight } from './fixed-height';
+import type { ShownRoster } from '@/services/records/rosters';
+import { ask } from '@/stores/dialog';
+
+/** The buttons trade places under the thumb, so the second of two quick taps must do nothing. */
+const DOUBLE_TAP_MS = 800;
 
 interface MarkRestProps {
   roster: ShownRoster;
-  anyUnrecorded: boolean;
+  onChooseWeek: (week: WeekKey) => void;
 }
 
-export const MarkRest = memo(function MarkRest({
+const Bar = memo(function Bar({
   roster,
-  anyUnrecorded,
-}: MarkRestProps): ReactElement {
+  onChooseWeek,
+  unrecorded,
+}: MarkRestProps & { unrecorded: number }): ReactElement {
   const { t } = useTranslation();
+  const { day } = useDateWords();
   const { markRest, undo, markedCount } = useMarkRest(roster);
-  const button = (
-    <Button
-      variant="outline"
-      label={t('records.roster.markRest')}
-      disabled={!anyUnrecorded}
-      onPress={() => (feelTap(), markRest())}
-    />
-  );
-  if (anyUnrecorded || markedCount === 0) return button;
-  // Undo sits to one side, so that a double tap on the button does not take itself back.
+  const isToCome = useIsToCome(roster.weekKey);
+  const [isResting, setResting] = useState(false);
+  useEffect(() => {
+    if (!isResting) return;
+    const timer = setTimeout(() => setResting(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [isResting]);
+
+  function act(action: () => void): void {
+    feelTap();
+    setResting(true);
+    action();
+  }
+
+  async function askFirst(): Promise<void> {
+    const lastWeek = addWeeks(roster.weekKey, -1);
+    const date = day(roster.weekKey);
+    const answer = await ask({
+      title: t('records.early.title', { date }),
+      message: t('records.early.hint'),
+      choices: [
+        { answer: 'lastWeek', label: t('records.early.openLast', { date: day(lastWeek) }) },
+        { answer: 'mark', label: t('records.early.markAnyway', { date }) },
+      ],
+    });
+    if (answer === 'lastWeek') onChooseWeek(lastWeek);
+    if (answer === 'mark') act(markRest);
+  }
+
   return (
-    <FixedHeight largest={button}>
-      <View className="flex-row items-center">
-        <Text variant="small" aria-live="polite" className="flex-1">
-          {t('records.roster.markedRest', { number: markedCount })}
-        </Text>
-        <Button variant="plain" label={t('records.roster.undo')} onPress={undo} />
-      </View>
-    </FixedHeight>
+    <View className="flex-row items-center gap-2 px-4 py-2.5">
+      {unrecorded > 0 ? (
+        <Button
+          capped
+          variant={isToCome ? 'outline' : 'solid'}
+          label={t('records.roster.markRest', { number: unrecorded })}
+          disabled={isResting}
+          onPress={isToCome ? askFirst : () => act(markRest)}
+          className="!min-h-14 flex-1"
+        />
+      ) : (
+        <View aria-live="polite" className="min-h-14 flex-1 flex-row items-center gap-2">
+          <Icon as={Check} tone="present" />
+          <Text capped className="flex-1">
+            {markedCount > 0
+              ? t('records.roster.markedRest', { number: markedCount })
+              : t('records.roster.finished')}
+          </Text>
+        </View>
+      )}
+      {markedCount > 0 && (
+        <Button
+          capped
+          variant="outline"
+          label={t('records.roster.undo')}
+          disabled={isResting}
+          onPress={() => act(undo)}
+        />
+      )}
+    </View>
   );
 });
+
+export function MarkRest(props: MarkRestProps): ReactElement {
+  const unrecorded = useDeferredValue(useTally(props.roster)?.unrecorded ?? 0);
+  return <Bar {...props} unrecorded={unrecorded} />;
+}

@@ -1,28 +1,60 @@
-import { FlashList } from '@shopify/flash-list';
+import type { WeekKey } from '@ministry-records/core';
 import { router } from 'expo-router';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import type { Loadable } from '@/components/ui/load-state';
 import { NothingHere } from '@/components/ui/nothing-here';
-import { FailureNotice } from '@/components/ui/notice';
-import { cardSlice, LIST_PROPS } from '@/components/ui/paged-list';
+import { Notice } from '@/components/ui/notice';
+import { cardSlice } from '@/components/ui/paged-list';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { ScrollBody } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/account';
-import { useDateWords } from '@/hooks/dates';
-import { failureCode } from '@/services/api/api-error';
+import { useDateWords, useWeekWords } from '@/hooks/dates';
+import { useCurrentWeek } from '@/hooks/week';
 import type { ShownRoster } from '@/services/records/rosters';
-import { displayNames } from './display-names';
+import { ComingSunday } from './coming-sunday';
+import { RosterNotes } from './roster-notes';
 import { StatusStrip } from './status-strip';
 import { StudentRow } from './student-row';
 
-function NoStudents({ classId }: { classId: string }): ReactElement {
+const ROWS_ON_A_SCREEN = 7;
+
+interface RosterListProps {
+  roster: ShownRoster;
+  query: Loadable;
+  onChooseWeek: (week: WeekKey) => void;
+}
+
+function NoStudents({ roster, onChooseWeek }: RosterListProps): ReactElement {
   const { t } = useTranslation();
-  if (useMembership().role === 'teacher')
-    return <NothingHere icon={Users} title={t('records.roster.empty')} />;
+  const { day } = useDateWords();
+  const { role } = useMembership();
+  const currentWeek = useCurrentWeek();
+  const { beginsOn, classId } = roster;
+  if (beginsOn) {
+    const date = day(beginsOn);
+    return (
+      <NothingHere
+        icon={CalendarOff}
+        title={t('records.roster.notBegun')}
+        hint={t('records.roster.beginsOn', { date })}
+      >
+        {beginsOn <= currentWeek && (
+          <Button
+            variant="outline"
+            label={t('records.early.goTo', { date })}
+            onPress={() => onChooseWeek(beginsOn)}
+          />
+        )}
+      </NothingHere>
+    );
+  }
+  if (role === 'teacher') return <NothingHere icon={Users} title={t('records.roster.empty')} />;
   return (
     <NothingHere icon={Users} title={t('records.roster.emptyForMinister')}>
       <Button
@@ -33,58 +65,44 @@ function NoStudents({ classId }: { classId: string }): ReactElement {
   );
 }
 
-interface RosterListProps {
-  roster: ShownRoster;
-  /** Why the last refresh failed, if it did. */
-  error: unknown;
-  onRefresh: () => unknown;
-}
-
-export function RosterList({ roster, error, onRefresh }: RosterListProps): ReactElement {
+export function RosterList(props: RosterListProps): ReactElement {
+  const { roster, query, onChooseWeek } = props;
   const { t } = useTranslation();
-  const { day } = useDateWords();
-  const refreshControl = usePullToRefresh(onRefresh);
-  const { students, derivedFrom } = roster;
-  const names = useMemo(() => displayNames(students), [students]);
+  const words = useWeekWords();
+  const refreshControl = usePullToRefresh(query.refetch);
+  const { students, weekKey } = roster;
+  const isPast = weekKey !== useCurrentWeek();
   if (students.length === 0) {
     return (
-      <ScrollBody onRefresh={onRefresh}>
-        <NoStudents classId={roster.classId} />
+      <ScrollBody onRefresh={query.refetch}>
+        <NoStudents {...props} />
       </ScrollBody>
     );
   }
+  // Not FlashList, which draws and measures several times before its first paint.
   return (
-    <FlashList
-      {...LIST_PROPS}
-      contentContainerStyle={{ ...LIST_PROPS.contentContainerStyle, paddingTop: 0 }}
+    <FlatList
       data={students}
-      keyExtractor={(student) => student.id}
+      initialNumToRender={ROWS_ON_A_SCREEN}
+      windowSize={5}
+      contentContainerStyle={{ padding: 16, paddingTop: isPast ? 8 : 0 }}
       refreshControl={refreshControl}
       renderItem={({ item, index }) => (
         <StudentRow
           roster={roster}
           student={item}
-          name={names[index] ?? item.name}
+          words={words}
           className={cardSlice(index, students.length)}
         />
       )}
-      ListHeaderComponent={<StatusStrip roster={roster} names={names} />}
-      ListFooterComponent={
-        <View className="gap-2 pt-3">
-          {derivedFrom && (
-            <Text variant="small" tone="quiet" className="text-center">
-              {t('records.roster.derived', { date: day(derivedFrom) })}
-            </Text>
-          )}
-          {/* The banner already says when there is no connection. */}
-          {Boolean(error) && failureCode(error) !== 'offline' && (
-            <>
-              <FailureNotice error={error} />
-              <Button variant="plain" label={t('common.retry')} onPress={onRefresh} />
-            </>
-          )}
+      ListHeaderComponent={
+        <View className="gap-2 pb-2">
+          <ComingSunday weekKey={weekKey} onChooseWeek={onChooseWeek} />
+          <StatusStrip roster={roster} />
+          {!roster.canEdit && <Notice capped icon={Lock} text={t('records.roster.readOnly')} />}
         </View>
       }
+      ListFooterComponent={<RosterNotes derivedFrom={roster.derivedFrom} query={query} />}
     />
   );
 }

@@ -1,93 +1,103 @@
-import type { ShownRoster } from '@/services/records/rosters';
-import { tally, type Attendance, type Tally } from '@ministry-records/core';
-import Lock from 'lucide-react-native/icons/lock';
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { progress, shownName, tally, type Attendance, type Tally } from '@ministry-records/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useMarks } from '@/hooks/records';
+import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
 import { ATTENDANCE_LOOK, rateText } from './attendance-look';
-import { MarkRest } from './mark-rest';
 import { FixedHeight } from './fixed-height';
-import { progressText, TallyBar } from './tally-bar';
+import { TallyBar } from './tally-bar';
 
 const COUNTED: Attendance[] = ['present', 'absent', 'unrecorded'];
 
-function Figures({ counts }: { counts: Tally }): ReactElement {
+interface FiguresProps {
+  counts: Tally;
+  unrecorded: ListedStudent[];
+  isOpen: boolean;
+  /** Missing where the figures only reserve room. */
+  bar?: ReactElement;
+}
+
+function Figures({ counts, unrecorded, isOpen, bar }: FiguresProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="gap-2">
-      <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="display">{rateText(counts)}</Text>
-        <Text tone="quiet" className="grow">
-          {t('records.roster.rate')}
+    <>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <Text capped variant="strong">
+          {t('records.roster.rate', { rate: rateText(counts) })}
         </Text>
-        <Text variant="heading">{progressText(counts)}</Text>
+        <Text capped>{t('records.roster.recorded', progress(counts))}</Text>
       </View>
-      <TallyBar counts={counts} look="attendance" />
+      <View className="my-1.5 h-2">{bar}</View>
       <View className="flex-row flex-wrap gap-x-3">
         {COUNTED.map((state) => (
-          <Text key={state} variant="label" tone={ATTENDANCE_LOOK[state].tone}>
+          <Text key={state} capped variant="label" tone={ATTENDANCE_LOOK[state].tone}>
             {t(`records.roster.counts.${state}`, { number: counts[state] })}
           </Text>
         ))}
       </View>
-    </View>
+      <Text capped variant="small" tone="quiet" numberOfLines={isOpen ? 0 : 1} className="pr-5">
+        {unrecorded.length > 0
+          ? t('records.roster.unrecordedNames', { names: unrecorded.map(shownName).join(', ') })
+          : t('records.roster.allRecorded')}
+      </Text>
+    </>
   );
 }
 
-function UnrecordedNames({ names }: { names: string[] }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Text variant="small" tone="quiet" numberOfLines={3}>
-      {names.length > 0
-        ? t('records.roster.unrecordedNames', { names: names.join(', ') })
-        : t('records.roster.allRecorded')}
-    </Text>
-  );
-}
-
-interface StatusStripProps {
-  roster: ShownRoster;
-  names: string[];
-}
+/** The most room that this class's figures can need. */
+const Widest = memo(function Widest({
+  students,
+  isOpen,
+}: {
+  students: ListedStudent[];
+  isOpen: boolean;
+}): ReactElement {
+  const counts = { present: students.length, absent: 0, unrecorded: students.length };
+  return <Figures counts={counts} unrecorded={students} isOpen={isOpen} />;
+});
 
 const StripCard = memo(function StripCard({
-  roster,
-  names,
+  students,
   marks,
-}: StatusStripProps & { marks: Attendance[] }): ReactElement {
-  const { t } = useTranslation();
+}: {
+  students: ListedStudent[];
+  marks: Attendance[];
+}): ReactElement {
+  const [isOpen, setOpen] = useState(false);
   const counts = tally(marks);
-  const largest = useMemo(
-    () => (
-      <View className="gap-1">
-        <Figures counts={{ present: names.length, absent: 0, unrecorded: names.length }} />
-        <UnrecordedNames names={names} />
-      </View>
-    ),
-    [names],
-  );
   return (
-    <Card className="mb-3 gap-3 p-4">
-      <FixedHeight largest={largest}>
-        <View testID="status-strip" className="flex-1 gap-1">
-          <Figures counts={counts} />
-          <UnrecordedNames names={names.filter((_, index) => marks[index] === 'unrecorded')} />
+    <Pressable
+      role="button"
+      aria-expanded={isOpen}
+      onPress={() => setOpen(!isOpen)}
+      className="rounded-card bg-card px-4 py-2 active:opacity-70"
+    >
+      <FixedHeight largest={<Widest students={students} isOpen={isOpen} />}>
+        <View testID="status-strip">
+          <Figures
+            counts={counts}
+            unrecorded={students.filter((_, index) => marks[index] === 'unrecorded')}
+            isOpen={isOpen}
+            bar={<TallyBar counts={counts} look="attendance" />}
+          />
         </View>
       </FixedHeight>
-      {roster.canEdit ? (
-        <MarkRest roster={roster} anyUnrecorded={counts.unrecorded > 0} />
-      ) : (
-        <Notice icon={Lock} text={t('records.roster.readOnly')} />
+      {(isOpen || counts.unrecorded > 0) && (
+        <View className="absolute bottom-2 right-3.5">
+          <Icon as={isOpen ? ChevronUp : ChevronDown} tone="quiet" size={18} />
+        </View>
       )}
-    </Card>
+    </Pressable>
   );
 });
 
-export function StatusStrip(props: StatusStripProps): ReactElement {
+/** The class's figures. A tap shows every unrecorded name. */
+export function StatusStrip({ roster }: { roster: ShownRoster }): ReactElement {
   // The toggle under the finger paints first, and the figures a frame later.
-  return <StripCard {...props} marks={useDeferredValue(useMarks(props.roster))} />;
+  return <StripCard students={roster.students} marks={useDeferredValue(useMarks(roster))} />;
 }

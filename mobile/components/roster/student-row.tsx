@@ -1,64 +1,123 @@
-import { addWeeks } from '@ministry-records/core';
-import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
+import { addWeeks, shownName } from '@ministry-records/core';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import type { WeekWords } from '@/hooks/dates';
 import { useRecords } from '@/hooks/records';
 import { openStudent } from '@/lib/navigation';
+import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
 import { AttendanceToggle } from './attendance-toggle';
+import { cappedSize } from './capped-size';
 
-// More than fits on a line, and far less than the 2,000 characters that would be laid out unseen.
-const PREVIEW_LENGTH = 120;
+// More than fits on two lines, and far less than the 2,000 characters that would be laid out unseen.
+const PREVIEW_LENGTH = 200;
+const TWO_LINES = 48;
 
-const preview = (text: string): string => text.trim().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ');
+const preview = (text = ''): string => text.trim().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ');
 
 interface StudentRowProps {
   roster: ShownRoster;
   student: ListedStudent;
-  name: string;
+  words: WeekWords;
   className: string;
 }
 
 export const StudentRow = memo(function StudentRow({
   roster,
   student,
-  name,
+  words,
   className,
 }: StudentRowProps): ReactElement {
   const { t } = useTranslation();
-  const { lastMemo, lastAttendance, thisMemo } = useRecords((records) => {
-    const lastWeek = records.view(student.id, addWeeks(roster.weekKey, -1));
+  const { weekKey } = roster;
+  const lastWeek = addWeeks(weekKey, -1);
+  // Only what is drawn, so that a tap on the toggle leaves the rest of the row alone.
+  const shown = useRecords((records) => {
+    const now = records.view(student.id, weekKey);
+    const before = records.view(student.id, lastWeek);
+    const carried = records.carriedMemo(student.id, weekKey);
     return {
-      lastMemo: preview(lastWeek.memo),
-      lastAttendance: lastWeek.attendance,
-      thisMemo: preview(records.view(student.id, roster.weekKey).memo),
+      memo: now.memo,
+      carriedMemo: carried?.memo,
+      carriedWeek: carried?.weekKey,
+      wasAbsent: before.attendance === 'absent',
+      lastPresentWeek: records.away(student.id, weekKey)?.lastPresentWeek,
+      collidedNow: now.replacedMemos.length > 0,
+      collidedBefore: [before, carried].some((record) => record?.replacedMemos.length),
     };
   });
-  const lastMark =
-    lastAttendance === 'unrecorded' ? '–' : t(`records.attendance.${lastAttendance}`);
+  const { carriedWeek, lastPresentWeek } = shown;
+  const thisMemo = preview(shown.memo);
+  const marksSecondLine = shown.collidedNow || (shown.collidedBefore && !carriedWeek);
+  const hasSecondLine = thisMemo !== '' || marksSecondLine;
+  const absence =
+    lastPresentWeek !== undefined
+      ? words.lastPresent({ lastPresentWeek })
+      : shown.wasAbsent && words.absentBefore(weekKey);
+  // It shares the memos' lines, because it can arrive at any moment.
+  const collision = (
+    <Text capped variant="strong" tone="action">{`${t('records.roster.collision')} `}</Text>
+  );
+
   return (
     <View className={`flex-row items-center pr-3 ${className}`}>
       <Pressable
         role="link"
         onPress={() => openStudent(student.id, roster)}
-        className="flex-1 py-2.5 pl-4 pr-2 active:opacity-60"
+        className="flex-1 py-2 pl-4 pr-2.5 active:opacity-60"
       >
-        <Text variant="heading">{name}</Text>
-        {/* Both lines are always there, so that a memo arriving moves no row. */}
-        <Text capped variant="small" tone={lastMemo ? 'recall' : 'quiet'} numberOfLines={1}>
-          {t('records.roster.lastWeekMemo', { memo: lastMemo || lastMark })}
-        </Text>
-        <Text
-          capped
-          variant="small"
-          tone={thisMemo ? 'ink' : roster.canEdit ? 'action' : 'quiet'}
-          numberOfLines={1}
-        >
-          {thisMemo || t(roster.canEdit ? 'records.roster.addMemo' : 'records.student.noMemo')}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="heading" className="max-w-full">
+            {shownName(student)}
+          </Text>
+          {absence && (
+            <Text
+              capped
+              variant="small"
+              tone="absent"
+              className="max-w-full overflow-hidden rounded-input bg-absent-soft px-2"
+            >
+              {absence}
+            </Text>
+          )}
+        </View>
+        {/* Always two lines high, so that a memo arriving moves no row. */}
+        <View style={{ height: cappedSize(TWO_LINES) }}>
+          {carriedWeek && (
+            <Text capped tone="recall" numberOfLines={hasSecondLine ? 1 : 2}>
+              {shown.collidedBefore && collision}
+              <Text capped variant="strong" tone="recall">
+                {`${words.earlier(carriedWeek, weekKey)} `}
+              </Text>
+              {preview(shown.carriedMemo)}
+            </Text>
+          )}
+          {hasSecondLine ? (
+            <Text capped numberOfLines={carriedWeek ? 1 : 2}>
+              {marksSecondLine && collision}
+              {thisMemo}
+            </Text>
+          ) : (
+            !carriedWeek && <NoMemo canEdit={roster.canEdit} />
+          )}
+        </View>
       </Pressable>
-      <AttendanceToggle roster={roster} student={student} name={name} />
+      <AttendanceToggle roster={roster} student={student} />
     </View>
   );
 });
+
+function NoMemo({ canEdit }: { canEdit: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1.5">
+      {canEdit && <Icon as={Pencil} tone="quiet" size={16} />}
+      <Text capped tone="quiet" numberOfLines={1} className="shrink">
+        {t(canEdit ? 'records.roster.addMemo' : 'records.student.noMemo')}
+      </Text>
+    </View>
+  );
+}

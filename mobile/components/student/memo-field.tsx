@@ -1,88 +1,53 @@
-import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
-import { LIMITS } from '@ministry-records/core';
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Pencil from 'lucide-react-native/icons/pencil';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { hasText, LIMITS } from '@ministry-records/core';
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
-import { Text, type Tone } from '@/components/ui/text';
+import { Keyboard, Platform, View } from 'react-native';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { TextBox } from '@/components/ui/text-box';
 import { Counter } from '@/components/ui/text-field';
-import { useMemoEditor, type MemoStatus } from '@/hooks/memo-editor';
-import { placeOf } from '@/hooks/records';
-import { flashMessage } from '@/lib/toast';
+import { useMemoEditor } from '@/hooks/memo-editor';
+import { useRecord } from '@/hooks/records';
+import type { RecordPlace } from '@/services/records/record-write';
+import { MemoByline } from './memo-byline';
+import { FieldStatus } from './memo-status';
+import { MemoVersions } from './memo-versions';
 
-const STATUS_LOOK: Record<MemoStatus, { icon: LucideIcon; tone: Tone }> = {
-  typing: { icon: Pencil, tone: 'quiet' },
-  saving: { icon: CloudUpload, tone: 'quiet' },
-  willSync: { icon: CloudUpload, tone: 'quiet' },
-  saved: { icon: Check, tone: 'present' },
-  refused: { icon: CircleAlert, tone: 'danger' },
-  unsendable: { icon: CircleAlert, tone: 'danger' },
-  diskFailed: { icon: CircleAlert, tone: 'danger' },
-};
-
-const StatusLine = memo(function StatusLine({
-  status,
-}: {
-  status: MemoStatus | undefined;
-}): ReactElement {
-  const { t } = useTranslation();
-  const previous = useRef(status);
-  useEffect(() => {
-    if (previous.current === 'willSync' && status === 'saved')
-      flashMessage('success', t('common.saved'));
-    previous.current = status;
-  }, [status, t]);
-  return (
-    <View
-      testID="memo-status"
-      role="status"
-      aria-live="polite"
-      className="max-w-full flex-row items-center gap-1"
-    >
-      {status && (
-        <>
-          <Icon as={STATUS_LOOK[status].icon} tone={STATUS_LOOK[status].tone} size={16} />
-          <Text capped variant="label" tone={STATUS_LOOK[status].tone} className="shrink">
-            {t(`records.memoStatus.${status}`)}
-          </Text>
-        </>
-      )}
-    </View>
-  );
-});
-
-interface MemoFieldProps {
-  roster: ShownRoster;
-  student: ListedStudent;
+interface MemoProps {
+  place: RecordPlace;
   label: string;
+}
+
+interface MemoFieldProps extends MemoProps {
   /** The keyboard has left little room: take what there is, and no more. */
   isCramped: boolean;
   onFocusChange: (focused: boolean) => void;
 }
 
-export function MemoField({
-  roster,
-  student,
-  label,
-  isCramped,
-  onFocusChange,
-}: MemoFieldProps): ReactElement {
+export function MemoField(props: MemoFieldProps): ReactElement {
+  const { place, label, isCramped, onFocusChange } = props;
   const { t } = useTranslation();
-  const editor = useMemoEditor(placeOf(roster, student));
+  const editor = useMemoEditor(place);
+  const [showsVersions, setShowsVersions] = useState(false);
   useEffect(() => () => onFocusChange(false), [onFocusChange]);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    // Back hides the keyboard and leaves the focus, so the tabs and the pager would stay hidden.
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      Keyboard.dismiss();
+      onFocusChange(false);
+    });
+    return () => subscription.remove();
+  }, [onFocusChange]);
+
   return (
-    <View className={`gap-1.5 wide:flex-1 ${isCramped ? 'min-h-0 shrink grow' : 'shrink-0 grow'}`}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+    <View className={`wide:flex-1 ${isCramped ? 'min-h-0 shrink grow' : 'shrink-0 grow'}`}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-1.5">
         <Text capped variant="strong" className="max-w-full">
           {label}
         </Text>
-        <StatusLine status={editor.status} />
+        <FieldStatus status={editor.status} />
       </View>
       <TextBox
         multiline
@@ -100,9 +65,48 @@ export function MemoField({
           editor.onBlur();
           onFocusChange(false);
         }}
-        className={isCramped ? 'h-13 grow' : 'h-40 grow'}
+        className={isCramped ? 'h-13 grow' : 'h-28 grow'}
       />
-      <Counter text={editor.text} limit={LIMITS.memo} />
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        {!isCramped && (
+          <MemoByline
+            place={place}
+            showsVersions={showsVersions}
+            onShowVersions={setShowsVersions}
+          />
+        )}
+        <View className="max-w-full grow py-1">
+          <Counter text={editor.text} limit={LIMITS.memo} />
+        </View>
+      </View>
+      {showsVersions && !isCramped && (
+        <View className="pb-3">
+          <MemoVersions
+            place={place}
+            onPutBack={(text) => {
+              editor.putBack(text);
+              setShowsVersions(false);
+            }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function ReadOnlyMemo({ place, label }: MemoProps): ReactElement {
+  const { t } = useTranslation();
+  const { memo } = useRecord(place.studentId, place.weekKey);
+  const [showsVersions, setShowsVersions] = useState(false);
+  return (
+    <View className="gap-1.5 pb-3 wide:flex-1">
+      <Text variant="strong">{label}</Text>
+      <Text selectable tone={hasText(memo) ? 'ink' : 'quiet'}>
+        {hasText(memo) ? memo : t('records.student.noMemo')}
+      </Text>
+      <MemoByline place={place} showsVersions={showsVersions} onShowVersions={setShowsVersions} />
+      {showsVersions && <MemoVersions place={place} />}
+      <Notice icon={Lock} text={t('records.roster.readOnly')} />
     </View>
   );
 }

@@ -1,20 +1,23 @@
-import type { ReplacedMemo } from '@ministry-records/core';
+import type { ReplacedMemo, WeekKey } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { CopyButton } from '@/components/sync/copy-button';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useDateWords } from '@/hooks/dates';
 import { useDismissReplacedMemo } from '@/hooks/records';
 import { confirmDestructive } from '@/stores/dialog';
+import { authorName } from './author-name';
 
 /** Text that lost to an edit made without seeing it. */
 export function ReplacedMemoCard({
   replaced,
+  weekKey,
   canEdit,
 }: {
   replaced: ReplacedMemo;
+  weekKey: WeekKey;
   canEdit: boolean;
 }): ReactElement {
   const { t } = useTranslation();
@@ -35,14 +38,18 @@ export function ReplacedMemoCard({
   }
 
   return (
-    <View testID="replaced-memo" className="gap-0.5 rounded-card bg-action-soft px-4 pb-1 pt-3">
-      <Text variant="label" tone="action">
-        {t('records.student.replacedBy', {
-          name: replaced.authorName,
-          date: day(replaced.writtenAt),
-        })}
-      </Text>
-      <Text selectable>{replaced.memo}</Text>
+    <View testID="replaced-memo" className="rounded-input bg-action-soft pt-2.5">
+      <ScrollView
+        nestedScrollEnabled
+        tabIndex={0}
+        className="max-h-36"
+        contentContainerClassName="gap-0.5 px-3"
+      >
+        <Text capped variant="label" tone="action">
+          {`${t('records.student.alsoWrote', { name: authorName(t, replaced.authorName) })} · ${day(weekKey)}`}
+        </Text>
+        <Text selectable>{replaced.memo}</Text>
+      </ScrollView>
       <View className="flex-row flex-wrap justify-end">
         <CopyButton text={replaced.memo} />
         {canEdit && (

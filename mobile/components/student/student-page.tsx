@@ -1,3 +1,5 @@
+import { shownName, type WeekKey } from '@ministry-records/core';
+import { useNavigation } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +11,7 @@ import { Segments } from '@/components/ui/segments';
 import { useDateWords } from '@/hooks/dates';
 import type { StudentInWeek } from '@/hooks/students';
 import { useCurrentWeek } from '@/hooks/week';
+import { pushStudentWeek } from '@/lib/navigation';
 import { StudentPager } from './student-pager';
 import { TimelineTab } from './timeline-tab';
 import { WeekTab } from './week-tab';
@@ -16,24 +19,43 @@ import { WeekTab } from './week-tab';
 /** The height that the tabs, the toggle, both memos and the pager need together. */
 const ROOMY_HEIGHT = 640;
 
-export function StudentPage({ student, roster, rosterStudent }: StudentInWeek): ReactElement {
+interface StudentPageProps extends StudentInWeek {
+  opensOnTimeline: boolean;
+}
+
+export function StudentPage(props: StudentPageProps): ReactElement {
+  const { student, roster, rosterStudent, opensOnTimeline } = props;
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const { day } = useDateWords();
   const { fontScale } = useWindowDimensions();
-  const [tab, setTab] = useState<'week' | 'cumulative'>(rosterStudent ? 'week' : 'cumulative');
+  const [tab, setTab] = useState<'week' | 'cumulative'>(
+    rosterStudent && !opensOnTimeline ? 'week' : 'cumulative',
+  );
   const [isTyping, setTyping] = useState(false);
   const [isShort, setShort] = useState(false);
   const isCramped = isTyping && isShort;
   const isCurrent = roster.weekKey === useCurrentWeek();
   const born = student.birthYear && t('records.student.born', { year: student.birthYear });
 
+  function openWeek(weekKey: WeekKey): void {
+    if (weekKey === roster.weekKey) setTab('week');
+    // After the first of two quick taps, this screen is no longer on top.
+    else if (navigation.isFocused()) pushStudentWeek(student.id, { ...roster, weekKey });
+  }
+
   return (
     <Screen
-      title={student.name}
+      title={shownName(student)}
       subtitle={[born, roster.className].filter(Boolean).join(' · ')}
       action={
         isTyping && (
-          <Button variant="plain" label={t('records.student.done')} onPress={Keyboard.dismiss} />
+          <Button
+            capped
+            variant="plain"
+            label={t('records.student.done')}
+            onPress={Keyboard.dismiss}
+          />
         )
       }
     >
@@ -44,7 +66,7 @@ export function StudentPage({ student, roster, rosterStudent }: StudentInWeek): 
         }
       >
         {!isCramped && (
-          <View className="px-4 pt-3">
+          <View className="px-4 pt-2.5">
             <Segments
               value={tab}
               onChange={setTab}
@@ -60,7 +82,7 @@ export function StudentPage({ student, roster, rosterStudent }: StudentInWeek): 
         )}
         <View key={`${student.id} ${roster.weekKey}`} className="flex-1">
           {tab === 'cumulative' ? (
-            <TimelineTab studentId={student.id} />
+            <TimelineTab studentId={student.id} onOpenWeek={openWeek} />
           ) : rosterStudent ? (
             <WeekTab
               roster={roster}

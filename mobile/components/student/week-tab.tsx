@@ -1,94 +1,104 @@
-import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
+import { hasText } from '@ministry-records/core';
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AttendanceToggle } from '@/components/roster/attendance-toggle';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useDateWords } from '@/hooks/dates';
-import { useRecords } from '@/hooks/records';
-import { useCurrentWeek } from '@/hooks/week';
-import { LastWeekMemo } from './last-week-memo';
-import { MemoField } from './memo-field';
-import { ReplacedMemoCard } from './replaced-memo-card';
+import { useDateWords, useWeekWords } from '@/hooks/dates';
+import { placeOf, useAway } from '@/hooks/records';
+import { useCurrentWeek, useIsToCome } from '@/hooks/week';
+import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
+import { EarlierMemo } from './earlier-memo';
+import { GuardianNote } from './guardian-note';
+import { MemoField, ReadOnlyMemo } from './memo-field';
 
-interface WeekTabProps {
+interface StudentInRoster {
   roster: ShownRoster;
   student: ListedStudent;
+}
+
+function SundayCard({ roster, student }: StudentInRoster): ReactElement {
+  const { t } = useTranslation();
+  const { weekKey } = roster;
+  const { sunday, fromToday, lastPresent } = useWeekWords();
+  const away = useAway(student.id, weekKey);
+  const isToCome = useIsToCome(weekKey);
+  const isPast = weekKey !== useCurrentWeek();
+  return (
+    <View className={`gap-1 rounded-card py-3 pl-4 pr-3 ${isPast ? 'bg-recall-soft' : 'bg-card'}`}>
+      <View className="flex-row items-center gap-2">
+        <View testID="student-week" className="flex-1">
+          <Text capped variant="heading">
+            {sunday(weekKey)}
+          </Text>
+          <Text capped variant="small" tone={isPast ? 'recall' : 'quiet'}>
+            {fromToday(weekKey)}
+            {isToCome && ` · ${t('records.early.short')}`}
+          </Text>
+          {away && (
+            <Text capped variant="small" tone="absent">
+              {lastPresent(away)}
+            </Text>
+          )}
+        </View>
+        <AttendanceToggle roster={roster} student={student} />
+      </View>
+      {hasText(student.guardianNote) && <GuardianNote note={student.guardianNote} />}
+    </View>
+  );
+}
+
+interface WeekTabProps extends StudentInRoster {
   /** The keyboard is up on a small screen: show only last week's memo and the field. */
   isCramped: boolean;
   onFocusChange: (focused: boolean) => void;
 }
 
-export function WeekTab(props: WeekTabProps): ReactElement {
-  const { roster, student, isCramped } = props;
+export function WeekTab({ roster, student, isCramped, onFocusChange }: WeekTabProps): ReactElement {
   const { t } = useTranslation();
-  const date = useDateWords().day(roster.weekKey);
-  const { memo, replacedMemos } = useRecords((records) => records.view(student.id, roster.weekKey));
-  const isCurrent = roster.weekKey === useCurrentWeek();
-  const label = isCurrent ? t('records.student.memo') : t('records.student.memoOf', { date });
+  const { day } = useDateWords();
+  const place = useMemo(() => placeOf(roster, student), [roster, student]);
+  const label =
+    roster.weekKey === useCurrentWeek()
+      ? t('records.student.memo')
+      : t('records.student.memoOf', { date: day(roster.weekKey) });
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName={isCramped ? 'flex-1 gap-0 p-0' : 'grow gap-3 p-4'}
+      contentContainerClassName={isCramped ? 'flex-1 gap-0 p-0' : 'grow gap-2.5 px-4 py-2.5'}
     >
-      {!isCramped && (
-        <Card className="gap-1 py-3 pl-4 pr-3">
-          <View className="flex-row items-center gap-2">
-            <Text variant="heading" className="flex-1">
-              {t('records.week.sunday', { date })}
-            </Text>
-            <AttendanceToggle roster={roster} student={student} name={student.name} />
-          </View>
-          {student.guardianNote ? (
-            <Text variant="small" tone="quiet">
-              {t('records.student.guardianNote', { note: student.guardianNote })}
-            </Text>
-          ) : null}
-        </Card>
-      )}
+      {!isCramped && <SundayCard roster={roster} student={student} />}
       <Card
-        className={`grow wide:flex-row ${isCramped ? 'shrink gap-2 px-3 py-2' : 'shrink-0 gap-3 p-4'}`}
+        className={`grow wide:flex-row ${isCramped ? 'shrink gap-2 px-3 pt-2' : 'shrink-0 gap-3 px-4 pt-3.5'}`}
       >
-        <LastWeekMemo
-          roster={roster}
-          student={student}
-          className={isCramped ? 'max-h-[38%]' : 'max-h-44'}
-        />
+        <EarlierMemo roster={roster} studentId={student.id} isCramped={isCramped} />
         {roster.canEdit ? (
-          <MemoField {...props} label={label} />
+          <MemoField
+            place={place}
+            label={label}
+            isCramped={isCramped}
+            onFocusChange={onFocusChange}
+          />
         ) : (
-          <View className="gap-1.5 wide:flex-1">
-            <Text variant="strong">{label}</Text>
-            <Text selectable tone={memo ? 'ink' : 'quiet'}>
-              {memo || t('records.student.noMemo')}
-            </Text>
-            <Notice icon={Lock} text={t('records.roster.readOnly')} />
-          </View>
+          <ReadOnlyMemo place={place} label={label} />
         )}
       </Card>
       {!isCramped && (
-        <>
-          {replacedMemos.map((replaced) => (
-            <ReplacedMemoCard key={replaced.id} replaced={replaced} canEdit={roster.canEdit} />
-          ))}
-          <Button
-            variant="outline"
-            icon={Send}
-            label={t('records.student.sendBriefing')}
-            onPress={() =>
-              router.navigate({
-                pathname: '/briefing/new',
-                params: { studentId: student.id, classId: roster.classId, week: roster.weekKey },
-              })
-            }
-          />
-        </>
+        <Button
+          variant="outline"
+          icon={Send}
+          label={t('records.student.sendBriefing')}
+          onPress={() =>
+            router.navigate({
+              pathname: '/briefing/new',
+              params: { studentId: student.id, classId: roster.classId, week: roster.weekKey },
+            })
+          }
+        />
       )}
     </ScrollView>
   );

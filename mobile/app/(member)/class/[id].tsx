@@ -1,33 +1,40 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MarkRest } from '@/components/roster/mark-rest';
 import { RosterList } from '@/components/roster/roster-list';
+import { WeekMemosLink } from '@/components/roster/week-memos-link';
 import { WeekPager } from '@/components/roster/week-pager';
 import { LoadState } from '@/components/ui/load-state';
 import { Screen, ScrollBody } from '@/components/ui/screen';
+import { useLastKnown } from '@/hooks/last-known';
 import { useRoster } from '@/hooks/rosters';
-import { useCurrentWeek, useLinkedWeek } from '@/hooks/week';
+import { useShownWeek } from '@/hooks/week';
 
 export default function ClassRosterScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id, week } = useLocalSearchParams<{ id: string; week?: string }>();
-  const weekKey = useLinkedWeek(week);
-  const roster = useRoster(id, weekKey);
-  // Keeps the title steady while an older week loads.
-  const thisWeek = useRoster(id, useCurrentWeek());
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [weekKey, chooseWeek] = useShownWeek();
+  const query = useRoster(id, weekKey);
+  const roster = query.data;
+  const title = useLastKnown(roster?.className);
   return (
-    <Screen title={(roster.data ?? thisWeek.data)?.className ?? t('records.roster.title')}>
-      <WeekPager weekKey={weekKey} onChange={(chosen) => router.setParams({ week: chosen })}>
-        {roster.data ? (
-          <RosterList
-            key={weekKey}
-            roster={roster.data}
-            error={roster.error}
-            onRefresh={roster.refetch}
-          />
+    <Screen
+      title={title ?? t('records.roster.title')}
+      action={title && <WeekMemosLink weekKey={weekKey} classId={id} />}
+      footer={
+        roster?.canEdit &&
+        roster.students.length > 0 && (
+          <MarkRest key={weekKey} roster={roster} onChooseWeek={chooseWeek} />
+        )
+      }
+    >
+      <WeekPager weekKey={weekKey} onChange={chooseWeek}>
+        {roster ? (
+          <RosterList key={weekKey} roster={roster} query={query} onChooseWeek={chooseWeek} />
         ) : (
           <ScrollBody>
-            <LoadState query={roster} offlineTitle={t('records.week.notOnPhone')} />
+            <LoadState query={query} offlineTitle={t('records.week.notOnPhone')} />
           </ScrollBody>
         )}
       </WeekPager>

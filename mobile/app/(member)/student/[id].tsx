@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { LoadingScreen } from '@/components/forms/loading-screen';
 import { StudentPage } from '@/components/student/student-page';
 import { useStudentInWeek } from '@/hooks/students';
-import { useLinkedWeek } from '@/hooks/week';
+import { useShownWeek } from '@/hooks/week';
 
 export default function StudentScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id, week, classId } = useLocalSearchParams<{
+  const { id, classId, tab } = useLocalSearchParams<{
     id: string;
-    week?: string;
     classId?: string;
+    tab?: string;
   }>();
-  const found = useStudentInWeek(id, useLinkedWeek(week), classId);
-  if (found.data) return <StudentPage {...found.data} />;
+  const [weekKey] = useShownWeek();
+  const found = useStudentInWeek(id, weekKey, classId);
+  if (found.data) return <StudentPage {...found.data} opensOnTimeline={tab === 'timeline'} />;
   return <LoadingScreen title={t('records.student.title')} query={found} />;
 }

@@ -1,0 +1,97 @@
+import { addWeeks, hasText, shownName, type WeekKey } from '@ministry-records/core';
+import { FlashList } from '@shopify/flash-list';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RecordSummary } from '@/components/student/record-summary';
+import { Button } from '@/components/ui/button';
+import type { Loadable } from '@/components/ui/load-state';
+import { NothingHere } from '@/components/ui/nothing-here';
+import { cardSlice, LIST_PROPS } from '@/components/ui/paged-list';
+import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
+import { Text } from '@/components/ui/text';
+import { useDateWords } from '@/hooks/dates';
+import { useRecords } from '@/hooks/records';
+import { useIsToCome } from '@/hooks/week';
+import { openStudent } from '@/lib/navigation';
+import type { ShownRoster } from '@/services/records/rosters';
+import { RosterNotes } from './roster-notes';
+
+interface WeekMemosProps {
+  rosters: ShownRoster[];
+  weekKey: WeekKey;
+  namesClasses: boolean;
+  query: Loadable;
+  onChooseWeek: (week: WeekKey) => void;
+}
+
+function NoMemos({ weekKey, onChooseWeek }: WeekMemosProps): ReactElement {
+  const { t } = useTranslation();
+  const { day } = useDateWords();
+  const weekBefore = addWeeks(weekKey, -1);
+  return (
+    <NothingHere
+      icon={NotebookText}
+      title={t('records.memos.empty')}
+      hint={useIsToCome(weekKey) ? t('records.early.notice') : undefined}
+    >
+      <Button
+        variant="outline"
+        label={t('records.memos.readEarlier', { date: day(weekBefore) })}
+        onPress={() => onChooseWeek(weekBefore)}
+      />
+    </NothingHere>
+  );
+}
+
+/** Every memo of one week in full, class by class. */
+export function WeekMemos(props: WeekMemosProps): ReactElement {
+  const { rosters, weekKey, namesClasses, query } = props;
+  const refreshControl = usePullToRefresh(query.refetch);
+  const rows = useRecords((records) =>
+    rosters.flatMap((roster) =>
+      roster.students
+        .map((student) => ({ roster, student, record: records.view(student.id, weekKey) }))
+        .filter(({ record }) => hasText(record.memo) || record.replacedMemos.length > 0)
+        .map((row, index, { length }) => ({ ...row, index, count: length })),
+    ),
+  );
+
+  return (
+    <FlashList
+      {...LIST_PROPS}
+      data={rows}
+      keyExtractor={({ student }) => student.id}
+      refreshControl={refreshControl}
+      renderItem={({ item: { roster, student, record, index, count }, index: place }) => (
+        <View>
+          {namesClasses && index === 0 && (
+            <Text
+              role="heading"
+              variant="label"
+              tone="quiet"
+              className={`px-1 pb-2 ${place > 0 ? 'pt-5' : 'pt-0'}`}
+            >
+              {roster.className}
+            </Text>
+          )}
+          <View testID="week-memo" className={cardSlice(index, count)}>
+            <RecordSummary
+              title={shownName(student)}
+              record={record}
+              onPress={() => openStudent(student.id, roster)}
+            />
+          </View>
+        </View>
+      )}
+      ListEmptyComponent={<NoMemos {...props} />}
+      ListFooterComponent={
+        <RosterNotes
+          derivedFrom={rosters.find(({ derivedFrom }) => derivedFrom)?.derivedFrom}
+          query={query}
+        />
+      }
+    />
+  );
+}

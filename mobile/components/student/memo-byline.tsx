@@ -1,0 +1,48 @@
+import { hasText } from '@ministry-records/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { useRecord } from '@/hooks/records';
+import type { RecordPlace } from '@/services/records/record-write';
+import { authorName } from './author-name';
+
+interface MemoBylineProps {
+  place: RecordPlace;
+  showsVersions: boolean;
+  onShowVersions: (shown: boolean) => void;
+}
+
+/** Who wrote the memo, and the way to its earlier versions. Empty until there has been a memo. */
+export const MemoByline = memo(function MemoByline({
+  place,
+  showsVersions,
+  onShowVersions,
+}: MemoBylineProps): ReactElement {
+  const { t } = useTranslation();
+  const record = useRecord(place.studentId, place.weekKey);
+  const name = authorName(t, record.memoAuthorName);
+  return (
+    <View className="min-h-11 max-w-full flex-row flex-wrap items-center gap-x-3">
+      {record.memoAuthorName !== null && (
+        <>
+          <Pressable
+            role="button"
+            aria-expanded={showsVersions}
+            onPress={() => onShowVersions(!showsVersions)}
+            className="min-h-11 justify-center active:opacity-60"
+          >
+            <Text capped variant="label" tone="action">
+              {t('records.versions.title')}
+            </Text>
+          </Pressable>
+          <Text capped testID="memo-author" variant="small" tone="quiet" className="max-w-full">
+            {t(hasText(record.memo) ? 'records.student.writtenBy' : 'records.student.emptiedBy', {
+              name,
+            })}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+});

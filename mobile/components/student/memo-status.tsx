@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text, type Tone } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/announce';
+import { useLastMemo, type MemoStatus } from '@/hooks/memo-editor';
+import { flashMessage } from '@/lib/toast';
+import { device } from '@/stores/device';
+
+const STATUS_LOOK: Record<MemoStatus, { icon: LucideIcon; tone: Tone }> = {
+  typing: { icon: Pencil, tone: 'quiet' },
+  saving: { icon: CloudUpload, tone: 'quiet' },
+  willSync: { icon: CloudUpload, tone: 'quiet' },
+  saved: { icon: Check, tone: 'present' },
+  refused: { icon: CircleAlert, tone: 'danger' },
+  unsendable: { icon: CircleAlert, tone: 'danger' },
+  diskFailed: { icon: CircleAlert, tone: 'danger' },
+};
+
+const PASSING: (MemoStatus | undefined)[] = ['typing', 'saving'];
+
+interface StatusLineProps {
+  status: MemoStatus | undefined;
+  /** Whose memo, when it is not the one on screen. */
+  name?: string;
+  testID: string;
+}
+
+function StatusLine({ status, name, testID }: StatusLineProps): ReactElement {
+  const { t } = useTranslation();
+  const word = status && t(`records.memoStatus.${status}`);
+  const text = name && word ? `${name} · ${word}` : word;
+  // The toast says "Saved" aloud for the memo on screen.
+  const isQuiet = PASSING.includes(status) || (status === 'saved' && !name);
+  useAnnouncement(isQuiet ? null : text, Boolean(name));
+  return (
+    <View
+      testID={testID}
+      role="status"
+      aria-live="polite"
+      className="max-w-full flex-row items-center gap-1"
+    >
+      {status && (
+        <>
+          <Icon as={STATUS_LOOK[status].icon} tone={STATUS_LOOK[status].tone} size={16} />
+          <Text capped variant="label" tone={STATUS_LOOK[status].tone} className="shrink">
+            {text}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+export const FieldStatus = memo(function FieldStatus({
+  status,
+}: {
+  status: MemoStatus | undefined;
+}): ReactElement {
+  const { t } = useTranslation();
+  const previous = useRef(status);
+  useEffect(() => {
+    if (previous.current === 'willSync' && status === 'saved')
+      flashMessage('success', t('common.saved'));
+    previous.current = status;
+  }, [status, t]);
+  return <StatusLine testID="memo-status" status={status} />;
+});
+
+const JUST_NOW_MS = 5000;
+
+/** What became of the memo that she left to come to this child. Mount it afresh for each child. */
+export function LeftMemoStatus({ studentId }: { studentId: string }): ReactElement {
+  const [openedAt] = useState(device.now);
+  const last = useLastMemo();
+  const isNews = last && last.place.studentId !== studentId && last.at > openedAt - JUST_NOW_MS;
+  return (
+    <StatusLine
+      testID="left-memo-status"
+      status={isNews ? last.status : undefined}
+      name={last?.place.studentName}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { hasText } from '@ministry-records/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
+import { Text } from '@/components/ui/text';
+import type { RecordView } from '@/services/records/record-book';
+import { authorName } from './author-name';
+
+interface RecordSummaryProps {
+  title: string;
+  record: RecordView;
+  onPress: () => void;
+}
+
+/** One week of one child in full: the mark, the memo, its author, and any text that it displaced. */
+export function RecordSummary({ title, record, onPress }: RecordSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { attendance, memo, memoAuthorName, replacedMemos } = record;
+  return (
+    <Pressable role="link" onPress={onPress} className="min-h-12 gap-1 px-4 py-3 active:opacity-60">
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text variant="strong" className="max-w-full">
+          {title}
+        </Text>
+        <Text variant="label" tone={ATTENDANCE_LOOK[attendance].tone} className="grow">
+          {t(`records.attendance.${attendance}`)}
+        </Text>
+        {hasText(memo) && (
+          <Text variant="small" tone="quiet" className="max-w-full">
+            {authorName(t, memoAuthorName)}
+          </Text>
+        )}
+      </View>
+      {hasText(memo) && <Text>{memo.trim()}</Text>}
+      {replacedMemos.map((replaced) => (
+        <View key={replaced.id} className="mt-1 gap-0.5 rounded-input bg-action-soft px-3 py-2">
+          <Text variant="label" tone="action">
+            {t('records.student.alsoWrote', { name: authorName(t, replaced.authorName) })}
+          </Text>
+          <Text>{replaced.memo}</Text>
+        </View>
+      ))}
+    </Pressable>
+  );
+}
