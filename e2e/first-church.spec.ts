@@ -84,9 +84,13 @@ test('from an empty server to a removed teacher whose phone holds nothing of the
   await listRow(minister, 'Members').click();
   await button(minister, 'Remove').click();
   await answer(minister, 'Remove');
-  await expect(shown(minister, '한미경')).toHaveCount(0);
+  await expect(button(minister, 'Remove')).toHaveCount(0);
 
   await comeToForeground(teacher);
+  await expect(teacher.getByRole('alert')).toContainText(
+    `A minister removed you from ${DEPARTMENT}`,
+  );
+  await button(teacher, 'OK').click();
   await expect(button(teacher, 'I have a minister invite code')).toBeVisible();
   const anyOfIt = new RegExp([DEPARTMENT, CLASS, ...STUDENTS, MEMO, BRIEFING, REPLY].join('|'));
   await expect(teacher.locator('body')).not.toContainText(anyOfIt);

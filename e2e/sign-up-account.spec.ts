@@ -1,3 +1,4 @@
+import { DEMO } from '../backend/src/cli/demo-data';
 import { issuePasswordReset } from '../backend/src/services/operator';
 import {
   button,
@@ -20,6 +21,7 @@ import {
   joinClass,
   loseNextReply,
   NEWCOMER,
+  openSignIn,
   signIn,
 } from './support/sign-up';
 import { expect, test } from './support/test';
@@ -54,7 +56,7 @@ test('check 1: a new user signs in, enters 4821, picks a class and sees 0/5', as
     status: 'active',
     className: '기쁨반',
   });
-  await page.leaveScreen();
+  await page.goBack();
   expect(page.url()).toBe('about:blank');
 });
 
@@ -87,8 +89,10 @@ test('a memo written minutes after creating an account survives a server restart
 
 test('Welcome names each mistake, keeps what was typed, and keeps its button in view', async ({
   page,
+  server,
 }) => {
   await page.goto('/');
+  await openSignIn(page);
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toHaveText([/Enter an email/, 'Please fill this in']);
 
@@ -107,14 +111,24 @@ test('Welcome names each mistake, keeps what was typed, and keeps its button in 
   await expect(field(page, 'Password')).toHaveAttribute('autocomplete', 'new-password');
   await expect(button(page, 'Create account')).toBeInViewport({ ratio: 1 });
   await field(page, 'Name').fill('Someone else');
-  await field(page, 'Password').fill('short');
-  await button(page, 'Create account').click();
-  await expect(page.getByRole('alert')).toHaveText('Use 8 to 128 characters');
-  await field(page, 'Password').fill('long-enough-now');
-  await button(page, 'Create account').click();
-  await expect(page.getByRole('alert')).toContainText('This email already has an account');
+  for (const [password, cause] of [
+    ['short', 'Use 8 to 128 characters'],
+    ['주일학교비밀번호입니다', 'Use only English letters'],
+    ['long-enough-now ', 'There is a space'],
+    // Even the account's own password must not sign her in unawares.
+    [DEMO.password, 'This email already has an account'],
+  ]) {
+    await field(page, 'Password').fill(password);
+    await button(page, 'Create account').click();
+    await expect(page.getByRole('alert')).toContainText(cause);
+  }
 
   await button(page, 'Back').click();
+  const wrong = { body: { email: 'nobody@example.org', password: 'a guess' } };
+  for (let guess = 0; guess < 9; guess += 1) await server.call('signIn', wrong).catch(() => null);
+  await signIn(page, wrong.body.email);
+  await expect(page.getByRole('timer')).toHaveText(/Try again in (10:00|9:5\d)/);
+
   await loseSignal(page);
   await signIn(page, '  Teacher@Example.ORG ');
   await expect(page.getByRole('alert')).toHaveText('Needs connection');
@@ -126,6 +140,7 @@ test('Welcome names each mistake, keeps what was typed, and keeps its button in 
 test('an account made in Korean keeps the language, even when the reply is lost', async ({
   page,
   server,
+  newPhone,
 }) => {
   await page.goto('/');
   await button(page, '한국어').click();
@@ -144,6 +159,10 @@ test('an account made in Korean keeps the language, even when the reply is lost'
   expect(me).toMatchObject({ locale: 'ko', displayName: NEWCOMER.name });
   await button(page, '로그아웃').click();
   await expect(field(page, '이메일')).toHaveValue('');
+
+  const englishPhone = await newPhone();
+  await signIn(englishPhone, NEWCOMER.email, NEWCOMER.password);
+  await expect(heading(englishPhone, 'PIN을 입력해 주세요')).toBeVisible();
 });
 
 test('a reset code sets a new password, and the old phone is told to sign in', async ({
@@ -156,13 +175,18 @@ test('a reset code sets a new password, and the old phone is told to sign in', a
   const { code } = await issuePasswordReset(server.context(), TEACHER);
 
   await page.goto('/');
+  await openSignIn(page);
   await field(page, 'Email').fill(TEACHER);
   await button(page, 'Forgot password?').click();
   await field(page, 'Reset code').fill('WRNG2345');
-  await field(page, 'New password').fill('my-new-password');
+  await field(page, 'New password').fill(DEMO.password);
   await button(page, 'Reset and sign in').click();
   await expect(page.getByRole('alert')).toHaveText('That code is wrong or has expired.');
+  await field(page, 'New password').fill('my-new-password');
   await field(page, 'Reset code').fill(` ${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase());
+  await loseNextReply(page, '/auth/session');
+  await button(page, 'Reset and sign in').click();
+  await expect(page.getByRole('alert')).toHaveText('Needs connection');
   await button(page, 'Reset and sign in').click();
   await expectHome(page);
 

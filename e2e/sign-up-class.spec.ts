@@ -1,8 +1,10 @@
 import { DEMO } from '../backend/src/cli/demo-data';
 import {
   button,
+  loseSignal,
   MINISTER,
   openAs,
+  regainSignal,
   shown,
   SUBSTITUTE,
   TEACHER,
@@ -39,7 +41,7 @@ test('another department asks for its own PIN, and one with no classes can be jo
   await createAccount(page);
   await enterPin(page);
   await radio(page, '유치부').click();
-  await expect(shown(page, 'Enter the 4 digits for 유치부.')).toBeVisible();
+  await expect(shown(page, 'Enter the PIN for 유치부.')).toBeVisible();
   await enterPin(page, pin);
   await expect(shown(page, /There are no classes yet/)).toBeVisible();
   await button(page, 'Join 유치부 without a class').click();
@@ -141,14 +143,26 @@ test('a guarded PIN waits, can be withdrawn or declined, and moves on once appro
   await page.goto('/department');
   await expect(button(page, 'Sign out')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Withdraw request').click();
-  await button(page.getByRole('dialog'), 'Withdraw request').click();
+  const withdraw = async () => {
+    await button(page, 'Withdraw request').click();
+    await button(page.getByRole('dialog'), 'Withdraw request').click();
+  };
+  await loseSignal(page);
+  await withdraw();
+  await expect(shown(page, 'Needs connection').first()).toBeVisible();
+  await regainSignal(page);
+  await expect(page.getByRole('alert')).toBeHidden();
+  await withdraw();
   await expect(heading(page, 'Enter your PIN')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
 
   await askToJoin();
+  await page.goto('/api/health');
   await answer('endMembership');
-  await expect(page.getByRole('alert')).toContainText('Your request was not approved');
+  await page.goto('/');
+  await expect(page.getByRole('alert')).toContainText(
+    'Your request to join 초등부 was not approved',
+  );
 
   await askToJoin();
   await answer('approveMembership', { status: 'active' });
@@ -195,6 +209,6 @@ test('a member can go back from PIN Entry, or join another department and land o
   await youth.call('approveMembership', approval);
   await expectHome(page);
   await expect(heading(page, '믿음반')).toBeVisible();
-  await page.leaveScreen();
+  await page.goBack();
   expect(page.url()).not.toMatch(/pin|pick|waiting/);
 });

@@ -1,4 +1,4 @@
-import { addChurch } from '../backend/src/services/operator';
+import { addChurch, addInvite } from '../backend/src/services/operator';
 import {
   button,
   loseSignal,
@@ -6,8 +6,10 @@ import {
   openAs,
   regainSignal,
   shown,
+  SUBSTITUTE,
   TEACHER,
 } from './support/phone';
+import { answer } from './support/screens';
 import { DAY, MINUTE } from './support/server';
 import {
   createAccount,
@@ -131,7 +133,7 @@ test('the keypad, a hardware keyboard and paste all fill the same boxes', async 
   await paste('PIN: ４８ ２１');
   await expect(heading(page, 'Choose your class')).toBeVisible();
 
-  await page.leaveScreen();
+  await page.goBack();
   await expect(heading(page, 'Enter your PIN')).toBeVisible();
   await page.evaluate(() => {
     const boxes = document.querySelector('[data-testid=pin-boxes]');
@@ -169,6 +171,35 @@ test('with several churches she chooses hers once, and a PIN opens only its own'
   await expectHome(page);
 });
 
+test('someone who is waiting can enter an invite, and is warned of a department that exists', async ({
+  page,
+  server,
+}) => {
+  const minister = await server.as(MINISTER);
+  const { churchId } = minister.membership;
+  const removed = await server.as(SUBSTITUTE);
+  await minister.call('endMembership', { params: { id: removed.membership.id } });
+  const { inviteCode } = await addInvite(server.context(), { churchId });
+  await createAccount(page);
+  await enterPin(page);
+  await joinClass(page);
+  await expect(heading(page, 'Waiting for approval')).toBeVisible();
+
+  await redeemInvite(page, inviteCode, ' 초등 부');
+  await expect(heading(page, 'This church already has 초등부')).toBeVisible();
+  await answer(page, 'Cancel');
+  await button(page, 'Back').click();
+  await expect(field(page, 'Invite code')).toHaveValue(inviteCode);
+  await field(page, 'Invite code').fill('WRNG2345');
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('alert')).toHaveText('That code is wrong, used or expired.');
+  await field(page, 'Invite code').fill(inviteCode);
+  await button(page, 'Continue').click();
+  await field(page, 'Department name').fill('유치부');
+  await button(page, 'Create department').click();
+  await expectHome(page);
+});
+
 test.describe('on a new server', () => {
   test.use({ startsEmpty: true });
 
@@ -184,7 +215,8 @@ test.describe('on a new server', () => {
     await expect(page.getByRole('alert')).toHaveText('A code has 8 letters and digits');
     await field(page, 'Invite code').fill(inviteCode.toLowerCase().replace(/^.{4}/, '$& - '));
     await button(page, 'Continue').click();
-    await expect(heading(page, 'Name your first department')).toBeVisible();
+    await expect(heading(page, 'Name your department')).toBeVisible();
+    await expect(shown(page, /a new department of 은혜교회/)).toBeVisible();
     await button(page, 'Create department').click();
     await expect(page.getByRole('alert')).toHaveText('Please fill this in');
     await expectAccessible(page);

@@ -23,9 +23,9 @@ export async function expectAccessible(page) {
 }
 
 /** From a closed app to the screen after Create account. */
-export async function createAccount(page, person = {}) {
+export async function createAccount(page, person = {}, link = '/') {
   const { name, email, password } = { ...NEWCOMER, ...person };
-  await page.goto('/');
+  await page.goto(link);
   await button(page, 'Create account').click();
   await field(page, 'Name').fill(name);
   await field(page, 'Email').fill(email);
@@ -34,9 +34,16 @@ export async function createAccount(page, person = {}) {
   await expect(button(page, 'I have a minister invite code')).toBeVisible();
 }
 
+/** On Welcome. A phone that has never signed in shows the fields only after a tap. */
+export async function openSignIn(page) {
+  await expect(button(page, 'Sign in')).toBeVisible();
+  if (await field(page, 'Email').isHidden()) await button(page, 'Sign in').click();
+}
+
 /** On Welcome, or with no page open yet. It does not wait for the outcome. */
 export async function signIn(page, email, password = DEMO.password) {
   if (page.url() === 'about:blank') await page.goto('/');
+  await openSignIn(page);
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);
   await button(page, 'Sign in').click();

@@ -3,6 +3,7 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AppProviders } from '@/components/navigation/app-providers';
 import { useSignInState } from '@/hooks/account';
+import { useSendLocale } from '@/hooks/language';
 import { useLaunch } from '@/hooks/launch';
 import { watchBrowserExits } from '@/lib/browser-exits';
 import { keepAppInBrowser } from '@/lib/service-worker';
@@ -18,6 +19,7 @@ function GuardedScreens(): ReactElement {
   const signIn = useSignInState();
   const { account, me, membership } = signIn;
   const isWaiting = me?.memberships.some(({ status }) => status === 'pending') ?? false;
+  useSendLocale(account);
   useEffect(() => SplashScreen.hide(), []);
   return (
     <AppProviders signIn={signIn}>
@@ -31,7 +33,10 @@ function GuardedScreens(): ReactElement {
         <Stack.Protected guard={me !== null && (membership !== null || !isWaiting)}>
           <Stack.Screen name="(auth)/pin" />
           <Stack.Screen name="(auth)/pick" />
+        </Stack.Protected>
+        <Stack.Protected guard={me !== null}>
           <Stack.Screen name="(auth)/invite" />
+          <Stack.Screen name="account" />
         </Stack.Protected>
         <Stack.Protected guard={account !== null && me === null}>
           <Stack.Screen name="(auth)/connecting" />
@@ -41,6 +46,7 @@ function GuardedScreens(): ReactElement {
           <Stack.Screen name="(auth)/create-account" />
           <Stack.Screen name="(auth)/reset-password" />
         </Stack.Protected>
+        <Stack.Screen name="join/[churchId]" />
       </Stack>
     </AppProviders>
   );

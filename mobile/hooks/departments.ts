@@ -1,10 +1,11 @@
-import type { Department, RequestOf } from '@ministry-records/core';
+import type { Department, NewJoin, RequestOf } from '@ministry-records/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { departmentKey } from '@/services/cache/cache-keys';
 import { chooseDepartment } from '@/stores/preferences';
 import { useAccount, useMembership } from './account';
 import { useChange, useCreation, type Change } from './changes';
-import { useDepartmentRefresh } from './department-refresh';
+import { useDepartmentRefresh, useReread } from './department-refresh';
+import { toastFailure } from './messages';
 
 export function useDepartment(): UseQueryResult<Department> {
   const { api } = useAccount();
@@ -12,7 +13,21 @@ export function useDepartment(): UseQueryResult<Department> {
   return useQuery({
     queryKey: departmentKey(id, 'details'),
     queryFn: () => api.call('getDepartment', { params: { id } }),
+    meta: { topic: 'members' },
   });
+}
+
+export function useNewJoins(): { joins: NewJoin[]; markSeen: () => void } {
+  const { api } = useAccount();
+  const { departmentId: id } = useMembership();
+  const mark = useChange(
+    (through: string) => api.call('markJoinsSeen', { params: { id }, body: { through } }),
+    useReread('members'),
+  );
+  const seen = (!mark.isError && mark.variables) || '';
+  const joins = useDepartment().data?.newJoins.filter(({ joinedAt }) => joinedAt > seen) ?? [];
+  const latest = joins.at(-1)?.joinedAt;
+  return { joins, markSeen: () => latest && mark.mutate(latest, { onError: toastFailure }) };
 }
 
 export function useCreateDepartment(): Change<{ name: string }, Department> {
@@ -26,7 +41,9 @@ export function useCreateDepartment(): Change<{ name: string }, Department> {
   }, useDepartmentRefresh());
 }
 
-export function useUpdateDepartment(): Change<RequestOf<'updateDepartment'>['body']> {
+type DepartmentChanges = RequestOf<'updateDepartment'>['body'];
+
+export function useUpdateDepartment<Changes extends DepartmentChanges>(): Change<Changes> {
   const { api } = useAccount();
   const { departmentId: id } = useMembership();
   return useChange((body) => {
@@ -39,5 +56,5 @@ export function useUpdateDepartment(): Change<RequestOf<'updateDepartment'>['bod
 export function useIssuePin(): Change<undefined, { pin: string }> {
   const { api } = useAccount();
   const { departmentId: id } = useMembership();
-  return useChange(() => api.call('regeneratePin', { params: { id } }), useDepartmentRefresh());
+  return useChange(() => api.call('regeneratePin', { params: { id } }), useReread('members'));
 }

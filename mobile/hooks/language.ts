@@ -1,8 +1,12 @@
-import type { Locale } from '@ministry-records/core';
+import type { Locale, Me } from '@ministry-records/core';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { i18next, phoneLocale } from '@/i18n';
+import type { Account } from '@/services/account';
 import { onForeground } from '@/services/foreground';
+import { succeeds } from '@/services/storage';
+import { useConnection } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
 
 export function useLocale(): Locale {
@@ -10,7 +14,28 @@ export function useLocale(): Locale {
 }
 
 export function chooseLocale(locale: Locale): void {
-  usePreferences.setState({ locale });
+  usePreferences.setState({ locale, localeSent: false });
+}
+
+/** On signing in, the account's language applies, unless she has just chosen one on this phone. */
+export function adoptAccountLocale(me: Me | undefined): void {
+  const { locale, localeSent } = usePreferences.getState();
+  if (me?.localeChosen && (localeSent || !locale)) {
+    usePreferences.setState({ locale: me.locale, localeSent: true });
+  }
+}
+
+/** Tells the account of a language chosen on this phone, as soon as the server can be reached. */
+export function useSendLocale(account: Account | null): void {
+  const unsent = usePreferences(({ locale, localeSent }) => (localeSent ? null : locale));
+  const online = useConnection((connection) => connection.online);
+  useEffect(() => {
+    if (!account || !unsent || !online) return;
+    void succeeds(account.api.call('updateMe', { body: { locale: unsent } })).then((isSent) => {
+      // An answer about an earlier choice means that the present one must be sent again.
+      if (isSent) usePreferences.setState(({ locale }) => ({ localeSent: locale === unsent }));
+    });
+  }, [account, unsent, online]);
 }
 
 export function applyLanguage(): void {

@@ -12,6 +12,9 @@ interface Preferences {
   clockOffset: number;
   /** Null follows the phone. */
   locale: Locale | null;
+  /** False while the account has not been told of a choice. */
+  localeSent: boolean;
+  hasSignedIn: boolean;
   /** The department last chosen by someone who is in several. */
   departmentId: string | null;
 }
@@ -29,6 +32,8 @@ export const usePreferences = create<Preferences>()(
       deviceId: randomUUID(),
       clockOffset: 0,
       locale: null,
+      localeSent: false,
+      hasSignedIn: false,
       departmentId: null,
     }),
     { name: 'preferences', storage: preferenceStorage, skipHydration: true },

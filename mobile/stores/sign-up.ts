@@ -1,11 +1,11 @@
-import type { JoinOffer, Named } from '@ministry-records/core';
+import type { JoinOffer, ListedChurch } from '@ministry-records/core';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { preferenceStorage } from './preferences';
+import { preferenceStorage, usePreferences } from './preferences';
 import { session } from './session';
 
 /** A right PIN and what it opened. The PIN is kept to renew a ticket that expires. */
-export interface Admission {
+export interface VerifiedPin {
   pin: string;
   offer: JoinOffer;
 }
@@ -16,26 +16,31 @@ export type PinPrompt = { departmentName: string } | { problem: string };
 interface SignUpSteps {
   /** What was typed on Welcome, for the two forms that it leads to. */
   email: string;
-  admission: Admission | null;
+  verified: VerifiedPin | null;
   prompt: PinPrompt | null;
 }
 
-const FIRST_STEP: SignUpSteps = { email: '', admission: null, prompt: null };
+const FIRST_STEP: SignUpSteps = { email: '', verified: null, prompt: null };
 
 /** What one step hands to the next. It is in memory only: never in a link or on disk. */
 export const useSignUpSteps = create<SignUpSteps>(() => FIRST_STEP);
 
-session.subscribe(() => useSignUpSteps.setState(FIRST_STEP));
+session.subscribe(() => {
+  useSignUpSteps.setState(FIRST_STEP);
+  if (session.account) usePreferences.setState({ hasSignedIn: true });
+});
 
 interface PinMemory {
-  church: Named | null;
+  church: ListedChurch | null;
+  /** From an invitation's link, until she has joined or chosen another church. */
+  linkedChurchId: string | null;
   /** Only for the countdown; the server does the refusing. `until` is on the server's clock. */
   lock: { userId: string; until: number } | null;
 }
 
 /** What PIN Entry remembers across a restart. */
 export const usePinMemory = create<PinMemory>()(
-  persist((): PinMemory => ({ church: null, lock: null }), {
+  persist((): PinMemory => ({ church: null, linkedChurchId: null, lock: null }), {
     name: 'pin-entry',
     storage: preferenceStorage,
     skipHydration: true,

@@ -1,9 +1,11 @@
 import { DEMO } from '../../../backend/src/cli/demo-data';
-import { button, MINISTER } from '../phone';
+import { button, MINISTER, openAs, shown, TEACHER } from '../phone';
 import { JOY_CLASS } from '../records';
 import { enterPin, field, NEWCOMER } from '../sign-up';
+import { rowTitled } from './steps';
 
-export async function signUp(page, server, { signUp: words, common }, stop) {
+export async function signUp(page, server, allWords, stop) {
+  const { signUp: words, common, settings } = allWords;
   const minister = await server.as(MINISTER);
   const { members } = await minister.call('listMembers', {
     params: { id: minister.membership.departmentId },
@@ -13,8 +15,10 @@ export async function signUp(page, server, { signUp: words, common }, stop) {
     params: { id: members.find(({ email }) => email.startsWith('substitute')).id },
   });
 
-  await page.goto('/');
-  await stop('welcome', button(page, words.welcome.signIn));
+  await page.goto(`/join/${minister.membership.churchId}`);
+  await stop('welcome', shown(page, /새빛교회/));
+  await button(page, words.welcome.signIn).click();
+  await stop('sign-in', button(page, words.welcome.forgot));
   await button(page, words.welcome.forgot).click();
   await stop('reset-password', button(page, words.reset.action));
   await button(page, common.back).click();
@@ -35,4 +39,35 @@ export async function signUp(page, server, { signUp: words, common }, stop) {
   await stop('pick', join);
   await join.click();
   await stop('waiting', button(page, words.waiting.withdraw));
+
+  const { membership } = await server.as(NEWCOMER.email, NEWCOMER.password);
+  await minister.call('endMembership', { params: { id: membership.id } });
+  await stop('declined', button(page, common.gotIt));
+  await button(page, settings.account).click();
+  await stop('account', rowTitled(page, settings.erase.title));
+  for (const name of ['email', 'password', 'erase']) {
+    await rowTitled(page, settings[name].title).click();
+    await stop(`account-${name}`, field(page, settings.password.current));
+    await button(page, common.back).click();
+  }
+  await admitMembers(page, server, allWords, stop);
+}
+
+/** The minister's side of joining. */
+async function admitMembers(page, server, { common, members }, stop) {
+  await openAs(page, server, MINISTER, '/admin/members');
+  await stop('admin-members', shown(page, TEACHER, { exact: false }));
+  await button(page, members.list.resetCode).first().click();
+  await stop('reset-code-question', button(page, members.resetCode.confirm));
+  await button(page, members.resetCode.confirm).click();
+  await stop('reset-code', button(page, members.share.code));
+  await button(page, common.back).click();
+  await page.getByRole('tab', { name: members.list.former }).click();
+  await stop('former-members', shown(page, 'substitute', { exact: false }));
+
+  await page.goto('/admin/pin');
+  await stop('admin-pin', button(page, members.pin.regenerate));
+  await button(page, members.pin.regenerate).click();
+  await button(page.getByRole('dialog'), members.pin.regenerate).click();
+  await stop('invitation', button(page, members.share.invitation));
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Frame } from '@/components/sign-up/frame';
-import { SignOutLink } from '@/components/sign-up/heading';
+import { SignOutLink } from '@/components/sign-up/account-links';
 import { MainAction } from '@/components/sign-up/main-action';
 import { useAccount } from '@/hooks/account';
 

@@ -9,16 +9,20 @@ import { Frame } from '@/components/sign-up/frame';
 import { MainAction } from '@/components/sign-up/main-action';
 import { FormField } from '@/components/ui/text-field';
 import { useLocale } from '@/hooks/language';
-import { createAccount } from '@/hooks/sign-up/credentials';
+import { useCreateAccount } from '@/hooks/sign-up/credentials';
+import { typablePasswordField } from '@/hooks/sign-up/new-password';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 import { useSignUpSteps } from '@/stores/sign-up';
+
+const fields = endpoints.register.body.extend({ password: typablePasswordField });
 
 export default function CreateAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const email = useSignUpSteps((steps) => steps.email);
+  const createAccount = useCreateAccount();
   const form = useForm({
-    resolver: zodResolver(endpoints.register.body),
+    resolver: zodResolver(fields),
     defaultValues: { displayName: '', email, password: '' },
   });
   const submission = useFormSubmission(form, (typed) => createAccount({ ...typed, locale }), {

@@ -6,12 +6,12 @@ import { useSignUpSteps } from '@/stores/sign-up';
 
 export default function PickScreen(): ReactElement | null {
   // This screen takes the PIN and the ticket, so they are gone once it closes.
-  const [admission] = useState(() => useSignUpSteps.getState().admission);
-  useEffect(() => useSignUpSteps.setState({ admission: null }), []);
+  const [verified] = useState(() => useSignUpSteps.getState().verified);
+  useEffect(() => useSignUpSteps.setState({ verified: null }), []);
   useFocusEffect(
     useCallback(() => {
-      if (!admission) returnToPin();
-    }, [admission]),
+      if (!verified) returnToPin();
+    }, [verified]),
   );
-  return admission && <ClassPicker admission={admission} />;
+  return verified && <ClassPicker verified={verified} />;
 }

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useContext, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountLinks, InviteCodeLink } from '@/components/sign-up/account-links';
 import { ChurchList } from '@/components/sign-up/church-list';
 import { Frame } from '@/components/sign-up/frame';
-import { SignOutLink } from '@/components/sign-up/heading';
+import { LostMemberships } from '@/components/sign-up/lost-memberships';
 import { PinPad } from '@/components/sign-up/pin-pad';
 import { Button } from '@/components/ui/button';
 import { LoadState } from '@/components/ui/load-state';
@@ -32,16 +32,10 @@ export default function PinScreen(): ReactElement {
       title={t(isChoosing ? 'signUp.church.title' : 'signUp.pin.title')}
       subtitle={isChoosing ? t('signUp.church.subtitle') : subtitle}
       onBack={isMember ? leaveScreen : undefined}
-      corner={!isMember && <SignOutLink />}
-      links={
-        <Button
-          variant="plain"
-          tone="brand"
-          label={t('signUp.pin.haveInvite')}
-          onPress={() => router.navigate('/invite')}
-        />
-      }
+      corner={!isMember && <AccountLinks />}
+      links={<InviteCodeLink />}
     >
+      {!isMember && <LostMemberships />}
       {place.step === 'loading' && <LoadState query={{ error: null, refetch: place.reread }} />}
       {place.step === 'noChurch' && (
         <>

@@ -8,18 +8,27 @@ import { FIELD_HINTS, thenNext, thenSend } from '@/components/sign-up/field-hint
 import { Frame } from '@/components/sign-up/frame';
 import { MainAction } from '@/components/sign-up/main-action';
 import { FormField } from '@/components/ui/text-field';
-import { resetPassword } from '@/hooks/sign-up/credentials';
+import { usePasswordReset } from '@/hooks/sign-up/credentials';
+import { typablePasswordField } from '@/hooks/sign-up/new-password';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 import { useSignUpSteps } from '@/stores/sign-up';
+
+const fields = endpoints.resetPassword.body.extend({ password: typablePasswordField });
 
 export default function ResetPasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const email = useSignUpSteps((steps) => steps.email);
   const form = useForm({
-    resolver: zodResolver(endpoints.resetPassword.body),
+    resolver: zodResolver(fields),
     defaultValues: { email, code: '', password: '' },
   });
-  const submission = useFormSubmission(form, resetPassword, { reset_code_invalid: 'code' });
+  const { reset, mayHaveWorked } = usePasswordReset();
+  const submission = useFormSubmission(
+    form,
+    reset,
+    { reset_code_invalid: 'code' },
+    { reset_code_invalid: () => (mayHaveWorked() ? t('signUp.reset.mayHaveWorked') : undefined) },
+  );
   return (
     <Frame
       title={t('signUp.reset.title')}

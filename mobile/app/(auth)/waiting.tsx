@@ -3,8 +3,9 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AccountLinks, InviteCodeLink } from '@/components/sign-up/account-links';
 import { Frame } from '@/components/sign-up/frame';
-import { SignOutLink } from '@/components/sign-up/heading';
+import { LostMemberships } from '@/components/sign-up/lost-memberships';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
@@ -45,8 +46,10 @@ export default function WaitingScreen(): ReactElement {
       title={t('signUp.waiting.title')}
       subtitle={t('signUp.waiting.subtitle')}
       onBack={isMember ? leaveScreen : undefined}
-      corner={<SignOutLink />}
+      corner={!isMember && <AccountLinks />}
+      links={<InviteCodeLink />}
     >
+      {!isMember && <LostMemberships />}
       {pending.map((membership) => (
         <PendingJoin key={membership.id} membership={membership} />
       ))}

@@ -1,4 +1,5 @@
-import type { Member } from '@ministry-records/core';
+import type { FormerMember, Member } from '@ministry-records/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/account';
 import { useDateWords } from '@/hooks/dates';
-import { useApproveMembership, useEndMembership } from '@/hooks/members';
+import { useApproveMembership, useDutyWords, useEndMembership } from '@/hooks/members';
 import { toastFailure } from '@/hooks/messages';
 import { flashMessage } from '@/lib/toast';
 import { confirmDestructive } from '@/stores/dialog';
@@ -42,6 +43,15 @@ function MemberActions({ member }: { member: Member }): ReactElement {
           }
         />
       )}
+      {member.status === 'active' && member.role === 'teacher' && (
+        <Button
+          variant="outline"
+          label={t('members.list.resetCode')}
+          onPress={() =>
+            router.navigate({ pathname: '/admin/reset-code', params: { id: member.id } })
+          }
+        />
+      )}
       <Button
         variant="outline"
         tone="danger"
@@ -54,18 +64,37 @@ function MemberActions({ member }: { member: Member }): ReactElement {
 }
 
 export function MemberRow({ member }: { member: Member }): ReactElement {
-  const { displayName: name, email, role, className, status, joinedAt } = member;
+  const { displayName: name, email, role, className, classes, status, joinedAt } = member;
   const { t } = useTranslation();
   const date = useDateWords().day(joinedAt);
+  const duties = useDutyWords()(classes);
   const isOwn = member.id === useMembership().id;
   const since = t(status === 'pending' ? 'members.list.asked' : 'members.list.joined', { date });
   return (
     <ListRow title={isOwn ? t('members.list.you', { name }) : name} detail={email}>
       <Text variant="small" tone={status === 'pending' ? 'absent' : 'quiet'}>
-        {[t(`settings.roles.${role}`), className, since].filter(Boolean).join(' · ')}
+        {[t(`settings.roles.${role}`), duties || className, since].filter(Boolean).join(' · ')}
       </Text>
       {/* The list reuses rows, and one member's request must not show on another. */}
       {!isOwn && <MemberActions key={member.id} member={member} />}
+    </ListRow>
+  );
+}
+
+export function FormerMemberRow({ member }: { member: FormerMember }): ReactElement {
+  const { displayName, email, classes, joinedAt, departure, departedAt } = member;
+  const { t } = useTranslation();
+  const { day } = useDateWords();
+  const facts = [
+    useDutyWords()(classes),
+    joinedAt && t('members.list.joined', { date: day(joinedAt) }),
+    t(`members.former.${departure}`, { date: day(departedAt) }),
+  ];
+  return (
+    <ListRow title={displayName || t('common.formerMember')} detail={email ?? undefined}>
+      <Text variant="small" tone="quiet">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
     </ListRow>
   );
 }

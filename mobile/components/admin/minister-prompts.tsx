@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useClasses } from '@/hooks/classes';
 import { useDepartment } from '@/hooks/departments';
 import { AdminRow } from './admin-row';
+import { NewJoins } from './new-joins';
 
 function SetupSteps(): ReactElement | null {
   const { t } = useTranslation();
@@ -54,6 +55,7 @@ export function MinisterPrompts(): ReactElement {
   return (
     <>
       <SetupSteps />
+      <NewJoins />
       <Card>
         {count > 0 && (
           <ListRow

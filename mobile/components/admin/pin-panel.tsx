@@ -1,37 +1,55 @@
-import type { Department } from '@ministry-records/core';
+import { shownName, type Department } from '@ministry-records/core';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CopyButton } from '@/components/sync/copy-button';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { FailureNotice, Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui/notice';
+import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useMembership } from '@/hooks/account';
 import { useIssuePin } from '@/hooks/departments';
+import { failureMessage } from '@/hooks/messages';
+import { useChurch } from '@/hooks/sign-up/churches';
+import { joinLink } from '@/lib/links';
+import { isRefusal } from '@/services/api/api-error';
 import { confirmDestructive } from '@/stores/dialog';
+import { JoinQrCode } from './join-qr-code';
 import { PinState } from './pin-state';
+import { SecretCard } from './secret-card';
+import { MessagePreview, ShareBar } from './shared-message';
 
-function FreshPin({ pin }: { pin: string }): ReactElement {
+function Invitation({ pin }: { pin: string }): ReactElement {
   const { t } = useTranslation();
+  const { churchId, churchName, departmentName } = useMembership();
+  const church = useChurch(churchId).data;
+  const link = joinLink(churchId);
+  const message = t('members.pin.message', {
+    church: church ? shownName(church) : churchName,
+    ...{ department: departmentName, link, pin },
+  });
   return (
-    <Card role="alert" className="items-center gap-3 p-6">
-      <Text variant="label" tone="quiet">
-        {t('members.pin.fresh')}
-      </Text>
-      <Text testID="new-pin" selectable variant="display" className="tracking-[8px]">
-        {pin}
-      </Text>
-      <Text className="text-center">{t('members.pin.shownOnce')}</Text>
-      <CopyButton text={pin} />
-    </Card>
+    <Screen
+      title={t('members.pin.invite')}
+      subtitle={departmentName}
+      footer={<ShareBar label={t('members.share.invitation')} message={message} />}
+    >
+      <ScrollBody>
+        <SecretCard label={t('members.pin.label')} secret={pin} testID="new-pin">
+          <JoinQrCode link={link} />
+        </SecretCard>
+        <MessagePreview message={message} />
+      </ScrollBody>
+    </Screen>
   );
 }
 
 export function PinPanel({ department }: { department: Department }): ReactElement {
   const { t } = useTranslation();
   const issue = useIssuePin();
-  const { pinUpdatedAt, pinGuard } = department;
-  if (issue.data) return <FreshPin pin={issue.data.pin} />;
+  const { name, churchId, pinUpdatedAt, pinGuard } = department;
+  if (issue.data) return <Invitation pin={issue.data.pin} />;
 
   async function askAndIssue(): Promise<void> {
     const isSure =
@@ -44,21 +62,38 @@ export function PinPanel({ department }: { department: Department }): ReactEleme
     if (isSure) issue.mutate(undefined);
   }
 
-  return (
-    <>
-      <Card className="gap-1 p-4">
-        <Text>{t('members.pin.explanation')}</Text>
-        <PinState department={department} />
-      </Card>
-      {pinGuard && (
-        <Notice tone="absent" icon={ShieldAlert} text={t(`members.pin.guards.${pinGuard}`)} />
+  const footer = (
+    <View className="gap-2 px-4 py-3">
+      {issue.error && (
+        <Notice
+          capped
+          tone="danger"
+          text={isRefusal(issue.error) ? failureMessage(issue.error) : t('members.pin.unconfirmed')}
+        />
       )}
-      <FailureNotice error={issue.error} />
       <Button
         label={t(pinUpdatedAt ? 'members.pin.regenerate' : 'members.pin.issue')}
         busy={issue.isPending}
         onPress={askAndIssue}
       />
-    </>
+    </View>
+  );
+  return (
+    <Screen title={t('members.pin.invite')} subtitle={name} footer={footer}>
+      <ScrollBody>
+        <Card className="gap-1 p-4">
+          <Text>{t('members.pin.explanation')}</Text>
+          <PinState department={department} />
+        </Card>
+        {pinGuard && (
+          <Notice tone="absent" icon={ShieldAlert} text={t(`members.pin.guards.${pinGuard}`)} />
+        )}
+        {pinUpdatedAt && (
+          <Card className="items-center gap-3 p-4">
+            <JoinQrCode link={joinLink(churchId)} />
+          </Card>
+        )}
+      </ScrollBody>
+    </Screen>
   );
 }

@@ -15,13 +15,13 @@ function DepartmentChoice({ membership }: { membership: Membership }): ReactElem
   const { t } = useTranslation();
   const isShown = departmentId === useMembership().departmentId;
   const isPending = membership.status === 'pending';
-  const standing = isPending
+  const state = isPending
     ? t('settings.departments.pending')
     : t(departmentArchived ? 'settings.departments.archived' : `settings.roles.${role}`);
   return (
     <Choice
       title={departmentName}
-      detail={`${churchName} · ${standing}`}
+      detail={`${churchName} · ${state}`}
       checked={isShown}
       icon={isPending ? Clock : undefined}
       onPress={() => {

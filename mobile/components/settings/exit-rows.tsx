@@ -3,26 +3,27 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
-import { useAccount, useMembership } from '@/hooks/account';
-import { useEndMembership } from '@/hooks/members';
+import { useMembership } from '@/hooks/account';
+import { useLeaveDepartment } from '@/hooks/members';
 import { toastFailure } from '@/hooks/messages';
+import { useUnsentCount } from '@/hooks/outbox';
 import { useSignOut } from '@/hooks/sign-out';
 import { confirmDestructive } from '@/stores/dialog';
 
 export function LeaveRow(): ReactElement {
   const { t } = useTranslation();
-  const { outbox, drafts } = useAccount();
-  const { id, departmentName } = useMembership();
-  const end = useEndMembership();
+  const { departmentId, departmentName } = useMembership();
+  const count = useUnsentCount(departmentId);
+  const leaving = useLeaveDepartment();
 
   async function leave(): Promise<void> {
-    const warning = outbox.size + drafts.size > 0 ? `\n\n${t('settings.leave.unsent')}` : '';
+    const warning = count > 0 ? `\n\n${t('settings.unsentLost', { count })}` : '';
     const isSure = await confirmDestructive(
       t('settings.leave.title', { name: departmentName }),
       t('settings.leave.hint') + warning,
       t('settings.leave.confirm'),
     );
-    if (isSure) end.mutate(id, { onError: toastFailure });
+    if (isSure) leaving.mutate(undefined, { onError: toastFailure });
   }
 
   return (

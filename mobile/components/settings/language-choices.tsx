@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FieldGroup } from '@/components/forms/field-group';
 import { Choice } from '@/components/ui/choice';
 import { chooseLocale, useLocale } from '@/hooks/language';
-import { useUpdateProfile } from '@/hooks/profile';
 
 // Each in its own language, so that it can be found from the other.
 const LANGUAGE_NAMES: Record<Locale, string> = { ko: '한국어', en: 'English' };
@@ -12,14 +11,6 @@ const LANGUAGE_NAMES: Record<Locale, string> = { ko: '한국어', en: 'English' 
 export function LanguageChoices(): ReactElement {
   const { t } = useTranslation();
   const current = useLocale();
-  const update = useUpdateProfile();
-
-  // The phone's choice holds whether or not the server hears of it.
-  function choose(locale: Locale): void {
-    chooseLocale(locale);
-    update.mutate({ locale });
-  }
-
   return (
     <FieldGroup title={t('settings.language')}>
       {LOCALES.map((locale) => (
@@ -27,7 +18,7 @@ export function LanguageChoices(): ReactElement {
           key={locale}
           title={LANGUAGE_NAMES[locale]}
           checked={locale === current}
-          onPress={() => choose(locale)}
+          onPress={() => chooseLocale(locale)}
         />
       ))}
     </FieldGroup>

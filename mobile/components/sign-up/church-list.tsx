@@ -1,4 +1,4 @@
-import { countCodePoints, LIMITS } from '@ministry-records/core';
+import { countCodePoints, LIMITS, shownName } from '@ministry-records/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Church from 'lucide-react-native/icons/church';
 import { useState, type ReactElement } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { LoadState } from '@/components/ui/load-state';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { mayHaveMore, rememberChurch, useChurches } from '@/hooks/sign-up/churches';
@@ -41,11 +42,12 @@ export function ChurchList(): ReactElement {
           >
             <Icon as={Church} tone="brand" size={20} />
             <Text variant="strong" className="min-w-0 flex-1">
-              {church.name}
+              {shownName(church)}
             </Text>
             <Icon as={ChevronRight} tone="quiet" size={20} />
           </Pressable>
         ))}
+        {churches?.some(({ nameTag }) => nameTag) && <Notice text={t('signUp.church.namesakes')} />}
         {churches && (churches.length === 0 || mayHaveMore(churches)) && (
           <Text role="status" tone="quiet" className="py-4 text-center">
             {t(churches.length === 0 ? 'signUp.church.noMatch' : 'signUp.church.more')}

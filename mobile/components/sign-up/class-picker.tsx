@@ -8,7 +8,8 @@ import { Choice } from '@/components/ui/choice';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { returnToPin, useClassPick } from '@/hooks/sign-up/class-pick';
-import type { Admission } from '@/stores/sign-up';
+import type { VerifiedPin } from '@/stores/sign-up';
+import { ClassChoices } from './class-choices';
 import { Frame } from './frame';
 import { MainAction } from './main-action';
 
@@ -56,10 +57,10 @@ function Departments({ offer: { department, departments } }: { offer: JoinOffer 
   );
 }
 
-export function ClassPicker({ admission }: { admission: Admission }): ReactElement {
+export function ClassPicker({ verified }: { verified: VerifiedPin }): ReactElement {
   const { t } = useTranslation();
-  const { offer } = admission;
-  const { classes, classId, choose, confirm, busy, error } = useClassPick(admission);
+  const { offer } = verified;
+  const { classes, classId, choose, confirm, busy, error } = useClassPick(verified);
   const chosen = classes.find(({ id }) => id === classId);
   const label = chosen
     ? t('signUp.pick.join', { name: chosen.name })
@@ -85,25 +86,7 @@ export function ClassPicker({ admission }: { admission: Admission }): ReactEleme
       <Departments offer={offer} />
       <Group title={t('signUp.pick.class')}>
         {classes.length === 0 && <Notice text={t('signUp.pick.noClasses')} />}
-        {classes.map(({ id, name, studentCount, hasTeacher }) => (
-          <Choice
-            key={id}
-            tone="brand"
-            title={name}
-            detail={[
-              t('signUp.pick.students', { count: studentCount }),
-              t(hasTeacher ? 'signUp.pick.hasTeacher' : 'signUp.pick.noTeacher'),
-            ].join(' · ')}
-            checked={id === classId}
-            onPress={() => choose(id)}
-          />
-        ))}
-        <Choice
-          tone="brand"
-          title={t('signUp.pick.noClass')}
-          checked={classId === null}
-          onPress={() => choose(null)}
-        />
+        <ClassChoices tone="brand" classes={classes} classId={classId} choose={choose} />
       </Group>
     </Frame>
   );

@@ -24,8 +24,8 @@ export function Frame({ children, action, links, ...heading }: FrameProps): Reac
   const colors = useColors();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const room = useLayoutFit();
-  const { isCramped, measure } = room;
+  const fit = useLayoutFit();
+  const { isCramped, measure } = fit;
   const pinsLinks = Boolean(action) && !isCramped;
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -74,7 +74,7 @@ export function Frame({ children, action, links, ...heading }: FrameProps): Reac
               contentContainerClassName="grow"
             >
               <View ref={content} collapsable={false} className="grow">
-                <Heading {...heading} room={room} />
+                <Heading {...heading} fit={fit} />
                 <View
                   onLayout={measure('card')}
                   className="gap-3 rounded-t-sheet bg-card px-5 pb-3 pt-5"

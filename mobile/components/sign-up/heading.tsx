@@ -6,7 +6,6 @@ import { Pressable, View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useSignOut } from '@/hooks/sign-out';
 import type { LayoutFit } from '@/hooks/sign-up/layout-fit';
 
 export interface HeadingProps {
@@ -20,25 +19,29 @@ export interface HeadingProps {
   corner?: ReactNode;
 }
 
-export function SignOutLink(): ReactElement {
-  const { t } = useTranslation();
-  const signOut = useSignOut();
+export function CornerLink({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}): ReactElement {
   return (
     <Pressable
       role="button"
-      onPress={() => void signOut()}
+      onPress={() => onPress()}
       className="min-h-11 justify-center rounded-input px-3 active:bg-glass"
     >
-      <Text variant="label" tone="snow">
-        {t('common.signOut.action')}
+      <Text capped variant="label" tone="snow">
+        {label}
       </Text>
     </Pressable>
   );
 }
 
-export function Heading(props: HeadingProps & { room: LayoutFit }): ReactElement {
+export function Heading(props: HeadingProps & { fit: LayoutFit }): ReactElement {
   const { title, subtitle, step, emblem, onBack, corner } = props;
-  const { isCramped, measure } = props.room;
+  const { isCramped, measure } = props.fit;
   const { t } = useTranslation();
   const isCentred = emblem && !isCramped;
   const alignment = isCentred ? 'text-center' : '';
@@ -66,7 +69,11 @@ export function Heading(props: HeadingProps & { room: LayoutFit }): ReactElement
         <View className={`flex-1 ${onBack ? '' : 'pl-3'}`}>
           {isTitleInBar
             ? titleText
-            : step && <Text tone="snow">{t('signUp.step', { number: step })}</Text>}
+            : step && (
+                <Text capped tone="snow">
+                  {t('signUp.step', { number: step })}
+                </Text>
+              )}
         </View>
         {corner}
       </View>

@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/notice';
+import { lockEnd, useTimeLeft } from '@/hooks/sign-up/time-left';
+import { LockCountdown } from './lock-countdown';
+
+/** Why the last try failed. A lock counts down, and then goes. */
+export function FailureOrCountdown({ error }: { error: unknown }): ReactElement | null {
+  const until = lockEnd(error);
+  const timeLeft = useTimeLeft(until);
+  if (!until) return <FailureNotice error={error} />;
+  return timeLeft ? <LockCountdown time={timeLeft} /> : null;
+}
 
 interface MainActionProps {
   label: string;
@@ -20,7 +30,7 @@ export function MainAction({
 }: MainActionProps): ReactElement {
   return (
     <>
-      <FailureNotice error={error} />
+      <FailureOrCountdown error={error} />
       <Button tone="brand" label={label} onPress={submit} busy={busy} disabled={disabled} />
     </>
   );

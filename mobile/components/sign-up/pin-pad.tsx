@@ -1,3 +1,4 @@
+import { shownName } from '@ministry-records/core';
 import Church from 'lucide-react-native/icons/church';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,7 +64,7 @@ export function PinPad({ place }: { place: PinChurch }): ReactElement {
   const entry = usePinEntry(place);
   return (
     <>
-      {place.church && <ChurchLine name={place.church.name} canChange={place.canChange} />}
+      {place.church && <ChurchLine name={shownName(place.church)} canChange={place.canChange} />}
       <View>
         <PinBoxes entry={entry} />
         <View className="min-h-10 justify-center py-2">

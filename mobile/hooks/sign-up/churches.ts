@@ -1,9 +1,10 @@
-import { LIMITS, tidyName, type Named } from '@ministry-records/core';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { LIMITS, tidyName, type ListedChurch } from '@ministry-records/core';
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '@/hooks/account';
+import { device } from '@/stores/device';
 import { usePinMemory } from '@/stores/sign-up';
 
-export function useChurches(typed = ''): UseQueryResult<Named[]> {
+export function useChurches(typed = ''): UseQueryResult<ListedChurch[]> {
   const { api } = useAccount();
   const q = tidyName(typed);
   return useQuery({
@@ -13,17 +14,35 @@ export function useChurches(typed = ''): UseQueryResult<Named[]> {
   });
 }
 
-/** The server lists one page of churches, so a full page may be hiding more. */
-export const mayHaveMore = (churches: Named[]): boolean => churches.length >= LIMITS.listPage;
+/** It needs no sign-in. */
+export function useChurch(id: string | null): UseQueryResult<ListedChurch> {
+  return useQuery({
+    queryKey: ['church', id],
+    queryFn: id ? () => device.transport('getChurch', { params: { id } }) : skipToken,
+    retry: false,
+  });
+}
 
-export function rememberChurch(church: Named | null): void {
-  usePinMemory.setState({ church });
+export function useLinkedChurch(): UseQueryResult<ListedChurch> {
+  return useChurch(usePinMemory((memory) => memory.linkedChurchId));
+}
+
+/** The server lists one page of churches, so a full page may be hiding more. */
+export const mayHaveMore = (churches: ListedChurch[]): boolean =>
+  churches.length >= LIMITS.listPage;
+
+export function rememberChurch(church: ListedChurch | null): void {
+  usePinMemory.setState({ church, linkedChurchId: null });
+}
+
+export function followChurchLink(linkedChurchId: string): void {
+  usePinMemory.setState({ church: null, linkedChurchId });
 }
 
 export interface PinChurch {
   step: 'loading' | 'noChurch' | 'choose' | 'enter';
   /** Null at 'enter' when the list could not be fetched. The server then says if it needs one. */
-  church: Named | null;
+  church: ListedChurch | null;
   canChange: boolean;
   reread: () => void;
 }
@@ -31,9 +50,14 @@ export interface PinChurch {
 /** The church in which a PIN will be looked up. */
 export function usePinChurch(): PinChurch {
   const { data: listed, isFetched, refetch } = useChurches();
-  const remembered = usePinMemory((memory) => memory.church);
-  const reread = (): void => void refetch();
+  const linked = useLinkedChurch();
+  const chosen = usePinMemory((memory) => memory.church);
+  const remembered = linked.data ?? chosen;
+  const reread = (): void => void Promise.all([refetch(), linked.isError && linked.refetch()]);
 
+  if (linked.isLoading && !linked.isFetched) {
+    return { step: 'loading', church: null, canChange: false, reread };
+  }
   if (!listed) {
     const step = remembered || isFetched ? 'enter' : 'loading';
     return { step, church: remembered, canChange: false, reread };

@@ -5,7 +5,7 @@ import { useAccount } from '@/hooks/account';
 import { failureMessage } from '@/hooks/messages';
 import type { Account } from '@/services/account';
 import { ApiError, failureCode, type FailureCode } from '@/services/api/api-error';
-import { useSignUpSteps, type Admission, type PinPrompt } from '@/stores/sign-up';
+import { useSignUpSteps, type VerifiedPin, type PinPrompt } from '@/stores/sign-up';
 import { useFinishJoining } from './finish-joining';
 import { usePinLock } from './pin-lock';
 import { useSubmission } from './submission';
@@ -17,7 +17,7 @@ export function returnToPin(prompt: PinPrompt | null = null): void {
   router.dismissTo('/pin');
 }
 
-async function renewTicket({ api }: Account, { pin, offer }: Admission): Promise<string> {
+async function renewTicket({ api }: Account, { pin, offer }: VerifiedPin): Promise<string> {
   const renewed = await api
     .call('verifyPin', { body: { pin, churchId: offer.church.id } })
     .catch((error: unknown) => {
@@ -28,12 +28,16 @@ async function renewTicket({ api }: Account, { pin, offer }: Admission): Promise
 }
 
 /** Someone who was called away for ten minutes need not type the PIN again. */
-function join(account: Account, admission: Admission, classId: string | null): Promise<Membership> {
+function join(
+  account: Account,
+  verified: VerifiedPin,
+  classId: string | null,
+): Promise<Membership> {
   const send = (joinTicket: string): Promise<Membership> =>
     account.api.call('join', { body: { joinTicket, classId } });
-  return send(admission.offer.joinTicket).catch(async (error: unknown) => {
+  return send(verified.offer.joinTicket).catch(async (error: unknown) => {
     if (failureCode(error) !== 'ticket_expired') throw error;
-    return send(await renewTicket(account, admission));
+    return send(await renewTicket(account, verified));
   });
 }
 
@@ -47,16 +51,16 @@ interface ClassPick {
   error: unknown;
 }
 
-export function useClassPick(admission: Admission): ClassPick {
+export function useClassPick(verified: VerifiedPin): ClassPick {
   const account = useAccount();
-  const arrive = useFinishJoining();
+  const finishJoining = useFinishJoining();
   const { noteLock } = usePinLock();
-  const [classes, setClasses] = useState(admission.offer.classes);
+  const [classes, setClasses] = useState(verified.offer.classes);
   const [chosenId, setChosenId] = useState<string | null>();
   const classId = classes.length === 0 ? null : chosenId;
 
   const { submit, busy, error, forgetError } = useSubmission(
-    async (id: string | null) => arrive(await join(account, admission, id).catch(noteLock)),
+    async (id: string | null) => finishJoining(await join(account, verified, id).catch(noteLock)),
     (failure) => {
       const code = failureCode(failure);
       if (code === 'pin_locked') returnToPin();

@@ -1,37 +1,66 @@
-import type { ErrorCode, RequestOf } from '@ministry-records/core';
+import type { RequestOf, Tokens } from '@ministry-records/core';
+import { useRef } from 'react';
+import { adoptAccountLocale } from '@/hooks/language';
+import { i18next } from '@/i18n';
+import { flashMessage } from '@/lib/toast';
 import { failureCode, isRefusal } from '@/services/api/api-error';
 import { device } from '@/stores/device';
 import { session } from '@/stores/session';
+import { lockEnd } from './time-left';
 
 type Credentials = RequestOf<'signIn'>['body'];
+type NewAccount = RequestOf<'register'>['body'];
+type Reset = RequestOf<'resetPassword'>['body'];
 
-export async function signIn({ email, password }: Credentials): Promise<void> {
-  await session.signIn(await device.transport('signIn', { body: { email, password } }));
+async function startSession(tokens: Tokens): Promise<void> {
+  await session.signIn(tokens);
+  adoptAccountLocale(session.account?.me.getCurrentResult().data);
 }
 
-/**
- * After a lost reply, a second try is refused because the first one worked.
- * If so, the password that was just typed signs in.
- */
-function unlessAlreadyDone(code: ErrorCode, typed: Credentials): (error: unknown) => Promise<void> {
-  return async (error) => {
-    if (!isRefusal(error) || error.code !== code) throw error;
-    await signIn(typed).catch((second: unknown) => {
-      throw ['wrong_credentials', 'too_many_requests'].includes(failureCode(second))
-        ? error
-        : second;
-    });
+export async function signIn({ email, password }: Credentials): Promise<void> {
+  await startSession(await device.transport('signIn', { body: { email, password } }));
+}
+
+export function useCreateAccount(): (body: NewAccount) => Promise<void> {
+  const unansweredEmail = useRef<string>(undefined);
+  return async (body) => {
+    try {
+      await startSession(await device.transport('register', { body }));
+    } catch (error) {
+      if (!isRefusal(error)) unansweredEmail.current = body.email;
+      if (failureCode(error) !== 'email_taken' || unansweredEmail.current !== body.email)
+        throw error;
+      // The try whose reply was lost may be what took the email. If so, her password signs in.
+      await signIn(body).catch((second: unknown) => {
+        const isWrong = ['wrong_credentials', 'too_many_requests'].includes(failureCode(second));
+        throw isWrong ? error : second;
+      });
+      flashMessage('success', i18next.t('signUp.create.signedIn'));
+    }
   };
 }
 
-export function createAccount(body: RequestOf<'register'>['body']): Promise<void> {
-  return device
-    .transport('register', { body })
-    .then((tokens) => session.signIn(tokens), unlessAlreadyDone('email_taken', body));
+interface PasswordReset {
+  reset: (body: Reset) => Promise<void>;
+  /** An earlier try got no answer, so a code that is now refused may have worked then. */
+  mayHaveWorked: () => boolean;
 }
 
-export function resetPassword(body: RequestOf<'resetPassword'>['body']): Promise<void> {
-  return device
-    .transport('resetPassword', { body })
-    .then(() => signIn(body), unlessAlreadyDone('reset_code_invalid', body));
+export function usePasswordReset(): PasswordReset {
+  const accepted = useRef<string>(undefined);
+  const wentUnanswered = useRef(false);
+  return {
+    mayHaveWorked: () => wentUnanswered.current,
+    reset: async (body) => {
+      // The code works once, so when only signing in failed, only that is tried again.
+      if (accepted.current !== JSON.stringify(body)) {
+        await device.transport('resetPassword', { body }).catch((error: unknown) => {
+          wentUnanswered.current ||= !isRefusal(error) && !lockEnd(error);
+          throw error;
+        });
+        accepted.current = JSON.stringify(body);
+      }
+      await signIn(body);
+    },
+  };
 }

@@ -5,6 +5,7 @@ import { useAccount, useMe } from '@/hooks/account';
 import { feelSuccess } from '@/lib/haptics';
 import { ME_KEY } from '@/services/cache/cache-keys';
 import { chooseDepartment } from '@/stores/preferences';
+import { usePinMemory } from '@/stores/sign-up';
 
 const isAmong = (memberships: Membership[], { id, status, role }: Membership): boolean =>
   memberships.some((held) => held.id === id && held.status === status && held.role === role);
@@ -21,6 +22,7 @@ export function useFinishJoining(): (membership: Membership) => void {
 
   const enter = useCallback((membership: Membership) => {
     if (membership.status === 'active') chooseDepartment(membership.departmentId);
+    usePinMemory.setState({ linkedChurchId: null });
     setJoined(membership);
   }, []);
 

@@ -12,12 +12,15 @@ import { useAccount } from '@/hooks/account';
 import { failureMessage, problemMessage } from '@/hooks/messages';
 import { feelSuccess } from '@/lib/haptics';
 import { flashMessage } from '@/lib/toast';
-import { failureCode } from '@/services/api/api-error';
+import { failureCode, type FailureCode } from '@/services/api/api-error';
 import { useSignUpSteps } from '@/stores/sign-up';
 import { useFinishJoining } from './finish-joining';
 import type { PinChurch } from './churches';
 import { usePinLock } from './pin-lock';
 import { useSubmission } from './submission';
+
+/** After any other failure the PIN stays in the boxes, to be sent again. */
+const VERDICTS: FailureCode[] = ['pin_locked', 'pin_not_recognised', 'department_archived'];
 
 export interface PinEntry {
   digits: string;
@@ -44,7 +47,7 @@ export function usePinEntry({ church, reread }: PinChurch): PinEntry {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useNavigation();
-  const arrive = useFinishJoining();
+  const finishJoining = useFinishJoining();
   const { timeLeft, noteLock } = usePinLock();
   const prompt = useSignUpSteps((steps) => steps.prompt);
   const [digits, setDigits] = useState('');
@@ -61,7 +64,7 @@ export function usePinEntry({ church, reread }: PinChurch): PinEntry {
     return find();
   }
 
-  async function admit(pin: string, offer: JoinOffer): Promise<void> {
+  async function showOffer(pin: string, offer: JoinOffer): Promise<void> {
     const held = await membershipIn(offer.department.id);
     setDigits('');
     // She may have gone back, or on to the invite code, while the server was answering.
@@ -69,10 +72,10 @@ export function usePinEntry({ church, reread }: PinChurch): PinEntry {
     if (held) {
       if (held.status === 'active')
         flashMessage('success', t('signUp.pin.alreadyIn', { name: held.departmentName }));
-      return arrive(held);
+      return finishJoining(held);
     }
     feelSuccess();
-    useSignUpSteps.setState({ admission: { pin, offer }, prompt: null });
+    useSignUpSteps.setState({ verified: { pin, offer }, prompt: null });
     router.push('/pick');
   }
 
@@ -80,13 +83,13 @@ export function usePinEntry({ church, reread }: PinChurch): PinEntry {
     async (pin: string) => {
       setProblem(null);
       const body = { pin, churchId: church?.id };
-      await admit(pin, await account.api.call('verifyPin', { body }).catch(noteLock));
+      await showOffer(pin, await account.api.call('verifyPin', { body }).catch(noteLock));
     },
     (error) => {
       const code = failureCode(error);
       if (code === 'church_required') reread();
       if (code !== 'pin_locked') setProblem(failureMessage(error));
-      if (code !== 'pin_locked' && code !== 'pin_not_recognised') return;
+      if (!VERDICTS.includes(code)) return;
       setDigits('');
       setRefusals((count) => count + 1);
     },

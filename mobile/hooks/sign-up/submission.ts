@@ -45,15 +45,20 @@ export function useSubmission<Input>(
   };
 }
 
-/** A refusal named in `blame` shows beside that field. `error` holds any other failure. */
+/**
+ * A refusal named in `blame` shows beside that field, in the words of `reword` if it has some.
+ * `error` holds any other failure.
+ */
 export function useFormSubmission<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
   send: (values: Parsed) => Promise<unknown>,
   blame: Partial<Record<FailureCode, FieldPath<Values>>>,
+  reword: Partial<Record<FailureCode, () => string | undefined>> = {},
 ): Submission<void> {
   const submission = useSubmission(send, (error) => {
     const field = blame[failureCode(error)];
-    if (field) form.setError(field, { message: failureMessage(error) }, { shouldFocus: true });
+    const message = reword[failureCode(error)]?.() ?? failureMessage(error);
+    if (field) form.setError(field, { message }, { shouldFocus: true });
   });
   return {
     ...submission,

@@ -4,6 +4,7 @@ export const common = {
   appName: 'Ministry Records',
   back: 'Back',
   cancel: 'Cancel',
+  gotIt: 'OK',
   retry: 'Try again',
   save: 'Save',
   saved: 'Saved',

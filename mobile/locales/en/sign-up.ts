@@ -6,7 +6,10 @@ export const signUp = {
     email: 'Email',
     password: 'Password',
     newPassword: 'New password',
-    passwordHint: 'At least 8 characters',
+    passwordHint: 'At least 8 English letters, digits or symbols',
+    passwordNotLatin:
+      'Use only English letters, digits and symbols. A hidden password field cannot take others, such as Korean.',
+    passwordSpace: 'There is a space at the start or the end. Please remove it.',
     resetCode: 'Reset code',
     inviteCode: 'Invite code',
     codeHint: '8 letters and digits',
@@ -15,6 +18,13 @@ export const signUp = {
   },
   welcome: {
     tagline: 'Remember each child, week by week',
+    invited: 'You are invited to {{name}}',
+    steps: {
+      account: 'Create your account',
+      pin: 'Enter the PIN from your minister',
+      class: 'Choose your class',
+    },
+    haveAccount: 'Already have an account?',
     signIn: 'Sign in',
     forgot: 'Forgot password?',
     otherLanguage: '한국어',
@@ -23,11 +33,15 @@ export const signUp = {
   create: {
     title: 'Create account',
     subtitle: 'Next you will enter the PIN from your minister.',
+    signedIn: 'Signed in to the account with this email',
   },
   reset: {
     title: 'Reset password',
-    subtitle: 'No email is sent. Ask whoever runs this app for your church for a reset code.',
+    subtitle:
+      'No email is sent. Ask your minister for a reset code. Ministers ask whoever runs the server.',
     action: 'Reset and sign in',
+    mayHaveWorked:
+      'That code is wrong, or your earlier try already used it. Go back and sign in with the new password.',
   },
   connecting: {
     title: 'Almost there',
@@ -41,12 +55,14 @@ export const signUp = {
     changeLabel: '{{name}}. Change church',
     noMatch: 'No church has that name. Try part of it, or ask your minister.',
     more: 'Type the name to find other churches.',
+    namesakes:
+      'Some churches share a name. Your minister’s invitation shows your number, and its link chooses for you.',
     none: 'No church is registered yet. Ask your minister.',
   },
   pin: {
     title: 'Enter your PIN',
-    subtitle: 'Your minister has the 4 digits for your department.',
-    subtitleFor: 'Enter the 4 digits for {{name}}.',
+    subtitle: 'Your minister gives you your department’s 4-digit PIN.',
+    subtitleFor: 'Enter the PIN for {{name}}.',
     field: 'PIN, 4 digits',
     delete: 'Delete',
     checking: 'Checking',
@@ -77,14 +93,26 @@ export const signUp = {
     withdraw: 'Withdraw request',
     withdrawTitle: 'Withdraw your request to join {{name}}?',
     withdrawHint: 'You can ask again with the PIN.',
-    declined: 'Your request was not approved. Please talk to your minister.',
+  },
+  lost: {
+    declined: 'Your request to join {{departmentName}} was not approved',
+    declinedHint: 'Please talk to its minister before you ask again.',
+    removed: 'A minister removed you from {{departmentName}}',
+    removedHint: 'What you recorded stays there. If this is a mistake, tell your minister.',
+    departmentArchived: '{{departmentName}} has been archived',
+    departmentArchivedHint: 'Its records are kept. It opens again if a minister restores it.',
+    churchInactive: '{{churchName}} has been switched off',
+    churchInactiveHint:
+      'Its records are kept. Whoever runs the server can switch it on again, and you will need no PIN.',
   },
   invite: {
     title: 'Minister invite',
-    subtitle: 'Enter the code from whoever registered your church.',
+    subtitle: 'Enter the code from another minister, or from whoever registered your church.',
     action: 'Continue',
-    nameTitle: 'Name your first department',
-    nameSubtitle: 'The code is right. You can add more departments later.',
+    nameTitle: 'Name your department',
+    nameSubtitle: 'It will be a new department of {{name}}, with you as its minister.',
+    existing:
+      'This church already has: {{names}}. To serve in one of those, ask its minister for an invite code instead.',
     nameAction: 'Create department',
   },
 };
@@ -105,6 +133,6 @@ export const memberErrors = {
   department_archived: 'That PIN is right, but its department is archived. Ask your minister.',
   already_recorded: 'You have begun recording, so your minister changes your class.',
   last_minister: 'A department’s last minister cannot leave. Invite another minister first.',
-  department_name_required: 'Name your first department.',
+  department_name_required: 'Name your department.',
   pin_locked: 'Too many wrong tries. Please wait.',
 };

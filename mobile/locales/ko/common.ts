@@ -4,6 +4,7 @@ export const common: typeof en.common = {
   appName: '사역기록',
   back: '뒤로',
   cancel: '취소',
+  gotIt: '확인',
   retry: '다시 시도',
   save: '저장',
   saved: '저장됨',

@@ -8,7 +8,10 @@ export const signUp: typeof en.signUp = {
     email: '이메일',
     password: '비밀번호',
     newPassword: '새 비밀번호',
-    passwordHint: '8자 이상으로 정해 주세요',
+    passwordHint: '영문, 숫자, 기호로 8자 이상',
+    passwordNotLatin:
+      '한글 같은 글자는 가려진 칸에 입력할 수 없어요. 영문, 숫자, 기호로만 입력해 주세요.',
+    passwordSpace: '맨 앞이나 끝에 빈칸이 있어요. 지워 주세요.',
     resetCode: '재설정 코드',
     inviteCode: '초대 코드',
     codeHint: '영문과 숫자 8자리예요',
@@ -17,6 +20,13 @@ export const signUp: typeof en.signUp = {
   },
   welcome: {
     tagline: '한 주 한 주, 아이들을 기억해요',
+    invited: '{{name}}에서 선생님을 초대했어요',
+    steps: {
+      account: '계정을 만들어요',
+      pin: '교역자에게 받은 PIN을 입력해요',
+      class: '맡은 반을 골라요',
+    },
+    haveAccount: '이미 계정이 있으세요?',
     signIn: '로그인',
     forgot: '비밀번호를 잊었어요',
     otherLanguage: 'English',
@@ -25,11 +35,15 @@ export const signUp: typeof en.signUp = {
   create: {
     title: '계정 만들기',
     subtitle: '다음 화면에서 교역자에게 받은 PIN을 입력해요.',
+    signedIn: '이 이메일의 계정으로 로그인했어요',
   },
   reset: {
     title: '비밀번호 재설정',
-    subtitle: '메일은 보내지 않아요. 교회의 앱 담당자에게 재설정 코드를 받아 주세요.',
+    subtitle:
+      '메일은 보내지 않아요. 교역자에게 재설정 코드를 받아 주세요. 교역자는 서버 담당자에게 받아요.',
     action: '바꾸고 로그인',
+    mayHaveWorked:
+      '코드가 맞지 않거나, 조금 전 시도에서 이미 쓰였어요. 뒤로 가서 새 비밀번호로 로그인해 보세요.',
   },
   connecting: {
     title: '거의 다 됐어요',
@@ -43,11 +57,13 @@ export const signUp: typeof en.signUp = {
     changeLabel: '{{name}}. 교회 변경',
     noMatch: '그런 이름의 교회가 없어요. 이름의 일부만 입력하거나 교역자에게 물어봐 주세요.',
     more: '찾는 교회가 없으면 이름을 입력해 주세요.',
+    namesakes:
+      '이름이 같은 교회가 있어요. 교역자의 초대 글에 있는 번호를 확인하거나, 그 링크를 열어 주세요.',
     none: '아직 등록된 교회가 없어요. 교역자에게 물어봐 주세요.',
   },
   pin: {
     title: 'PIN을 입력해 주세요',
-    subtitle: '교역자에게 받은 부서 번호 4자리예요.',
+    subtitle: '교역자에게 받은 부서 PIN 4자리예요.',
     subtitleFor: '{{name}} PIN 4자리를 입력해 주세요.',
     field: 'PIN 4자리',
     delete: '지우기',
@@ -79,14 +95,25 @@ export const signUp: typeof en.signUp = {
     withdraw: '신청 취소하기',
     withdrawTitle: '{{name}} 가입 신청을 취소할까요?',
     withdrawHint: 'PIN을 입력하면 다시 신청할 수 있어요.',
-    declined: '가입 신청이 승인되지 않았어요. 교역자에게 물어봐 주세요.',
+  },
+  lost: {
+    declined: '{{departmentName}} 가입 신청이 승인되지 않았어요',
+    declinedHint: '다시 신청하기 전에 교역자에게 물어봐 주세요.',
+    removed: '교역자가 {{departmentName}} 명단에서 제외했어요',
+    removedHint: '쓰신 기록은 부서에 남아 있어요. 잘못된 일이라면 교역자에게 알려 주세요.',
+    departmentArchived: '{{departmentName}} 부서가 보관됐어요',
+    departmentArchivedHint: '기록은 그대로 있어요. 교역자가 복원하면 다시 열려요.',
+    churchInactive: '{{churchName}}의 이용이 중지됐어요',
+    churchInactiveHint: '기록은 그대로 있어요. 서버 담당자가 다시 열면 PIN 없이 들어올 수 있어요.',
   },
   invite: {
     title: '교역자 초대 코드',
-    subtitle: '교회를 등록한 담당자에게 받은 코드를 입력해 주세요.',
+    subtitle: '다른 교역자나 서버 담당자에게 받은 코드를 입력해 주세요.',
     action: '계속',
-    nameTitle: '첫 부서의 이름을 정해 주세요',
-    nameSubtitle: '코드를 확인했어요. 다른 부서는 나중에 추가할 수 있어요.',
+    nameTitle: '부서 이름을 정해 주세요',
+    nameSubtitle: '{{name}}에 새 부서를 만들고, 그 부서의 교역자가 돼요.',
+    existing:
+      '이미 있는 부서: {{names}}. 이 중 한 곳을 맡으셨다면 그 부서의 교역자에게 초대 코드를 받아 주세요.',
     nameAction: '부서 만들기',
   },
 };
@@ -107,6 +134,6 @@ export const memberErrors: typeof en.memberErrors = {
   department_archived: 'PIN은 맞지만 보관된 부서예요. 교역자에게 물어봐 주세요.',
   already_recorded: '이미 기록을 시작해서, 반은 교역자가 바꿔 드려요.',
   last_minister: '부서의 마지막 교역자는 나갈 수 없어요. 먼저 다른 교역자를 초대해 주세요.',
-  department_name_required: '첫 부서의 이름을 정해 주세요.',
+  department_name_required: '부서 이름을 정해 주세요.',
   pin_locked: '여러 번 틀렸어요. 잠시 기다려 주세요.',
 };

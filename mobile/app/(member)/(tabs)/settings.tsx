@@ -1,13 +1,15 @@
 import { router, useFocusEffect } from 'expo-router';
+import School from 'lucide-react-native/icons/school';
 import User from 'lucide-react-native/icons/user';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdminRow } from '@/components/admin/admin-row';
+import { CredentialRows, EraseRow } from '@/components/settings/account-rows';
 import { DepartmentChoices } from '@/components/settings/department-choices';
 import { LeaveRow, SignOutRow } from '@/components/settings/exit-rows';
 import { LanguageChoices } from '@/components/settings/language-choices';
 import { ReminderToggle } from '@/components/settings/reminder-toggle';
-import { Card } from '@/components/ui/card';
+import { Card, Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useAccount, useMe, useMembership } from '@/hooks/account';
@@ -15,8 +17,8 @@ import { useAccount, useMe, useMembership } from '@/hooks/account';
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
-  const { displayName, email } = useMe();
-  const { role } = useMembership();
+  const { displayName } = useMe();
+  const { role, className } = useMembership();
   // A pending join may have been approved meanwhile.
   useFocusEffect(useCallback(() => void account.rereadMe(), [account]));
   return (
@@ -26,17 +28,30 @@ export default function SettingsScreen(): ReactElement {
           <ListRow
             icon={User}
             title={displayName}
-            detail={email}
+            detail={t('settings.name.title')}
             onPress={() => router.navigate('/your-name')}
           />
-          {role === 'minister' && <AdminRow />}
+          {role === 'minister' ? (
+            <AdminRow />
+          ) : (
+            <ListRow
+              icon={School}
+              title={t('settings.class.title')}
+              detail={className ?? t('signUp.pick.noClass')}
+              onPress={() => router.navigate('/your-class')}
+            />
+          )}
         </Card>
         <LanguageChoices />
         <ReminderToggle />
         <DepartmentChoices />
-        <Card>
+        <Section title={t('settings.account')}>
+          <CredentialRows />
           <SignOutRow />
+        </Section>
+        <Card>
           <LeaveRow />
+          <EraseRow />
         </Card>
       </ScrollBody>
     </Screen>

@@ -1,23 +1,73 @@
+import { router } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MemberRow } from '@/components/admin/member-row';
+import { View } from 'react-native';
+import { FormerMemberRow, MemberRow } from '@/components/admin/member-row';
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
+import { Segments } from '@/components/ui/segments';
+import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/account';
-import { useMembers } from '@/hooks/members';
+import { useFormerMembers, useMembers } from '@/hooks/members';
+
+const LISTS = ['present', 'former'] as const;
+
+function PresentMembers(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      {...useMembers()}
+      header={
+        <Card>
+          <ListRow
+            icon={UserPlus}
+            title={t('members.ministerInvite.title')}
+            onPress={() => router.navigate('/admin/invite-minister')}
+          />
+        </Card>
+      }
+      keyOf={({ id }) => id}
+      renderItem={(member) => <MemberRow member={member} />}
+      empty={<NothingHere icon={Users} title={t('members.list.empty')} />}
+    />
+  );
+}
+
+function FormerMembers(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      {...useFormerMembers()}
+      header={
+        <Text variant="small" tone="quiet" className="px-1">
+          {t('members.former.hint')}
+        </Text>
+      }
+      keyOf={({ id }) => id}
+      renderItem={(member) => <FormerMemberRow member={member} />}
+      empty={<NothingHere icon={Users} title={t('members.former.empty')} />}
+    />
+  );
+}
 
 export default function MembersScreen(): ReactElement {
   const { t } = useTranslation();
+  const [list, setList] = useState<(typeof LISTS)[number]>('present');
   return (
     <Screen title={t('members.list.title')} subtitle={useMembership().departmentName}>
-      <PagedList
-        {...useMembers()}
-        keyOf={({ id }) => id}
-        renderItem={(member) => <MemberRow member={member} />}
-        empty={<NothingHere icon={Users} title={t('members.list.empty')} />}
-      />
+      <View className="px-4 pt-3">
+        <Segments
+          options={LISTS.map((value) => ({ value, label: t(`members.list.${value}`) }))}
+          value={list}
+          onChange={setList}
+        />
+      </View>
+      {list === 'present' ? <PresentMembers /> : <FormerMembers />}
     </Screen>
   );
 }

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameForm } from '@/components/forms/name-form';
-import { useCreateDepartment } from '@/hooks/departments';
+import { DepartmentNameForm } from '@/components/admin/department-name-form';
+import { useMembership } from '@/hooks/account';
+import { useCreateDepartment, useDepartment } from '@/hooks/departments';
 import { goHome } from '@/lib/navigation';
 import { chooseDepartment } from '@/stores/preferences';
 
 export default function NewDepartmentScreen(): ReactElement {
   const { t } = useTranslation();
+  const others = useDepartment().data?.otherDepartmentNames ?? [];
   return (
-    <NameForm
+    <DepartmentNameForm
       title={t('admin.department.create')}
-      label={t('admin.department.name')}
       hint={t('admin.department.createHint')}
       submitLabel={t('admin.department.createAction')}
       change={useCreateDepartment()}
-      toInput={(name) => ({ name })}
+      takenNames={[useMembership().departmentName, ...others]}
       next={({ id }) => {
         chooseDepartment(id);
         goHome();

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameForm } from '@/components/forms/name-form';
+import { DepartmentNameForm } from '@/components/admin/department-name-form';
 import { useMembership } from '@/hooks/account';
-import { useUpdateDepartment } from '@/hooks/departments';
+import { useDepartment, useUpdateDepartment } from '@/hooks/departments';
 
 export default function RenameDepartmentScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <NameForm
+    <DepartmentNameForm
       title={t('admin.department.rename')}
-      label={t('admin.department.name')}
       name={useMembership().departmentName}
       change={useUpdateDepartment()}
-      toInput={(name) => ({ name })}
+      takenNames={useDepartment().data?.otherDepartmentNames ?? []}
     />
   );
 }

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CodeScreen } from '@/components/admin/code-screen';
+import { useMembership } from '@/hooks/account';
+import { useInviteMinister } from '@/hooks/members';
+import { joinLink } from '@/lib/links';
+
+export default function InviteMinisterScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { churchId, churchName: church, departmentName: department } = useMembership();
+  const link = joinLink(churchId);
+  return (
+    <CodeScreen
+      kind="ministerInvite"
+      name={department}
+      make={useInviteMinister()}
+      messageFor={(code) => t('members.ministerInvite.message', { church, department, link, code })}
+    />
+  );
+}

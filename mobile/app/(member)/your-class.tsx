@@ -1,0 +1,53 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldGroup } from '@/components/forms/field-group';
+import { LoadingScreen } from '@/components/forms/loading-screen';
+import { SubmitBar } from '@/components/forms/submit-bar';
+import { ClassChoices } from '@/components/sign-up/class-choices';
+import { Notice } from '@/components/ui/notice';
+import { NothingHere } from '@/components/ui/nothing-here';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { useMembership } from '@/hooks/account';
+import { useChangeOwnClass, useOwnClassChoices } from '@/hooks/members';
+import { goHome } from '@/lib/navigation';
+
+export default function YourClassScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { classId, className, departmentName } = useMembership();
+  const choices = useOwnClassChoices();
+  const change = useChangeOwnClass();
+  const [chosen, choose] = useState(classId);
+  const title = t('settings.class.title');
+  if (!choices.data) return <LoadingScreen title={title} query={choices} />;
+
+  const { canChange, classes } = choices.data;
+  const footer = canChange && (
+    <SubmitBar
+      label={t('settings.class.action')}
+      change={change}
+      disabled={chosen === classId}
+      onPress={() => change.mutate(chosen, { onSuccess: goHome })}
+    />
+  );
+  return (
+    <Screen title={title} subtitle={departmentName} footer={footer}>
+      <ScrollBody>
+        {canChange ? (
+          <>
+            <Notice text={t('settings.class.hint')} />
+            <FieldGroup title={t('signUp.pick.class')}>
+              <ClassChoices classes={classes} classId={chosen} choose={choose} />
+            </FieldGroup>
+          </>
+        ) : (
+          <NothingHere
+            icon={Lock}
+            title={className ?? t('signUp.pick.noClass')}
+            hint={t('errors.already_recorded')}
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { emailField, endpoints } from '@ministry-records/core';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { PasswordForm } from '@/components/settings/password-form';
+import { FIELD_HINTS, thenNext, thenSend } from '@/components/sign-up/field-hints';
+import { FormField } from '@/components/ui/text-field';
+import { useMe } from '@/hooks/account';
+import { useChangeCredentials } from '@/hooks/profile';
+import { useFormSubmission } from '@/hooks/sign-up/submission';
+
+const fields = endpoints.changeCredentials.body.extend({ email: emailField });
+
+export default function EmailScreen(): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(fields),
+    defaultValues: { email: useMe().email, currentPassword: '' },
+  });
+  const submission = useFormSubmission(
+    form,
+    useChangeCredentials(t('settings.email.changed')),
+    { wrong_credentials: 'currentPassword', email_taken: 'email' },
+    {
+      wrong_credentials: () => t('settings.password.wrong'),
+      email_taken: () => t('settings.email.taken'),
+    },
+  );
+  return (
+    <PasswordForm
+      title={t('settings.email.title')}
+      action={t('common.save')}
+      submission={submission}
+    >
+      <FormField
+        control={form.control}
+        name="email"
+        label={t('signUp.fields.email')}
+        hint={t('settings.email.hint')}
+        {...FIELD_HINTS.email}
+        {...thenNext(() => form.setFocus('currentPassword'))}
+      />
+      <FormField
+        control={form.control}
+        name="currentPassword"
+        label={t('settings.password.current')}
+        {...FIELD_HINTS.password}
+        {...thenSend(submission.submit)}
+      />
+    </PasswordForm>
+  );
+}

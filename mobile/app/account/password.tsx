@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { endpoints } from '@ministry-records/core';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { PasswordForm } from '@/components/settings/password-form';
+import { FIELD_HINTS, thenNext, thenSend } from '@/components/sign-up/field-hints';
+import { Notice } from '@/components/ui/notice';
+import { FormField } from '@/components/ui/text-field';
+import { useChangeCredentials } from '@/hooks/profile';
+import { typablePasswordField } from '@/hooks/sign-up/new-password';
+import { useFormSubmission } from '@/hooks/sign-up/submission';
+
+const fields = endpoints.changeCredentials.body.extend({ password: typablePasswordField });
+
+export default function PasswordScreen(): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(fields),
+    defaultValues: { currentPassword: '', password: '' },
+  });
+  const submission = useFormSubmission(
+    form,
+    useChangeCredentials(t('settings.password.changed')),
+    { wrong_credentials: 'currentPassword' },
+    { wrong_credentials: () => t('settings.password.wrong') },
+  );
+  return (
+    <PasswordForm
+      title={t('settings.password.title')}
+      action={t('common.save')}
+      submission={submission}
+    >
+      <FormField
+        control={form.control}
+        name="currentPassword"
+        label={t('settings.password.current')}
+        {...FIELD_HINTS.password}
+        {...thenNext(() => form.setFocus('password'))}
+      />
+      <FormField
+        control={form.control}
+        name="password"
+        label={t('signUp.fields.newPassword')}
+        hint={t('signUp.fields.passwordHint')}
+        {...FIELD_HINTS.newPassword}
+        {...thenSend(submission.submit)}
+      />
+      <Notice text={t('settings.password.hint')} />
+    </PasswordForm>
+  );
+}

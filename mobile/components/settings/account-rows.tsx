@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Mail from 'lucide-react-native/icons/mail';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui/list-row';
+import { useMe } from '@/hooks/account';
+
+export function CredentialRows(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ListRow
+        icon={Mail}
+        title={t('settings.email.title')}
+        detail={useMe().email}
+        onPress={() => router.navigate('/account/email')}
+      />
+      <ListRow
+        icon={LockKeyhole}
+        title={t('settings.password.title')}
+        onPress={() => router.navigate('/account/password')}
+      />
+    </>
+  );
+}
+
+export function EraseRow(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={UserX}
+      tone="danger"
+      title={t('settings.erase.title')}
+      onPress={() => router.navigate('/account/erase')}
+    />
+  );
+}

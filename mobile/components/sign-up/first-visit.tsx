@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { WelcomeFrame } from './welcome-frame';
+
+const STEPS = ['account', 'pin', 'class'] as const;
+
+/** It has no fields, since a newcomer would fill them in and be told that her password is wrong. */
+export function FirstVisit({ onSignIn }: { onSignIn: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <WelcomeFrame
+      action={
+        <Button
+          tone="brand"
+          label={t('signUp.create.title')}
+          onPress={() => router.navigate('/create-account')}
+        />
+      }
+      links={
+        <View className="flex-row flex-wrap items-center justify-center">
+          <Text tone="quiet" className="max-w-full text-center">
+            {t('signUp.welcome.haveAccount')}
+          </Text>
+          <Button
+            variant="plain"
+            tone="brand"
+            label={t('signUp.welcome.signIn')}
+            onPress={onSignIn}
+          />
+        </View>
+      }
+    >
+      <View role="list" className="gap-3 pb-2 pt-1">
+        {STEPS.map((step, index) => (
+          <View key={step} role="listitem" className="flex-row items-center gap-3">
+            <View className="h-9 w-9 items-center justify-center rounded-full bg-brand-soft">
+              <Text capped variant="strong" tone="brand">
+                {index + 1}
+              </Text>
+            </View>
+            <Text className="min-w-0 flex-1">{t(`signUp.welcome.steps.${step}`)}</Text>
+          </View>
+        ))}
+      </View>
+    </WelcomeFrame>
+  );
+}

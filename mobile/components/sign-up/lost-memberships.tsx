@@ -1,0 +1,42 @@
+import type { LostMembership } from '@ministry-records/core';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/announce';
+import { useLostMemberships } from '@/hooks/profile';
+
+/** Why a department is no longer open to her, until she dismisses it. */
+export function LostMemberships(): ReactElement {
+  const { t } = useTranslation();
+  const { lost, dismiss } = useLostMemberships();
+  const titleOf = ({ reason, departmentName, churchName }: LostMembership): string =>
+    t(`signUp.lost.${reason}`, { departmentName, churchName });
+  useAnnouncement(lost.map(titleOf).join(' '), true);
+  return (
+    <>
+      {lost.map((membership) => (
+        <View key={membership.id} className="rounded-input bg-absent-soft px-3 pt-3">
+          <View role="alert" className="flex-row gap-2.5">
+            <View className="pt-0.5">
+              <Icon as={Info} tone="absent" size={20} />
+            </View>
+            <View className="min-w-0 flex-1 gap-0.5">
+              <Text variant="strong">{titleOf(membership)}</Text>
+              <Text variant="small">{t(`signUp.lost.${membership.reason}Hint`)}</Text>
+            </View>
+          </View>
+          <Button
+            variant="plain"
+            label={t('common.gotIt')}
+            onPress={() => dismiss(membership.id)}
+            className="self-end"
+          />
+        </View>
+      ))}
+    </>
+  );
+}
