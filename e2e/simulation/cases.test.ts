@@ -1,11 +1,11 @@
 import { addWeeks, LIMITS, type Roster, type RosterStudent } from '@ministry-records/core';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
-import { offlineKeys } from '../../mobile/services/cache/cache-keys';
 import { wipeCaches } from '../../mobile/services/cache/disk-cache';
+import type { ShownRoster } from '../../mobile/services/records/rosters';
 import { settle } from '../../mobile/test/unit/support/memory-storage';
 import { openChurch, THIS_WEEK, type Church } from './church';
 import { DirectPhone, NO_SIGNAL } from './direct-phone';
-import { fetchRoster, placeOf, shownRoster } from './phone';
+import { shownRoster } from './phone';
 import type { WireRequest } from './wire';
 
 const HOUR = 3_600_000;
@@ -61,7 +61,7 @@ test('one user’s writes are neither shown to nor sent as the next', async () =
   await phone.signIn('jisu');
   await phone.sync();
   expect(phone.account.outbox.size).toBe(0);
-  expect(phone.account.records.view(placeOf(roster, first), first.record).memo).toBe('');
+  expect(phone.account.records.view(first.id, THIS_WEEK).memo).toBe('');
   expect(await onServer()).toMatchObject([{ memo: '' }, {}]);
 
   await phone.signIn('hana');
@@ -84,7 +84,8 @@ test('a lost reply to a refresh signs nobody out', async () => {
   await phone.mark(roster, first, 'present');
   await phone.sync();
   church.clock.now += HOUR;
-  expect((await fetchRoster(phone.account, church)).students[0]?.record.attendance).toBe('present');
+  await phone.read();
+  expect(await onServer()).toMatchObject([{ attendance: 'present' }, {}]);
 });
 
 test('the later edit wins although its phone is an hour slow and never saw the other', async () => {
@@ -137,13 +138,10 @@ test('a week on, with no signal and an expired token, the new week can be record
   await phone.restart();
 
   const newWeek = addWeeks(THIS_WEEK, 1);
-  const derived = shownRoster(phone.account, church, newWeek) as Roster;
-  const student = derived.students[0] as RosterStudent;
+  const derived = shownRoster(phone.account, church, newWeek) as ShownRoster;
   expect(derived.canEdit).toBe(true);
-  expect(phone.account.records.view(placeOf(roster, student), student.lastWeek).memo).toBe(
-    '할머니 입원',
-  );
-  await phone.mark(derived, student, 'present');
+  expect(phone.account.records.carriedMemo(first.id, newWeek)?.memo).toBe('할머니 입원');
+  await phone.mark(derived, first, 'present');
   await phone.sync();
   expect(await onServer(newWeek)).toMatchObject([{ attendance: 'present' }, {}]);
 });
@@ -171,16 +169,9 @@ test('a year of full Korean memos for 12 students fits Android, cached and queue
 
   await writeYearOffline('가');
   await phone.sync();
-  for (const weekKey of weeks) await fetchRoster(phone.account, church, weekKey).then(measure);
+  for (const weekKey of weeks) await phone.read(weekKey).then(measure);
   for (const { id } of roster.students) {
-    const page = await phone.account.api.call('getTimeline', {
-      params: { id },
-      query: { limit: 52 },
-    });
-    expect(page.entries).toHaveLength(52);
-    phone.account.queries.setQueryData(offlineKeys.timeline(church.departmentId, id), {
-      pages: [page],
-    });
+    await phone.account.sync.readTimeline(church.departmentId, id, '');
     await measure();
   }
   await writeYearOffline('나');

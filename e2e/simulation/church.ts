@@ -9,6 +9,7 @@ import { connect, type Send } from './wire';
 
 const SUNDAY_MORNING = Date.parse('2027-01-10T01:00:00Z');
 const TIME_ZONE = 'Asia/Seoul';
+const RECORD_TABLES = ['week_records', 'replaced_memos', 'memo_versions'];
 export const THIS_WEEK = weekKeyAt(SUNDAY_MORNING, TIME_ZONE);
 
 // The ids are fixed because the server settles a tie between two stamps by them.
@@ -19,6 +20,9 @@ export const PEOPLE = {
   outsider: '00000000-0000-4000-8000-000000000004',
 };
 export type Person = keyof typeof PEOPLE;
+
+export const personOf = (userId: string | undefined) =>
+  (Object.keys(PEOPLE) as Person[]).find((person) => PEOPLE[person] === userId);
 
 export const TEACHERS: Person[] = ['hana', 'jisu'];
 
@@ -44,7 +48,7 @@ export async function openChurch(studentCount: number) {
 
   async function call<Name extends EndpointName>(as: Person, name: Name, request: RequestOf<Name>) {
     let held = accessTokens.get(as);
-    if (!held || clock.now - held.issuedAt > 600_000) {
+    if (!held || Math.abs(clock.now - held.issuedAt) > 600_000) {
       held = { token: (await tokensFor(as)).accessToken, issuedAt: clock.now };
       accessTokens.set(as, held);
     }
@@ -78,6 +82,7 @@ export async function openChurch(studentCount: number) {
 
   const membershipIds = new Map<Person, string>();
   const assigned = new Set<Person>();
+  let resets = 0;
 
   async function admit(teacher: Person) {
     if (membershipIds.has(teacher)) return;
@@ -109,23 +114,53 @@ export async function openChurch(studentCount: number) {
     for (const teacher of TEACHERS) await admit(teacher);
   }
 
+  const run = (statements: string[]) =>
+    db.asOwnerBypassingRowSecurity((tx) =>
+      tx.execute(sql.raw(`do $$ begin ${statements.join(';')}; end $$`)),
+    );
+  const emptied = RECORD_TABLES.toReversed().map((table) => `delete from ${table}`);
+  await run(RECORD_TABLES.map((table) => `create temp table kept_${table} (like ${table})`));
+
+  /** Only of the records, since a whole backup takes longer than many schedules. */
+  const backUp = () =>
+    run(
+      RECORD_TABLES.flatMap((table) => [
+        `delete from kept_${table}`,
+        `insert into kept_${table} select * from ${table}`,
+      ]),
+    );
+
+  async function restore({ keepsId = false, endsSignIns = false } = {}) {
+    await run([
+      ...emptied,
+      ...RECORD_TABLES.map((table) => `insert into ${table} select * from kept_${table}`),
+      'delete from live.changes',
+      ...(keepsId ? [] : ['update live.change_log set database_id = gen_random_uuid()']),
+      ...(endsSignIns ? ['delete from sign_ins'] : []),
+    ]);
+  }
+
   /** Back to a Sunday morning with no records, so that one database serves every schedule. */
   async function reset() {
+    clock.now = SUNDAY_MORNING;
     await admitEveryone();
     await assign(TEACHERS);
-    await db.asOwnerBypassingRowSecurity((tx) =>
-      tx.execute(sql`
-        with memos as (delete from replaced_memos), records as (delete from week_records)
-        delete from sign_ins`),
-    );
-    clock.now = SUNDAY_MORNING;
+    await run([
+      ...emptied,
+      'delete from sign_ins',
+      'delete from attempts',
+      'delete from live.changes',
+      'delete from staff_terms where ended_at is not null',
+      `update staff_terms set assigned_at = '2026-01-01'`,
+    ]);
+    if ((resets += 1) % 20 === 0) await db.maintain('vacuum');
     accessTokens.clear();
   }
 
   await admitEveryone();
   return {
     ...{ clock, departmentId, classId, send, call, tokensFor },
-    ...{ admit, admitEveryone, remove, assign, reset },
+    ...{ admit, admitEveryone, remove, assign, reset, backUp, restore },
     roster: (weekKey = THIS_WEEK) =>
       call('minister', 'getRoster', { params: { id: classId, weekKey } }),
     close: () => api.close().then(() => db.close()),

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
-import type { Attendance, Roster, RosterStudent } from '@ministry-records/core';
+import type { Attendance } from '@ministry-records/core';
 import type { Account } from '../../mobile/services/account';
+import { MemoField } from '../../mobile/services/records/memo-field';
+import { placeOf, type RosterHeading } from '../../mobile/services/records/record-editor';
+import type { ListedStudent } from '../../mobile/services/records/rosters';
 import type { Session } from '../../mobile/services/session';
 import { settle } from '../../mobile/test/unit/support/memory-storage';
-import type { Person } from './church';
-import { fetchRoster, Phone, placeOf } from './phone';
+import { THIS_WEEK, type Person } from './church';
+import { Phone } from './phone';
 import type { Send } from './wire';
 
 export const NO_SIGNAL: Send = () => Promise.reject(new Error('No signal'));
@@ -21,43 +24,54 @@ export class DirectPhone extends Phone {
   }
 
   async restart(): Promise<void> {
-    this.session?.account?.courier.stop();
+    this.session?.account?.api.end();
     this.session = this.launch({
       send: (request) => this.network(request),
       // A pause lasts until `sync` cuts it short.
       schedule: () => () => undefined,
     });
     await this.session.resume();
+    await this.session.account?.changes.poll();
     await settle();
   }
 
-  async signIn(person: Person): Promise<Roster | undefined> {
+  async signIn(person: Person): Promise<void> {
     if (!this.session) await this.restart();
     await this.session.signIn(await this.church.tokensFor(person));
-    return fetchRoster(this.account, this.church).catch(() => undefined);
+    await this.read();
   }
 
-  async mark(roster: Roster, student: RosterStudent, value: Attendance): Promise<void> {
-    assert(await this.account.records.mark(placeOf(roster, student), student.record, value));
+  async read(weekKey = THIS_WEEK): Promise<void> {
+    await this.account.sync.readRoster(this.church.classId, weekKey);
+    await this.account.cache.settled;
   }
 
-  async writeMemo(roster: Roster, student: RosterStudent, text: string): Promise<void> {
-    const { records, drafts } = this.account;
-    const place = placeOf(roster, student);
-    await records.type(place, student.record, records.view(place, student.record), text);
-    assert.equal(await drafts.queue(place), 'stored');
+  async mark(roster: RosterHeading, student: ListedStudent, value: Attendance): Promise<void> {
+    assert(await this.account.editor.mark(placeOf(roster, student), value));
+  }
+
+  openField(roster: RosterHeading, student: ListedStudent): MemoField {
+    return new MemoField(this.account.editor, placeOf(roster, student), () => undefined);
+  }
+
+  async writeMemo(roster: RosterHeading, student: ListedStudent, text: string): Promise<void> {
+    const field = this.openField(roster, student);
+    field.focus();
+    await field.type(text);
+    assert(await field.blur());
   }
 
   /** The signal is back. Resolves once nothing is left to send. */
-  async sync(): Promise<void> {
-    this.network = this.church.send;
+  async sync(network = this.church.send): Promise<void> {
+    this.network = network;
+    await Promise.all([this.account.rereadMe(), this.account.changes.poll()]);
+    await this.drain();
+  }
+
+  async drain(): Promise<void> {
     const { outbox, courier } = this.account;
-    await this.account.rereadMe();
-    await new Promise<void>((resolve) => {
-      const check = () => outbox.sendable().next().done && (stop(), resolve());
-      const stop = outbox.subscribe(check);
-      courier.hurry();
-      check();
-    });
+    courier.hurry();
+    await Promise.all([...outbox.sendable()].slice(-1).map(({ id }) => outbox.outcomeOf(id)));
+    await settle();
   }
 }

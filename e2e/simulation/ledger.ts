@@ -2,53 +2,33 @@ import assert from 'node:assert/strict';
 import {
   BLANK_RECORD,
   DEVICE_ID_HEADER,
+  type BatchedWrite,
   type RecordState,
+  type ReplyOf,
   type WeekRecord,
 } from '@ministry-records/core';
 import { readClaims } from '../../mobile/services/api/claims';
-import { idOf, type RecordWrite } from '../../mobile/services/records/record-write';
-import { PEOPLE, type Person } from './church';
+import { idOf, toRequest } from '../../mobile/services/records/record-write';
+import { PEOPLE, personOf, type Person } from './church';
+import { describe, isBulk, sameHands, slotOf, type Edit } from './edit';
 import type { WireReply, WireRequest } from './wire';
 
 /** Two edits closer than this may be put in either order by clocks that are merely imprecise. */
 export const CLOCK_TOLERANCE_MS = 10_000;
 
-/** One tap or keystroke, and what became of it. */
-export interface Edit {
-  number: number;
-  person: Person;
-  phone: string;
-  write: RecordWrite;
-  /** The true time, or undefined when the phone had no way to know it. */
-  madeAt: number | undefined;
-  /** The stamp of the value that was on screen. */
-  replacedStamp: string | null;
-  onDisk?: boolean;
-  diskFailureReported?: boolean;
-  /** The app was killed while this was not known to be on disk. */
-  excused?: boolean;
-  /** Its author threw it away. */
-  discarded?: boolean;
-  inNotSaved?: boolean;
-  wasRefused?: boolean;
-  /** The record's revision when the server first took it. */
-  accepted?: number;
-}
-
-const slotOf = ({ write }: Edit) => `${idOf(write)}/${write.field}`;
-
-const sameHands = (a: Edit, b: Edit) => a.person === b.person && a.phone === b.phone;
-
-const describe = ({ number, person, phone, write }: Edit) =>
-  `#${number} by ${person} on ${phone}: ${write.studentName} "${write.value.slice(0, 60)}" @${write.updatedAt}`;
+const fingerprint = ({ id, memo, attendance, bulk, updatedAt }: BatchedWrite) =>
+  [id, updatedAt, bulk, memo ?? attendance].join();
 
 /** Knows what everyone did and what the server answered, and judges the two against each other. */
 export class Ledger {
   readonly edits: Edit[] = [];
   readonly story: string[] = [];
   readonly counts: Record<string, number> = {};
-  private readonly records = new Map<string, RecordState>();
-  private readonly winners = new Map<string, Edit>();
+  /** Every state that a record has had, by its id and revision. */
+  readonly states = new Map<string, RecordState>();
+  private readonly byFingerprint = new Map<string, Edit[]>();
+  private records = new Map<string, RecordState>();
+  private winners = new Map<string, Edit>();
 
   note(event: string, detail = '') {
     this.counts[event] = (this.counts[event] ?? 0) + 1;
@@ -57,97 +37,67 @@ export class Ledger {
 
   made(facts: Omit<Edit, 'number'>): Edit {
     const edit = { ...facts, number: this.edits.length };
+    const key = [edit.person, edit.phone, fingerprint(toRequest(edit.write))].join();
     this.edits.push(edit);
-    this.note(edit.write.field, describe(edit));
+    this.byFingerprint.set(key, [...(this.byFingerprint.get(key) ?? []), edit]);
+    this.note(isBulk(edit) ? 'bulk mark' : edit.write.field, describe(edit));
     return edit;
   }
 
   /** Fails when this person never made that write on this phone. */
-  find(person: Person | undefined, phone: string | undefined, write: WriteFacts): Edit[] {
-    const found = this.edits.filter(
-      (edit) =>
-        edit.person === person &&
-        edit.phone === phone &&
-        idOf(edit.write) === idOf(write) &&
-        edit.write.value === write.value &&
-        edit.write.updatedAt === write.updatedAt,
-    );
-    assert(
-      found.length > 0,
-      `${person} on ${phone} has a write that is not theirs: ${write.value}`,
-    );
+  find(person: Person | undefined, phone: string | undefined, write: BatchedWrite): Edit[] {
+    const found = this.byFingerprint.get([person, phone, fingerprint(write)].join());
+    assert(found, `${person} on ${phone} has a write that is not theirs: ${fingerprint(write)}`);
     return found;
   }
 
-  arrived({ url, headers, payload }: WireRequest, reply: WireReply) {
-    const { userId } = readClaims(headers['Authorization']?.replace('Bearer ', '') ?? '');
-    const person = (Object.keys(PEOPLE) as Person[]).find((name) => PEOPLE[name] === userId);
-    const { memo, attendance, updatedAt } = JSON.parse(payload ?? '');
-    const [studentId = '', weekKey = ''] = url.replace('/records/', '').split('_');
-    const sent = { studentId, weekKey, value: memo ?? attendance, updatedAt };
-    const copies = this.find(person, headers[DEVICE_ID_HEADER], sent);
-    const edit = copies.at(-1) as Edit;
-    this.note(`answered ${reply.status}`, describe(edit));
-    const record: WeekRecord | undefined =
-      reply.status === 200 ? JSON.parse(reply.data) : undefined;
-    if (record) this.judge(edit, record, copies[0]?.accepted !== undefined);
-    for (const copy of copies) {
-      copy.accepted ??= record?.revision;
-      copy.wasRefused ||= reply.status === 403;
-    }
+  /** Returns the way to go back to this moment. */
+  backUp(): () => void {
+    const [records, winners] = [new Map(this.records), new Map(this.winners)];
+    const accepted = this.edits.map((edit) => edit.accepted);
+    return () => {
+      [this.records, this.winners] = [new Map(records), new Map(winners)];
+      for (const edit of this.edits) edit.accepted = accepted[edit.number];
+    };
   }
 
-  private judge(edit: Edit, record: WeekRecord, isReplay: boolean) {
-    const stamp = `${edit.write.field}UpdatedAt` as const;
-    const before = this.records.get(record.id) ?? BLANK_RECORD;
-    const rival = this.winners.get(slotOf(edit));
-    const won = record[stamp] !== before[stamp];
-    this.records.set(record.id, record);
-    if (won) this.winners.set(slotOf(edit), edit);
-
-    if (isReplay)
-      return assert.equal(record.revision, before.revision, 'A replay changed a record');
-    if (!rival) return assert(won, `Lost to nothing: ${describe(edit)}`);
-    const [winner, loser] = won ? [edit, rival] : [rival, edit];
-    const pair = `${describe(winner)}\n  beat ${describe(loser)}`;
-    assert(!this.mustBeat(loser, winner, won ? undefined : before[stamp]), `Wrong winner: ${pair}`);
-
-    if (edit.write.field !== 'memo') return;
-    // Each memo is typed onto the end of the text on screen, so it starts with all that was seen.
-    const isCarriedOn = winner.write.value.startsWith(loser.write.value);
-    const isRewritten = won && sameHands(winner, loser) && winner.number > loser.number;
-    if (isCarriedOn || isRewritten || this.isStale(winner)) return;
-    this.note('concurrent memo');
-    const isKept = record.replacedMemos.some(({ memo }) => memo === loser.write.value);
-    assert(isKept, `A memo was overwritten unseen and not kept: ${pair}`);
-  }
-
-  private mustBeat(loser: Edit, winner: Edit, storedStamp: string | null | undefined): boolean {
-    if (loser.number < winner.number) return false;
-    const loserArrivedSecond = storedStamp !== undefined;
-    if (loserArrivedSecond && loser.replacedStamp === storedStamp) return true;
-    if (!loserArrivedSecond && sameHands(loser, winner)) {
-      return !winner.wasRefused && !winner.discarded && !this.isStale(winner);
-    }
-    const clocksWereRight = this.edits.every(
-      (edit) => slotOf(edit) !== slotOf(loser) || edit.madeAt !== undefined,
+  arrived({ headers, payload }: WireRequest, reply: WireReply) {
+    const person = personOf(
+      readClaims(headers['Authorization']?.replace('Bearer ', '') ?? '').userId,
     );
-    return clocksWereRight && (loser.madeAt ?? 0) - (winner.madeAt ?? 0) > CLOCK_TOLERANCE_MS;
-  }
-
-  private laterEdits(edit: Edit): Edit[] {
-    return this.edits
-      .slice(edit.number + 1)
-      .filter((later) => sameHands(later, edit) && slotOf(later) === slotOf(edit));
-  }
-
-  /** An older copy that the disk gave back, because it would not take the edit that followed. */
-  private isStale(edit: Edit): boolean {
-    return !edit.accepted && this.laterEdits(edit).some(({ excused }) => excused);
+    const { writes }: { writes: BatchedWrite[] } = JSON.parse(payload ?? '');
+    const { results = [] }: Partial<ReplyOf<'putRecords'>> = JSON.parse(reply.data);
+    if (writes.length > 1) this.note('batch of several');
+    for (const [index, write] of writes.entries()) {
+      const copies = this.find(person, headers[DEVICE_ID_HEADER], write);
+      const edit = copies.at(-1) as Edit;
+      const result = results[index];
+      const record = result && 'record' in result ? result.record : undefined;
+      this.note(
+        `answered ${result && 'code' in result ? result.code : reply.status}`,
+        describe(edit),
+      );
+      const isReplay = this.edits.some(
+        (other) =>
+          other.accepted !== undefined &&
+          other.person === person &&
+          fingerprint(toRequest(other.write)) === fingerprint(write),
+      );
+      if (record) this.judge(edit, record, isReplay);
+      for (const copy of copies) {
+        copy.accepted ??= record?.revision;
+        copy.everAccepted ||= !!record;
+        copy.wasRefused ||= !!result && !record;
+      }
+    }
   }
 
   assertNothingLost() {
-    const isSettled = (edit: Edit) => edit.accepted || edit.inNotSaved || edit.discarded;
+    const isSettled = (edit: Edit) =>
+      edit.accepted !== undefined ||
+      edit.inNotSaved ||
+      edit.discarded ||
+      (edit.everAccepted && edit.mayBeForgotten);
     for (const edit of this.edits) {
       const isSuperseded = this.laterEdits(edit).some(
         (later) => isSettled(later) || (later.excused && later.onDisk),
@@ -155,6 +105,110 @@ export class Ledger {
       assert(isSettled(edit) || edit.excused || isSuperseded, `Lost: ${describe(edit)}`);
     }
   }
-}
 
-type WriteFacts = Pick<RecordWrite, 'studentId' | 'weekKey' | 'updatedAt'> & { value: string };
+  private judge(edit: Edit, record: WeekRecord, isReplay: boolean) {
+    const before = this.records.get(record.id) ?? BLANK_RECORD;
+    this.records.set(record.id, record);
+    this.states.set(`${record.id}/${record.revision}`, record);
+    if (isReplay)
+      return assert.equal(record.revision, before.revision, 'A replay changed a record');
+    if (isBulk(edit)) return this.judgeBulk(edit, record, before);
+
+    const stamp = `${edit.write.field}UpdatedAt` as const;
+    const rival = this.winners.get(slotOf(edit));
+    // A tap back to unrecorded can win unseen, beneath a later bulk mark.
+    if (record.bulkMarkedBy && edit.write.value === 'unrecorded')
+      return this.winners.delete(slotOf(edit));
+    const hasBulk = this.edits.some((other) => isBulk(other) && slotOf(other) === slotOf(edit));
+    const won =
+      record.revision !== before.revision &&
+      record[edit.write.field] === edit.write.value &&
+      (hasBulk || record[stamp] !== before[stamp]);
+    if (won) this.winners.set(slotOf(edit), edit);
+    if (!rival) {
+      const hasTaps = this.edits.some(
+        (other) => other.accepted !== undefined && slotOf(other) === slotOf(edit) && !isBulk(other),
+      );
+      return assert(won || hasTaps, `Lost to nothing, or to a bulk mark: ${describe(edit)}`);
+    }
+    const [winner, loser] = won ? [edit, rival] : [rival, edit];
+    const pair = `${describe(winner)}\n  beat ${describe(loser)}`;
+    const storedStamp = won ? undefined : before.bulkMarkedBy ? '' : before[stamp];
+    assert(!this.mustBeat(loser, winner, storedStamp), `Wrong winner: ${pair}`);
+    if (edit.write.field === 'memo')
+      assert(
+        this.isKept(loser, winner, record),
+        `A memo was overwritten unseen and not kept: ${pair}`,
+      );
+  }
+
+  private judgeBulk(edit: Edit, record: RecordState, before: RecordState) {
+    const mayChange =
+      edit.write.value === 'unrecorded'
+        ? before.bulkMarkedBy === PEOPLE[edit.person]
+        : before.attendance === 'unrecorded';
+    assert(
+      mayChange || record.attendance === before.attendance,
+      `A bulk mark overwrote a mark: ${describe(edit)}`,
+    );
+  }
+
+  private isKept(loser: Edit, winner: Edit, { replacedMemos }: RecordState): boolean {
+    // Each memo is typed onto the end of the text on screen, so it starts with all that was seen.
+    const isCarriedOn = winner.write.value.startsWith(loser.write.value);
+    const isRewritten = sameHands(winner, loser) && winner.number > loser.number;
+    if (isCarriedOn || isRewritten || this.isStale(winner)) return true;
+    this.note('concurrent memo');
+    // A record shows one such text for each author, her latest. The others are her versions.
+    return replacedMemos.some(
+      ({ memo, authorId, writtenAt }) =>
+        memo === loser.write.value ||
+        (authorId === PEOPLE[loser.person] &&
+          (writtenAt >= loser.write.updatedAt || !this.clocksWereRight(loser))),
+    );
+  }
+
+  private mustBeat(loser: Edit, winner: Edit, storedStamp: string | null | undefined): boolean {
+    if (loser.number < winner.number) return false;
+    const loserArrivedSecond = storedStamp !== undefined;
+    // An edit that is sent again has its first stamp, and not the one that the server put right.
+    if (this.counts['restore'] && !this.clocksWereRight(loser)) return false;
+    if (loserArrivedSecond && loser.replacedStamp === storedStamp) return true;
+    if (!loserArrivedSecond && sameHands(loser, winner)) {
+      return !winner.wasRefused && !winner.discarded && !this.isStale(winner);
+    }
+    return (
+      this.clocksWereRight(loser) && (loser.madeAt ?? 0) - (winner.madeAt ?? 0) > CLOCK_TOLERANCE_MS
+    );
+  }
+
+  private clocksWereRight(edit: Edit): boolean {
+    return this.edits.every(
+      (other) => slotOf(other) !== slotOf(edit) || other.madeAt !== undefined,
+    );
+  }
+
+  /** Those by the same person that were made in sight of it. */
+  private laterEdits(edit: Edit): Edit[] {
+    const words = edit.write.value.replace(/가+$/, '');
+    return this.edits.slice(edit.number + 1).filter((later) => {
+      if (
+        later.person !== edit.person ||
+        later.phone !== edit.phone ||
+        idOf(later.write) !== idOf(edit.write)
+      )
+        return false;
+      if (later.write.field !== edit.write.field || isBulk(later)) return false;
+      return (
+        sameHands(later, edit) ||
+        edit.write.field === 'attendance' ||
+        later.write.value.startsWith(words)
+      );
+    });
+  }
+
+  /** An older copy that the disk gave back, because it would not take the edit that followed. */
+  private isStale(edit: Edit): boolean {
+    return !edit.accepted && this.laterEdits(edit).some(({ excused }) => excused);
+  }
+}

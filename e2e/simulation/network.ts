@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { DEVICE_ID_HEADER, endpoints, SERVER_TIME_HEADER } from '@ministry-records/core';
 import { AxiosError } from 'axios';
 import type { Church } from './church';
@@ -68,7 +69,12 @@ export class Network {
   private async arrive(request: WireRequest): Promise<WireReply | undefined> {
     if (request.url === endpoints.refresh.path) return this.refresh(request);
     const reply = await this.options.church.send(request);
-    if (request.method === 'PUT') this.options.ledger.arrived(request, reply);
+    if (request.url === endpoints.putRecords.path) this.options.ledger.arrived(request, reply);
+    else
+      assert(
+        request.method === 'GET' || request.url === endpoints.signOut.path,
+        `Sent by itself: ${request.url}`,
+      );
     return reply;
   }
 

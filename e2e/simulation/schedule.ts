@@ -1,27 +1,26 @@
 import assert from 'node:assert/strict';
-import { settle } from '../../mobile/test/unit/support/memory-storage';
-import { TEACHERS, type Church, type Person } from './church';
+import { isBlank } from '@ministry-records/core';
+import { TEACHERS, THIS_WEEK, type Church, type Person } from './church';
 import { Dice } from './dice';
 import { Handset, type World } from './handset';
 import { Ledger } from './ledger';
 import { Network, type Step } from './network';
-import { placeOf, shownRoster } from './phone';
-import { Teacher } from './teacher';
+import { Stage, type Choices } from './stage';
+import type { Tab } from './tab';
 
-const STEPS = 220;
+const STEPS = 260;
 const MINUTE = 60_000;
 const CLOCK_ERRORS = [-60 * MINUTE, -MINUTE, 0, 3000, 60 * MINUTE];
-
-type Choices = [weight: number, step: Step][];
 
 /** One seeded Sunday: things go wrong for a while, then all is mended and the ledger is checked. */
 export class Schedule {
   readonly ledger = new Ledger();
   private readonly world: World;
-  private readonly handsets: Handset[];
-  private readonly teachers = new Map<Handset, Teacher>();
+  private readonly stage: Stage;
   /** Each schedule has only some kinds of trouble, so that those get to meet each other often. */
   private readonly trouble;
+  private readonly briefingDrafts: { person: Person; handset: Handset; body: string }[] = [];
+  private undoSinceBackup: (() => void) | undefined;
 
   constructor(church: Church, seed: number) {
     const { ledger } = this;
@@ -30,25 +29,33 @@ export class Schedule {
     const level = () => dice.pick([0, 1, 1, 3]);
     this.trouble = {
       ...{ network: level(), disk: level(), restart: level(), clock: level() },
-      ...{ access: level(), user: level(), expiry: level() },
+      ...{ access: level(), user: level(), expiry: level(), restore: dice.pick([0, 0, 1]) },
     };
-    const names = ['phone-a', 'phone-b', 'phone-c'].slice(0, dice.between(2, 3));
-    this.handsets = names.map((name) => new Handset(name, this.world));
+    const tabCounts = dice.pick([
+      [1, 1],
+      [1, 1],
+      [2, 1],
+      [2, 1],
+      [1, 1, 1],
+    ]);
+    const handsets = tabCounts.map(
+      (tabs, index) => new Handset(`phone-${'abc'[index]}`, tabs, this.world),
+    );
+    this.stage = new Stage(this.world, handsets);
   }
 
   async run() {
+    const { stage } = this;
     const { church, dice, network } = this.world;
     await church.reset();
-    for (const [index, handset] of this.handsets.entries()) {
-      await this.openRoster(handset, TEACHERS[index] ?? dice.pick(TEACHERS));
+    for (const [index, handset] of stage.handsets.entries()) {
+      await stage.visit(handset, TEACHERS[index] ?? dice.pick(TEACHERS));
     }
     network.faultRate = 0.15 * this.trouble.network;
-    for (const handset of this.handsets) handset.diskFaultRate = 0.08 * this.trouble.disk;
+    for (const handset of stage.handsets) handset.diskFaultRate = 0.08 * this.trouble.disk;
     for (let count = 0; count < STEPS; count += 1) {
-      const handset = dice.pick(this.handsets);
-      await this.take(
-        dice.weighted([...this.moves(), ...this.acts(handset), ...this.mishaps(handset)]),
-      );
+      const tab = dice.pick(stage.tabs);
+      await stage.take(dice.weighted([...stage.moves(), ...this.acts(tab), ...this.mishaps(tab)]));
     }
     await this.mend();
     await this.collect();
@@ -56,64 +63,49 @@ export class Schedule {
     await this.assertPhonesAgree();
   }
 
-  private async take(step: Step) {
-    this.world.church.clock.now += this.world.dice.between(1, 150);
-    await step();
-    await settle();
-    for (const handset of this.handsets) {
-      handset.assertRightPersonSignedIn();
-      this.teacherAt(handset)?.assertScreenIsRight();
-    }
-  }
-
-  private teacherAt(handset: Handset): Teacher | undefined {
-    const { busy, person, session } = handset;
-    if (busy || !person || !session.account) return undefined;
-    if (this.teachers.get(handset)?.account !== session.account) {
-      this.teachers.set(handset, new Teacher(session.account, person, handset, this.world));
-    }
-    return this.teachers.get(handset);
-  }
-
-  /** What is under way: disk operations in order, and messages in any order. */
-  private moves(): Choices {
-    const { dice, network } = this.world;
-    const anyOf = (steps: Step[]) => () =>
-      steps.splice(dice.between(0, steps.length - 1), 1)[0]?.();
-    const disks = this.handsets.map(({ running }) => running.diskSteps);
-    return [
-      ...disks.map((steps): Choices[0] => [steps.length && 60, () => steps.shift()?.()]),
-      [Math.min(network.inFlight.length, 3) * 25, anyOf(network.inFlight)],
-      [network.stragglers.length && 2, anyOf(network.stragglers)],
-    ];
-  }
-
-  private acts(handset: Handset): Choices {
+  private acts(tab: Tab): Choices {
     const { dice } = this.world;
-    const teacher = this.teacherAt(handset);
-    if (!teacher) {
-      const person = dice.pick<Person>([...TEACHERS, ...TEACHERS, 'outsider']);
-      return [[handset.busy ? 0 : 20, () => handset.signIn(person)]];
+    const { handset, person } = tab;
+    const teacher = this.stage.teacherAt(tab);
+    // One person cannot sign in or out in two tabs within the same instant.
+    const mayChangeUser = handset.isSettled ? 1 : 0;
+    if (!teacher || !person) {
+      const next = dice.pick<Person>([...TEACHERS, ...TEACHERS, 'outsider']);
+      return [[20 * mayChangeUser, () => handset.signIn(tab, next)]];
     }
-    const [timer] = handset.running.timers;
+    const timers = [...tab.running.timers];
+    const keep = (body?: string) => body && this.briefingDrafts.push({ person, handset, body });
+    const signOut = () => {
+      for (const each of handset.tabs) this.stage.teacherAt(each)?.leaveField();
+      handset.signOut(tab, dice.chance(0.15) ? 'discard' : 'keep');
+    };
     return [
       [7, () => teacher.mark()],
+      [2.5, () => teacher.markRestOrUndo()],
       [11, () => teacher.type()],
       [9, () => teacher.leaveField(dice.chance(0.2))],
-      [0.7, () => teacher.catchUp()],
-      [1.3, () => teacher.refetchRoster()],
+      [0.5, () => void teacher.draftBriefing().then(keep)],
+      [0.5, () => teacher.account.catchUp()],
+      [0.6, () => teacher.refetchRoster()],
+      [0.6, () => teacher.openTimeline()],
       [6, () => teacher.answerRefusal()],
-      [timer ? 12 : 0, () => timer?.()],
-      [0.5 * this.trouble.user, () => teacher.signOut()],
+      // The first is the pause between two polls, unless a write is waiting to be tried again.
+      [timers.length > 1 ? 12 : 2, () => void dice.pick(timers)?.()],
+      [0.5 * this.trouble.user * mayChangeUser, signOut],
       [0.1 * this.trouble.expiry, () => handset.revoke()],
     ];
   }
 
-  private mishaps(handset: Handset): Choices {
+  private mishaps(tab: Tab): Choices {
     const { church, dice, ledger } = this.world;
     const { trouble } = this;
+    const { handset } = tab;
     const teacher = dice.pick(TEACHERS);
     const noted = (event: string, step: Step) => () => (ledger.note(event, teacher), step());
+    const remove = () => {
+      for (const edit of ledger.edits) edit.mayBeForgotten ||= edit.person === teacher;
+      return church.remove(teacher);
+    };
     return [
       [1.5, () => (church.clock.now += dice.between(1000, 30_000))],
       [0.5 * trouble.expiry, noted('tokens expire', () => (church.clock.now += 16 * MINUTE))],
@@ -121,87 +113,91 @@ export class Schedule {
         handset.hasSignal ? 0.5 * trouble.network : 4,
         () => (handset.hasSignal = !handset.hasSignal),
       ],
-      [0.8 * trouble.restart, () => handset.restart()],
+      [0.8 * trouble.restart, () => tab.restart()],
       [0.6 * trouble.clock, () => handset.setClockError(dice.pick(CLOCK_ERRORS))],
-      [0.15 * trouble.access, noted('removed', () => church.remove(teacher))],
+      [0.15 * trouble.access, noted('removed', remove)],
       [0.5 * trouble.access, () => church.admit(teacher)],
       [0.25 * trouble.access, noted('sole teacher', () => church.assign([teacher]))],
       [0.25 * trouble.access, () => church.assign(TEACHERS)],
+      [(this.undoSinceBackup ? 1.5 : 4) * trouble.restore, () => this.backUpOrRestore()],
     ];
   }
 
-  private async runUntilQuiet() {
-    for (let count = 0; this.moves().some(([weight]) => weight > 0); count += 1) {
-      assert(count < 5000, 'The phones never go quiet');
-      await this.take(this.world.dice.weighted(this.moves()));
+  private async backUpOrRestore() {
+    const { church, dice, ledger } = this.world;
+    ledger.note(this.undoSinceBackup ? 'restore' : 'backup');
+    if (!this.undoSinceBackup) {
+      this.undoSinceBackup = ledger.backUp();
+      return church.backUp();
     }
+    await church.restore();
+    this.undoSinceBackup();
+    if (dice.chance(0.3)) await dice.pick(this.stage.handsets).revoke();
   }
 
   private async mend() {
+    const { stage } = this;
     this.ledger.note('all is mended');
     this.world.network.faultRate = 0;
-    for (const handset of this.handsets) {
+    for (const handset of stage.handsets)
       Object.assign(handset, { hasSignal: true, diskFaultRate: 0 });
-      this.teacherAt(handset)?.leaveField();
-    }
+    for (const tab of stage.tabs) stage.teacherAt(tab)?.leaveField();
     await this.world.church.admitEveryone();
-    await this.runUntilQuiet();
-    for (const handset of this.handsets)
-      await this.take(() => this.teacherAt(handset)?.reconnect());
-  }
-
-  /** Signs the person in, unless she is already, and lets the app finish what it is doing. */
-  private async visit(handset: Handset, person: Person): Promise<Teacher> {
-    await settle();
-    await this.runUntilQuiet();
-    if (handset.person !== person) {
-      if (handset.person) await this.take(() => handset.signOut('keep'));
-      await this.runUntilQuiet();
-      await this.take(() => handset.signIn(person));
-      await this.runUntilQuiet();
-    }
-    const teacher = this.teacherAt(handset);
-    assert(teacher, `${person} cannot sign in on ${handset.name}`);
-    return teacher;
-  }
-
-  private async openRoster(handset: Handset, person: Person): Promise<Teacher> {
-    const teacher = await this.visit(handset, person);
-    await this.take(() => teacher.refetchRoster());
-    await this.runUntilQuiet();
-    // A phone may find only now that its sign-in was revoked.
-    return handset.person ? teacher : this.openRoster(handset, person);
+    await stage.runUntilQuiet();
+    for (const { tabs } of stage.handsets) tabs[1]?.close();
+    await stage.takeAndFinish(() => stage.tabs.map((tab) => tab.session.account?.catchUp()));
   }
 
   /** Everyone who wrote on a phone comes back to it once. */
   private async collect() {
-    await this.runUntilQuiet();
-    for (const handset of this.handsets) {
-      const authors = this.ledger.edits.filter(({ phone }) => phone === handset.name);
-      const holder = TEACHERS.filter((teacher) => teacher === handset.person);
-      for (const person of new Set([...holder, ...authors.map((edit) => edit.person)])) {
-        const teacher = await this.visit(handset, person);
+    const { stage, ledger } = this;
+    for (const handset of stage.handsets) {
+      const [tab] = handset.tabs as [Tab];
+      if (handset.hadTabs) {
+        assert(
+          tab.session.account?.outbox.sendable().next().done ?? true,
+          'A closed tab’s write is stuck',
+        );
+        // Drafts pass from a tab that crashed to the next one that opens.
+        await stage.takeAndFinish(() => tab.restart());
+      }
+      const edits = ledger.edits.filter(({ phone }) => phone === handset.name);
+      const holder = TEACHERS.filter((teacher) => teacher === tab.person);
+      for (const person of new Set([...holder, ...edits.map((edit) => edit.person)])) {
+        const teacher = await stage.visit(handset, person);
         assert.deepEqual([...teacher.account.outbox.sendable()], [], 'A write is stuck');
         assert.equal(teacher.account.courier.trouble, undefined);
         for (const edit of teacher.notSaved()) edit.inNotSaved = true;
+        for (const draft of ledger.counts['sign-out, discard'] ? [] : this.briefingDrafts) {
+          if (draft.handset !== handset || draft.person !== person) continue;
+          assert.equal(
+            teacher.account.messages.for(draft.body).body,
+            draft.body,
+            'A briefing draft is lost',
+          );
+        }
       }
     }
   }
 
+  /** By polling alone: nobody pulls to refresh. */
   private async assertPhonesAgree() {
-    const { church } = this.world;
-    const teachers: Teacher[] = [];
-    for (const handset of this.handsets) {
-      const holder = TEACHERS.find((teacher) => teacher === handset.person);
-      teachers.push(await this.openRoster(handset, holder ?? 'hana'));
+    const { stage } = this;
+    for (const handset of stage.handsets) {
+      await stage.visit(handset, TEACHERS.find((one) => one === handset.tabs[0]?.person) ?? 'hana');
     }
-    const truth = await church.roster();
-    for (const { account } of teachers) {
-      for (const [index, student] of truth.students.entries()) {
-        const answer = shownRoster(account, church)?.students[index]?.record;
-        assert(answer, 'A phone has no roster');
-        const view = account.records.view(placeOf(truth, student), answer);
-        assert.deepEqual({ ...view, ...student.record }, view, 'A phone and the server disagree');
+    await stage.takeAndFinish(() => stage.tabs.map((tab) => tab.session.account?.changes.poll()));
+    const { students } = await this.world.church.roster();
+    // A phone may find only now that its sign-in was revoked.
+    for (const { name, session } of stage.tabs.filter(({ person }) => person)) {
+      for (const { id, record } of students) {
+        const view = session.account?.records.view(id, THIS_WEEK);
+        if (view && isBlank(view) && isBlank(record)) continue;
+        assert.deepEqual(
+          view,
+          { ...record, weekKey: THIS_WEEK },
+          `${name} and the server disagree`,
+        );
       }
     }
   }

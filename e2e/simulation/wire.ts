@@ -31,7 +31,7 @@ export function connect(deviceId: string, send: Send, phoneNow: () => number, of
       const reply = await send({
         method: config.method?.toUpperCase() as WireRequest['method'],
         url: config.url ?? '',
-        query: config.params,
+        query: config.params && JSON.parse(JSON.stringify(config.params)),
         headers: config.headers.toJSON(true) as WireRequest['headers'],
         payload: config.data,
       });

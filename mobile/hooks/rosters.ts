@@ -1,4 +1,4 @@
-import { addWeeks, type ClassSummary, type WeekKey } from '@ministry-records/core';
+import { addWeeks, type WeekKey } from '@ministry-records/core';
 import { useQuery, type FetchQueryOptions } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
@@ -8,7 +8,7 @@ import { recordKeys } from '@/services/cache/cache-keys';
 import { rosterInWeek, type ShownRoster } from '@/services/records/rosters';
 import { chooseDepartment } from '@/stores/preferences';
 import { useAccount, useMembership } from './account';
-import { useTallies, useWatched } from './records';
+import { useWatched } from './records';
 import { useCurrentWeek } from './week';
 
 export interface WeekAnswer<Data> {
@@ -71,21 +71,6 @@ export function useRosters(weekKey: WeekKey, wanted = true): WeekAnswer<ShownRos
   );
   const rosters = useMemo(() => found?.map((one) => rosterInWeek(one, weekKey)), [found, weekKey]);
   return { data: isRefusal(error) ? undefined : rosters, error, refetch };
-}
-
-export function useOverview(weekKey: WeekKey): WeekAnswer<ClassSummary[]> {
-  const answer = useRosters(weekKey);
-  const tallies = useTallies(answer.data);
-  const data = answer.data?.map(
-    (roster, index) =>
-      ({
-        ...roster,
-        id: roster.classId,
-        name: roster.className,
-        ...tallies[index],
-      }) as ClassSummary,
-  );
-  return { ...answer, data };
 }
 
 /** Keeps this week and last, for the whole department, ready for a basement. */

@@ -77,7 +77,7 @@ export class DiskCache {
   /** For a disk that is full sooner than we reckoned. Resolves to whether any room was made. */
   async giveWay(): Promise<boolean> {
     const before = this.totalBytes;
-    await succeeds(this.evict(before / 2));
+    await succeeds(this.evict(before - 1));
     return this.totalBytes < before;
   }
 

@@ -7,7 +7,7 @@ import {
   type TimelineEntry,
   type WeekKey,
 } from '@ministry-records/core';
-import { parseKey, recordKeys } from './cache-keys';
+import { ME_KEY, parseKey, recordKeys } from './cache-keys';
 import type { Cached, DiskCache } from './disk-cache';
 
 function isOld({ queryKey, data }: Cached): boolean {
@@ -17,6 +17,11 @@ function isOld({ queryKey, data }: Cached): boolean {
     kind === 'overview' || kind === 'confirmed' || (kind === 'timeline' && !Array.isArray(data))
   );
 }
+
+const upgradeAccount = (value: Cached): Cached =>
+  value.queryKey[0] === ME_KEY[0]
+    ? { ...value, data: { localeChosen: false, lostMemberships: [], ...(value.data as object) } }
+    : value;
 
 /** Rewrites what release 0.1 cached, so that a phone which upgrades with no signal can still record. */
 export function upgradeCache(values: Cached[], cache: DiskCache): Cached[] {
@@ -57,5 +62,5 @@ export function upgradeCache(values: Cached[], cache: DiskCache): Cached[] {
     return [{ queryKey: listKey, data: { departmentId, weekKey, classIds } }];
   });
   for (const { queryKey, data } of upgraded) cache.keep(queryKey, () => data);
-  return [...values.filter((value) => !isOld(value)), ...upgraded];
+  return [...values.filter((value) => !isOld(value)).map(upgradeAccount), ...upgraded];
 }

@@ -1,7 +1,8 @@
+import { LIMITS } from '@ministry-records/core';
 import { expect, test } from 'vitest';
 import { ApiError } from '@/services/api/api-error';
-import { Courier } from '@/services/records/courier';
-import { launchWork, memo, replyTo, Timers } from './support/fixtures';
+import { Courier, type Deliver } from '@/services/records/courier';
+import { launchWork, memo, Timers } from './support/fixtures';
 import { MemoryDisk, settle } from './support/memory-storage';
 
 async function setUp(failure: (value: string) => Error | undefined) {
@@ -9,23 +10,23 @@ async function setUp(failure: (value: string) => Error | undefined) {
   const work = await launchWork(disk);
   const timers = new Timers();
   const sent: string[] = [];
-  const courier = new Courier({
-    outbox: work.outbox,
-    schedule: timers.schedule,
-    onConfirmed: async () => undefined,
-    send: async (write) => {
+  const batchSizes: number[] = [];
+  const deliver: Deliver = async (batch) => {
+    batchSizes.push(batch.length);
+    for (const { write } of batch) {
       sent.push(write.value);
       const error = failure(write.value);
       if (error) throw error;
-      return replyTo(write);
-    },
-  });
+    }
+    await work.outbox.remove(batch);
+  };
+  const courier = new Courier(work.outbox, deliver, timers.schedule);
   async function queue(...values: string[]) {
     await Promise.all(values.map((value) => work.outbox.add(memo(value, value))));
     await settle();
   }
   const fireTimers = () => (timers.fire(), settle());
-  return { ...work, disk, timers, sent, courier, queue, fireTimers };
+  return { ...work, disk, timers, sent, batchSizes, courier, queue, fireTimers };
 }
 
 test('pauses double up to 30 s, never end, and start again from 1 s after a success', async () => {
@@ -64,12 +65,12 @@ test.each([
   expect([outbox.size, courier.trouble]).toEqual([0, undefined]);
 });
 
-test('a refusal moves aside and the rest go on', async () => {
+test('a write for which a whole batch is refused moves aside, and the rest go on', async () => {
   const { sent, outbox, queue } = await setUp((value) =>
     value === 'first' ? new ApiError('not_on_roster', 422) : undefined,
   );
   await queue('first', 'second');
-  expect(sent).toEqual(['first', 'second']);
+  expect(sent).toEqual(['first', 'first', 'second']);
   expect(outbox.refusals().map(({ refusal }) => refusal)).toEqual(['not_on_roster']);
 });
 
@@ -106,4 +107,22 @@ test('a stopped courier sends nothing and leaves no timer', async () => {
   courier.hurry();
   await queue('second');
   expect([sent, timers.pending.size]).toEqual([['first'], 0]);
+});
+
+test('batches keep their order, and stay within the count and the bytes allowed', async () => {
+  const { sent, batchSizes, queue } = await setUp(() => undefined);
+  const short = Array.from({ length: 150 }, (_, index) => `memo ${index}`);
+  await queue(...short);
+  expect([sent, batchSizes.splice(0)]).toEqual([short, [100, 50]]);
+
+  await queue(...short.map((text) => text.padEnd(LIMITS.memo, '\u0001')));
+  expect(Math.max(...batchSizes) * (6 * LIMITS.memo + 500)).toBeLessThan(LIMITS.recordBatchBytes);
+});
+
+test('a batch that times out is halved', async () => {
+  const failures = [new ApiError('timeout')];
+  const { batchSizes, queue, fireTimers } = await setUp(() => failures.pop());
+  await queue('a', 'b', 'c', 'd');
+  await fireTimers();
+  expect(batchSizes).toEqual([4, 2, 2]);
 });

@@ -1,45 +1,34 @@
 import { addWeeks } from '@ministry-records/core';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { departmentKey, ME_KEY, offlineKeys } from '@/services/cache/cache-keys';
-import { keepPriority } from '@/services/cache/keep-priority';
+import { ME_KEY, recordKeys } from '@/services/cache/cache-keys';
 import { DiskCache } from '@/services/cache/disk-cache';
+import { keepPriority } from '@/services/cache/keep-priority';
 import { ME, NOW, WEEK } from './support/fixtures';
 import { MemoryDisk } from './support/memory-storage';
 
 const rosterKey = (weeksAgo: number, classId = 'lambs') =>
-  offlineKeys.roster('primary', addWeeks(WEEK, -weeksAgo), classId);
+  recordKeys.roster('primary', addWeeks(WEEK, -weeksAgo), classId);
 
 async function openCache(disk = new MemoryDisk()) {
-  const queries = new QueryClient();
   const outbox = { bytes: 0 };
-  const worth = () => keepPriority(ME.memberships, NOW);
-  const cache = new DiskCache(disk.storage(), 'hana', queries, worth, () => outbox.bytes);
+  const priorityOf = (key: QueryKey) => keepPriority(key, ME.memberships, NOW);
+  const cache = new DiskCache(disk.storage(), 'cache:hana:', priorityOf, () => outbox.bytes);
   await cache.open();
-  let answeredAt = NOW;
   async function answer(key: QueryKey, kilobytes: number, label = '') {
-    const data = { label, text: '가'.repeat((kilobytes * 1000) / 3) };
-    queries.setQueryData(key, data, { updatedAt: (answeredAt += 1) });
-    await cache.settled();
+    cache.keep(key, () => ({ label, text: '가'.repeat((kilobytes * 1000) / 3) }));
+    await cache.settled;
   }
   const labels = () => [...disk.values.values()].map((text) => JSON.parse(text).data.label);
-  return { disk, queries, outbox, cache, answer, labels };
+  return { disk, outbox, cache, answer, labels };
 }
 
-test('an answer comes back after a restart, as old as it was', async () => {
+test('a copy that cannot be brought up to date is taken away', async () => {
   const { disk, answer } = await openCache();
-  await answer(rosterKey(0), 0, 'roster');
-  expect((await openCache(disk)).queries.getQueryState(rosterKey(0))).toMatchObject({
-    data: { label: 'roster' },
-    dataUpdatedAt: NOW + 1,
-  });
-});
-
-test('briefings and other departments never reach the disk', async () => {
-  const { disk, answer } = await openCache();
-  await answer(departmentKey('primary', 'briefings', 'open'), 1);
-  await answer(offlineKeys.roster('youth', WEEK, 'lions'), 1);
+  await answer(rosterKey(0), 1, 'since erased');
+  disk.failing.add('write');
+  await answer(rosterKey(0), 1);
   expect(disk.keys()).toEqual([]);
 });
 
@@ -50,30 +39,24 @@ test('an answer too large for one value also takes its older copy away', async (
   expect(disk.keys()).toEqual([]);
 });
 
-test('older weeks go first, then other classes, then her own, and the account last', async () => {
+test('older weeks go first, then other classes, then her own, and the account never', async () => {
   const { outbox, cache, answer, labels } = await openCache();
   await answer(ME_KEY, 400, 'account');
   await answer(rosterKey(1), 400, 'own class');
   await answer(rosterKey(0, 'doves'), 400, 'other class');
   await answer(rosterKey(9), 400, 'old week');
-  await answer(offlineKeys.timeline('primary', 'minjun'), 400, 'timeline, read later');
+  await answer(recordKeys.timeline('primary', 'minjun'), 400, 'timeline, read later');
 
   const evicted: string[] = [];
   for (outbox.bytes = 2_000_000; outbox.bytes <= 5_000_000; outbox.bytes += 100_000) {
     const before = labels();
     cache.makeRoom();
-    await cache.settled();
+    await cache.settled;
     const gone = before.filter((label) => !labels().includes(label));
     expect(gone.length).toBeLessThan(2);
     evicted.push(...gone);
   }
-  expect(evicted).toEqual([
-    'old week',
-    'timeline, read later',
-    'other class',
-    'own class',
-    'account',
-  ]);
+  expect(evicted).toEqual(['old week', 'timeline, read later', 'other class', 'own class']);
 });
 
 test('the cache stays within 3 MB across restarts, and keeps her class', async () => {

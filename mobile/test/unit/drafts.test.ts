@@ -75,6 +75,6 @@ test('discarding all also removes copies that are only on disk', async () => {
   await drafts.keep(memo('a', 'private'));
   disk.failing.add('write');
   await drafts.queue(place('a'));
-  await drafts.discardAll();
+  await drafts.discardAll(() => true);
   expect(disk.keys()).toEqual([]);
 });

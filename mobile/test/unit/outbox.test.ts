@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import type { Outbox } from '@/services/records/outbox';
 import { launchWork, memo, place } from './support/fixtures';
 import { MemoryDisk, settle } from './support/memory-storage';
+
+/** What the courier does to the first write when it sends it. */
+function attempt(outbox: Outbox) {
+  const [first] = outbox.sendable();
+  return first && Object.assign(first, { mayBeSent: true });
+}
 
 async function withRefused(disk: MemoryDisk, write = memo('a', 'refused', 1)) {
   const work = await launchWork(disk);
@@ -10,23 +17,30 @@ async function withRefused(disk: MemoryDisk, write = memo('a', 'refused', 1)) {
   return work;
 }
 
-test('keeps only the newest unsent edit of a field, at the end of the line', async () => {
+test('keeps only the newest of unsent edits that build on each other, at the end of the line', async () => {
   const disk = new MemoryDisk();
   const { outbox, waiting } = await launchWork(disk);
-  for (const write of [memo('a', 'old'), memo('b', 'other'), memo('a', 'new', 1)]) {
+  for (const write of [memo('a', 'old'), memo('b', 'other'), memo('a', 'old and new', 1)]) {
     await outbox.add(write);
   }
-  expect(waiting()).toEqual(['other', 'new']);
+  expect(waiting()).toEqual(['other', 'old and new']);
   expect(disk.keys()).toHaveLength(2);
+});
+
+test('text that the next edit lacks, or that another writer made, is still sent', async () => {
+  const { outbox, waiting } = await launchWork(new MemoryDisk());
+  await outbox.add(memo('a', 'precious'));
+  await outbox.add(memo('a', '', 1));
+  await outbox.add({ ...memo('a', 'unseen', 2), writerId: 'another' });
+  expect(waiting()).toEqual(['precious', '', 'unseen']);
 });
 
 test('a write that may be on its way stays ahead of the edit that follows it', async () => {
   const { outbox, waiting } = await launchWork(new MemoryDisk());
   await outbox.add(memo('a', 'sent'));
-  outbox.takeNext();
-  await outbox.add(memo('a', 'newer', 1));
-  expect(waiting()).toEqual(['sent', 'newer']);
-  expect(outbox.waitingFor(place('a'), 'memo')?.write.value).toBe('newer');
+  attempt(outbox);
+  await outbox.add(memo('a', 'sent, and more', 1));
+  expect(waiting()).toEqual(['sent', 'sent, and more']);
 });
 
 test('an edit that the disk refuses leaves the earlier one there, and is stored later', async () => {
@@ -34,12 +48,12 @@ test('an edit that the disk refuses leaves the earlier one there, and is stored 
   const { outbox } = await launchWork(disk);
   await outbox.add(memo('a', 'old'));
   disk.failing.add('write');
-  expect(await outbox.add(memo('a', 'new', 1))).toBe(false);
+  expect(await outbox.add(memo('a', 'old and new', 1))).toBe(false);
   expect((await launchWork(disk)).waiting()).toEqual(['old']);
 
   disk.failing.clear();
   await outbox.storeWhatFailed();
-  expect((await launchWork(disk)).waiting()).toEqual(['new']);
+  expect((await launchWork(disk)).waiting()).toEqual(['old and new']);
 });
 
 test('a removal that failed is made up for by the next', async () => {
@@ -47,10 +61,10 @@ test('a removal that failed is made up for by the next', async () => {
   const { outbox } = await launchWork(disk);
   await outbox.add(memo('a', 'old'));
   disk.failing.add('remove');
-  await outbox.add(memo('a', 'new', 1));
+  await outbox.add(memo('a', 'old and new', 1));
   await settle();
   disk.failing.clear();
-  await outbox.removeAll();
+  await outbox.remove(outbox.all());
   expect(disk.keys()).toEqual([]);
   expect(outbox.bytes).toBe(0);
 });
@@ -66,16 +80,16 @@ test('a refusal survives a restart with its reason', async () => {
 test('retrying an old refusal sends it without hiding or dropping a newer edit', async () => {
   const { outbox, waiting } = await withRefused(new MemoryDisk());
   await outbox.add(memo('a', 'newer', 2));
-  for (const entry of outbox.refusals()) await outbox.retry(entry);
+  for (const entry of outbox.refusals()) await outbox.retry(entry.id);
   expect(waiting()).toEqual(['newer', 'refused']);
-  expect(outbox.waitingFor(place('a'), 'memo')?.write.value).toBe('newer');
+  expect(outbox.waiting.ofField(place('a'), 'memo').at(-1)?.write.value).toBe('newer');
 });
 
 test('the writes of a lost department are hidden and held', async () => {
   const { outbox, waiting } = await withRefused(new MemoryDisk());
   await outbox.add(memo('b', 'held'));
   outbox.setDepartments(['another']);
-  expect([waiting(), outbox.refusals(), outbox.takeNext()]).toEqual([[], [], undefined]);
+  expect([waiting(), outbox.refusals()]).toEqual([[], []]);
   outbox.setDepartments(['primary']);
   expect(waiting()).toEqual(['held']);
   expect(outbox.refusals()).toHaveLength(1);
@@ -103,21 +117,22 @@ test('whatever fails, each field ends on its last stored edit or a later one, in
     const promised = new Map<string, number>();
     const delivered = new Map<string, number>();
     async function deliver() {
-      const entry = outbox.takeNext();
+      const entry = attempt(outbox);
       if (!entry) return false;
       const { studentId, value } = entry.write;
-      delivered.set(studentId, Math.max(delivered.get(studentId) ?? 0, Number(value)));
-      await outbox.remove(entry);
+      delivered.set(studentId, Math.max(delivered.get(studentId) ?? 0, value.length));
+      await outbox.remove([entry]);
       return true;
     }
 
     for (const [index, { action, student, failing }] of steps.entries()) {
       disk.failing = new Set(failing);
-      if (action === 'attempt') outbox.takeNext();
+      if (action === 'attempt') attempt(outbox);
       else if (action === 'deliver') await deliver();
       else if (action === 'restart') ({ outbox } = await launchWork(disk));
-      else if (await outbox.add(memo(student, String(index), index))) promised.set(student, index);
-      const line = [...outbox.sendable()].map(({ write }) => Number(write.value));
+      else if (await outbox.add(memo(student, '.'.repeat(index), index)))
+        promised.set(student, index);
+      const line = [...outbox.sendable()].map(({ write }) => write.value.length);
       expect(line).toEqual([...line].sort((a, b) => a - b));
     }
     while (await deliver());

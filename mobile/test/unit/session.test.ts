@@ -1,24 +1,17 @@
-import { BLANK_RECORD } from '@ministry-records/core';
 import { expect, test } from 'vitest';
-import { ME_KEY, offlineKeys } from '@/services/cache/cache-keys';
+import { ME_KEY } from '@/services/cache/cache-keys';
 import { ME, memo, place, roster, tokensOf, WEEK } from './support/fixtures';
-import { MemoryDisk, settle } from './support/memory-storage';
-import { accountOf, launchSession } from './support/offline-phone';
+import { settle } from './support/memory-storage';
+import { accountOf, launchSession, offlinePhone } from './support/offline-phone';
 
 const HANA = tokensOf('hana', 'first');
-const ROSTER_KEY = offlineKeys.roster('primary', WEEK, 'lambs');
 
 async function signedIn() {
-  const disk = new MemoryDisk();
-  const session = launchSession(disk);
-  await session.signIn(HANA);
-  const account = accountOf(session);
-  account.queries.setQueryData(ME_KEY, ME);
-  account.queries.setQueryData(ROSTER_KEY, roster(WEEK));
-  await account.records.mark(place('minjun'), BLANK_RECORD, 'present');
-  await account.drafts.keep(memo('minjun', 'typing'));
+  const phone = await offlinePhone();
+  await phone.account.editor.mark(place('minjun'), 'present');
+  await phone.account.drafts.keep(memo('minjun', 'typing'));
   await settle();
-  return { disk, session, account };
+  return phone;
 }
 
 test('signing out wipes the cache and the tokens, and keeps or discards the writes', async () => {
@@ -35,11 +28,12 @@ test('signing out wipes the cache and the tokens, and keeps or discards the writ
 test('a write that the disk would not take outlives a sign-out', async () => {
   const { disk, session, account } = await signedIn();
   disk.failing.add('write');
-  await account.records.mark(place('seoyeon'), BLANK_RECORD, 'absent');
+  await account.editor.mark(place('seoyeon'), 'absent');
+  expect(session.hasUnstoredWork).toBe(true);
   await session.signOut('keep');
   disk.failing.clear();
   await session.signIn(HANA);
-  expect(accountOf(session).records.view(place('seoyeon'), BLANK_RECORD).attendance).toBe('absent');
+  expect(accountOf(session).records.view('seoyeon', WEEK).attendance).toBe('absent');
 });
 
 test('a sign-out that the next launch would undo is reported, not pretended', async () => {
@@ -76,7 +70,41 @@ test('a lost department that could not be wiped is neither shown nor kept at the
 
   const session = launchSession(disk);
   await session.resume();
-  expect(accountOf(session).queries.getQueryData(ROSTER_KEY)).toBeUndefined();
+  expect(accountOf(session).store.rosters.find('lambs', WEEK)).toBeUndefined();
   await settle();
   expect(disk.keys('cache:')).toEqual(['cache:hana:["me"]']);
+});
+
+test('leaving a department wipes it and its drafts with no signal, and spares another’s', async () => {
+  const { disk, account } = await signedIn();
+  const about = { kind: 'briefing', studentId: 'minjun', studentName: '민준' } as const;
+  await account.messages.update('minjun', {
+    body: '심방',
+    about: { ...about, departmentId: 'primary' },
+  });
+  await account.messages.update('other', {
+    body: '남음',
+    about: { ...about, departmentId: 'youth' },
+  });
+  await account.forgetDepartment('primary');
+  await settle();
+  expect(disk.keys().sort()).toEqual(['cache:hana:["me"]', 'message:hana:other']);
+  expect(disk.values.get('cache:hana:["me"]')).not.toContain('primary');
+  expect(account.store.rosters.all()).toEqual([]);
+});
+
+test('the cache gives way to a draft and to a queued write on a disk that is full', async () => {
+  const { disk, account, hearRoster } = await signedIn();
+  const fill = async () => {
+    disk.mostBytes = undefined;
+    await hearRoster(
+      roster('2026-12-06', { memo: `${crypto.randomUUID()}`.repeat(100), revision: 1 }),
+    );
+    disk.mostBytes = disk.bytes();
+  };
+  await fill();
+  expect(await account.drafts.keep(memo('minjun', '길게 쓴 메모'.repeat(50), 1))).toBe(true);
+  await fill();
+  expect(await account.drafts.queue(place('minjun'))).toBe('stored');
+  expect(disk.keys('cache:').join()).toMatch(/"me".*2027-01-10|2027-01-10.*"me"/);
 });

@@ -23,6 +23,7 @@ function setUp(held = EXPIRED) {
     transport: transport as Transport,
     vault: disk.vault(),
     now: () => NOW,
+    alone: (work) => work(),
     onRefreshRefused,
     onForbidden: () => undefined,
   });
@@ -80,5 +81,12 @@ test('another user’s tokens, stored by another browser tab, are never used', a
   const { disk, refresh, getMe } = setUp();
   disk.tokens = tokensOf('jisu', 'hers');
   await expect(getMe()).rejects.toMatchObject({ code: 'session_ended' });
+  expect(refresh).not.toHaveBeenCalled();
+});
+
+test('tokens that another tab has just stored are used, and not traded again', async () => {
+  const { disk, refresh, getMe } = setUp();
+  disk.tokens = RENEWED;
+  expect(await getMe()).toEqual(ME);
   expect(refresh).not.toHaveBeenCalled();
 });

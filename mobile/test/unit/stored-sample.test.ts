@@ -1,31 +1,56 @@
 import { expect, test } from 'vitest';
-import type { Roster } from '@ministry-records/core';
-import { offlineKeys } from '@/services/cache/cache-keys';
-// Phones hold this format. Never regenerate the file: add one for each release that changes it.
-import sample from './samples/storage-0.1.json';
-import { place, tokensOf, WEEK } from './support/fixtures';
-import { MemoryDisk } from './support/memory-storage';
-import { accountOf, launchSession } from './support/offline-phone';
+// Phones hold these formats. Never regenerate a file: add one for each release that changes them.
+import first from './samples/storage-0.1.json';
+import second from './samples/storage-0.2.json';
+import { tokensOf, WEEK } from './support/fixtures';
+import { MemoryDisk, settle } from './support/memory-storage';
+import { relaunch } from './support/offline-phone';
 
-test('opens what release 0.1 left on a phone, with no signal', async () => {
+function diskOf(sample: object) {
   const disk = new MemoryDisk();
   disk.values = new Map(Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)]));
   disk.tokens = tokensOf('hana', 'first');
-  const session = launchSession(disk);
-  await session.resume();
-  const { outbox, messages, queries, records } = accountOf(session);
+  return disk;
+}
 
-  expect([...outbox.sendable()].map(({ write }) => write.value)).toEqual([
-    'absent',
-    '감기로 결석',
-    '쓰던 중',
-  ]);
-  expect(outbox.refusals()).toMatchObject([
-    { refusal: 'read_only', write: { value: '거절된 메모' } },
-  ]);
-  expect(messages.for('minjun')).toEqual({ body: '심방이 필요합니다', priority: 'urgent' });
-  const roster = queries.getQueryData<Roster>(offlineKeys.roster('primary', WEEK, 'lambs'));
-  expect(roster?.students.map(({ id, record }) => records.view(place(id), record))).toMatchObject([
-    { attendance: 'present', memo: '할머니 퇴원' },
-  ]);
+test.each([
+  ['0.1', first],
+  ['0.2', second],
+])('opens what release %s left on a phone, with no signal, and again', async (_release, sample) => {
+  const disk = diskOf(sample);
+  for (let launches = 0; launches < 2; launches += 1) {
+    const { outbox, messages, store, records } = await relaunch(disk);
+    const waiting = [...outbox.sendable()].map(({ write }) => write.value);
+    expect(waiting).toEqual(['absent', '감기로 결석', '쓰던 중']);
+    expect(outbox.refusals()).toMatchObject([
+      { refusal: 'read_only', write: { value: '거절된 메모' } },
+    ]);
+    expect(messages.for('minjun')).toEqual({
+      ...{ body: '심방이 필요합니다', priority: 'urgent' },
+      about: {
+        kind: 'briefing',
+        departmentId: 'primary',
+        studentId: 'minjun',
+        studentName: '민준',
+      },
+    });
+    expect(store.rosters.find('lambs', WEEK)).toMatchObject({
+      canEdit: true,
+      students: [{ name: '민준' }],
+    });
+    expect(records.view('minjun', WEEK)).toMatchObject({
+      attendance: 'present',
+      memo: '할머니 퇴원',
+    });
+  }
+});
+
+test('what release 0.2 had seen confirmed is queued again for another database', async () => {
+  const { work, outbox } = await relaunch(diskOf(second));
+  work.confirmed.compareDatabase('restored');
+  await settle();
+  expect([...outbox.sendable()][0]?.write).toMatchObject({
+    value: '할머니 퇴원',
+    writerId: 'first-writer',
+  });
 });

@@ -1,15 +1,13 @@
 import {
   BLANK_RECORD,
-  recordIdOf,
   type Me,
   type RecordState,
   type Roster,
   type Tokens,
-  type WeekRecord,
 } from '@ministry-records/core';
 import type { Schedule } from '@/services/records/courier';
-import type { MemoWrite, RecordPlace, RecordWrite } from '@/services/records/record-write';
-import { loadUnsentWork } from '@/services/records/unsent-work';
+import type { MemoWrite, RecordPlace } from '@/services/records/record-write';
+import { UnsentWork } from '@/services/records/unsent-work';
 import type { Gate, MemoryDisk } from './memory-storage';
 
 export const WEEK = '2027-01-10';
@@ -33,26 +31,16 @@ export const memo = (studentId: string, value: string, second = 0): MemoWrite =>
   seenMemoUpdatedAt: null,
 });
 
-export const replyTo = (write: RecordWrite, revision = 1): WeekRecord => ({
-  ...BLANK_RECORD,
-  ...place(write.studentId),
-  [write.field]: write.value,
-  [`${write.field}UpdatedAt`]: write.updatedAt,
-  id: recordIdOf(write.studentId, write.weekKey),
-  updatedBy: 'hana',
-  updatedAt: write.updatedAt,
-  revision,
-});
-
 export const roster = (weekKey: string, record: Partial<RecordState> = {}): Roster => ({
   classId: 'lambs',
   className: 'Lambs',
   departmentId: 'primary',
   weekKey,
-  canEdit: true,
+  ...{ canEdit: true, duty: 'teacher', teachers: [], beginsOn: null },
   students: [
     {
-      ...{ id: 'minjun', name: '민준', birthYear: 2019, guardianNote: '' },
+      ...{ id: 'minjun', name: '민준', nameTag: '', birthYear: 2019, guardianNote: '' },
+      ...{ earlierMemo: null, earlierRecord: null, earlierMarks: [], away: null },
       record: { ...BLANK_RECORD, ...record },
       lastWeek: BLANK_RECORD,
     },
@@ -61,7 +49,7 @@ export const roster = (weekKey: string, record: Partial<RecordState> = {}): Rost
 
 export const ME: Me = {
   ...{ id: 'hana', email: 'hana@example.com', displayName: 'Hana' },
-  ...{ locale: 'ko', remindersOn: true },
+  ...{ locale: 'ko', remindersOn: true, localeChosen: true, lostMemberships: [] },
   memberships: [
     {
       ...{ id: 'seat', userId: 'hana', role: 'teacher', status: 'active', joinedAt: at(0) },
@@ -79,7 +67,8 @@ export function tokensOf(sub: string, refreshToken: string, expiresAt = NOW + 90
 
 /** A launch of the app, as far as Hana's outbox and drafts. */
 export async function launchWork(disk: MemoryDisk, gate?: Gate) {
-  const work = await loadUnsentWork(disk.storage(gate), 'hana', () => crypto.randomUUID());
+  const work = new UnsentWork(disk.storage(gate), 'hana', () => crypto.randomUUID());
+  await work.load();
   work.outbox.setDepartments(['primary']);
   const waiting = () => [...work.outbox.sendable()].map(({ write }) => write.value);
   return { ...work, waiting };

@@ -1,8 +1,10 @@
+import type { Roster } from '@ministry-records/core';
 import { ApiError } from '@/services/api/api-error';
 import type { Transport } from '@/services/api/transport';
+import { ME_KEY } from '@/services/cache/cache-keys';
 import { Session } from '@/services/session';
-import { NOW, Timers } from './fixtures';
-import type { MemoryDisk } from './memory-storage';
+import { ME, NOW, roster, Timers, tokensOf, WEEK } from './fixtures';
+import { MemoryDisk, settle } from './memory-storage';
 
 const noSignal: Transport = () => Promise.reject(new ApiError('offline'));
 
@@ -13,6 +15,8 @@ export function launchSession(disk: MemoryDisk, transport = noSignal) {
     transport,
     now: () => NOW,
     schedule: new Timers().schedule,
+    canAsk: () => true,
+    alone: (work) => work(),
     newId: () => crypto.randomUUID(),
   });
 }
@@ -20,4 +24,26 @@ export function launchSession(disk: MemoryDisk, transport = noSignal) {
 export function accountOf({ account }: Session) {
   if (!account) throw new Error('Nobody is signed in');
   return account;
+}
+
+/** Hana, signed in and with no signal, holding this week's roster. */
+export async function offlinePhone(disk = new MemoryDisk()) {
+  const session = launchSession(disk);
+  await session.signIn(tokensOf('hana', 'first'));
+  const account = accountOf(session);
+  const hearRoster = (heard: Roster, askedAt = account.store.known.moment()) => {
+    account.store.hearRoster(heard, askedAt);
+    account.store.commit();
+    return settle();
+  };
+  account.queries.setQueryData(ME_KEY, ME);
+  await hearRoster(roster(WEEK));
+  return { disk, session, account, hearRoster };
+}
+
+export async function relaunch(disk: MemoryDisk) {
+  const session = launchSession(disk);
+  await session.resume();
+  await settle();
+  return accountOf(session);
 }
