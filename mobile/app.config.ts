@@ -3,6 +3,14 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'org.ministryrecords.app';
 const BRAND_COLOR = '#4338CA';
 
+const apiUrl = process.env.API_URL;
+
+// A native build reads this file again through expo-constants' script. One started from an IDE has
+// none of the shell's variables, and would make an app that can reach no server.
+if (process.argv[1]?.endsWith('getAppConfig.js') && !/^https?:\/\/./.test(apiUrl ?? '')) {
+  throw new Error('Put a line such as API_URL=https://records.example.org/api in mobile/.env.');
+}
+
 export default {
   name: 'Ministry Records',
   slug: 'ministry-records',
@@ -52,5 +60,5 @@ export default {
       { image: './assets/glyph.png', imageWidth: 200, backgroundColor: BRAND_COLOR },
     ],
   ],
-  extra: { apiUrl: process.env.API_URL ?? 'http://127.0.0.1:4000/api' },
+  extra: { apiUrl },
 } satisfies ExpoConfig;

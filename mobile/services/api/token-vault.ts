@@ -1,4 +1,4 @@
-import { secretStore } from './secret-store';
+import { mayHoldEarlierInstall, secretStore } from './secret-store';
 import type { TokenVault } from './signed-in-api';
 
 const KEY = 'tokens';
@@ -8,3 +8,8 @@ export const tokenVault: TokenVault = {
   write: (tokens) => secretStore.setItem(KEY, JSON.stringify(tokens)),
   clear: () => secretStore.removeItem(KEY),
 };
+
+/** A reinstalled app starts signed out. Call this before anything is written at launch. */
+export async function forgetEarlierInstall(): Promise<void> {
+  if (await mayHoldEarlierInstall()) await tokenVault.clear();
+}

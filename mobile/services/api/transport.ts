@@ -60,7 +60,9 @@ export function createTransport(options: TransportOptions): Transport {
         },
       })
       .catch((error: AxiosError) => {
-        throw unreachable(error.code === AxiosError.ECONNABORTED ? 'timeout' : 'offline');
+        // Android reports a call that ran out of time as a plain network error.
+        const isLate = clock.phoneNow() - sentAt >= TIMEOUT_MS;
+        throw unreachable(isLate || error.code === AxiosError.ECONNABORTED ? 'timeout' : 'offline');
       });
 
     // A Wi-Fi login page or a proxy can answer too. Its 200 is no save, and its 403 no refusal.

@@ -5,13 +5,16 @@ import { getAdapter, type AxiosAdapter } from 'axios';
 import { expect, onTestFinished, test } from 'vitest';
 import { isRefusal } from '@/services/api/api-error';
 import { createTransport } from '@/services/api/transport';
-import { toRequest } from '@/services/records/record-write';
 import { ServerClock } from '@/services/server-clock';
-import { at, memo, NOW } from './support/fixtures';
+import { at, NOW } from './support/fixtures';
 
 const OURS = { [SERVER_TIME_HEADER]: at(3600) };
+const WRITE = {
+  params: { recordId: 'a_2027-01-10' },
+  body: { memo: '메모', seenMemoUpdatedAt: null, updatedAt: at(0) },
+};
 
-async function putThrough(answer: RequestListener, adapter?: AxiosAdapter) {
+async function putThrough(answer: RequestListener, adapter?: AxiosAdapter, now = () => NOW) {
   const server = createServer(answer);
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   onTestFinished(() => void server.close().closeAllConnections());
@@ -19,13 +22,11 @@ async function putThrough(answer: RequestListener, adapter?: AxiosAdapter) {
   const transport = createTransport({
     baseURL: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     deviceId: () => 'phone',
-    clock: new ServerClock(() => NOW, { get: () => seen.offset, set: (ms) => (seen.offset = ms) }),
+    clock: new ServerClock(now, { get: () => seen.offset, set: (ms) => (seen.offset = ms) }),
     onReachability: (reachable) => seen.reachable.push(reachable),
     adapter,
   });
-  const outcome = await transport('putRecord', toRequest(memo('a', '메모')), 'token').catch(
-    (error: unknown) => error,
-  );
+  const outcome = await transport('putRecord', WRITE, 'token').catch((error: unknown) => error);
   return { ...seen, outcome };
 }
 
@@ -34,7 +35,7 @@ const answering =
   (_request, response) =>
     response.writeHead(status, headers).end(body);
 
-test('sends only the changed field, and sets the clock by the answer', async () => {
+test('sends the request, and sets the clock by the answer', async () => {
   const result = await putThrough(async (request, response) => {
     const { url, headers } = request;
     const body = JSON.parse(Buffer.concat(await request.toArray()).toString());
@@ -80,4 +81,15 @@ test('a server that never answers is a timeout', async () => {
   const { outcome, reachable } = await putThrough(() => undefined, impatient);
   expect(outcome).toMatchObject({ code: 'timeout' });
   expect(reachable).toEqual([false]);
+});
+
+test('a network error that comes when the time is up, as on Android, is a timeout', async () => {
+  let now = NOW;
+  const dropLate: RequestListener = (request) => {
+    now += 12_000;
+    request.destroy();
+  };
+  expect((await putThrough(dropLate, undefined, () => now)).outcome).toMatchObject({
+    code: 'timeout',
+  });
 });
