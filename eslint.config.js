@@ -37,6 +37,12 @@ const wholeIconSet = {
   message: 'Import icons one by one: the package root adds 2.3 MB.',
 };
 
+const leftOutOfWebBuild = {
+  name: 'react-i18next',
+  importNames: ['Trans'],
+  message: 'mobile/metro.unused.js leaves this out of the web build.',
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'test-results/', 'data/']),
   expo,
@@ -72,7 +78,10 @@ export default defineConfig(
     ignores: TESTS,
     rules: {
       'no-restricted-properties': ['error', ...missingFromHermes],
-      '@typescript-eslint/no-restricted-imports': ['error', { paths: [wholeIconSet] }],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { paths: [wholeIconSet, leftOutOfWebBuild] },
+      ],
     },
   },
   {

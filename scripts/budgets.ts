@@ -4,19 +4,24 @@ import path from 'node:path';
 import { DIST } from './dist';
 import { exportApp, filesIn } from './processes';
 
-const WEB_KILOBYTES = 900;
+const BEFORE_WELCOME_KILOBYTES = 450;
+const WHOLE_WEB_KILOBYTES = 600;
 const PHONE_KILOBYTES = 7000;
 
-function holdToBudget(what: string, folder: string, ending: string, budget: number): void {
-  const files = filesIn(folder).filter((file) => file.endsWith(ending));
-  if (files.length === 0) throw new Error(`There is no ${ending} file in ${folder}.`);
+function holdToBudget(what: string, files: string[], budget: number): void {
+  if (files.length === 0) throw new Error(`${what}: no file was found.`);
   const size = Math.ceil(files.reduce((bytes, file) => bytes + fs.statSync(file).size, 0) / 1000);
   console.log(`${what}: ${size} KB of at most ${budget} KB`);
   if (size > budget) throw new Error(`${what} is over its budget.`);
 }
 
 export function checkWebSize(): void {
-  holdToBudget('Gzipped web JavaScript', path.join(DIST, 'web'), '.js.gz', WEB_KILOBYTES);
+  const web = path.join(DIST, 'web');
+  const page = fs.readFileSync(path.join(web, 'index.html'), 'utf8');
+  const all = filesIn(web).filter((file) => /\.(js|css)\.br$/.test(file));
+  const linked = all.filter((file) => page.includes(path.basename(file, '.br')));
+  holdToBudget('Script and style before Welcome, in Brotli', linked, BEFORE_WELCOME_KILOBYTES);
+  holdToBudget('All script and style, in Brotli', all, WHOLE_WEB_KILOBYTES);
 }
 
 /** These exports also catch imports that only the web accepts. */
@@ -32,8 +37,8 @@ export async function checkPhoneBundles(): Promise<void> {
     }
     await exportApp(folder, ...targets);
     for (const platform of platforms) {
-      const bundles = path.join(folder, '_expo/static/js', platform);
-      holdToBudget(`Bytecode for ${platform}`, bundles, '.hbc', PHONE_KILOBYTES);
+      const bundles = filesIn(path.join(folder, '_expo/static/js', platform));
+      holdToBudget(`Bytecode for ${platform}`, bundles, PHONE_KILOBYTES);
     }
   } finally {
     fs.rmSync(folder, { recursive: true, force: true });

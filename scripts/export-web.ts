@@ -6,7 +6,7 @@ import zlib from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { exportApp, filesIn, MOBILE, packageFolder, ROOT } from './processes';
 
-const COMPRESSIBLE = /\.(js|css|otf|ttf|svg|json|ico)$/;
+const COMPRESSIBLE = /\.(js|css|svg|json|ico)$/;
 const NOT_SOURCES = ['node_modules', '.expo', 'test', 'dist', 'android', 'ios', 'expo-env.d.ts'];
 
 function fingerprintOfSources(): string {
@@ -34,18 +34,30 @@ async function precompress(file: string): Promise<void> {
   fs.writeFileSync(`${file}.br`, brotli);
 }
 
+/** An open page compares this with the server's, to learn of an upgrade. */
+function nameBuild(web: string, fingerprint: string): void {
+  const page = path.join(web, 'index.html');
+  const tag = `<meta name="build" content="${fingerprint}">`;
+  fs.writeFileSync(page, fs.readFileSync(page, 'utf8').replace('</head>', `${tag}</head>`));
+}
+
 /** Lets a browser open the app with no signal. It holds the app's own files, and no API answer. */
 async function addServiceWorker(web: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: path.join(web, 'service-worker.js'),
     globDirectory: web,
-    globPatterns: ['index.html', '**/*.{js,css,otf}'],
+    globPatterns: ['index.html', '_expo/**/*.{js,css}', 'assets/**/*.subset.*.woff2'],
+    // The whole fonts are kept once a rare syllable has called for them.
+    runtimeCaching: [{ urlPattern: /\.woff2$/, handler: 'CacheFirst' }],
+    cacheId: 'ministry-records',
+    importScripts: ['reload-old-pages.js'],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     maximumFileSizeToCacheInBytes: 10_000_000,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//, /\.\w+$/],
     inlineWorkboxRuntime: true,
     skipWaiting: true,
+    clientsClaim: true,
     sourcemap: false,
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
@@ -66,6 +78,7 @@ export async function exportWeb(dist: string): Promise<void> {
     path.join(packageFolder('pretendard'), 'dist/LICENSE.txt'),
     path.join(web, 'Pretendard-OFL.txt'),
   );
+  nameBuild(web, fingerprint);
   await addServiceWorker(web);
   await Promise.all(
     filesIn(web)

@@ -9,6 +9,8 @@ interface Hold {
 
 const holds = new Set<Hold>();
 
+export const isExitHeld = (): boolean => holds.size > 0;
+
 function undoBack(event: Event): void {
   const hold = [...holds].find(({ isOnTop }) => isOnTop());
   if (!hold || hold.href === window.location.href) return;
@@ -22,7 +24,7 @@ export function watchBrowserExits(): void {
   if (Platform.OS !== 'web') return;
   window.addEventListener('popstate', undoBack);
   window.addEventListener('beforeunload', (event) => {
-    if (holds.size > 0) event.preventDefault();
+    if (isExitHeld()) event.preventDefault();
   });
 }
 

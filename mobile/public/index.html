@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <style>
       html,
       body,
@@ -23,13 +25,40 @@
       }
       #root {
         display: flex;
+        position: fixed;
+        top: 0;
+        left: 0;
+        width: 100%;
+      }
+      input,
+      textarea {
+        /* Room for the label above a field that is scrolled into view, and its error below. */
+        scroll-margin: 36px 0;
+      }
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        padding: 24px;
+        text-align: center;
+        font:
+          1rem/1.6 system-ui,
+          sans-serif;
+        color: var(--snow);
+        background: linear-gradient(var(--dawn-start), var(--dawn-middle));
+      }
+      #splash b {
+        font-size: 1.875rem;
       }
     </style>
   </head>
   <body>
-    <noscript
-      >Ministry Records needs JavaScript. 사역기록을 쓰려면 JavaScript를 켜 주세요.</noscript
-    >
     <div id="root"></div>
+    <div id="splash">
+      <b lang="ko">사역기록</b>
+      <span lang="en">Ministry Records</span>
+      <noscript>JavaScript를 켜 주세요. Please turn on JavaScript.</noscript>
+    </div>
   </body>
 </html>

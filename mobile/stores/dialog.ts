@@ -4,7 +4,7 @@ export interface Question<Answer extends string = string> {
   title: string;
   message?: string;
   /** Cancel is added after these. */
-  choices: { answer: Answer; label: string; destructive?: boolean }[];
+  choices: { answer: Answer; label: string; destructive?: boolean; secondary?: boolean }[];
 }
 
 interface OpenQuestion extends Question {

@@ -5,10 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { NothingHere } from '@/components/ui/nothing-here';
+import { removeSplash } from '@/lib/browser';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
-  useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => {
+    SplashScreen.hide();
+    removeSplash();
+  }, []);
   return (
     <View className="flex-1 justify-center bg-ground">
       <NothingHere icon={CircleAlert} title={t('common.crashed')} hint={t('common.crashedHint')}>

@@ -24,11 +24,11 @@ export function DialogHost(): ReactElement | null {
             {question.title}
           </Text>
           {question.message ? <Text tone="quiet">{question.message}</Text> : null}
-          {question.choices.map(({ answer, label, destructive }) => (
+          {question.choices.map(({ answer, label, destructive, secondary }) => (
             <Button
               key={answer}
               label={label}
-              variant={destructive ? 'outline' : 'solid'}
+              variant={destructive || secondary ? 'outline' : 'solid'}
               tone={destructive ? 'danger' : 'action'}
               onPress={() => question.settle(answer)}
             />

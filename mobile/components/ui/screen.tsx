@@ -1,8 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedFieldInView } from '@/hooks/focused-field';
 import { leaveScreen } from '@/lib/navigation';
 import { IconButton } from './button';
 import { usePullToRefresh } from './pull-to-refresh';
@@ -70,8 +71,13 @@ interface ScrollBodyProps {
 }
 
 export function ScrollBody({ children, onRefresh }: ScrollBodyProps): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  useFocusedFieldInView(scroller, content);
   return (
     <ScrollView
+      ref={scroller}
+      innerViewRef={content as RefObject<View>}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerClassName="grow gap-3 p-4"

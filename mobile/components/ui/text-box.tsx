@@ -27,7 +27,8 @@ function Entry(props: TextInputProps): ReactElement {
       {...props}
       placeholderTextColor={useColors().quiet}
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      className="min-h-12 min-w-0 flex-1 px-3 py-2.5 font-regular text-base text-ink web:outline-none"
+      // On iOS a line height pushes a single line off centre.
+      className={`min-h-12 min-w-0 flex-1 px-3 py-2.5 font-regular text-ink web:outline-none ${props.multiline ? 'text-base' : 'text-[1rem] web:leading-normal'}`}
     />
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/announce';
 import { problemMessage } from '@/hooks/messages';
+import { useTextKeptOverReload } from '@/hooks/typed-text';
 import { IconButton } from './button';
 import { Text } from './text';
 import { TextBox, type TextBoxProps } from './text-box';
@@ -40,6 +41,8 @@ export function TextField({
   const { t } = useTranslation();
   const [revealed, setRevealed] = useState(false);
   useAnnouncement(error);
+  const keptAs = secureTextEntry ? null : box.label;
+  const onChangeText = useTextKeptOverReload(keptAs, box.value, box.onChangeText);
   return (
     <View className="gap-1.5">
       <Text variant="label" tone="quiet">
@@ -48,6 +51,7 @@ export function TextField({
       <TextBox
         className={box.multiline ? 'min-h-32' : ''}
         {...box}
+        onChangeText={onChangeText}
         invalid={Boolean(error)}
         secureTextEntry={secureTextEntry && !revealed}
         trailing={

@@ -1,0 +1,2 @@
+/** A phone's bundle holds every screen. See the web's twin. */
+export const loadMemberScreens = (): Promise<unknown> => Promise.resolve();
