@@ -5,7 +5,7 @@ import { readBirthYear } from './birth-year';
 import { isGuardedName } from './guard';
 import { readPiece, readPlainLine, type Reading } from './plain-lines';
 import { isHeader, readRows } from './rows';
-import { hasColumn, leftOutOf, readHeader, readTableRow, type Table } from './tables';
+import { leftOutOf, readHeader, readTableRow, type Table } from './tables';
 import type { Entry, ListProblemCode, Row, StudentList } from './types';
 import { classIn, columnOf, isTeacher, isTitle, isTotal } from './words';
 
@@ -16,6 +16,10 @@ export interface ListOptions {
 }
 
 const LONGEST_TEXT = 1_000_000;
+const MOST_CELLS = 40 * LIMITS.studentsPerBatch;
+
+const isTooLong = (text: string): boolean =>
+  text.length > LONGEST_TEXT || text.split(/[\t\n\r,;|]/, MOST_CELLS + 1).length > MOST_CELLS;
 
 function refused(line: number, code: ListProblemCode): StudentList {
   return { students: [], problems: [{ line, code }], leftOutColumns: [], leftOutLines: [] };
@@ -48,7 +52,7 @@ function addEntry(list: StudentList, line: number, entry: Entry, thisYear: numbe
 
 /** A header that was pasted with spaces between its headings, or has only one. */
 function isLoneHeader([first = '', second]: string[]): boolean {
-  const words = first.split(/ +/);
+  const words = first.split(/ +/, 20);
   const headings = words.filter(columnOf).length;
   return !second && (isHeader([first]) || (isHeader(words) && headings * 2 > words.length));
 }
@@ -78,7 +82,7 @@ function rowReader(list: StudentList, reading: Reading): (row: Row, isAbove: boo
       }
       const isClassRow =
         classCount > 0 && filled.filter((c) => !isTeacher(c)).length === classCount;
-      if (isClassRow && !(table && hasColumn(table, 'class'))) {
+      if (isClassRow && !table?.columns.includes('class')) {
         classAbove = classCount === 1 ? (classes.find(Boolean) ?? '') : '';
         classColumns = classCount > 1 ? classes : [];
         return [];
@@ -113,7 +117,7 @@ function rowReader(list: StudentList, reading: Reading): (row: Row, isAbove: boo
 
 /** Reads students from a pasted table or message, in Korean or English. */
 export function readStudentList(text: string, options: ListOptions = {}): StudentList {
-  if (text.length > LONGEST_TEXT) return refused(1, 'text_too_long');
+  if (isTooLong(text)) return refused(1, 'text_too_long');
   const { thisYear = new Date().getFullYear(), classNames = [] } = options;
   const { rows, problems } = readRows(text);
   const list: StudentList = { students: [], problems, leftOutColumns: [], leftOutLines: [] };

@@ -8,15 +8,23 @@ const SEPARATORS = ['\t', ',', ';', '|'];
 const TITLE_ROWS = 30;
 
 function clean(text: string): string {
-  return text
-    .replace(/[\0\u00ad\u200b\u2060\ufeff]|[\ud800-\udfff]/gu, '')
-    .normalize('NFC')
-    .replace(/\r\n?|[\v\u0085\u2028\u2029]/g, '\n')
-    .replace(/[\u00a0\u202f\u3000]/g, ' ');
+  return (
+    text
+      .replace(/[\0\u00ad\u200b\u2060\ufeff]|[\ud800-\udfff]/gu, '')
+      // Normalising takes quadratic time on a run of combining marks.
+      .replace(/(\p{M}{8})\p{M}+/gu, '$1')
+      .normalize('NFC')
+      .replace(/\r\n?|[\v\u0085\u2028\u2029]/g, '\n')
+      .replace(/[\u00a0\u202f\u3000]/g, ' ')
+  );
 }
 
-export const isHeader = (cells: string[]): boolean =>
-  cells.some((cell) => namesStudents(columnOf(cell)));
+/** A header heads a name column, or else both a birthday and a class or a number. */
+export function isHeader(cells: string[]): boolean {
+  const columns = cells.map(columnOf);
+  const places = columns.includes('class') || columns.includes('number');
+  return columns.some(namesStudents) || (places && columns.includes('birth'));
+}
 
 function separatorOf(text: string): string {
   const withHeader = SEPARATORS.find((delimiter) =>
@@ -40,7 +48,7 @@ function parse(text: string, delimiter: string, quoteChar: string): [Row[], List
   });
   const broken = errors[0] && rows[errors[0].row ?? 0];
   return [
-    rows.filter(({ cells }) => cells.some((cell) => /[^\s:=_*-]/.test(cell))),
+    rows.filter(({ cells }) => cells.some((cell) => /[^\s:=_*`~-]/.test(cell))),
     broken ? [{ line: broken.line, code: 'quote_unmatched' }] : [],
   ];
 }

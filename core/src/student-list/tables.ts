@@ -13,15 +13,19 @@ type Block = Field[];
 
 export interface Table {
   headings: string[];
+  columns: (Column | undefined)[];
   blocks: Block[];
   /** A merged cell pastes as blanks, so each class column remembers its latest value. */
   classAbove: Map<number, string>;
 }
 
 export function readHeader(headings: string[]): Table {
+  const columns = headings.map(columnOf);
+  // The names may stand under a word that we do not know, such as 친구.
+  const unknownAt = columns.findIndex((column, index) => !column && headings[index]);
+  if (!columns.some(namesStudents) && unknownAt >= 0) columns[unknownAt] = 'name';
   const blocks: Block[] = [[]];
-  for (const [index, heading] of headings.entries()) {
-    const column = columnOf(heading);
+  for (const [index, column] of columns.entries()) {
     const block = blocks.at(-1) ?? [];
     const repeats =
       column !== 'note' && column !== 'birth' && block.some((f) => f.column === column);
@@ -29,19 +33,15 @@ export function readHeader(headings: string[]): Table {
     if (column && repeats && isComplete) blocks.push([{ index, column }]);
     else block.push({ index, column });
   }
-  return { headings, blocks, classAbove: new Map() };
-}
-
-export function hasColumn({ blocks }: Table, wanted: Column): boolean {
-  return blocks.some((block) => block.some(({ column }) => column === wanted));
+  return { headings, columns, blocks, classAbove: new Map() };
 }
 
 /** The headings over cells of this row that no field takes. One with no heading gets its number. */
-export function leftOutOf({ headings }: Table, cells: string[]): string[] {
+export function leftOutOf({ headings, columns }: Table, cells: string[]): string[] {
   return cells.flatMap((cell, index) => {
     const heading = headings[index] ?? '';
     const isRowNumber = !heading && /^\d+$/.test(cell);
-    return cell && !isRowNumber && !columnOf(heading) ? [heading || `#${index + 1}`] : [];
+    return cell && !isRowNumber && !columns[index] ? [heading || `#${index + 1}`] : [];
   });
 }
 
@@ -68,7 +68,7 @@ export function readTableRow(table: Table, cells: string[], reading: Reading): E
     };
     if (isGuardedName(name)) return [{ ...entry, name: name.slice(1) }];
     if (isTeacher(name)) return [];
-    if (hasColumn(table, 'birth') || !name) return [entry];
+    if (table.columns.includes('birth') || !name) return [entry];
 
     // With no column of their own, years and further children share the name's cell.
     const pieces = splitNames(name, reading).map((part) => readPiece(part, reading));

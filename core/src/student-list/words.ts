@@ -57,7 +57,9 @@ export function isTitle(text: string): boolean {
 
 /** Lists often name each class's teacher among its children. */
 export const isTeacher = (text: string): boolean =>
-  /(?:선생님|쌤|교사|전도사님?|목사님?)\)?$|^(?:담임|담당|부?교사|teachers?)(?:$|[ :])/i.test(text);
+  /^\(?[가-힣]{0,4} ?(?:선생님|쌤|교사|전도사님?|목사님?)\)?$|^(?:담임|담당|부?교사|teachers?)(?:$|[ :])/i.test(
+    text,
+  );
 
 /** The class that a text such as "기쁨반", "[기쁨반]" or "기쁨반 (8명):" names, or else ''. */
 export function classIn(text: string, knownKeys: ReadonlySet<string>): string {
