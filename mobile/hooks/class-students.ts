@@ -1,35 +1,93 @@
-import type { RequestOf, Student } from '@ministry-records/core';
+import { LIMITS, type ReplyOf, type RequestOf, type Student } from '@ministry-records/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { departmentKey } from '@/services/cache/cache-keys';
 import { useAccount, useMembership } from './account';
-import { useChange, useCreation, type Change } from './changes';
-import { useDepartmentRefresh } from './department-refresh';
+import { useChange, type Change } from './changes';
+import { useReread } from './department-refresh';
 import { usePages, type Pages } from './pages';
+
+export type FoundStudent = ReplyOf<'findStudents'>['students'][number];
+
+const meta = { topic: 'rosters' } as const;
+
+/** Selecting a whole class, or finding a namesake, needs every page. */
+async function everyPage<Page extends { students: unknown[]; nextCursor: string | null }>(
+  fetchPage: (query: { cursor?: string; limit: number }) => Promise<Page>,
+  cursor?: string,
+): Promise<Page> {
+  const page = await fetchPage({ cursor, limit: LIMITS.largestPage });
+  if (!page.nextCursor) return page;
+  const rest = await everyPage(fetchPage, page.nextCursor);
+  return { ...rest, students: [...page.students, ...rest.students] };
+}
 
 export function useClassStudents(id: string): Pages<Student> {
   const { api } = useAccount();
   const { departmentId } = useMembership();
   return usePages(
     'students',
-    (cursor) => api.call('listStudents', { params: { id }, query: { cursor } }),
-    { queryKey: departmentKey(departmentId, 'classStudents', id) },
+    () => everyPage((query) => api.call('listStudents', { params: { id }, query })),
+    { queryKey: departmentKey(departmentId, 'classStudents', id), meta },
+  );
+}
+
+export function useDepartmentStudents(): UseQueryResult<ReplyOf<'findStudents'>> {
+  const { api } = useAccount();
+  const { departmentId: id } = useMembership();
+  return useQuery({
+    queryKey: departmentKey(id, 'students'),
+    queryFn: () => everyPage((query) => api.call('findStudents', { params: { id }, query })),
+    staleTime: 0,
+    meta,
+  });
+}
+
+export function useStudentSearch(q: string): Pages<FoundStudent> {
+  const { api } = useAccount();
+  const { departmentId: id } = useMembership();
+  return usePages(
+    'students',
+    (cursor) => api.call('findStudents', { params: { id }, query: { q, cursor } }),
+    { queryKey: departmentKey(id, 'studentSearch', q), meta },
   );
 }
 
 export function useCreateStudent(): Change<RequestOf<'createStudent'>['body'], Student> {
   const { api } = useAccount();
-  return useCreation(async (body, isRetry) => {
-    const student = await api.call('createStudent', { body });
-    if (!isRetry) return student;
-    // The server knows a retry by its name alone, and the other details may have been edited since.
-    const { id, ...details } = body;
-    return api.call('updateStudent', { params: { id }, body: details });
-  }, useDepartmentRefresh());
+  return useChange((body) => api.call('createStudent', { body }), useReread('rosters'));
+}
+
+export function useCreateStudents(): Change<
+  Omit<RequestOf<'createStudents'>['body'], 'departmentId'>
+> {
+  const { api } = useAccount();
+  const { departmentId } = useMembership();
+  return useChange(
+    (batch) => api.call('createStudents', { body: { ...batch, departmentId } }),
+    useReread('rosters'),
+  );
 }
 
 export function useUpdateStudent(id: string): Change<RequestOf<'updateStudent'>['body']> {
   const { api } = useAccount();
   return useChange(
     (body) => api.call('updateStudent', { params: { id }, body }),
-    useDepartmentRefresh(),
+    useReread('rosters'),
+  );
+}
+
+export function useMoveStudents(): Change<RequestOf<'moveStudents'>['body']> {
+  const { api } = useAccount();
+  return useChange((body) => api.call('moveStudents', { body }), useReread('rosters'));
+}
+
+export function useEraseStudent(id: string): Change<void> {
+  const account = useAccount();
+  return useChange(
+    async () => {
+      await account.api.call('eraseStudent', { params: { id } });
+      await account.forgetStudents([id]);
+    },
+    useReread('rosters', 'briefings'),
   );
 }

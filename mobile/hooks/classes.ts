@@ -1,10 +1,11 @@
-import type { DepartmentClass, RequestOf } from '@ministry-records/core';
+import { nameKey, type DepartmentClass, type RequestOf } from '@ministry-records/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/services/api/api-error';
 import { departmentKey } from '@/services/cache/cache-keys';
 import { useAccount, useMembership } from './account';
 import { useChange, useCreation, type Change } from './changes';
-import { useDepartmentRefresh } from './department-refresh';
+import { useReread } from './department-refresh';
 import type { WeekAnswer } from './rosters';
 
 export function useClasses(): UseQueryResult<DepartmentClass[]> {
@@ -13,6 +14,7 @@ export function useClasses(): UseQueryResult<DepartmentClass[]> {
   return useQuery({
     queryKey: departmentKey(id, 'classes'),
     queryFn: async () => (await api.call('listClasses', { params: { id } })).classes,
+    meta: { topic: 'rosters' },
   });
 }
 
@@ -28,7 +30,7 @@ export function useCreateClass(): Change<{ name: string }, DepartmentClass> {
   const { departmentId } = useMembership();
   return useCreation(
     (fields) => api.call('createClass', { body: { ...fields, departmentId } }),
-    useDepartmentRefresh(),
+    useReread('rosters'),
   );
 }
 
@@ -36,6 +38,16 @@ export function useUpdateClass(id: string): Change<RequestOf<'updateClass'>['bod
   const { api } = useAccount();
   return useChange(
     (body) => api.call('updateClass', { params: { id }, body }),
-    useDepartmentRefresh(),
+    useReread('rosters', 'members'),
   );
+}
+
+/** Says so when another class in use has a name. Twins that are already stored stay as they are. */
+export function useTwinClassProblem(ownId?: string): (name: string) => string | undefined {
+  const { t } = useTranslation();
+  const others = useClasses().data?.filter(({ id, archived }) => id !== ownId && !archived);
+  return (name) => {
+    const twin = others?.find((other) => nameKey(other.name) === nameKey(name));
+    return twin && t('admin.classes.twin', { name: twin.name });
+  };
 }

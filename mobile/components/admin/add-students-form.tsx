@@ -1,63 +1,130 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { WeekKey } from '@ministry-records/core';
+import type { RequestOf, WeekKey } from '@ministry-records/core';
+import { readStudentList } from '@ministry-records/core/student-list';
 import Check from 'lucide-react-native/icons/check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SendProblem } from '@/components/forms/send-problem';
 import { SubmitBar } from '@/components/forms/submit-bar';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useCreateStudent } from '@/hooks/class-students';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/announce';
+import { useCreateStudent, useDepartmentStudents } from '@/hooks/class-students';
 import { useLeaveGuard } from '@/hooks/leave-guard';
-import { FirstWeekField } from './first-week-field';
+import { device } from '@/stores/device';
 import type { ClassPageProps } from './linked-class';
-import { StudentFields, studentForm } from './student-fields';
+import { PasteForm } from './paste-form';
+import { StudentFields, useDetailsResolver } from './student-fields';
+import { FirstSundayField } from './sunday-field';
 
 const BLANK = { name: '', birthYear: '', guardianNote: '' };
 const NAMES_RECALLED = 3;
 
-/** Stays open, with the same first week, for the next name. */
+/** A student who has left the form, and whom the server has not yet confirmed. */
+interface Unconfirmed {
+  student: RequestOf<'createStudent'>['body'];
+  error?: unknown;
+}
+
+/** Stays open, with the same first week, and is empty at once for the next name. */
 export function AddStudentsForm({ linked }: ClassPageProps): ReactElement {
   const { t } = useTranslation();
   const create = useCreateStudent();
-  const form = useForm({ resolver: zodResolver(studentForm), defaultValues: BLANK });
+  const department = useDepartmentStudents().data;
+  const form = useForm({ resolver: useDetailsResolver(), defaultValues: BLANK });
   const [firstWeek, setFirstWeek] = useState<WeekKey>();
+  const [list, setList] = useState<string>();
   const [added, setAdded] = useState<string[]>([]);
-  useLeaveGuard(form.formState.isDirty);
+  const [unconfirmed, setUnconfirmed] = useState<Unconfirmed[]>([]);
+  useLeaveGuard(unconfirmed.length > 0 || (form.formState.isDirty && list === undefined));
+  const news = added.length > 0 ? t('admin.students.added', { names: added.join(', ') }) : null;
+  useAnnouncement(news);
 
-  function startNext(name: string, sent: typeof BLANK): void {
-    setAdded((earlier) => [name, ...earlier].slice(0, NAMES_RECALLED));
-    // Whatever was typed while it was on its way belongs to the next student.
-    for (const field of studentForm.keyof().options) {
-      if (form.getValues(field) === sent[field]) form.resetField(field);
-    }
-    form.reset(form.getValues(), { keepDefaultValues: true, keepFieldsRef: true });
-    form.setFocus('name');
+  function track(student: Unconfirmed['student'], state?: Partial<Unconfirmed>): void {
+    setUnconfirmed((all) => [
+      ...all.filter((other) => other.student !== student),
+      ...(state ? [{ student, ...state }] : []),
+    ]);
   }
-  const submit = form.handleSubmit((details) => {
-    if (create.isPending) return;
-    const sent = form.getValues();
-    create.mutate(
-      { ...details, classId: linked.id, firstWeek },
-      { onSuccess: ({ name }) => startNext(name, sent) },
-    );
-  });
 
+  async function send(student: Unconfirmed['student']): Promise<void> {
+    track(student, {});
+    try {
+      const { name } = await create.mutateAsync(student);
+      track(student);
+      setAdded((earlier) => [name, ...earlier].slice(0, NAMES_RECALLED));
+    } catch (error) {
+      track(student, { error });
+    }
+  }
+
+  function takeList(text: string): boolean {
+    const isList = /[\t\n]/.test(text.trim()) || readStudentList(text).students.length > 1;
+    if (isList) setList(text);
+    return isList;
+  }
+
+  const addOne = form.handleSubmit((details) => {
+    void send({ ...details, id: device.newId(), classId: linked.id, firstWeek });
+    form.reset(BLANK, { keepFieldsRef: true });
+    form.setFocus('name');
+  });
+  const submit = (): void => void (takeList(form.getValues('name')) || addOne());
+
+  // A list waits for the names that were typed before it, so that none of them is lost.
+  if (list !== undefined && unconfirmed.length === 0)
+    return <PasteForm linked={linked} initialText={list} initialWeek={firstWeek} />;
   return (
     <Screen
       title={t('admin.students.add')}
       subtitle={`${linked.name} · ${t('admin.classes.students', { count: linked.studentCount })}`}
-      footer={<SubmitBar label={t('admin.students.addOne')} change={create} onPress={submit} />}
+      footer={
+        <SubmitBar
+          label={t('admin.students.addOne')}
+          change={{ error: null, isPending: false }}
+          onPress={submit}
+        />
+      }
     >
       <ScrollBody>
-        {added.length > 0 && (
+        <Button
+          variant="outline"
+          icon={ClipboardList}
+          label={t('admin.paste.open')}
+          onPress={() => setList(form.getValues('name'))}
+        />
+        {news && (
           <View role="alert">
-            <Notice icon={Check} text={t('admin.students.added', { names: added.join(', ') })} />
+            <Notice icon={Check} text={news} />
           </View>
         )}
-        <StudentFields control={form.control} onSubmit={submit} autoFocus />
-        <FirstWeekField week={firstWeek} onChange={setFirstWeek} />
+        {unconfirmed.map(({ student, error }) => (
+          <Card key={student.id} className="gap-2 p-3">
+            <Text variant="strong">
+              {t(error ? 'admin.students.notAdded' : 'admin.students.adding', {
+                name: student.name,
+              })}
+            </Text>
+            {Boolean(error) && (
+              <>
+                <SendProblem error={error} />
+                <Button variant="outline" label={t('common.retry')} onPress={() => send(student)} />
+                <Button variant="plain" label={t('common.cancel')} onPress={() => track(student)} />
+              </>
+            )}
+          </Card>
+        ))}
+        <StudentFields control={form.control} onSubmit={submit} takeList={takeList} />
+        <FirstSundayField
+          week={firstWeek}
+          onChange={setFirstWeek}
+          departmentHasRecords={department?.departmentHasRecords}
+        />
       </ScrollBody>
     </Screen>
   );

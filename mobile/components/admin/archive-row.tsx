@@ -4,20 +4,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
 import { toastFailure } from '@/hooks/messages';
+import { flashMessage } from '@/lib/toast';
 import { confirmDestructive } from '@/stores/dialog';
 
 interface ArchiveRowProps {
-  kind: 'department' | 'classes' | 'students';
+  kind: 'department' | 'classes';
   subject: { name: string; archived: boolean };
   update: (change: { archived: boolean }) => Promise<unknown>;
   onArchived?: () => void;
+  /** Why it cannot be done now. */
+  obstacle?: string;
 }
 
 /** Archives after asking, or restores at once. */
-export function ArchiveRow({ kind, subject, update, onArchived }: ArchiveRowProps): ReactElement {
+export function ArchiveRow(props: ArchiveRowProps): ReactElement {
+  const { kind, subject, update, onArchived, obstacle } = props;
   const { t } = useTranslation();
 
   async function toggle(): Promise<void> {
+    if (obstacle) return flashMessage('error', obstacle);
     if (subject.archived) return void (await update({ archived: false }));
     const isSure = await confirmDestructive(
       t(`admin.${kind}.archiveTitle`, { name: subject.name }),

@@ -1,6 +1,8 @@
-import type { DepartmentClass } from '@ministry-records/core';
+import { hasText, type DepartmentClass } from '@ministry-records/core';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/card';
@@ -16,7 +18,7 @@ export function ClassSections(): ReactElement {
   const row = ({ id, name, archived, studentCount }: DepartmentClass): ReactElement => (
     <ListRow
       key={id}
-      title={name}
+      title={hasText(name) ? name : t('admin.students.noName')}
       detail={archived ? undefined : t('admin.classes.students', { count: studentCount })}
       onPress={() => router.navigate(`/admin/class/${id}`)}
     />
@@ -24,6 +26,19 @@ export function ClassSections(): ReactElement {
   const archivedRows = classes.data.filter(({ archived }) => archived).map(row);
   return (
     <>
+      <Section title={t('admin.students.title')}>
+        <ListRow
+          icon={UserPlus}
+          title={t('admin.students.add')}
+          detail={t('admin.paste.summary')}
+          onPress={() => router.navigate('/admin/add-students')}
+        />
+        <ListRow
+          icon={Search}
+          title={t('admin.find.title')}
+          onPress={() => router.navigate('/find-student')}
+        />
+      </Section>
       <Section title={t('admin.classes.title')}>
         <ListRow
           icon={Plus}

@@ -1,6 +1,6 @@
 import type { Student } from '@ministry-records/core';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadingScreen } from '@/components/forms/loading-screen';
 import { useStudent } from '@/hooks/students';
@@ -13,6 +13,9 @@ export function LinkedStudent({
 }): ReactElement {
   const { t } = useTranslation();
   const student = useStudent(useLocalSearchParams<{ id: string }>().id);
+  const { refetch } = student;
+  // A teacher may have marked her since she was read.
+  useEffect(() => void refetch({ cancelRefetch: false }), [refetch]);
   if (!student.data) return <LoadingScreen title={t('admin.students.edit')} query={student} />;
   return <Page student={student.data} />;
 }

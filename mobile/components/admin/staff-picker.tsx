@@ -1,5 +1,6 @@
+import type { Member, StaffChange } from '@ministry-records/core';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubmitBar } from '@/components/forms/submit-bar';
 import { Choice } from '@/components/ui/choice';
@@ -9,31 +10,35 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useUpdateClass } from '@/hooks/classes';
 import { useLeaveGuard } from '@/hooks/leave-guard';
-import { useMembers } from '@/hooks/members';
+import { useDutyWords, useMembers } from '@/hooks/members';
+import { useTicks } from '@/hooks/ticks';
 import type { ClassPageProps } from './linked-class';
 
-export type Duty = 'teacherUserIds' | 'substituteUserIds';
+export type Duty = StaffChange['duty'];
 
 function StaffPicker({ linked, duty }: ClassPageProps & { duty: Duty }): ReactElement {
   const { t } = useTranslation();
   const { query, items } = useMembers();
+  const dutyWords = useDutyWords();
   const update = useUpdateClass(linked.id);
-  // Only the ticks that were touched, so that a teacher who joins meanwhile keeps her place.
-  const [ticks, setTicks] = useState<Record<string, boolean>>({});
-  const assigned = linked[duty];
-  const isTicked = (userId: string): boolean => ticks[userId] ?? assigned.includes(userId);
+  const isAssigned = ({ userId }: Member): boolean => linked[`${duty}UserIds`].includes(userId);
+  const ticks = useTicks(({ userId }) => userId, isAssigned);
   const members = items?.filter(({ status }) => status === 'active');
-  const touched = members?.map(({ userId }) => userId).filter((id) => id in ticks) ?? [];
-  const leave = useLeaveGuard(touched.some((id) => isTicked(id) !== assigned.includes(id)));
+  // Only the ticks that she changed, so that a teacher who joins meanwhile keeps her place.
+  const staffChanges = (members ?? [])
+    .filter((member) => ticks.isTicked(member) !== isAssigned(member))
+    .map((member) => ({ userId: member.userId, duty, assigned: ticks.isTicked(member) }));
+  const leave = useLeaveGuard(staffChanges.length > 0);
+  const save = (): void => update.mutate({ staffChanges }, { onSuccess: () => leave() });
 
-  function save(): void {
-    const userIds = [...new Set([...assigned, ...touched])].filter(isTicked);
-    update.mutate({ [duty]: userIds }, { onSuccess: () => leave() });
+  function detailOf({ classes, email }: Member): string {
+    const others = classes.filter((post) => post.id !== linked.id || post.duty !== duty);
+    return [dutyWords(others), email].filter(Boolean).join('\n');
   }
 
   return (
     <Screen
-      title={t(`admin.staff.${duty}`)}
+      title={t(`admin.staff.${duty}UserIds`)}
       subtitle={linked.name}
       footer={<SubmitBar label={t('common.save')} change={update} onPress={save} />}
     >
@@ -43,13 +48,13 @@ function StaffPicker({ linked, duty }: ClassPageProps & { duty: Duty }): ReactEl
         grouped={false}
         header={<Text tone="quiet">{t('admin.staff.hint')}</Text>}
         keyOf={({ id }) => id}
-        renderItem={({ userId, displayName, email }) => (
+        renderItem={(member) => (
           <Choice
             role="checkbox"
-            title={displayName}
-            detail={email}
-            checked={isTicked(userId)}
-            onPress={() => setTicks({ ...ticks, [userId]: !isTicked(userId) })}
+            title={member.displayName}
+            detail={detailOf(member)}
+            checked={ticks.isTicked(member)}
+            onPress={() => ticks.toggle(member)}
           />
         )}
         empty={<NothingHere icon={Users} title={t('members.list.empty')} />}
@@ -59,9 +64,9 @@ function StaffPicker({ linked, duty }: ClassPageProps & { duty: Duty }): ReactEl
 }
 
 export function TeacherPicker({ linked }: ClassPageProps): ReactElement {
-  return <StaffPicker linked={linked} duty="teacherUserIds" />;
+  return <StaffPicker linked={linked} duty="teacher" />;
 }
 
 export function SubstitutePicker({ linked }: ClassPageProps): ReactElement {
-  return <StaffPicker linked={linked} duty="substituteUserIds" />;
+  return <StaffPicker linked={linked} duty="substitute" />;
 }

@@ -1,55 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import {
   birthYearField,
   guardianNoteField,
   LIMITS,
   nameField,
+  nameKey,
   tidyCode,
 } from '@ministry-records/core';
+import { readBirthYear } from '@ministry-records/core/student-list';
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import { useController, type Control, type Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { FormField } from '@/components/ui/text-field';
+import { Notice } from '@/components/ui/notice';
+import { FormField, TextField } from '@/components/ui/text-field';
+import { useDepartmentStudents } from '@/hooks/class-students';
+import { problemMessage } from '@/hooks/messages';
+import { useToday } from '@/hooks/week';
 
-function readYear(typed: string): number | null {
-  const digits = tidyCode(typed).replace(/년생?$/, '');
-  if (digits === '') return null;
-  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+export type TypedDetails = Record<'name' | 'birthYear' | 'guardianNote', string>;
+
+export interface Details {
+  name: string;
+  birthYear: number | null;
+  guardianNote: string;
 }
 
-export const studentForm = z.object({
-  name: nameField,
-  birthYear: z.string().transform(readYear).pipe(birthYearField.nullable()),
-  guardianNote: guardianNoteField,
-});
+type DetailsControl = Control<TypedDetails, unknown, Details>;
+
+export const useThisYear = (): number => Number(useToday().date.slice(0, 4));
+
+export function useDetailsResolver(): Resolver<TypedDetails, unknown, Details> {
+  const { t } = useTranslation();
+  const thisYear = useThisYear();
+  const isToCome = (typed: string): boolean =>
+    /^\d{4}$/.test(tidyCode(typed)) && Number(tidyCode(typed)) > thisYear;
+  const birthYear = z
+    .string()
+    .refine((typed) => !isToCome(typed), t('admin.students.yearToCome'))
+    .transform((typed) => (tidyCode(typed) ? (readBirthYear(typed, thisYear) ?? NaN) : null))
+    .pipe(birthYearField.nullable());
+  return zodResolver(z.object({ name: nameField, birthYear, guardianNote: guardianNoteField }));
+}
+
+function NamesakeNotice({ name, ownId }: { name: string; ownId?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const key = nameKey(name);
+  const namesake = useDepartmentStudents().data?.students.find(
+    (student) => student.id !== ownId && nameKey(student.name) === key,
+  );
+  if (!namesake) return null;
+  const text = t('admin.students.namesake', { name: namesake.name, className: namesake.className });
+  return <Notice tone="absent" text={text} />;
+}
 
 interface StudentFieldsProps {
-  control: Control<z.input<typeof studentForm>, unknown, z.output<typeof studentForm>>;
+  control: DetailsControl;
   onSubmit: () => void;
-  autoFocus?: boolean;
+  /** The student being edited. */
+  id?: string;
+  /** Is offered whatever is pasted into Name, and says whether it took it as a list. */
+  takeList?: (text: string) => boolean;
 }
 
-export function StudentFields({ control, onSubmit, autoFocus }: StudentFieldsProps): ReactElement {
+function NameField({ control, onSubmit, id, takeList }: StudentFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const submitting = { returnKeyType: 'done', onSubmitEditing: () => onSubmit() } as const;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error, isDirty },
+  } = useController({ control, name: 'name' });
+
+  function change(text: string): void {
+    // In a browser, Enter in a field of several lines arrives as a line end.
+    if (text !== value && text.replace('\n', '') === value) return onSubmit();
+    const isPasted = text.length > value.length + 2;
+    if (!isPasted || !takeList?.(text)) onChange(isPasted ? text.replace(/\n$/, '') : text);
+  }
+
   return (
     <>
-      <FormField
-        {...submitting}
-        control={control}
-        name="name"
+      <TextField
+        ref={ref}
+        value={value}
+        onChangeText={change}
+        onBlur={onBlur}
+        error={error?.message && problemMessage(error.message)}
         label={t('admin.students.name')}
-        autoFocus={autoFocus}
+        // A field of one line would lose a pasted list's line ends.
+        multiline={takeList !== undefined}
+        numberOfLines={1}
+        className=""
+        autoFocus={takeList !== undefined}
         autoCorrect={false}
         autoCapitalize="words"
+        returnKeyType="done"
         submitBehavior="submit"
+        onSubmitEditing={() => onSubmit()}
       />
+      {isDirty && value.length <= LIMITS.name && <NamesakeNotice name={value} ownId={id} />}
+    </>
+  );
+}
+
+export function StudentFields(props: StudentFieldsProps): ReactElement {
+  const { control, onSubmit } = props;
+  const { t } = useTranslation();
+  return (
+    <>
+      <NameField {...props} />
       <FormField
-        {...submitting}
         control={control}
         name="birthYear"
         label={t('admin.students.birthYear')}
         inputMode="numeric"
+        returnKeyType="done"
+        onSubmitEditing={() => onSubmit()}
       />
       <FormField
         control={control}

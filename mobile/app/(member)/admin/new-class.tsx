@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NameForm } from '@/components/forms/name-form';
-import { useCreateClass } from '@/hooks/classes';
+import { useCreateClass, useTwinClassProblem } from '@/hooks/classes';
 
 export default function NewClassScreen(): ReactElement {
   const { t } = useTranslation();
@@ -11,6 +11,7 @@ export default function NewClassScreen(): ReactElement {
       title={t('admin.classes.add')}
       label={t('admin.classes.name')}
       change={useCreateClass()}
+      problem={useTwinClassProblem()}
       toInput={(name) => ({ name })}
       next={({ id }) => router.replace(`/admin/class/${id}`)}
     />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkedClass, type ClassPageProps } from '@/components/admin/linked-class';
 import { NameForm } from '@/components/forms/name-form';
-import { useUpdateClass } from '@/hooks/classes';
+import { useTwinClassProblem, useUpdateClass } from '@/hooks/classes';
 
 function RenameForm({ linked }: ClassPageProps): ReactElement {
   const { t } = useTranslation();
@@ -12,6 +12,7 @@ function RenameForm({ linked }: ClassPageProps): ReactElement {
       label={t('admin.classes.name')}
       name={linked.name}
       change={useUpdateClass(linked.id)}
+      problem={useTwinClassProblem(linked.id)}
       toInput={(name) => ({ name })}
     />
   );

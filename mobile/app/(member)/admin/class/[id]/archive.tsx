@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { LinkedClass, type ClassPageProps } from '@/components/admin/linked-class';
+import { ClassPlacement } from '@/components/admin/placement-form';
+
+const Form = (props: ClassPageProps): ReactElement => (
+  <ClassPlacement {...props} action="archive" />
+);
+
+export default function ArchiveStudentsScreen(): ReactElement {
+  return <LinkedClass page={Form} />;
+}

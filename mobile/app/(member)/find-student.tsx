@@ -1,0 +1,1 @@
+export { StudentSearch as default } from '@/components/admin/student-search';

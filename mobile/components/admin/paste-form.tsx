@@ -1,0 +1,179 @@
+import type { DepartmentClass, WeekKey } from '@ministry-records/core';
+import { readStudentList } from '@ministry-records/core/student-list';
+import { FlashList } from '@shopify/flash-list';
+import { getStringAsync } from 'expo-clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SubmitBar } from '@/components/forms/submit-bar';
+import { Button } from '@/components/ui/button';
+import { LoadState } from '@/components/ui/load-state';
+import { Notice } from '@/components/ui/notice';
+import { LIST_PROPS } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { TextField } from '@/components/ui/text-field';
+import { useMembership } from '@/hooks/account';
+import { useCreateStudents, useDepartmentStudents } from '@/hooks/class-students';
+import { useClasses } from '@/hooks/classes';
+import { useLeaveGuard } from '@/hooks/leave-guard';
+import { obstacleTo, previewOf, type PreviewRow } from '@/hooks/list-preview';
+import { useTicks } from '@/hooks/ticks';
+import { flashMessage } from '@/lib/toast';
+import { device } from '@/stores/device';
+import { ClassChoice } from './class-choice';
+import { ListNotes } from './list-notes';
+import { PreviewItem } from './preview-row';
+import { useThisYear } from './student-fields';
+import { FirstSundayField } from './sunday-field';
+
+interface PasteFormProps {
+  /** Takes those for whom the list names no class. */
+  linked?: DepartmentClass;
+  initialText?: string;
+  initialWeek?: WeekKey;
+}
+
+/** Previews a pasted list, and saves nothing until it is confirmed. */
+export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { departmentName } = useMembership();
+  const thisYear = useThisYear();
+  const [allClasses, department] = [useClasses(), useDepartmentStudents()];
+  const create = useCreateStudents();
+  const [text, setText] = useState(initialText);
+  const [firstWeek, setFirstWeek] = useState(initialWeek);
+  const [fallback, setFallback] = useState<Partial<DepartmentClass>>(linked ?? {});
+  // Each student keeps one id, so that saving again after a lost reply adds nobody twice.
+  const [ids] = useState(() => new Map<string, string>());
+
+  const classes = useMemo(
+    () => allClasses.data?.filter(({ archived }) => !archived),
+    [allClasses.data],
+  );
+  const students = department.data?.students;
+  const settledText = useDeferredValue(text);
+  const list = useMemo(
+    () => readStudentList(settledText, { thisYear, classNames: classes?.map(({ name }) => name) }),
+    [settledText, thisYear, classes],
+  );
+  const rows = useMemo(
+    () => (classes && students ? previewOf(list.students, { classes, students }, fallback) : []),
+    [list, classes, students, fallback],
+  );
+  const ticks = useTicks<PreviewRow>(
+    ({ key }) => key,
+    (row) => !row.isAlreadyThere,
+  );
+  const chosen = rows.filter(ticks.isTicked);
+  const count = chosen.length;
+  const obstacle = obstacleTo(chosen);
+  const leave = useLeaveGuard(count > 0 || (rows.length === 0 && text.trim() !== ''));
+
+  async function paste(): Promise<void> {
+    const pasted = await getStringAsync().catch(() => '');
+    if (pasted) setText(pasted);
+    else flashMessage('error', t('admin.paste.nothingToPaste'));
+  }
+
+  function submit(): void {
+    const batch = chosen.map(({ key, name, birthYear, guardianNote, target }) => {
+      if (!ids.has(key)) ids.set(key, device.newId());
+      const place = target?.id ? { classId: target.id } : { className: target?.name };
+      return { id: ids.get(key), name, birthYear, guardianNote: guardianNote ?? '', ...place };
+    });
+    const onSuccess = (): void => {
+      flashMessage('success', t('admin.paste.done', { count }));
+      leave();
+    };
+    create.mutate({ students: batch, firstWeek }, { onSuccess });
+  }
+
+  const needsClass = !linked && list.students.some(({ className }) => !className);
+  const header = (
+    <View className="gap-3 pb-1">
+      <TextField
+        label={t('admin.paste.label')}
+        hint={text ? undefined : t('admin.paste.hint')}
+        placeholder={t('admin.paste.example')}
+        value={text}
+        onChangeText={setText}
+        multiline
+        autoCorrect={false}
+        className="h-32"
+      />
+      {!text && (
+        <Button
+          variant="outline"
+          icon={ClipboardPaste}
+          label={t('admin.paste.paste')}
+          onPress={paste}
+        />
+      )}
+      <ListNotes list={list} />
+      {text !== '' && (!classes || !students) && (
+        <LoadState query={classes ? department : allClasses} />
+      )}
+      {needsClass && classes?.length === 0 && (
+        <TextField
+          label={t('admin.classes.name')}
+          value={fallback.name ?? ''}
+          onChangeText={(name) => setFallback({ name })}
+        />
+      )}
+      {needsClass && classes && classes.length > 0 && (
+        <ClassChoice
+          title={t('admin.paste.chooseClass')}
+          classes={classes}
+          chosen={classes.find(({ id }) => id === fallback.id)}
+          onChange={(id) => setFallback(classes.find((option) => option.id === id) ?? {})}
+        />
+      )}
+      {obstacle && obstacle.code !== 'noClass' && (
+        <Notice
+          tone="danger"
+          text={t(`admin.paste.${obstacle.code}`, { name: obstacle.name, limit: obstacle.limit })}
+        />
+      )}
+      {rows.length > 0 && (
+        <FirstSundayField
+          week={firstWeek}
+          onChange={setFirstWeek}
+          departmentHasRecords={department.data?.departmentHasRecords}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('admin.students.add')}
+      subtitle={linked?.name ?? departmentName}
+      footer={
+        <SubmitBar
+          label={t('admin.paste.submit', { count })}
+          change={create}
+          disabled={count === 0 || obstacle !== undefined}
+          onPress={submit}
+        />
+      }
+    >
+      <FlashList
+        {...LIST_PROPS}
+        tabIndex={0}
+        data={rows}
+        extraData={ticks}
+        keyExtractor={({ key }) => key}
+        ListHeaderComponent={header}
+        renderItem={({ item, index }) => (
+          <PreviewItem
+            row={item}
+            beginsClass={index === 0 || rows[index - 1]?.target !== item.target}
+            checked={ticks.isTicked(item)}
+            onPress={() => ticks.toggle(item)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
