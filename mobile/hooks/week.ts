@@ -1,9 +1,10 @@
 import { isWeekKey, type WeekKey } from '@ministry-records/core';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback, useState, useSyncExternalStore } from 'react';
-import { weekParams } from '@/lib/navigation';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { weekParams, type WeekParams } from '@/lib/navigation';
 import { lastSundayBack, todayIn, watchToday, type Today } from '@/stores/today';
 import { useMembership } from './account';
+import { afterPaint } from './after-paint';
 
 /** Today in the church's zone. Turns over while the app is open. */
 export function useToday(): Today {
@@ -31,17 +32,19 @@ export function useLinkedWeek(linked: string | undefined): WeekKey {
  */
 export function useShownWeek(unlinked?: WeekKey): [WeekKey, (week: WeekKey) => void] {
   const { timezone } = useMembership();
-  const { week, at } = useLocalSearchParams<{ week?: string; at?: string }>();
-  const navigation = useNavigation<{ setParams: (params: object) => void }>();
+  const params = useLocalSearchParams<WeekParams>();
+  const navigation = useNavigation<{ setParams: (params: WeekParams) => void }>();
+  // A new link makes every navigator render, so the week is shown first and linked afterwards.
+  const [chosen, setChosen] = useState<WeekParams>();
+  if (chosen && chosen.at === params.at && chosen.week === params.week) setChosen(undefined);
+  useEffect(() => chosen && afterPaint(() => navigation.setParams(chosen)), [chosen, navigation]);
+  const { week, at } = chosen ?? params;
   const [openedAt] = useState(Date.now);
   const linked = useLinkedWeek(week ?? unlinked);
   const sunday = useSyncExternalStore(watchToday, () => {
     const age = Date.now() - (at && /^\d{1,13}$/.test(at) ? Number(at) : openedAt);
     return lastSundayBack(timezone, age);
   });
-  const choose = useCallback(
-    (chosen: WeekKey) => navigation.setParams(weekParams(chosen)),
-    [navigation],
-  );
+  const choose = useCallback((next: WeekKey) => setChosen(weekParams(next)), []);
   return [week === undefined && unlinked ? unlinked : (sunday ?? linked), choose];
 }

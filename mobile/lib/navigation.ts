@@ -12,8 +12,10 @@ export function goHome(): void {
 
 // Screens are opened with navigate, since push would stack two of them on a double tap.
 
+export type WeekParams = Partial<Record<'week' | 'at', string>>;
+
 /** A week, and when it was chosen by the phone's own clock. `useShownWeek` says why. */
-export function weekParams(week: string | undefined): { week?: string; at?: string } {
+export function weekParams(week: string | undefined): WeekParams {
   return week ? { week, at: String(Date.now()) } : {};
 }
 

@@ -1,11 +1,12 @@
 import { addWeeks, type WeekKey } from '@ministry-records/core';
 import Check from 'lucide-react-native/icons/check';
-import { memo, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useAfterPaint } from '@/hooks/after-paint';
 import { useDateWords } from '@/hooks/dates';
 import { useMarkRest, useTally } from '@/hooks/records';
 import { useIsToCome } from '@/hooks/week';
@@ -93,6 +94,6 @@ const Bar = memo(function Bar({
 });
 
 export function MarkRest(props: MarkRestProps): ReactElement {
-  const unrecorded = useDeferredValue(useTally(props.roster)?.unrecorded ?? 0);
+  const unrecorded = useAfterPaint(useTally(props.roster)?.unrecorded ?? 0);
   return <Bar {...props} unrecorded={unrecorded} />;
 }

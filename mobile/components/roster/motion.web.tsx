@@ -10,6 +10,8 @@ import {
 
 // The browser runs these off the main thread, where Animated would draw each frame in JavaScript.
 
+const REDUCED = matchMedia('(prefers-reduced-motion: reduce)');
+
 function useEntrance(
   value: string,
   duration: number,
@@ -21,8 +23,7 @@ function useEntrance(
     if (previous.current === value) return;
     const from = { ...start(value > previous.current ? 1 : -1), offset: 0 };
     previous.current = value;
-    if (!matchMedia('(prefers-reduced-motion: reduce)').matches)
-      element.current?.animate([from], { duration, easing: 'ease-out' });
+    if (!REDUCED.matches) element.current?.animate([from], { duration, easing: 'ease-out' });
   });
   return element;
 }

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import type { Loadable } from '@/components/ui/load-state';
 import { NothingHere } from '@/components/ui/nothing-here';
@@ -14,6 +14,7 @@ import { cardSlice } from '@/components/ui/paged-list';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { ScrollBody } from '@/components/ui/screen';
 import { useMembership } from '@/hooks/account';
+import { useAfterPaint } from '@/hooks/after-paint';
 import { useDateWords, useWeekWords } from '@/hooks/dates';
 import { useCurrentWeek } from '@/hooks/week';
 import type { ShownRoster } from '@/services/records/rosters';
@@ -22,7 +23,9 @@ import { RosterNotes } from './roster-notes';
 import { StatusStrip } from './status-strip';
 import { StudentRow } from './student-row';
 
-const ROWS_ON_A_SCREEN = 7;
+/** The least height of a row, and of all that stands above and below the rows. */
+const LEAST_HEIGHT = { row: 90, frame: 280 };
+const ROWS_AT_A_TIME = 30;
 
 interface RosterListProps {
   roster: ShownRoster;
@@ -72,6 +75,9 @@ export function RosterList(props: RosterListProps): ReactElement {
   const refreshControl = usePullToRefresh(query.refetch);
   const { students, weekKey } = roster;
   const isPast = weekKey !== useCurrentWeek();
+  const inView = Math.ceil((useWindowDimensions().height - LEAST_HEIGHT.frame) / LEAST_HEIGHT.row);
+  const [wanted, setWanted] = useState(inView + ROWS_AT_A_TIME);
+  const drawn = useAfterPaint(wanted, Math.max(inView, 1));
   if (students.length === 0) {
     return (
       <ScrollBody onRefresh={query.refetch}>
@@ -81,28 +87,30 @@ export function RosterList(props: RosterListProps): ReactElement {
   }
   // Not FlashList, which draws and measures several times before its first paint.
   return (
-    <FlatList
-      data={students}
-      initialNumToRender={ROWS_ON_A_SCREEN}
-      windowSize={5}
-      contentContainerStyle={{ padding: 16, paddingTop: isPast ? 8 : 0 }}
+    <ScrollView
       refreshControl={refreshControl}
-      renderItem={({ item, index }) => (
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+        const isNearEnd = contentSize.height - contentOffset.y < 3 * layoutMeasurement.height;
+        if (isNearEnd && drawn < students.length) setWanted(drawn + ROWS_AT_A_TIME);
+      }}
+      contentContainerClassName={`px-4 pb-4 ${isPast ? 'pt-2' : 'pt-0'}`}
+    >
+      <View className="gap-2 pb-2">
+        <ComingSunday weekKey={weekKey} onChooseWeek={onChooseWeek} />
+        <StatusStrip roster={roster} />
+        {!roster.canEdit && <Notice capped icon={Lock} text={t('records.roster.readOnly')} />}
+      </View>
+      {students.slice(0, drawn).map((student, index) => (
         <StudentRow
+          key={student.id}
           roster={roster}
-          student={item}
+          student={student}
           words={words}
           className={cardSlice(index, students.length)}
         />
-      )}
-      ListHeaderComponent={
-        <View className="gap-2 pb-2">
-          <ComingSunday weekKey={weekKey} onChooseWeek={onChooseWeek} />
-          <StatusStrip roster={roster} />
-          {!roster.canEdit && <Notice capped icon={Lock} text={t('records.roster.readOnly')} />}
-        </View>
-      }
-      ListFooterComponent={<RosterNotes derivedFrom={roster.derivedFrom} query={query} />}
-    />
+      ))}
+      {drawn >= students.length && <RosterNotes derivedFrom={roster.derivedFrom} query={query} />}
+    </ScrollView>
   );
 }

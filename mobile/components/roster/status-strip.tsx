@@ -1,11 +1,12 @@
 import { progress, shownName, tally, type Attendance, type Tally } from '@ministry-records/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useAfterPaint } from '@/hooks/after-paint';
 import { useMarks } from '@/hooks/records';
 import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
 import { ATTENDANCE_LOOK, rateText } from './attendance-look';
@@ -98,6 +99,5 @@ const StripCard = memo(function StripCard({
 
 /** The class's figures. A tap shows every unrecorded name. */
 export function StatusStrip({ roster }: { roster: ShownRoster }): ReactElement {
-  // The toggle under the finger paints first, and the figures a frame later.
-  return <StripCard students={roster.students} marks={useDeferredValue(useMarks(roster))} />;
+  return <StripCard students={roster.students} marks={useAfterPaint(useMarks(roster))} />;
 }

@@ -24,9 +24,7 @@ export default function ClassRosterScreen(): ReactElement {
       action={title && <WeekMemosLink weekKey={weekKey} classId={id} />}
       footer={
         roster?.canEdit &&
-        roster.students.length > 0 && (
-          <MarkRest key={weekKey} roster={roster} onChooseWeek={chooseWeek} />
-        )
+        roster.students.length > 0 && <MarkRest roster={roster} onChooseWeek={chooseWeek} />
       }
     >
       <WeekPager weekKey={weekKey} onChange={chooseWeek}>
