@@ -52,7 +52,7 @@ const Bar = memo(function Bar({
       message: t('records.early.hint'),
       choices: [
         { answer: 'lastWeek', label: t('records.early.openLast', { date: day(lastWeek) }) },
-        { answer: 'mark', label: t('records.early.markAnyway', { date }) },
+        { answer: 'mark', label: t('records.early.markAnyway', { date }), secondary: true },
       ],
     });
     if (answer === 'lastWeek') onChooseWeek(lastWeek);
