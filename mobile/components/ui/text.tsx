@@ -42,25 +42,31 @@ const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-interface TextProps extends NativeTextProps {
+export interface TextLook {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
   /** For bars and controls that do not scroll: at 200% they would leave no room for the content. */
   capped?: boolean;
+  className?: string;
+}
+
+export function textClasses(look: TextLook): string {
+  const { variant = 'body', tone = 'ink', capped, className = '' } = look;
+  return `${VARIANTS[variant]} ${TONES[tone]} ${capped ? CAPPED_ON_WEB[variant] : ''} ${className}`;
 }
 
 export function Text({
-  variant = 'body',
-  tone = 'ink',
-  capped = false,
-  className = '',
+  variant,
+  tone,
+  capped,
+  className,
   ...props
-}: TextProps): ReactElement {
+}: TextLook & NativeTextProps): ReactElement {
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={capped ? LARGEST_CAPPED_SCALE : undefined}
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${capped ? CAPPED_ON_WEB[variant] : ''} ${className}`}
+      className={textClasses({ variant, tone, capped, className })}
       {...props}
     />
   );
