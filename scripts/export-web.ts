@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { generateSW } from 'workbox-build';
+import { finishPage } from './finish-page';
 import { exportApp, filesIn, MOBILE, packageFolder, ROOT } from './processes';
 
 const COMPRESSIBLE = /\.(js|css|svg|json|ico)$/;
@@ -16,6 +16,7 @@ function fingerprintOfSources(): string {
     ...filesIn(path.join(ROOT, 'core/src')),
     path.join(ROOT, 'package-lock.json'),
     path.join(ROOT, 'scripts/export-web.ts'),
+    path.join(ROOT, 'scripts/finish-page.ts'),
   ]) {
     hash.update(path.relative(ROOT, file)).update(fs.readFileSync(file));
   }
@@ -34,35 +35,6 @@ async function precompress(file: string): Promise<void> {
   fs.writeFileSync(`${file}.br`, brotli);
 }
 
-/** An open page compares this with the server's, to learn of an upgrade. */
-function nameBuild(web: string, fingerprint: string): void {
-  const page = path.join(web, 'index.html');
-  const tag = `<meta name="build" content="${fingerprint}">`;
-  fs.writeFileSync(page, fs.readFileSync(page, 'utf8').replace('</head>', `${tag}</head>`));
-}
-
-/** Lets a browser open the app with no signal. It holds the app's own files, and no API answer. */
-async function addServiceWorker(web: string): Promise<void> {
-  const { warnings } = await generateSW({
-    swDest: path.join(web, 'service-worker.js'),
-    globDirectory: web,
-    globPatterns: ['index.html', '_expo/**/*.{js,css}', 'assets/**/*.subset.*.woff2'],
-    // The whole fonts are kept once a rare syllable has called for them.
-    runtimeCaching: [{ urlPattern: /\.woff2$/, handler: 'CacheFirst' }],
-    cacheId: 'ministry-records',
-    importScripts: ['reload-old-pages.js'],
-    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
-    maximumFileSizeToCacheInBytes: 10_000_000,
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/api\//, /\.\w+$/],
-    inlineWorkboxRuntime: true,
-    skipWaiting: true,
-    clientsClaim: true,
-    sourcemap: false,
-  });
-  if (warnings.length > 0) throw new Error(warnings.join('\n'));
-}
-
 /** Exports the web app into `dist`, unless the one there was made from the same sources. */
 export async function exportWeb(dist: string): Promise<void> {
   const web = path.join(dist, 'web');
@@ -78,8 +50,7 @@ export async function exportWeb(dist: string): Promise<void> {
     path.join(packageFolder('pretendard'), 'dist/LICENSE.txt'),
     path.join(web, 'Pretendard-OFL.txt'),
   );
-  nameBuild(web, fingerprint);
-  await addServiceWorker(web);
+  await finishPage(web, fingerprint);
   await Promise.all(
     filesIn(web)
       .filter((file) => COMPRESSIBLE.test(file))

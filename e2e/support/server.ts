@@ -67,6 +67,10 @@ export async function launchServer(dataDir: string, start = START) {
     context: () => running.context,
     advance: (ms) => void (offset += ms),
     setTime: (iso) => void (offset = Date.parse(iso) - Date.now()),
+    async whileDown(work) {
+      await stop();
+      await work().finally(async () => (running = await open(Number(new URL(url).port))));
+    },
     /** With `webRoot`, it comes back serving another build of the app, as after an upgrade. */
     async restart(webRoot?) {
       await stop();

@@ -7,6 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
+    <meta name="build" content="" />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
