@@ -6,7 +6,8 @@ import { hasWebKit, withWebKit } from './support/webkit';
 
 const MEMO = '지하에서 쓴 메모';
 
-const button = (name) => `//*[@role="button"][normalize-space()="${name}" or @aria-label="${name}"]`;
+const button = (name) =>
+  `//*[@role="button"][normalize-space()="${name}" or @aria-label="${name}"]`;
 const field = (label) => `//*[self::input or self::textarea][@aria-label="${label}"]`;
 
 /** Uses up the engine's real limit, to the last character. Gives the characters that it took. */

@@ -28,7 +28,10 @@ test('the name shows before any script, Welcome before the other screens, and a 
   const wholeFonts = () => fonts.filter((url) => !url.includes('.subset.'));
   await page.evaluate(() => document.fonts.ready);
   expect([fonts.length, wholeFonts()]).toEqual([2, []]);
-  await page.getByRole('heading').first().evaluate((title) => title.append('뷁똠'));
+  await page
+    .getByRole('heading')
+    .first()
+    .evaluate((title) => title.append('뷁똠'));
   await expect.poll(wholeFonts).toHaveLength(1);
 });
 

@@ -20,7 +20,8 @@ const project = (platform) => ({
   setupFiles: ['<rootDir>/test/native/support/native-modules.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
   moduleNameMapper: {
-    '\\.(css|otf)$': '<rootDir>/test/native/support/asset.ts',
+    '\\.css$': '<rootDir>/test/native/support/styles.ts',
+    '\\.otf$': '<rootDir>/test/native/support/asset.ts',
     '^@/(.*)$': '<rootDir>/$1',
     '^lucide-react-native/icons/(.*)$': join(
       dirname(require.resolve('lucide-react-native')),
@@ -33,8 +34,8 @@ const project = (platform) => ({
 
 module.exports = {
   projects: [project('ios'), project('android')],
-  globalSetup: '<rootDir>/test/native/support/start-server.js',
-  globalTeardown: '<rootDir>/test/native/support/stop-server.js',
+  globalSetup: '<rootDir>/test/native/support/set-up.js',
+  globalTeardown: '<rootDir>/test/native/support/tear-down.js',
   maxWorkers: 2,
   testTimeout: 120_000,
 };

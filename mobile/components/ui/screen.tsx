@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -77,12 +77,13 @@ export function ScrollBody({ children, onRefresh }: ScrollBodyProps): ReactEleme
   return (
     <ScrollView
       ref={scroller}
-      innerViewRef={content as RefObject<View>}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
-      contentContainerClassName="grow gap-3 p-4"
+      contentContainerClassName="grow"
     >
-      {children}
+      <View ref={content} collapsable={false} className="grow gap-3 p-4">
+        {children}
+      </View>
     </ScrollView>
   );
 }

@@ -57,3 +57,17 @@ test('a link skips no step, a pasted PIN works, and five wrong ones lock the key
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   expect(await SecureStore.getItemAsync('tokens')).toBeNull();
 });
+
+test('a reinstall is signed out, though the keychain has kept its tokens', async () => {
+  await SecureStore.setItemAsync('tokens', JSON.stringify((await newcomer()).tokens));
+  await AsyncStorage.clear();
+  openApp();
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(await SecureStore.getItemAsync('tokens')).toBeNull();
+});
+
+test('tokens that can no longer be decrypted count as signed out', async () => {
+  SecureStore.getItemAsync.mockRejectedValueOnce({ code: 'ERR_DECRYPT' });
+  openApp();
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});

@@ -33,7 +33,7 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
     setItemAsync: async (key, value) => void keychain.set(key, value),
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
