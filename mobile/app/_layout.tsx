@@ -6,13 +6,11 @@ import { useSignInState } from '@/hooks/account';
 import { useSendLocale } from '@/hooks/language';
 import { useLaunch } from '@/hooks/launch';
 import { watchBrowserExits } from '@/lib/browser-exits';
-import { keepAppInBrowser } from '@/lib/service-worker';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
 
 void SplashScreen.preventAutoHideAsync();
 watchBrowserExits();
-keepAppInBrowser();
 
 /** A link to a screen whose guard is shut lands on the first open one, so no step can be skipped. */
 function GuardedScreens(): ReactElement {

@@ -76,6 +76,7 @@ onEachEngine((server) => {
     await other.department.remove(other.teacher);
     expect(await tryCode(other.teacher, forRemoved)).toBe('reset_code_invalid');
 
+    await makeCode(room);
     await joinElsewhere(room);
     const { code } = await issuePasswordReset(server.context, emailOf(room.teacher));
     expect(await tryCode(room.teacher, code)).toBe('ok');

@@ -1,5 +1,5 @@
 import { DEMO } from '../../../backend/src/cli/demo-data';
-import { button, MINISTER, openAs, shown, TEACHER } from '../phone';
+import { button, MINISTER, openAs, shown, SUBSTITUTE } from '../phone';
 import { JOY_CLASS } from '../records';
 import { enterPin, field, NEWCOMER } from '../sign-up';
 import { rowTitled } from './steps';
@@ -12,7 +12,7 @@ export async function signUp(page, server, allWords, stop) {
   });
   // A removal guards the PIN, which brings up the waiting screen.
   await minister.call('endMembership', {
-    params: { id: members.find(({ email }) => email.startsWith('substitute')).id },
+    params: { id: members.find(({ email }) => email === SUBSTITUTE).id },
   });
 
   await page.goto(`/join/${minister.membership.churchId}`);
@@ -56,14 +56,14 @@ export async function signUp(page, server, allWords, stop) {
 /** The minister's side of joining. */
 async function admitMembers(page, server, { common, members }, stop) {
   await openAs(page, server, MINISTER, '/admin/members');
-  await stop('admin-members', shown(page, TEACHER, { exact: false }));
+  await stop('admin-members', shown(page, MINISTER));
   await button(page, members.list.resetCode).first().click();
   await stop('reset-code-question', button(page, members.resetCode.confirm));
   await button(page, members.resetCode.confirm).click();
   await stop('reset-code', button(page, members.share.code));
   await button(page, common.back).click();
   await page.getByRole('tab', { name: members.list.former }).click();
-  await stop('former-members', shown(page, 'substitute', { exact: false }));
+  await stop('former-members', shown(page, SUBSTITUTE));
 
   await page.goto('/admin/pin');
   await stop('admin-pin', button(page, members.pin.regenerate));

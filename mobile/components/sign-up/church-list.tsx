@@ -9,6 +9,7 @@ import { LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useAnnouncement } from '@/hooks/announce';
 import { mayHaveMore, rememberChurch, useChurches } from '@/hooks/sign-up/churches';
 
 export function ChurchList(): ReactElement {
@@ -17,6 +18,11 @@ export function ChurchList(): ReactElement {
   const isTooLong = countCodePoints(typed) > LIMITS.name;
   const query = useChurches(isTooLong ? '' : typed);
   const churches = query.data;
+  const remark =
+    churches?.length === 0
+      ? t('signUp.church.noMatch')
+      : churches && mayHaveMore(churches) && t('signUp.church.more');
+  useAnnouncement(remark || null);
   return (
     <>
       <TextField
@@ -48,9 +54,9 @@ export function ChurchList(): ReactElement {
           </Pressable>
         ))}
         {churches?.some(({ nameTag }) => nameTag) && <Notice text={t('signUp.church.namesakes')} />}
-        {churches && (churches.length === 0 || mayHaveMore(churches)) && (
+        {remark && (
           <Text role="status" tone="quiet" className="py-4 text-center">
-            {t(churches.length === 0 ? 'signUp.church.noMatch' : 'signUp.church.more')}
+            {remark}
           </Text>
         )}
       </View>

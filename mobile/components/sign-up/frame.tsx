@@ -1,15 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, TextInput, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '@/components/ui/gradient';
 import { useColors } from '@/hooks/colors';
+import { useFocusedFieldInView } from '@/hooks/focused-field';
 import { useLayoutFit } from '@/hooks/sign-up/layout-fit';
 import { Heading, type HeadingProps } from './heading';
 
 const MARGIN = 12;
-const ROOM_FOR_LABEL = 36;
 
 interface FrameProps extends HeadingProps {
   children: ReactNode;
@@ -29,18 +29,7 @@ export function Frame({ children, action, links, ...heading }: FrameProps): Reac
   const pinsLinks = Boolean(action) && !isCramped;
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-
-  // iOS leaves a field where it is when the keyboard shrinks the view around it.
-  useEffect(() => {
-    if (!isFocused) return;
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (!content.current) return;
-      TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_, y) =>
-        scroller.current?.scrollTo({ y: Math.max(0, y - ROOM_FOR_LABEL) }),
-      );
-    });
-    return () => subscription.remove();
-  }, [isFocused]);
+  useFocusedFieldInView(scroller, content);
 
   return (
     // White text needs the dark end: from the middle colour on, its contrast is under 4.5.

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/announce';
 import { rememberChurch, type PinChurch } from '@/hooks/sign-up/churches';
 import { usePinEntry, type PinEntry } from '@/hooks/sign-up/pin-entry';
 import { Keypad } from './keypad';
@@ -45,6 +46,7 @@ function Verdict({
   entry: PinEntry;
 }): ReactElement | null {
   const { t } = useTranslation();
+  useAnnouncement(busy ? t('signUp.pin.checking') : null);
   if (lockedFor) return <LockCountdown time={lockedFor} />;
   if (busy) {
     return (

@@ -2,21 +2,25 @@ import { shownName } from '@ministry-records/core';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OpenInBrowser } from '@/components/install/open-in-browser';
 import { chooseLocale, useLocale } from '@/hooks/language';
 import { useLinkedChurch } from '@/hooks/sign-up/churches';
+import { joinLink } from '@/lib/links';
+import { usePinMemory } from '@/stores/sign-up';
 import { Frame } from './frame';
 import { CornerLink } from './heading';
 
 type WelcomeFrameProps = Pick<ComponentProps<typeof Frame>, 'children' | 'action' | 'links'>;
 
 /** The app's name, and the church whose link was followed. */
-export function WelcomeFrame(props: WelcomeFrameProps): ReactElement {
+export function WelcomeFrame({ children, ...foot }: WelcomeFrameProps): ReactElement {
   const { t } = useTranslation();
   const otherLocale = useLocale() === 'ko' ? 'en' : 'ko';
   const church = useLinkedChurch().data;
+  const churchId = usePinMemory((memory) => memory.linkedChurchId);
   return (
     <Frame
-      {...props}
+      {...foot}
       emblem={NotebookPen}
       title={t('common.appName')}
       subtitle={
@@ -30,6 +34,9 @@ export function WelcomeFrame(props: WelcomeFrameProps): ReactElement {
           onPress={() => chooseLocale(otherLocale)}
         />
       }
-    />
+    >
+      <OpenInBrowser link={churchId ? joinLink(churchId) : undefined} />
+      {children}
+    </Frame>
   );
 }
