@@ -10,9 +10,11 @@ create policy members_read on replaced_memos for select using (
 
 grant select on week_records, replaced_memos to ministry_app;
 
--- Spaces alone are no memo. A test holds this to `hasText` in core.
+-- Spaces alone are no memo. A test holds this to `hasText` in core. The first character
+-- usually settles it, which spares reading the whole memo.
 create function has_text(memo text) returns boolean language sql immutable as $$
-  select memo ~ '[^\t-\r \u00a0\u1680\u2000-\u200d\u2028\u2029\u202f\u205f\u2060\u3000\u3164\ufeff]'
+  select ascii(memo) between ascii('가') and ascii('힣') or ascii(memo) between 33 and 126
+    or memo ~ '[^\t-\r \u00a0\u1680\u2000-\u200d\u2028\u2029\u202f\u205f\u2060\u3000\u3164\ufeff]'
 $$;
 
 create function is_blank(r week_records) returns boolean language sql immutable as $$

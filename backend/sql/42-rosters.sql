@@ -1,23 +1,18 @@
 -- Reading rosters. Each get_ and list_ function is a whole request, and runs under the policies.
 
 -- A child's latest two marks before a week, and her latest present one, in no order.
-create function earlier_marks_json(student uuid, before_week date) returns json
-language plpgsql stable as $$
-begin
-  return (
-    select json_object_agg(week_key, attendance) from (
-      (
-        select week_key, attendance from week_records
-        where student_id = student and week_key < before_week and attendance <> 'unrecorded'
-        order by week_key desc limit 2
-      ) union all (
-        select week_key, attendance from week_records
-        where student_id = student and week_key < before_week and attendance = 'present'
-        order by week_key desc limit 1
-      )
-    ) marks
-  );
-end $$;
+create function earlier_marks(student uuid, before_week date)
+returns table (week_key date, attendance attendance) language sql stable as $$
+  (
+    select week_key, attendance from week_records
+    where student_id = student and week_key < before_week and attendance <> 'unrecorded'
+    order by week_key desc limit 2
+  ) union all (
+    select week_key, attendance from week_records
+    where student_id = student and week_key < before_week and attendance = 'present'
+    order by week_key desc limit 1
+  )
+$$;
 
 create function first_week_of(class uuid) returns date language plpgsql stable as $$
 begin
@@ -36,8 +31,9 @@ begin
     json_agg(json_build_array(
       s.id, s.name, s.name_tag, s.birth_year, s.guardian_note,
       this_week.record, last_week.record, earlier.record,
-      case when last_week.attendance is distinct from 'present'
-        then earlier_marks_json(s.id, week - 7) end
+      case when last_week.attendance is distinct from 'present' then (
+        select json_object_agg(m.week_key, m.attendance) from earlier_marks(s.id, week - 7) m
+      ) end
     )),
     array_agg(this_week.memo_by) || array_agg(last_week.memo_by) || array_agg(earlier.memo_by),
     array(select * from teachers_in(class.id, week, class.timezone))

@@ -52,7 +52,8 @@ export async function getChanges(context: CallerContext, cursor = ''): Promise<C
     ...nothingNewAt(found),
     stale: TOPICS.filter((topic) => found.stale.includes(topic)),
     records: found.records.map(([studentId, , departmentId, , authorName, stored]) => ({
-      ...{ studentId, departmentId },
+      studentId,
+      departmentId,
       ...entryBy(authorName, stored),
     })),
     erasedStudentIds: found.erasedStudentIds,

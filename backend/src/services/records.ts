@@ -49,11 +49,14 @@ function weekRecord(context: CallerContext, written: StoredWrite): WeekRecord {
       ? [entry.attendanceUpdatedAt, entry.bulkMarkedBy ?? tappedBy]
       : [entry.memoUpdatedAt, authorOf(stored)];
   return {
-    ...{ id: recordIdOf(studentId, entry.weekKey), studentId, classId, departmentId },
-    ...entry,
+    id: recordIdOf(studentId, entry.weekKey),
+    studentId,
+    classId,
+    departmentId,
     // An undone bulk mark may leave a record with no stamp at all.
     updatedAt: updatedAt ?? timeOf(context),
     updatedBy: updatedBy ?? context.userId,
+    ...entry,
   };
 }
 
@@ -64,7 +67,7 @@ export async function putRecord(
 ): Promise<WeekRecord> {
   const results = await callFunction(
     context,
-    inSql.putRecords(toArguments(context, [{ ...change, id }])),
+    inSql.putRecords(toArguments(context, [{ id, ...change }])),
   );
   const result = firstOrRefuse(results, 'server_error');
   if (typeof result === 'string') throw new Refusal(result);

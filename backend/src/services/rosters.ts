@@ -24,7 +24,13 @@ function rosterStudent(stored: StoredStudent, names: Names): RosterStudent {
     .sort((a, b) => (a.weekKey < b.weekKey ? 1 : -1));
   const lastMark = lastWeek ? [{ weekKey: lastWeek[0], attendance: lastWeek[1] }] : [];
   return {
-    ...{ id, name, nameTag, birthYear, guardianNote, earlierRecord, earlierMarks },
+    id,
+    name,
+    nameTag,
+    birthYear,
+    guardianNote,
+    earlierRecord,
+    earlierMarks,
     record: recordState(thisWeek, names),
     lastWeek: recordState(lastWeek, names),
     earlierMemo: earlierRecord && { weekKey: earlierRecord.weekKey, memo: earlierRecord.memo },
@@ -41,9 +47,9 @@ function teachersByName(ids: string[], names: Names): Roster['teachers'] {
 
 function arrangeRoster({ students, teacherIds, names, ...heading }: StoredRoster): Roster {
   return {
-    ...heading,
     teachers: teachersByName(teacherIds, names),
     students: students.map((student) => rosterStudent(student, names)).sort(byName),
+    ...heading,
   };
 }
 

@@ -1,8 +1,10 @@
 import { BLANK_RECORD, type RecordState, type TimelineEntry } from '@ministry-records/core';
 import type { Names, StoredRecord } from '../db/functions/records';
 
-const inApiForm = (moment: string | null): string | null =>
-  moment && new Date(moment).toISOString();
+/** PostgreSQL writes UTC as +00:00, and drops trailing zeros. `Date` would take a tenth of a read. */
+function inApiForm(moment: string | null): string | null {
+  return moment && `${moment.slice(0, 19)}.${moment.slice(20, -6).padEnd(3, '0')}Z`;
+}
 
 export function recordState(stored: StoredRecord | null, names: Names): RecordState {
   if (!stored) return BLANK_RECORD;
