@@ -17,10 +17,10 @@ export async function runSql(url: string | undefined, text: string) {
   }
 }
 
-/** An empty database on the PostgreSQL that TEST_DATABASE_URL names. */
-export async function createScratchDatabase() {
+/** An empty database, or a copy of another, on the PostgreSQL that TEST_DATABASE_URL names. */
+export async function createScratchDatabase(template = 'template1') {
   const name = `ministry_test_${randomBytes(6).toString('hex')}`;
-  await runSql(POSTGRES_URL, `create database ${name}`);
+  await runSql(POSTGRES_URL, `create database ${name} template ${template}`);
   const url = new URL(POSTGRES_URL ?? '');
   url.pathname = name;
   return { name, url: url.href, drop: () => runSql(POSTGRES_URL, `drop database ${name} (force)`) };

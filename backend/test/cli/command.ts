@@ -58,8 +58,8 @@ export class Installation {
   }
 
   /** Starts a command without waiting for it. */
-  launch(args: string[]) {
-    return this.spawn(args, {});
+  launch(args: string[], variables: Variables = {}) {
+    return this.spawn(args, variables);
   }
 
   async killAll() {
