@@ -104,7 +104,7 @@ test('on a weekday a minister gets last Sunday, copies its count, and has this w
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   server.setTime(WEDNESDAY);
   await openAs(page, server, MINISTER);
-  await expect(figures(page)).toHaveText('Last Sunday, Jan 107/20Recorded this week0/20');
+  await expect(figures(page)).toHaveText('Recorded for Jan 107/20Recorded this week0/20');
   await expect(listRow(page, '소망반')).toContainText(/Jan 10.*7\/12/);
   await expect(notSeen(page)).toHaveCount(2);
 

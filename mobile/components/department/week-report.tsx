@@ -39,7 +39,8 @@ function ClassRow({ roster, counts }: { roster: ShownRoster; counts: Tally }): R
       detail={canEdit ? staff : `${staff} · ${t('department.readOnly')}`}
       onPress={() => openRoster(classId, weekKey)}
     >
-      <Text variant="small">{countsText(t, counts)}</Text>
+      {/* A line may break only after a dot, so that no number is parted from its word. */}
+      <Text variant="small">{countsText(t, counts).replace(/([^·]) /g, '$1\u00a0')}</Text>
     </ListRow>
   );
 }

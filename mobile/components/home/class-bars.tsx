@@ -6,26 +6,25 @@ import { Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/account';
-import { useWeekWords } from '@/hooks/dates';
+import { useDateWords, useWeekWords } from '@/hooks/dates';
 import type { Standing } from '@/hooks/home';
 import { openRoster } from '@/lib/navigation';
 
 function ClassBar({ standing }: { standing: Standing }): ReactElement {
   const { t } = useTranslation();
+  const { day } = useDateWords();
   const { sunday, fromToday } = useWeekWords();
   const { classId, name, duty, leadsWithLast, lastWeek, thisWeek } = standing;
   const { weekKey, counts } = leadsWithLast ? lastWeek : thisWeek;
-  const detail = [
-    sunday(weekKey),
-    fromToday(weekKey),
-    duty === 'substitute' && t('home.substitute'),
-  ];
+  const when = leadsWithLast
+    ? t('home.lastSunday', { date: day(weekKey) })
+    : `${sunday(weekKey)} · ${fromToday(weekKey)}`;
   return (
     <ListRow
       title={name}
-      detail={detail.filter(Boolean).join(' · ')}
+      detail={duty === 'substitute' ? `${t('home.substitute')} · ${when}` : when}
       trailing={
-        <Text capped variant="strong">
+        <Text capped variant="strong" className="min-w-12 text-right">
           {counts ? progressText(counts) : '–'}
         </Text>
       }

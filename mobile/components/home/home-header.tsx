@@ -23,7 +23,9 @@ function Progress({ main }: { main: Standing }): ReactElement {
   const current = { ...main.thisWeek, label: t('home.recorded') };
   const last = {
     ...main.lastWeek,
-    label: t('home.lastSunday', { date: day(main.lastWeek.weekKey) }),
+    label: t(main.classId ? 'home.lastSunday' : 'home.recordedFor', {
+      date: day(main.lastWeek.weekKey),
+    }),
   };
   const [first, second] = main.leadsWithLast ? [last, current] : [current, last];
   return (
@@ -32,7 +34,7 @@ function Progress({ main }: { main: Standing }): ReactElement {
       className="mt-3 gap-2 rounded-card border border-glass bg-glass p-4"
     >
       <View className="flex-row items-center gap-2">
-        <Text tone="mist" className="flex-1">
+        <Text capped tone="mist" className="flex-1">
           {first.label}
         </Text>
         <Text capped variant="title" tone="snow">
@@ -46,10 +48,10 @@ function Progress({ main }: { main: Standing }): ReactElement {
       )}
       {isWeekday && (!second.counts || progress(second.counts).total > 0) && (
         <View className="flex-row items-center gap-2">
-          <Text variant="small" tone="mist" className="flex-1">
+          <Text capped variant="small" tone="mist" className="flex-1">
             {second.label}
           </Text>
-          <Text variant="small" tone="mist">
+          <Text capped variant="small" tone="mist">
             {second.counts ? progressText(second.counts) : '–'}
           </Text>
         </View>

@@ -29,7 +29,7 @@ function UnreadBadge({ shown }: { shown: string }): ReactElement {
     <View
       id={BADGE_ID}
       testID="unread-count"
-      className="absolute left-1/2 top-[3px] ml-[5px] h-[20px] min-w-[20px] items-center justify-center rounded-full bg-action px-[5px]"
+      className="absolute left-1/2 top-[5px] ml-[6px] h-[18px] min-w-[18px] items-center justify-center rounded-full bg-action px-[5px]"
     >
       <Text
         variant="label"

@@ -7,6 +7,7 @@ export const home = {
   recorded: 'Recorded this week',
   continue: 'Continue recording',
   lastSunday: 'Last Sunday, {{date}}',
+  recordedFor: 'Recorded for {{date}}',
   record: 'Record {{date}}',
   finish: 'Finish recording {{date}}',
   addMemos: 'Add memos for {{date}}',

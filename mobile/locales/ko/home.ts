@@ -9,6 +9,7 @@ export const home: typeof en.home = {
   recorded: '이번 주 기록',
   continue: '이어서 기록하기',
   lastSunday: '지난 주일, {{date}}',
+  recordedFor: '지난 주일({{date}}) 기록',
   record: '{{date}} 기록하기',
   finish: '{{date}} 기록 마무리하기',
   addMemos: '{{date}} 메모 남기기',

@@ -35,8 +35,8 @@ export default function HomeScreen(): ReactElement {
           )}
           {isMinister ? (
             <>
-              <MinisterPrompts />
               <UnreadNews />
+              <MinisterPrompts />
               {notSeen}
               {classBars}
             </>
