@@ -105,7 +105,7 @@ test('a briefing keeps its text through refusals, Back, a move, no signal and a 
   await body(page).fill('수아가 요즘 말이 없어요.');
   await back(page);
   await answer(page, 'Cancel');
-  await page.leaveScreen();
+  await page.goBack();
   await answer(page, 'Cancel');
   const minister = await server.as(MINISTER);
   const { id } = (await rosterOf(server, '소망반')).students[0];
@@ -142,10 +142,10 @@ test('a briefing keeps its text through refusals, Back, a move, no signal and a 
 
   await button(page, 'Send briefing').click();
   await body(page).fill('Never mind');
-  await page.leaveScreen();
+  await page.goBack();
   await answer(page, 'Discard and leave');
   await expect(page).toHaveURL(/\/student\//);
-  await page.leaveScreen();
+  await page.goBack();
   await expect(strip(page)).toBeVisible();
 });
 
@@ -232,7 +232,7 @@ test('the box and the notifications load a page at a time, and say when they can
 
   await loseSignal(page);
   await openTab(page, 'Closed');
-  await expect(shown(page, 'Needs connection')).toBeVisible();
+  await expect(shown(page, 'Needs connection').first()).toBeVisible();
   await regainSignal(page);
   await expect(listRow(page, '서지호')).toBeVisible();
 });
