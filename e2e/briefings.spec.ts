@@ -111,7 +111,7 @@ test('a briefing keeps its text through refusals, Back, a move, no signal and a 
   const { id } = (await rosterOf(server, '소망반')).students[0];
   await minister.call('updateStudent', {
     params: { id },
-    body: { classId: (await rosterOf(server)).classId },
+    body: { classId: (await rosterOf(server)).classId, fromWeek: THIS_WEEK },
   });
   const noticesMove = page.waitForResponse(`**/api/students/${id}`);
   await page.clock.setSystemTime(Date.now() + MINUTE);

@@ -20,11 +20,13 @@ export function useNotifier(): void {
 interface NewsOptions {
   queryKey: QueryKey;
   meta: { topic: 'briefings' };
+  /** The notifier rereads news on coming to the foreground. */
+  refetchOnWindowFocus: false;
 }
 
 export function useNewsOptions(...rest: unknown[]): NewsOptions {
   const queryKey = departmentKey(useMembership().departmentId, 'news', ...rest);
-  return { queryKey, meta: { topic: 'briefings' } };
+  return { queryKey, meta: { topic: 'briefings' }, refetchOnWindowFocus: false };
 }
 
 /** For a list from all her departments. Its key names them, so one that she loses drops out at once. */

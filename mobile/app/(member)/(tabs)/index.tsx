@@ -7,6 +7,7 @@ import { HomeHeader } from '@/components/home/home-header';
 import { NotSeenLately } from '@/components/home/not-seen-lately';
 import { RecordingLinks } from '@/components/home/recording-links';
 import { UnreadNews } from '@/components/notifications/unread-news';
+import { LostMemberships } from '@/components/sign-up/lost-memberships';
 import { LoadState } from '@/components/ui/load-state';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { COLUMN } from '@/components/ui/screen';
@@ -28,6 +29,7 @@ export default function HomeScreen(): ReactElement {
       <ScrollView refreshControl={refreshControl}>
         <HomeHeader main={main} />
         <View className={`${COLUMN} gap-3 p-4`}>
+          <LostMemberships />
           {rosters.data || main.classId ? (
             <RecordingLinks main={main} />
           ) : (
