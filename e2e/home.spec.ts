@@ -73,8 +73,8 @@ test('Home has every class that she teaches or covers, and who in them is away',
   await expect(page.getByRole('heading', { name: '사랑반' })).toBeVisible();
   await expect(listRow(page, '소망반')).toContainText(/Substitute.*7\/12/);
   await expect(notSeen(page)).toHaveText([
-    '문시우소망반 · Last present Dec 20, 2026',
-    '한소율소망반 · Last present Dec 20, 2026',
+    '문시우소망반 · Last present Dec 20',
+    '한소율소망반 · Last present Dec 20',
   ]);
 
   await waitForOfflineCopy(page);

@@ -6,6 +6,7 @@ import { ClassBars } from '@/components/home/class-bars';
 import { HomeHeader } from '@/components/home/home-header';
 import { NotSeenLately } from '@/components/home/not-seen-lately';
 import { RecordingLinks } from '@/components/home/recording-links';
+import { HomeScreenCard } from '@/components/install/home-screen-card';
 import { UnreadNews } from '@/components/notifications/unread-news';
 import { LostMemberships } from '@/components/sign-up/lost-memberships';
 import { LoadState } from '@/components/ui/load-state';
@@ -35,6 +36,7 @@ export default function HomeScreen(): ReactElement {
           ) : (
             <LoadState query={rosters} />
           )}
+          <HomeScreenCard />
           {isMinister ? (
             <>
               <UnreadNews />
