@@ -1,5 +1,4 @@
 import { progress } from '@ministry-records/core';
-import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
@@ -14,6 +13,7 @@ import { useMembership } from '@/hooks/account';
 import { useColors } from '@/hooks/colors';
 import { useDateWords } from '@/hooks/dates';
 import type { Standing } from '@/hooks/home';
+import { useIsShown } from '@/hooks/shown';
 import { useToday } from '@/hooks/week';
 
 function Progress({ main }: { main: Standing }): ReactElement {
@@ -66,7 +66,7 @@ export function HomeHeader({ main }: { main: Standing }): ReactElement {
   const colors = useColors();
   const { role, departmentName, churchName } = useMembership();
   const { week, daysToSunday: days } = useToday();
-  const isFocused = useIsFocused();
+  const isShown = useIsShown();
   const when = days === 0 ? 'today' : days === 1 ? 'tomorrow' : 'inDays';
   const place = [
     churchName,
@@ -75,7 +75,7 @@ export function HomeHeader({ main }: { main: Standing }): ReactElement {
   ];
   return (
     <Gradient colors={[colors['night-start'], colors['night-end']]}>
-      {isFocused && <StatusBar style="light" />}
+      {isShown && <StatusBar style="light" />}
       <View className={`${COLUMN} gap-1 p-5 pt-6`}>
         <View className="mb-1 flex-row items-center gap-2">
           <Icon as={Calendar} tone="gold" size={18} />

@@ -1,8 +1,12 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WeekReport } from '@/components/department/week-report';
 import { WeekMemosLink } from '@/components/roster/week-memos-link';
 import { WeekPager } from '@/components/roster/week-pager';
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
 import { LoadState } from '@/components/ui/load-state';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useMembership } from '@/hooks/account';
@@ -32,6 +36,13 @@ export default function DepartmentOverviewScreen(): ReactElement {
           ) : (
             <LoadState query={rosters} offlineTitle={t('records.week.notOnPhone')} />
           )}
+          <Card>
+            <ListRow
+              icon={Search}
+              title={t('admin.find.title')}
+              onPress={() => router.navigate('/find-student')}
+            />
+          </Card>
         </ScrollBody>
       </WeekPager>
     </Screen>
