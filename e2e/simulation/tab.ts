@@ -84,14 +84,16 @@ export class Tab {
     this.running = launch;
     const gate: Gate = (operation, run) =>
       new Promise((resolve, reject) => {
-        launch.diskSteps.push(() => {
-          // A browser's storage may be full, but can always be read.
+        const step = () => {
           const readShare = handset.hadTabs ? 0 : 0.2;
           const fails = dice.chance(handset.diskFaultRate * (operation === 'read' ? readShare : 1));
           if (fails) ledger.note('disk failure', `${this.name} ${operation}`);
           const tell = fails ? reject.bind(null, new Error('Disk')) : resolve.bind(null, run());
           if (!launch.isKilled) tell();
-        });
+        };
+        // A browser's storage answers at once. It may be full, but can always be read.
+        if (handset.hadTabs) step();
+        else launch.diskSteps.push(step);
       });
     this.session = handset.launch({
       gate,

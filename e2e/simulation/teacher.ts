@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { LIMITS, NEXT_ATTENDANCE, type Me } from '@ministry-records/core';
+import { LIMITS, NEXT_ATTENDANCE } from '@ministry-records/core';
 import { QueryObserver } from '@tanstack/react-query';
 import type { Account } from '../../mobile/services/account';
-import { ME_KEY, recordKeys } from '../../mobile/services/cache/cache-keys';
+import { recordKeys } from '../../mobile/services/cache/cache-keys';
 import { MemoField } from '../../mobile/services/records/memo-field';
 import { placeOf } from '../../mobile/services/records/record-editor';
 import { toRequest, type RecordWrite } from '../../mobile/services/records/record-write';
@@ -19,6 +19,7 @@ const EXCESS = '가'.repeat(LIMITS.memo);
 /** Whoever holds a tab for the length of one sign-in, with the class's roster open. */
 export class Teacher {
   private field: MemoField | undefined;
+  private checkedVersion = -1;
   private readonly latestEdits = new Map<string, Edit>();
   private readonly revisions = new Map<string, number>();
   private readonly roster: QueryObserver<unknown>;
@@ -126,6 +127,9 @@ export class Teacher {
 
   assertScreenIsRight() {
     const { account, world } = this;
+    const version = account.editor.version() + account.messages.version();
+    if (version === this.checkedVersion) return;
+    this.checkedVersion = version;
     const unsent = [...account.outbox.sendable()].flatMap(({ write }) => this.editsOf(write));
     const shown = [...unsent, ...this.notSaved()];
     const roster = shownRoster(account, world.church);
@@ -166,7 +170,7 @@ export class Teacher {
   }
 
   private isMember() {
-    const me = this.account.queries.getQueryData<Me>(ME_KEY);
+    const me = this.account.me.getCurrentResult().data;
     return me?.memberships.some((held) => held.departmentId === this.world.church.departmentId);
   }
 

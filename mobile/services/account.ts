@@ -229,6 +229,10 @@ export class Account {
     const isLostKey = (key: QueryKey): boolean => isLost(parseKey(key).departmentId);
     void this.cache.forget(isLostKey);
     this.outbox.setDepartments(open.map(({ departmentId }) => departmentId));
+    // What was answered about a department before we knew it to be hers has been dropped.
+    const isNew = ({ departmentId }: Membership): boolean =>
+      !before?.some((held) => held.departmentId === departmentId);
+    if (before && open.some(isNew)) void reread(this.queries, ['rosters', 'records']);
     // At launch, the disk may still hold a department whose wiping was cut short.
     if (before && !before.some(({ departmentId }) => isLost(departmentId))) return;
     this.store.forgetDepartments(isLost);

@@ -95,7 +95,7 @@ export class SignedInApi {
     const { vault, transport, now } = this.options;
     const stored = await vault.read();
     this.requireLive();
-    if (!stored || readClaims(stored.accessToken).userId !== this.userId) this.giveUp();
+    if (!this.isOurs(stored)) this.giveUp();
     const { expiresAt } = readClaims(stored.accessToken);
     if (expiresAt > Math.max(now(), readClaims(this.accessToken).expiresAt)) {
       // Another tab has just refreshed.
@@ -109,7 +109,14 @@ export class SignedInApi {
         if (failureCode(error) === 'refresh_refused') this.giveUp();
         throw error;
       });
+    // Another tab may have signed out meanwhile, and must not find tokens put back.
+    if (!this.isOurs(await vault.read().catch(() => stored))) this.giveUp();
+    this.requireLive();
     await this.keep(tokens);
+  }
+
+  private isOurs(tokens: Tokens | null): tokens is Tokens {
+    return !!tokens && readClaims(tokens.accessToken).userId === this.userId;
   }
 
   private async keep(tokens: Tokens): Promise<void> {
