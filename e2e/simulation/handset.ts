@@ -74,7 +74,7 @@ export class Handset extends Phone {
   /** The server ends this phone's sign-in, as a password reset would. */
   async revoke() {
     const refreshToken = this.disk.tokens?.refreshToken;
-    if (!refreshToken) return;
+    if (!refreshToken || !this.isSettled) return;
     this.world.ledger.note('sign-in revoked', this.name);
     this.mayExpire = true;
     await this.world.church.call('minister', 'signOut', { body: { refreshToken } });

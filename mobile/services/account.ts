@@ -232,7 +232,7 @@ export class Account {
     // What was answered about a department before we knew it to be hers has been dropped.
     const isNew = ({ departmentId }: Membership): boolean =>
       !before?.some((held) => held.departmentId === departmentId);
-    if (before && open.some(isNew)) void reread(this.queries, ['rosters', 'records']);
+    if (open.some(isNew)) void reread(this.queries, ['rosters', 'records']);
     // At launch, the disk may still hold a department whose wiping was cut short.
     if (before && !before.some(({ departmentId }) => isLost(departmentId))) return;
     this.store.forgetDepartments(isLost);

@@ -7,6 +7,8 @@ import { idOf, memoWrite, type Matcher, type MemoWrite, type RecordAddress } fro
 export interface Draft {
   write: MemoWrite;
   diskFailed: boolean;
+  /** A draft from the disk may be one that another tab is still typing. */
+  origin: 'here' | 'disk';
 }
 
 export const isSendable = (write: MemoWrite): boolean => memoField.safeParse(write.value).success;
@@ -29,8 +31,8 @@ export class Drafts extends Observable {
     for (const { value: write } of stored) {
       // The app may have stopped after the outbox took its copy and before this one was removed.
       if (this.queuedSince(write).length > 0) await this.removeFromDisk(write);
-      else if (isSendable(write)) await this.handOver(write);
-      else this.drafts.set(idOf(write), { write, diskFailed: false });
+      else if (isSendable(write)) await this.handOver(write, 'disk');
+      else this.drafts.set(idOf(write), { write, diskFailed: false, origin: 'disk' });
     }
   }
 
@@ -53,7 +55,8 @@ export class Drafts extends Observable {
 
   /** Resolves to whether the text reached the phone's disk. */
   async keep(write: MemoWrite): Promise<boolean> {
-    const draft = { write, diskFailed: this.for(write)?.diskFailed ?? false };
+    const before = this.for(write);
+    const draft: Draft = { write, diskFailed: before?.diskFailed ?? false, origin: 'here' };
     this.drafts.set(idOf(write), draft);
     this.announce();
     const written = await succeeds(this.storage.setItem(this.keyOf(write), JSON.stringify(write)));
@@ -61,13 +64,14 @@ export class Drafts extends Observable {
       draft.diskFailed = !written;
       this.announce();
     }
+    if (written && before && before.write.writerId !== write.writerId) await this.removeFromDisk(before.write);
     return written;
   }
 
   async queue(address: RecordAddress): Promise<'stored' | 'diskFailed' | 'nothingToSend'> {
     const draft = this.for(address);
     if (!draft || !isSendable(draft.write)) return 'nothingToSend';
-    const stored = this.handOver(draft.write);
+    const stored = this.handOver(draft.write, draft.origin);
     this.drafts.delete(idOf(address));
     this.announce();
     return (await stored) ? 'stored' : 'diskFailed';
@@ -94,8 +98,8 @@ export class Drafts extends Observable {
   }
 
   /** A draft's copy on disk goes only once the outbox has its own. */
-  private async handOver(write: MemoWrite): Promise<boolean> {
-    if (!(await this.outbox.add(write))) return false;
+  private async handOver(write: MemoWrite, origin: Draft['origin']): Promise<boolean> {
+    if (!(await this.outbox.add(write, origin))) return false;
     // By now the key may hold newer text, which is still being typed or is not yet safe.
     const typed = this.for(write)?.write;
     const isSafe = (this.queuedSince(write).at(-1)?.disk ?? 'written') === 'written';

@@ -45,9 +45,9 @@ export class Outbox extends Observable {
   }
 
   /** Shows at once, and resolves to whether the write reached the phone's disk. */
-  add(write: RecordWrite): Promise<boolean> {
+  add(write: RecordWrite, origin: OutboxEntry['origin'] = 'here'): Promise<boolean> {
     const queued = { id: this.newId(), order: this.nextOrder(write), write };
-    const entry = { ...found(queued, 'here'), mayBeSent: false };
+    const entry = { ...found(queued, origin), mayBeSent: false };
     const older = this.waiting.ofField(write, write.field).at(-1);
     // Text that the new memo lacks is sent first, so that the server keeps it as a version.
     const isCovered = write.field !== 'memo' || write.value.includes(older?.write.value ?? '');

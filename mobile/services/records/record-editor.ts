@@ -74,10 +74,10 @@ export class RecordEditor extends Observable {
     const { records, work, newId } = this.options;
     const { memo, memoUpdatedAt } = records.view(place.studentId, place.weekKey);
     const queued = work.outbox.waiting.ofField(place, 'memo').at(-1);
-    const own = work.drafts.for(place)?.write ?? (queued?.origin === 'here' && queued.write);
-    return own && own.field === 'memo'
-      ? { memo, seenMemoUpdatedAt: own.seenMemoUpdatedAt, writerId: own.writerId }
-      : { memo, seenMemoUpdatedAt: memoUpdatedAt, writerId: newId() };
+    const from = work.drafts.for(place) ?? (queued?.origin === 'here' ? queued : undefined);
+    if (from?.write.field !== 'memo') return { memo, seenMemoUpdatedAt: memoUpdatedAt, writerId: newId() };
+    const { seenMemoUpdatedAt, writerId } = from.write;
+    return { memo, seenMemoUpdatedAt, writerId: from.origin === 'here' ? writerId : newId() };
   }
 
   /** Keeps the text as a draft, or drops the draft when the text is back to where it began. */
