@@ -108,7 +108,10 @@ test('a refused write waits in Not saved, to be copied, retried or discarded', a
   const { id: otherId, name: otherName } = classes.find(({ id }) => id !== classId);
   const { id: studentId } = students.find(({ name }) => name === HAEUN);
   const move = (to) =>
-    minister.call('updateStudent', { params: { id: studentId }, body: { classId: to, fromWeek: THIS_WEEK } });
+    minister.call('updateStudent', {
+      params: { id: studentId },
+      body: { classId: to, fromWeek: THIS_WEEK },
+    });
   server.advance(-MINUTE);
   await move(otherId);
   server.advance(MINUTE);
@@ -127,7 +130,9 @@ test('a refused write waits in Not saved, to be copied, retried or discarded', a
 
   await page.reload();
   await button(page, 'Retry').click();
-  await expect(shown(page, 'Still not saved. The student has been moved', { exact: false })).toBeVisible();
+  await expect(
+    shown(page, 'Still not saved. The student has been moved', { exact: false }),
+  ).toBeVisible();
   await move(classId);
   await button(page, 'Retry').click();
   await expect(shown(page, 'Nothing is waiting here')).toBeVisible();

@@ -64,7 +64,8 @@ export class Drafts extends Observable {
       draft.diskFailed = !written;
       this.announce();
     }
-    if (written && before && before.write.writerId !== write.writerId) await this.removeFromDisk(before.write);
+    if (written && before && before.write.writerId !== write.writerId)
+      await this.removeFromDisk(before.write);
     return written;
   }
 

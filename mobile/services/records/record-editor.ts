@@ -75,7 +75,8 @@ export class RecordEditor extends Observable {
     const { memo, memoUpdatedAt } = records.view(place.studentId, place.weekKey);
     const queued = work.outbox.waiting.ofField(place, 'memo').at(-1);
     const from = work.drafts.for(place) ?? (queued?.origin === 'here' ? queued : undefined);
-    if (from?.write.field !== 'memo') return { memo, seenMemoUpdatedAt: memoUpdatedAt, writerId: newId() };
+    if (from?.write.field !== 'memo')
+      return { memo, seenMemoUpdatedAt: memoUpdatedAt, writerId: newId() };
     const { seenMemoUpdatedAt, writerId } = from.write;
     return { memo, seenMemoUpdatedAt, writerId: from.origin === 'here' ? writerId : newId() };
   }
