@@ -36,6 +36,17 @@ export default {
     plugin(({ addBase }) =>
       addBase({
         ':root': variables(COLOR_TOKENS.light),
+        // React Native's defaults, for components/roster/plain.web.tsx.
+        '.plain-view': {
+          position: 'relative',
+          zIndex: '0',
+          display: 'flex',
+          flexDirection: 'column',
+          flexShrink: '0',
+          minWidth: '0',
+          textAlign: 'left',
+        },
+        '.plain-text': { overflowWrap: 'break-word' },
         '@media (prefers-color-scheme: dark)': { ':root': variables(COLOR_TOKENS.dark) },
       }),
     ),

@@ -1,4 +1,10 @@
-import { addWeeks, weeksBetween, type Away, type WeekKey } from '@ministry-records/core';
+import {
+  addWeeks,
+  weeksBetween,
+  type Away,
+  type Locale,
+  type WeekKey,
+} from '@ministry-records/core';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
@@ -60,6 +66,9 @@ export function useDateWords(): DateWords {
 
 /** "Last week" is always counted from today. Seen from a past week, an earlier one is a date. */
 export interface WeekWords {
+  /** For a list to pass to its rows, since useTranslation is slow to mount. */
+  t: TFunction;
+  locale: Locale;
   /** "Sunday, Jan 10" */
   sunday: (week: WeekKey) => string;
   /** "In 6 days", "Today", "Last week", "3 weeks ago" */
@@ -87,6 +96,8 @@ function weekWords(t: TFunction, language: string, today: Today): WeekWords {
   const isCounted = (week: WeekKey, seenFrom: WeekKey): boolean =>
     seenFrom === today.week && weeksBetween(week, seenFrom) <= MOST_WEEKS_COUNTED;
   return {
+    t,
+    locale: language as Locale,
     sunday: (week) => t('records.week.sunday', { date: day(week) }),
     fromToday,
     earlier: (week, seenFrom) => (isCounted(week, seenFrom) ? fromToday(week) : day(week)),

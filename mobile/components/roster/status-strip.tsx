@@ -3,14 +3,13 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
 import { useAfterPaint } from '@/hooks/after-paint';
 import { useMarks } from '@/hooks/records';
 import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
 import { ATTENDANCE_LOOK, rateText } from './attendance-look';
 import { FixedHeight } from './fixed-height';
+import { Pressable, Text, View } from './plain';
 import { TallyBar } from './tally-bar';
 
 const COUNTED: Attendance[] = ['present', 'absent', 'unrecorded'];

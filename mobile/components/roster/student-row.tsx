@@ -2,15 +2,14 @@ import { addWeeks, shownName } from '@ministry-records/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
 import type { WeekWords } from '@/hooks/dates';
 import { useRecords } from '@/hooks/records';
 import { openStudent } from '@/lib/navigation';
 import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
 import { AttendanceToggle } from './attendance-toggle';
 import { cappedSize } from './capped-size';
+import { Pressable, Text, View } from './plain';
 
 // More than fits on two lines, and far less than the 2,000 characters that would be laid out unseen.
 const PREVIEW_LENGTH = 200;
@@ -31,7 +30,7 @@ export const StudentRow = memo(function StudentRow({
   words,
   className,
 }: StudentRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = words;
   const { weekKey } = roster;
   const lastWeek = addWeeks(weekKey, -1);
   // Only what is drawn, so that a tap on the toggle leaves the rest of the row alone.
@@ -105,7 +104,7 @@ export const StudentRow = memo(function StudentRow({
           )}
         </View>
       </Pressable>
-      <AttendanceToggle roster={roster} student={student} />
+      <AttendanceToggle roster={roster} student={student} words={words} />
     </View>
   );
 });

@@ -3,7 +3,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -20,8 +19,7 @@ interface WeekPagerProps {
 
 /** Arrows and swipe over a week's content, never past the current week. */
 export function WeekPager({ weekKey, onChange, children }: WeekPagerProps): ReactElement {
-  const { t } = useTranslation();
-  const { sunday, fromToday } = useWeekWords();
+  const { t, sunday, fromToday } = useWeekWords();
   const currentWeek = useCurrentWeek();
   const weeksAgo = weeksBetween(weekKey, currentWeek);
   const isPast = weeksAgo > 0;

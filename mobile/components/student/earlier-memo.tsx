@@ -1,6 +1,5 @@
 import { addWeeks } from '@ministry-records/core';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useWeekWords } from '@/hooks/dates';
@@ -21,8 +20,7 @@ export const EarlierMemo = memo(function EarlierMemo({
   studentId,
   isCramped,
 }: EarlierMemoProps): ReactElement {
-  const { t } = useTranslation();
-  const { dated } = useWeekWords();
+  const { t, dated } = useWeekWords();
   const { weekKey } = roster;
   const lastWeek = useRecord(studentId, addWeeks(weekKey, -1));
   const carried = useCarriedMemo(studentId, weekKey);

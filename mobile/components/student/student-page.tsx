@@ -29,9 +29,8 @@ export function StudentPage(props: StudentPageProps): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const { fontScale } = useWindowDimensions();
-  const [tab, setTab] = useState<'week' | 'cumulative'>(
-    rosterStudent && !opensOnTimeline ? 'week' : 'cumulative',
-  );
+  const [chosenTab, setTab] = useState<'week' | 'cumulative'>();
+  const tab = chosenTab ?? (rosterStudent && !opensOnTimeline ? 'week' : 'cumulative');
   const [isTyping, setTyping] = useState(false);
   const [isShort, setShort] = useState(false);
   const isCramped = isTyping && isShort;

@@ -22,9 +22,9 @@ interface StudentInRoster {
 }
 
 function SundayCard({ roster, student }: StudentInRoster): ReactElement {
-  const { t } = useTranslation();
   const { weekKey } = roster;
-  const { sunday, fromToday, lastPresent } = useWeekWords();
+  const words = useWeekWords();
+  const { t, sunday, fromToday, lastPresent } = words;
   const away = useAway(student.id, weekKey);
   const isToCome = useIsToCome(weekKey);
   const isPast = weekKey !== useCurrentWeek();
@@ -45,7 +45,7 @@ function SundayCard({ roster, student }: StudentInRoster): ReactElement {
             </Text>
           )}
         </View>
-        <AttendanceToggle roster={roster} student={student} />
+        <AttendanceToggle roster={roster} student={student} words={words} />
       </View>
       {hasText(student.guardianNote) && <GuardianNote note={student.guardianNote} />}
     </View>
