@@ -31,7 +31,7 @@ test('the name shows before any script, Welcome before the other screens, and a 
   await page
     .getByRole('heading')
     .first()
-    .evaluate((title) => title.append('뷁똠'));
+    .evaluate((title) => title.append('쒏'));
   await expect.poll(wholeFonts).toHaveLength(1);
 });
 

@@ -9,7 +9,10 @@ import { AccountContext, MeContext, MembershipContext, type SignInState } from '
 import { useColors } from '@/hooks/colors';
 
 const signedOutQueries = new QueryClient({
-  defaultOptions: { mutations: { networkMode: 'always', gcTime: 0 } },
+  defaultOptions: {
+    queries: { gcTime: Infinity },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
 });
 
 export function AppProviders({
