@@ -6,7 +6,6 @@ import {
   type WeekKey,
 } from '@ministry-records/core';
 import { replaceEqualDeep, useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useRef, useSyncExternalStore } from 'react';
 import { ApiError } from '@/services/api/api-error';
 import { watchNothing, type Observable } from '@/services/observable';
@@ -15,6 +14,7 @@ import { placeOf, type RosterHeading } from '@/services/records/record-editor';
 import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
 import { useAccount } from './account';
 import { toastFailure } from './messages';
+import { useIsShown } from './shown';
 
 export { placeOf, type RosterHeading };
 
@@ -64,15 +64,15 @@ export function useAwayStudents(
         return away ? [{ ...away, roster, student }] : [];
       }),
     );
-  return useRecords(select, useIsFocused());
+  return useRecords(select, useIsShown());
 }
 
 /** Each student's attendance, in roster order. */
 export const useMarks = (roster: ShownRoster | undefined): Attendance[] =>
-  useRecords((records) => (roster ? records.marks(roster) : []), useIsFocused());
+  useRecords((records) => (roster ? records.marks(roster) : []), useIsShown());
 
 export const useTallies = (rosters: ShownRoster[] = []): Tally[] =>
-  useRecords((records) => rosters.map((roster) => tally(records.marks(roster))), useIsFocused());
+  useRecords((records) => rosters.map((roster) => tally(records.marks(roster))), useIsShown());
 
 export const useTally = (roster: ShownRoster | undefined): Tally | undefined =>
   useTallies(roster && [roster])[0];

@@ -1,6 +1,5 @@
 import { addWeeks, type WeekKey } from '@ministry-records/core';
 import { useQuery, type FetchQueryOptions } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { isOpenTo, type Account } from '@/services/account';
 import { ApiError, isRefusal } from '@/services/api/api-error';
@@ -9,6 +8,7 @@ import { rosterInWeek, type ShownRoster } from '@/services/records/rosters';
 import { chooseDepartment } from '@/stores/preferences';
 import { useAccount, useMembership } from './account';
 import { useWatched } from './records';
+import { useIsShown } from './shown';
 import { useCurrentWeek } from './week';
 
 export interface WeekAnswer<Data> {
@@ -63,7 +63,7 @@ export function useRosters(weekKey: WeekKey, wanted = true): WeekAnswer<ShownRos
   const { store } = account;
   const { departmentId } = useMembership();
   const options = rostersQuery(account, departmentId, weekKey);
-  const { error, refetch } = useQuery({ ...options, enabled: useIsFocused() && wanted });
+  const { error, refetch } = useQuery({ ...options, enabled: useIsShown() && wanted });
   const found = useWatched(store, () =>
     store.classLists
       .find(departmentId, weekKey)

@@ -1,22 +1,16 @@
-import {
-  TOPICS,
-  type Changes,
-  type Me,
-  type Membership,
-  type TimelineEntry,
-} from '@ministry-records/core';
-import { QueryClient, QueryObserver, type QueryKey } from '@tanstack/react-query';
+import type { Changes, Me, Membership } from '@ministry-records/core';
+import { QueryClient, QueryObserver, type Query, type QueryKey } from '@tanstack/react-query';
 import { SignedInApi } from './api/signed-in-api';
 import { LOST_MEMOS_KEY, ME_KEY, parseKey, TOLD_MEMOS_KEY } from './cache/cache-keys';
 import { DiskCache, wipeCaches } from './cache/disk-cache';
-import { upgradeCache } from './cache/first-release';
+import { describeOldDrafts, upgradeCache } from './cache/first-release';
 import { keepPriority } from './cache/keep-priority';
 import { ChangePoller, reread } from './change-poller';
 import type { Device } from './device';
 import { Courier } from './records/courier';
-import type { Source } from './records/known-records';
+import { inspectAnswer } from './records/inspect-answer';
 import { RecordBook } from './records/record-book';
-import { placeOf, RecordEditor } from './records/record-editor';
+import { RecordEditor } from './records/record-editor';
 import { RecordStore } from './records/record-store';
 import { RecordSync } from './records/record-sync';
 import { inDepartment, type UnsentWork } from './records/unsent-work';
@@ -82,7 +76,9 @@ export class Account {
       (key) => keepPriority(key, this.memberships ?? [], device.now()),
       () => outbox.bytes + confirmed.bytes,
     ));
-    const store = (this.store = new RecordStore(cache, (...heard) => this.inspect(...heard)));
+    const store = (this.store = new RecordStore(cache, (...heard) =>
+      inspectAnswer(this, ...heard),
+    ));
     const records = (this.records = new RecordBook(store, outbox, () => ({
       id: userId,
       displayName: this.me.getCurrentResult().data?.displayName ?? '',
@@ -113,7 +109,7 @@ export class Account {
     void this.changes.poll();
     this.stops.push(
       this.outbox.subscribe(cache.makeRoom),
-      this.store.subscribe(() => this.describeOldDrafts()),
+      this.store.subscribe(() => describeOldDrafts(this.messages, this.store)),
       this.me.subscribe(() => this.followMemberships()),
       queries.getQueryCache().subscribe((event) => {
         if (event.type !== 'updated' || event.action.type !== 'success') return;
@@ -122,7 +118,7 @@ export class Account {
       }),
     );
     this.followMemberships();
-    this.describeOldDrafts();
+    describeOldDrafts(this.messages, this.store);
   }
 
   async rereadMe(): Promise<void> {
@@ -168,6 +164,12 @@ export class Account {
     const isErased = (key: QueryKey): boolean => key.some((part) => ids.has(String(part)));
     this.store.forgetStudents(ids);
     void this.queries.resetQueries({ predicate: ({ queryKey }) => isErased(queryKey) });
+    const namesOne = ({ state }: Query): boolean => {
+      const text = JSON.stringify(state.data ?? null);
+      return studentIds.some((id) => text.includes(id));
+    };
+    // The lists on screen are read again by their topics.
+    this.queries.removeQueries({ type: 'inactive', predicate: namesOne });
     void this.queries.invalidateQueries({ queryKey: LOST_MEMOS_KEY });
     const discarded = succeeds(this.work.discard(({ studentId }) => ids.has(studentId)));
     await Promise.all([discarded, this.cache.forget(isErased)]);
@@ -193,31 +195,6 @@ export class Account {
     if (this.memberships) this.work.confirmed.expire(this.device.now(), this.isOpen);
     void this.forgetStudents(erasedStudentIds);
     this.courier.hurry();
-  }
-
-  private inspect(studentId: string, record: TimelineEntry, source: Source): void {
-    const { known } = this.store;
-    if (!known.isFresh(studentId, record.weekKey, source)) return;
-    if (this.work.confirmed.compareRecord(studentId, record)) void reread(this.queries, TOPICS);
-    const lostTexts = ({ replacedMemos = [] }: Partial<TimelineEntry> = {}): string =>
-      replacedMemos.flatMap(({ id, authorId }) => (authorId === this.api.userId ? id : [])).join();
-    if (lostTexts(record) !== lostTexts(known.get(studentId, record.weekKey))) {
-      void this.queries.invalidateQueries({ queryKey: LOST_MEMOS_KEY });
-    }
-  }
-
-  /** Release 0.1 kept a briefing's draft under the student's id alone. */
-  private describeOldDrafts(): void {
-    for (const [id] of this.messages.all(({ departmentId }) => !departmentId)) {
-      for (const roster of this.store.rosters.all()) {
-        const student = roster.students.find((listed) => listed.id === id);
-        if (!student || this.messages.for(id).about) continue;
-        const { departmentId, studentId, studentName } = placeOf(roster, student);
-        void this.messages.update(id, {
-          about: { kind: 'briefing', departmentId, studentId, studentName },
-        });
-      }
-    }
   }
 
   private followMemberships(): void {

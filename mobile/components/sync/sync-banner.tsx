@@ -1,4 +1,4 @@
-import { router, useIsFocused, usePathname } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -17,6 +17,7 @@ import {
   useSyncTrouble,
   useUnsendableDrafts,
 } from '@/hooks/outbox';
+import { useIsShown } from '@/hooks/shown';
 import { useConnection } from '@/stores/connection';
 
 const STRIP = 'flex-row items-center justify-center gap-2 bg-banner px-4 py-1.5';
@@ -71,7 +72,7 @@ export function SyncBanner({ linksToNotSaved }: { linksToNotSaved: boolean }): R
   } else if (trouble && trouble !== 'offline') {
     strips.push({ icon: RefreshCw, text: t('records.syncTrouble'), onPress: courier.hurry });
   }
-  useAnnouncement(useIsFocused() ? strips.map(({ text }) => text).join(' ') : '');
+  useAnnouncement(useIsShown() ? strips.map(({ text }) => text).join(' ') : '');
 
   return (
     <View aria-live="polite">

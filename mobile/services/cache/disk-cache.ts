@@ -47,6 +47,10 @@ export class DiskCache {
     return value;
   }
 
+  has(queryKey: QueryKey): boolean {
+    return this.kept.has(this.prefix + hashKey(queryKey));
+  }
+
   /** `read` is called when the disk is free, so that many changes make one write. */
   keep(queryKey: QueryKey, read: () => unknown): void {
     const key = this.prefix + hashKey(queryKey);

@@ -37,7 +37,7 @@ export class Courier extends Observable {
   /** Cuts a pause short, and takes over the writes of other tabs, which may have been closed. */
   readonly hurry = (): void => {
     this.endPause();
-    for (const entry of this.outbox.sendable()) {
+    for (const entry of this.outbox.waiting.inOrder()) {
       if (entry.origin === 'otherTab') entry.origin = 'disk';
     }
     void this.outbox.storeWhatFailed();

@@ -1,4 +1,4 @@
-import { BLANK_RECORD, type TimelineEntry, type WeekKey } from '@ministry-records/core';
+import type { TimelineEntry, WeekKey } from '@ministry-records/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Matcher } from './record-write';
 
@@ -13,7 +13,7 @@ export interface Source {
   askedAt: number;
 }
 
-/** The server's newest word on each record, by student and week. */
+/** The server's newest word on each record. One of which only the mark is known has revision 0. */
 export class KnownRecords {
   /** For each student whose records have changed, the earliest such week. */
   readonly changed = new Map<string, WeekKey>();
@@ -53,15 +53,6 @@ export class KnownRecords {
     this.students.set(studentId, student);
     student.weeks.set(weekKey, { record, heardAt: this.moment() });
     if (weekKey < (this.changed.get(studentId) ?? '~')) this.changed.set(studentId, weekKey);
-  }
-
-  /** For an answer that tells only part of a record. One known by no other has revision 0. */
-  amend(studentId: string, weekKey: WeekKey, part: Partial<TimelineEntry>, source: Source): void {
-    this.hear(
-      studentId,
-      { ...BLANK_RECORD, ...this.get(studentId, weekKey), ...part, weekKey },
-      source,
-    );
   }
 
   forget(matches: Matcher): void {

@@ -102,14 +102,12 @@ export class RecordEditor extends Observable {
 
   /** Never "saved" unless `text` is the memo that the server has. */
   memoStatus(place: RecordPlace, text: string): MemoStatus | undefined {
-    const { records, work } = this.options;
+    const { records, work, userId } = this.options;
     const draft = work.drafts.for(place);
     if (draft?.diskFailed) return 'diskFailed';
     if (draft) return isSendable(draft.write) ? 'typing' : 'unsendable';
-    const { memo, memoDisk, memoUpdatedAt, replacedMemos } = records.view(
-      place.studentId,
-      place.weekKey,
-    );
+    const view = records.view(place.studentId, place.weekKey);
+    const { memo, memoDisk, memoUpdatedAt } = view;
     if (memoDisk) return QUEUED_STATUS[memoDisk];
     const isRefused = work.outbox
       .writesTo(place, 'memo')
@@ -118,9 +116,11 @@ export class RecordEditor extends Observable {
           write.updatedAt > (memoUpdatedAt ?? '') || (write.value === text && text !== memo),
       );
     if (isRefused) return 'refused';
-    const hasLost = replacedMemos.some(({ authorId }) => authorId === this.options.userId);
-    const isHersOnTop = this.lastMemo?.text === memo;
-    return memoUpdatedAt && memo === text && (!hasLost || isHersOnTop) ? 'saved' : undefined;
+    // Whether a colleague's text is saved is not what its loser wants to know.
+    const hasLost = view.replacedMemos.some(
+      ({ authorId, authorName }) => authorId === userId && authorName !== view.memoAuthorName,
+    );
+    return memoUpdatedAt && memo === text && !hasLost ? 'saved' : undefined;
   }
 
   private async markInBulk(

@@ -9,8 +9,10 @@ import {
   type TimelineEntry,
   type WeekKey,
 } from '@ministry-records/core';
+import type { QueryKey } from '@tanstack/react-query';
 import { parseKey, recordKeys } from '../cache/cache-keys';
 import type { Cached, DiskCache } from '../cache/disk-cache';
+import { withRecords } from '../cache/stored-roster';
 import { Observable } from '../observable';
 import { KnownRecords, type Source } from './known-records';
 import { WeeklyAnswers, type ListedStudent, type ShownRoster } from './rosters';
@@ -21,8 +23,8 @@ interface ClassList {
   classIds: string[];
 }
 
-/** Sees each whole record before it is stored. */
-type Inspect = (studentId: string, record: TimelineEntry, source: Source) => void;
+const keyOf = ({ departmentId, weekKey, classId }: ShownRoster): QueryKey =>
+  recordKeys.roster(departmentId, weekKey, classId);
 
 /** Takes every answer apart into who is in which class and the records, and keeps both on disk. */
 export class RecordStore extends Observable {
@@ -34,13 +36,13 @@ export class RecordStore extends Observable {
 
   constructor(
     private readonly cache: DiskCache,
-    private readonly inspect: Inspect,
+    private readonly inspect: (studentId: string, fresh: TimelineEntry) => void,
   ) {
     super();
   }
 
   hearRecord(studentId: string, record: TimelineEntry, source: Source): void {
-    this.inspect(studentId, record, source);
+    if (this.known.isFresh(studentId, record.weekKey, source)) this.inspect(studentId, record);
     this.known.hear(studentId, record, source);
   }
 
@@ -51,10 +53,10 @@ export class RecordStore extends Observable {
   }
 
   hearClassList(list: ClassList, askedAt: number): void {
-    const { departmentId, weekKey } = list;
-    if (!this.classLists.hear(departmentId, list, askedAt) || askedAt === 0) return;
-    const read = (): unknown => this.classLists.find(departmentId, weekKey);
-    this.cache.keep(recordKeys.rosters(departmentId, weekKey), read);
+    const key = recordKeys.rosters(list.departmentId, list.weekKey);
+    this.classLists.hear(list.departmentId, list, askedAt);
+    if (askedAt > 0)
+      this.cache.keep(key, () => this.classLists.find(list.departmentId, list.weekKey));
   }
 
   /** A page also says that the weeks which it passes over are blank. */
@@ -63,7 +65,7 @@ export class RecordStore extends Observable {
     for (const { weekKey, ...record } of this.known.of(id)) {
       const isCovered = weekKey >= (page.nextBefore ?? '') && (!before || weekKey < before);
       if (!isCovered || listed.has(weekKey) || isBlank(record)) continue;
-      this.known.amend(id, weekKey, { ...BLANK_RECORD, revision: record.revision }, source);
+      this.known.hear(id, { ...BLANK_RECORD, weekKey, revision: record.revision }, source);
     }
     for (const entry of page.entries) this.hearRecord(id, entry, source);
     this.keepTimeline(id, source.departmentId);
@@ -128,61 +130,42 @@ export class RecordStore extends Observable {
 
   private hearStudent(student: RosterStudent, weekKey: WeekKey, source: Source): ListedStudent {
     const { id, name, nameTag, birthYear, guardianNote, earlierRecord, earlierMarks } = student;
-    const lastWeek = addWeeks(weekKey, -1);
-    // What the roster passes over has no memo, or no mark, any more.
-    const memosAfter = hasText(student.lastWeek.memo) ? lastWeek : (earlierRecord?.weekKey ?? '');
-    const present = earlierMarks.find(({ attendance }) => attendance === 'present');
-    const marksAfter = {
-      present: present?.weekKey,
-      absent: earlierMarks[1]?.weekKey,
-      unrecorded: '~',
+    const lastWeek = { ...student.lastWeek, weekKey: addWeeks(weekKey, -1) };
+    for (const record of [earlierRecord, lastWeek, { ...student.record, weekKey }]) {
+      if (record) this.hearRecord(id, record, source);
+    }
+    // The roster also says that the weeks which it passes over have no memo, or no such mark.
+    const memo = hasText(lastWeek.memo) ? lastWeek : earlierRecord;
+    const present = [lastWeek, ...earlierMarks].find(({ attendance }) => attendance === 'present');
+    const lastListed = {
+      present,
+      absent: earlierMarks[1] ?? (present === lastWeek ? present : null),
+      unrecorded: lastWeek,
     };
-    if (earlierRecord) this.hearRecord(id, earlierRecord, source);
-    for (const { weekKey: week, memo, attendance } of this.known.of(id)) {
-      if (week >= lastWeek) continue;
-      const mark = earlierMarks.find((earlier) => earlier.weekKey === week);
-      const isUnmarked =
-        student.lastWeek.attendance !== 'present' && week > (marksAfter[attendance] ?? '');
-      const part = mark ?? (isUnmarked ? { attendance: 'unrecorded' as const } : {});
-      this.known.amend(
+    const weeks = [...this.known.of(id), ...earlierMarks].map((earlier) => earlier.weekKey);
+    for (const week of new Set(weeks.filter((earlier) => earlier < lastWeek.weekKey))) {
+      const record = { ...BLANK_RECORD, ...this.known.get(id, week), weekKey: week };
+      if (week > (memo?.weekKey ?? '') && hasText(record.memo)) record.memo = '';
+      if (week > (lastListed[record.attendance]?.weekKey ?? '')) record.attendance = 'unrecorded';
+      this.known.hear(
         id,
-        week,
-        week > memosAfter && hasText(memo) ? { ...part, memo: '' } : part,
+        { ...record, ...earlierMarks.find((mark) => mark.weekKey === week) },
         source,
       );
     }
-    for (const mark of earlierMarks) this.known.amend(id, mark.weekKey, mark, source);
-    this.hearRecord(id, { ...student.lastWeek, weekKey: lastWeek }, source);
-    this.hearRecord(id, { ...student.record, weekKey }, source);
     return { id, name, nameTag, birthYear, guardianNote };
   }
 
   private putRoster(roster: ShownRoster, askedAt: number): void {
-    if (this.rosters.hear(roster.classId, roster, askedAt) && askedAt > 0) this.keepRoster(roster);
+    const isChanged = this.rosters.hear(roster.classId, roster, askedAt);
+    if (askedAt > 0 && (isChanged || !this.cache.has(keyOf(roster)))) this.keepRoster(roster);
   }
 
-  /** On disk a roster holds its records, as the server sends it, so that each copy stands alone. */
-  private keepRoster({ departmentId, weekKey, classId }: ShownRoster): void {
-    const lastWeek = addWeeks(weekKey, -1);
-    const withRecords = (student: ListedStudent): Omit<RosterStudent, 'earlierMemo' | 'away'> => {
-      const earlier = this.known.of(student.id).filter((record) => record.weekKey < lastWeek);
-      const marks = earlier.filter(({ attendance }) => attendance !== 'unrecorded');
-      const present = marks.find(({ attendance }) => attendance === 'present');
-      const previous = this.known.get(student.id, lastWeek) ?? BLANK_RECORD;
-      return {
-        ...student,
-        record: this.known.get(student.id, weekKey) ?? BLANK_RECORD,
-        lastWeek: previous,
-        earlierRecord:
-          (!hasText(previous.memo) && earlier.find(({ memo }) => hasText(memo))) || null,
-        earlierMarks: marks
-          .filter((mark, index) => index < 2 || mark === present)
-          .map((mark) => ({ weekKey: mark.weekKey, attendance: mark.attendance })),
-      };
-    };
-    this.cache.keep(recordKeys.roster(departmentId, weekKey, classId), () => {
-      const roster = this.rosters.find(classId, weekKey);
-      return roster && { ...roster, students: roster.students.map(withRecords) };
+  private keepRoster(heard: ShownRoster): void {
+    this.cache.keep(keyOf(heard), () => {
+      const roster = this.rosters.find(heard.classId, heard.weekKey);
+      const students = roster?.students.map((one) => withRecords(one, heard.weekKey, this.known));
+      return roster && { ...roster, students };
     });
   }
 }

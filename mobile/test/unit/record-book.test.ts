@@ -43,6 +43,14 @@ test('a timeline that passes over a week blanks it in its roster too, also after
   }
 });
 
+test('a copy that had to give way is stored again with the next answer', async () => {
+  const { disk, account, hearRoster } = await offlinePhone();
+  await account.cache.giveWay();
+  expect(disk.keys().join()).not.toContain('roster');
+  await hearRoster(roster(WEEK));
+  expect(disk.keys().join()).toContain('roster');
+});
+
 test('a week that holds only a replaced memo is on the timeline', async () => {
   const { account, hearRoster } = await offlinePhone();
   const replacedMemos: RecordState['replacedMemos'] = [
