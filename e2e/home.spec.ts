@@ -11,7 +11,7 @@ import {
   TEACHER,
 } from './support/phone';
 import { assignJoyClass, rosterOf, toggle, waitForOfflineCopy } from './support/records';
-import { back, listRow, openTab, unreadDot } from './support/screens';
+import { back, joinByApi, listRow, openTab, unreadDot } from './support/screens';
 import { THIS_WEEK, WEDNESDAY } from './support/server';
 import { expect, test } from './support/test';
 
@@ -96,6 +96,19 @@ test('Home has every class that she teaches or covers, and who in them is away',
   const dialled = page.waitForRequest(/^tel:/);
   await notSeen(page).getByRole('button', { name: 'Call' }).click();
   expect((await dialled).url()).toBe('tel:01000000001');
+});
+
+test('check 1 holds on a weekday, for a new teacher who chooses her class from Home', async ({
+  page,
+  server,
+}) => {
+  server.setTime(WEDNESDAY);
+  await joinByApi(server, '김새봄', 'new@example.org');
+  await openAs(page, server, 'new@example.org');
+  await button(page, 'Choose my class').click();
+  await page.getByRole('radio', { name: '기쁨반' }).click();
+  await button(page, 'Change class').click();
+  await expect(figures(page)).toContainText('Recorded this week0/5');
 });
 
 test('on a weekday a minister gets last Sunday, copies its count, and has this week in reach', async ({

@@ -11,6 +11,7 @@ import { NothingHere } from '@/components/ui/nothing-here';
 import { useMembership } from '@/hooks/account';
 import { useDateWords } from '@/hooks/dates';
 import type { Standing } from '@/hooks/home';
+import { useOwnClassChoices } from '@/hooks/members';
 import { useToday } from '@/hooks/week';
 import { openRoster, weekParams } from '@/lib/navigation';
 
@@ -76,16 +77,29 @@ function DepartmentLinks({ main }: { main: Standing }): ReactElement | null {
   );
 }
 
-export function RecordingLinks({ main }: { main: Standing }): ReactElement {
+function NoClass(): ReactElement {
   const { t } = useTranslation();
-  const { role } = useMembership();
-  if (main.classId) return <ClassLinks main={main} classId={main.classId} />;
-  if (role === 'minister') return <DepartmentLinks main={main} />;
+  const choices = useOwnClassChoices().data;
+  const canChoose = choices?.canChange && choices.classes.length > 0;
   return (
     <Card>
-      <NothingHere icon={Users} title={t('home.noClass')} hint={t('home.noClassHint')}>
-        <Button label={t('home.seeClasses')} onPress={() => openDepartment()} />
+      <NothingHere
+        icon={Users}
+        title={t('home.noClass')}
+        hint={t(canChoose ? 'home.chooseClassHint' : 'home.noClassHint')}
+      >
+        {canChoose ? (
+          <Button label={t('home.chooseClass')} onPress={() => router.navigate('/your-class')} />
+        ) : (
+          <Button label={t('home.seeClasses')} onPress={() => openDepartment()} />
+        )}
       </NothingHere>
     </Card>
   );
+}
+
+export function RecordingLinks({ main }: { main: Standing }): ReactElement {
+  const { role } = useMembership();
+  if (main.classId) return <ClassLinks main={main} classId={main.classId} />;
+  return role === 'minister' ? <DepartmentLinks main={main} /> : <NoClass />;
 }

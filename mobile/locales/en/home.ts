@@ -19,5 +19,7 @@ export const home = {
   classes: 'Classes',
   noClass: 'You have no class yet',
   noClassHint: 'Ask your minister to assign you one. Meanwhile you can see every class.',
+  chooseClass: 'Choose my class',
+  chooseClassHint: 'Choose it yourself, or ask your minister to assign you one.',
   seeClasses: 'See the department',
 };

@@ -21,5 +21,7 @@ export const home: typeof en.home = {
   classes: '반별 기록',
   noClass: '아직 맡은 반이 없어요',
   noClassHint: '교역자에게 반 배정을 부탁해 주세요. 그동안 모든 반을 볼 수 있어요.',
+  chooseClass: '맡은 반 고르기',
+  chooseClassHint: '직접 고르거나, 교역자에게 배정을 부탁해 주세요.',
   seeClasses: '부서 현황 보기',
 };
