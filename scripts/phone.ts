@@ -34,10 +34,17 @@ if (demo.stdout) await Promise.race([once(demo.stdout, 'data'), demoEnded]);
 
 if (demo.exitCode === null) {
   console.log(`\nThe phone will use ${apiUrl}. If that address is wrong, set HOST.`);
+  console.log('An iPhone also needs an Expo account: see docs/phone.md.');
   console.log('Anyone on this network can open the demo while it runs.\n');
   const expo = startNode([toolOf('expo'), 'start', ...process.argv.slice(2)], {
     ...EXPO_OPTIONS,
-    env: { ...EXPO_OPTIONS.env, API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: address },
+    env: {
+      ...EXPO_OPTIONS.env,
+      // Offline, Expo's tool leaves out the account, which Expo Go asks for on an iPhone.
+      EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
+      API_URL: apiUrl,
+      REACT_NATIVE_PACKAGER_HOSTNAME: address,
+    },
   });
   await Promise.race([demoEnded, once(expo, 'exit')]);
   for (const child of [expo, demo]) child.kill();
