@@ -9,11 +9,14 @@ const UNUSED = [
 
 const UNUSED_ON_WEB = [
   ...UNUSED,
-  /\/zod\/v4\/\w+\/(compile|serialize|deserialize|from-json-schema|json-schema-generator)\./,
+  /\/zod\/v4\/\w+\/(compile|serialize|deserialize|from-json-schema|json-schema-\w+)\./,
   /\/react-native-web\/dist\/exports\/(\w+List|TouchableHighlight|CheckBox|Picker|ProgressBar)\//,
   /\/react-native-web\/.*\/Animated(Flat|Section)List\./,
   /\/react-i18next\/dist\/es\/(Icu)?Trans(WithoutContext)?\./,
   /\/@gluestack-ui\/utils\/lib\/esm\/aria\/(dialog\/|toggle\/|focus\/FocusScope)/,
+  /\/react-native-svg\/.*\/xml\./,
+  /\/expo-crypto\/build\/aes\//,
+  /\/expo-router\/build\/views\/Sitemap\./,
   /\/uuid\/dist\/[\w-]+\/v[13567]\w*\./,
 ];
 

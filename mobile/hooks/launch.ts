@@ -1,3 +1,5 @@
+// On the web a module runs on first use. These two have work to do before that.
+import '@/lib/member-screens';
 import '@/i18n';
 import { useEffect, useState } from 'react';
 import { useAppFonts } from '@/lib/fonts';

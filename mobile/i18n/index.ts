@@ -2,6 +2,7 @@ import type { Locale } from '@ministry-records/core';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import * as en from '@/locales/en';
 import * as ko from '@/locales/ko';
 
@@ -12,7 +13,9 @@ declare module 'i18next' {
 }
 
 export function phoneLocale(): Locale {
-  return getLocales()[0]?.languageCode === 'ko' ? 'ko' : 'en';
+  // On the web, getLocales also builds number formats, which slows the launch.
+  const tag = Platform.OS === 'web' ? navigator.language : getLocales()[0]?.languageTag;
+  return /^ko\b/.test(tag ?? '') ? 'ko' : 'en';
 }
 
 // Without Intl.PluralRules, as on Hermes, i18next picks _one or _other in every language,
