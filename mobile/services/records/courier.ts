@@ -60,7 +60,7 @@ export class Courier extends Observable {
     let characters = 0;
     for (const entry of this.outbox.sendable()) {
       characters += entry.write.value.length;
-      if (batch.length === this.mostWrites || characters > MOST_CHARACTERS) break;
+      if (batch.length >= (characters > MOST_CHARACTERS ? 1 : this.mostWrites)) break;
       if (entry.disk === 'writing') return undefined;
       batch.push(entry);
     }

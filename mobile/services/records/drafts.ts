@@ -32,7 +32,7 @@ export class Drafts extends Observable {
       // The app may have stopped after the outbox took its copy and before this one was removed.
       if (this.queuedSince(write).length > 0) await this.removeFromDisk(write);
       else if (isSendable(write)) await this.handOver(write, 'disk');
-      else this.drafts.set(idOf(write), { write, diskFailed: false, origin: 'disk' });
+      else await this.holdUnsendable(write);
     }
   }
 
@@ -96,6 +96,13 @@ export class Drafts extends Observable {
     this.announce();
     const stored = await readUnder(this.storage, this.prefix, memoWrite);
     await this.storage.multiRemove(stored.flatMap(({ key, value }) => (matches(value) ? key : [])));
+  }
+
+  /** Two tabs may each have left one. The server will refuse the older, which lists it in "Not saved". */
+  private async holdUnsendable(write: MemoWrite): Promise<void> {
+    const older = this.for(write);
+    this.drafts.set(idOf(write), { write, diskFailed: false, origin: 'disk' });
+    if (older) await this.handOver(older.write, 'disk');
   }
 
   /** A draft's copy on disk goes only once the outbox has its own. */

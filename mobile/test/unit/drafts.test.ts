@@ -78,3 +78,14 @@ test('discarding all also removes copies that are only on disk', async () => {
   await drafts.discardAll(() => true);
   expect(disk.keys()).toEqual([]);
 });
+
+test('of two tabs’ drafts of one memo that are too long, neither is hidden', async () => {
+  const disk = new MemoryDisk();
+  const tabs = [await launchWork(disk), await launchWork(disk)];
+  const texts = ['가'.repeat(2001), '나'.repeat(2001)];
+  for (const [index, { drafts }] of tabs.entries()) {
+    await drafts.keep({ ...memo('a', texts[index] ?? '', index), writerId: `tab-${index}` });
+  }
+  const { drafts, waiting } = await launchWork(disk);
+  expect([...waiting(), ...drafts.unsendable().map(({ value }) => value)]).toEqual(texts);
+});
