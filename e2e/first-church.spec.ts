@@ -25,7 +25,7 @@ async function setUpDepartment(minister) {
   for (const name of STUDENTS) {
     await field(minister, 'Name').fill(name);
     await button(minister, 'Add student').click();
-    await expect(field(minister, 'Name')).toHaveValue('');
+    await expect(shown(minister, new RegExp(`^Added: .*${name}`))).toBeVisible();
   }
   await back(minister);
 

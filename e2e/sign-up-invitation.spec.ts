@@ -109,7 +109,8 @@ test('a minister removes, approves and declines members, sees who went, and invi
   await answer(page, 'Remove');
   await expect(shown(page, '최성훈')).toHaveCount(0);
   await openTab(page, 'Former');
-  await expect(shown(page, /^사랑반 · Substitute in .+ · Removed Jan 10$/)).toBeVisible();
+  await expect(shown(page, '사랑반 · Substitute in 소망반')).toBeVisible();
+  await expect(shown(page, /^Joined .+ · Removed Jan 10$/)).toBeVisible();
 
   await joinByApi(server, '한미경', 'known@example.org');
   await joinByApi(server, 'Stranger', 'stranger@example.org');

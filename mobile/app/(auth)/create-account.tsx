@@ -30,6 +30,7 @@ export default function CreateAccountScreen(): ReactElement {
   });
   return (
     <Frame
+      step={1}
       title={t('signUp.create.title')}
       subtitle={t('signUp.create.subtitle')}
       onBack={() => router.dismissTo('/welcome')}

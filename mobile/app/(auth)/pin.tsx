@@ -28,7 +28,7 @@ export default function PinScreen(): ReactElement {
   return (
     <Frame
       key={place.step}
-      step={1}
+      step={2}
       title={t(isChoosing ? 'signUp.church.title' : 'signUp.pin.title')}
       subtitle={isChoosing ? t('signUp.church.subtitle') : subtitle}
       onBack={isMember ? leaveScreen : undefined}

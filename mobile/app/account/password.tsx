@@ -35,6 +35,7 @@ export default function PasswordScreen(): ReactElement {
         control={form.control}
         name="currentPassword"
         label={t('settings.password.current')}
+        hint={t('settings.password.forgot')}
         {...FIELD_HINTS.password}
         {...thenNext(() => form.setFocus('password'))}
       />

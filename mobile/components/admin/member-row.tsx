@@ -85,15 +85,16 @@ export function FormerMemberRow({ member }: { member: FormerMember }): ReactElem
   const { displayName, email, classes, joinedAt, departure, departedAt } = member;
   const { t } = useTranslation();
   const { day } = useDateWords();
-  const facts = [
-    useDutyWords()(classes),
+  const duties = useDutyWords()(classes);
+  const dates = [
     joinedAt && t('members.list.joined', { date: day(joinedAt) }),
     t(`members.former.${departure}`, { date: day(departedAt) }),
   ];
   return (
     <ListRow title={displayName || t('common.formerMember')} detail={email ?? undefined}>
+      {duties ? <Text variant="small">{duties}</Text> : null}
       <Text variant="small" tone="quiet">
-        {facts.filter(Boolean).join(' · ')}
+        {dates.filter(Boolean).join(' · ')}
       </Text>
     </ListRow>
   );

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -21,6 +22,14 @@ function SetupSteps(): ReactElement | null {
   if (!needsStudents && !needsPin) return null;
   return (
     <Section title={t('admin.setup.title')}>
+      {needsStudents && (
+        <ListRow
+          icon={ClipboardList}
+          title={t('admin.students.add')}
+          detail={t('admin.paste.summary')}
+          onPress={() => router.navigate('/admin/add-students')}
+        />
+      )}
       {classes?.length === 0 && (
         <ListRow
           icon={Plus}

@@ -1,9 +1,14 @@
+import { LIMITS } from '@ministry-records/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/announce';
+
+// In points, because at twice this size they would not fit a small phone.
+const PIN_SIZE = { fontSize: 48, lineHeight: 56, letterSpacing: 12, paddingLeft: 12 };
+const CODE_SIZE = { fontSize: 30, lineHeight: 40, letterSpacing: 2 };
 
 interface SecretCardProps {
   label: string;
@@ -23,11 +28,11 @@ export function SecretCard({ label, secret, testID, children }: SecretCardProps)
           {label}
         </Text>
         <Text
-          capped
+          maxFontSizeMultiplier={1.25}
           selectable
           testID={testID}
           variant="display"
-          className={secret.length > 4 ? 'tracking-[2px]' : 'pl-[12px] tracking-[12px]'}
+          style={secret.length > LIMITS.pinDigits ? CODE_SIZE : PIN_SIZE}
         >
           {secret}
         </Text>

@@ -69,7 +69,7 @@ export function ClassPicker({ verified }: { verified: VerifiedPin }): ReactEleme
       : t('signUp.pick.chooseFirst');
   return (
     <Frame
-      step={2}
+      step={3}
       title={t('signUp.pick.title')}
       subtitle={offer.church.name}
       onBack={returnToPin}

@@ -15,6 +15,7 @@ export function FirstVisit({ onSignIn }: { onSignIn: () => void }): ReactElement
     <WelcomeFrame
       action={
         <Button
+          capped
           tone="brand"
           label={t('signUp.create.title')}
           onPress={() => router.navigate('/create-account')}

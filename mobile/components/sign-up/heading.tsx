@@ -1,17 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { MembershipContext } from '@/hooks/account';
 import type { LayoutFit } from '@/hooks/sign-up/layout-fit';
 
 export interface HeadingProps {
   title: string;
   subtitle: string;
-  step?: 1 | 2;
+  /** Of the three that Welcome lists. A member who joins another department sees none. */
+  step?: 1 | 2 | 3;
   /** Centres the heading under this icon. */
   emblem?: LucideIcon;
   onBack?: () => void;
@@ -40,15 +42,17 @@ export function CornerLink({
 }
 
 export function Heading(props: HeadingProps & { fit: LayoutFit }): ReactElement {
-  const { title, subtitle, step, emblem, onBack, corner } = props;
+  const { title, subtitle, emblem, onBack, corner } = props;
   const { isCramped, measure } = props.fit;
   const { t } = useTranslation();
+  const step = useContext(MembershipContext) ? undefined : props.step;
   const isCentred = emblem && !isCramped;
   const alignment = isCentred ? 'text-center' : '';
   const hasBar = Boolean(onBack || corner || step);
   const isTitleInBar = isCramped && Boolean(onBack) && !corner;
   const titleText = (
     <Text
+      capped
       role="heading"
       variant={isCramped ? 'heading' : 'display'}
       tone="snow"
@@ -85,7 +89,7 @@ export function Heading(props: HeadingProps & { fit: LayoutFit }): ReactElement 
             </View>
           )}
           {!isTitleInBar && titleText}
-          <Text variant={isCramped ? 'small' : 'body'} tone="snow" className={alignment}>
+          <Text capped variant={isCramped ? 'small' : 'body'} tone="snow" className={alignment}>
             {subtitle}
           </Text>
         </View>

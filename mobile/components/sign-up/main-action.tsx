@@ -31,7 +31,7 @@ export function MainAction({
   return (
     <>
       <FailureOrCountdown error={error} />
-      <Button tone="brand" label={label} onPress={submit} busy={busy} disabled={disabled} />
+      <Button capped tone="brand" label={label} onPress={submit} busy={busy} disabled={disabled} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, Platform, TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/text';
+import { useLostMemberships } from '@/hooks/profile';
 import type { PinEntry } from '@/hooks/sign-up/pin-entry';
 import { catchStrayKeys } from '@/lib/stray-keys';
 
@@ -30,12 +31,14 @@ export function PinBoxes({ entry }: { entry: PinEntry }): ReactElement {
   const { t } = useTranslation();
   const translateX = useShake(refusals);
   const field = useRef<TextInput>(null);
+  // Taking the focus would scroll a notice above the boxes out of sight.
+  const hasNotice = useLostMemberships().lost.length > 0;
   useFocusEffect(
     useCallback(() => {
       const focusField = (): void => field.current?.focus();
-      focusField();
+      if (!hasNotice) focusField();
       return catchStrayKeys(focusField);
-    }, []),
+    }, [hasNotice]),
   );
 
   function borderAt(place: number): string {

@@ -37,20 +37,9 @@ export function SignInForm(): ReactElement {
     <WelcomeFrame
       action={<MainAction label={t('signUp.welcome.signIn')} {...submission} />}
       links={
-        <View className="gap-1">
-          <Button
-            variant="outline"
-            tone="brand"
-            label={t('signUp.create.title')}
-            onPress={() => open('/create-account')}
-            className="min-h-14"
-          />
-          <Button
-            variant="plain"
-            tone="brand"
-            label={t('signUp.welcome.forgot')}
-            onPress={() => open('/reset-password')}
-          />
+        <View className="flex-row flex-wrap justify-center">
+          <Button variant="plain" tone="brand" label={t('signUp.welcome.forgot')} onPress={() => open('/reset-password')} className="max-w-full" />
+          <Button variant="plain" tone="brand" label={t('signUp.create.title')} onPress={() => open('/create-account')} className="max-w-full" />
         </View>
       }
     >

@@ -1,5 +1,5 @@
 export const signUp = {
-  step: 'Step {{number}} of 2',
+  step: 'Step {{number}} of 3',
   fields: {
     name: 'Name',
     nameHint: 'As the other teachers know you',

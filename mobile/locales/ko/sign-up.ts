@@ -1,7 +1,7 @@
 import type * as en from '../en/sign-up';
 
 export const signUp: typeof en.signUp = {
-  step: '{{number}} / 2 단계',
+  step: '{{number}} / 3 단계',
   fields: {
     name: '이름',
     nameHint: '다른 선생님들에게 보이는 이름이에요',
