@@ -1,4 +1,11 @@
-import { byName, LIMITS, shownName, type ListedChurch, type Named } from '@ministry-records/core';
+import {
+  byName,
+  LIMITS,
+  nameKey,
+  shownName,
+  type ListedChurch,
+  type Named,
+} from '@ministry-records/core';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
@@ -6,9 +13,8 @@ import { churches } from '../db/tables';
 import { bypassingRowSecurity, type CallerContext } from './caller';
 import { firstOrRefuse } from './refusal';
 
-/** Equal for names that differ only in case, width and spaces. */
-export const churchNameKey = (name: string): string =>
-  name.normalize('NFKC').replace(/\s/g, '').toLowerCase();
+/** Also equal for full-width letters and digits. */
+export const churchNameKey = (name: string): string => nameKey(name.normalize('NFKC'));
 
 async function activeChurches(tx: Transaction): Promise<ListedChurch[]> {
   const active = await tx

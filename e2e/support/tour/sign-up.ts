@@ -47,7 +47,7 @@ export async function signUp(page, server, allWords, stop) {
   await stop('account', rowTitled(page, settings.erase.title));
   for (const name of ['email', 'password', 'erase']) {
     await rowTitled(page, settings[name].title).click();
-    await stop(`account-${name}`, field(page, settings.password.current));
+    await stop(`account-${name}`, field(page, words.fields.currentPassword));
     await button(page, common.back).click();
   }
   await admitMembers(page, server, allWords, stop);

@@ -4,10 +4,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FIELD_HINTS, thenNext, thenSend } from '@/components/sign-up/field-hints';
+import { AccountField } from '@/components/sign-up/account-field';
 import { Frame } from '@/components/sign-up/frame';
 import { MainAction } from '@/components/sign-up/main-action';
-import { FormField } from '@/components/ui/text-field';
 import { useLocale } from '@/hooks/language';
 import { useCreateAccount } from '@/hooks/sign-up/credentials';
 import { typablePasswordField } from '@/hooks/sign-up/new-password';
@@ -36,28 +35,14 @@ export default function CreateAccountScreen(): ReactElement {
       onBack={() => router.dismissTo('/welcome')}
       action={<MainAction label={t('signUp.create.title')} {...submission} />}
     >
-      <FormField
-        control={form.control}
-        name="displayName"
-        label={t('signUp.fields.name')}
-        hint={t('signUp.fields.nameHint')}
-        {...FIELD_HINTS.name}
-        {...thenNext(() => form.setFocus('email'))}
-      />
-      <FormField
-        control={form.control}
-        name="email"
-        label={t('signUp.fields.email')}
-        {...FIELD_HINTS.email}
-        {...thenNext(() => form.setFocus('password'))}
-      />
-      <FormField
-        control={form.control}
+      <AccountField form={form} name="displayName" kind="name" next="email" />
+      <AccountField form={form} name="email" kind="email" next="password" />
+      <AccountField
+        form={form}
         name="password"
+        kind="newPassword"
+        next={submission.submit}
         label={t('signUp.fields.password')}
-        hint={t('signUp.fields.passwordHint')}
-        {...FIELD_HINTS.newPassword}
-        {...thenSend(submission.submit)}
       />
     </Frame>
   );

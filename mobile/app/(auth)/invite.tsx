@@ -4,12 +4,11 @@ import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FIELD_HINTS, thenSend } from '@/components/sign-up/field-hints';
+import { AccountField } from '@/components/sign-up/account-field';
 import { Frame } from '@/components/sign-up/frame';
 import { LockCountdown } from '@/components/sign-up/lock-countdown';
 import { MainAction } from '@/components/sign-up/main-action';
 import { Notice } from '@/components/ui/notice';
-import { FormField } from '@/components/ui/text-field';
 import { useMe } from '@/hooks/account';
 import { useInviteSteps } from '@/hooks/sign-up/invite';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
@@ -55,15 +54,13 @@ export default function InviteScreen(): ReactElement {
       {offer && offer.departmentNames.length > 0 && (
         <Notice text={t('signUp.invite.existing', { names: offer.departmentNames.join(', ') })} />
       )}
-      <FormField
+      <AccountField
         key={offer ? 'name' : 'code'}
-        control={form.control}
+        form={form}
         name={offer ? 'departmentName' : 'code'}
-        label={t(offer ? 'signUp.fields.departmentName' : 'signUp.fields.inviteCode')}
-        hint={t(offer ? 'signUp.fields.departmentHint' : 'signUp.fields.codeHint')}
+        kind={offer ? 'departmentName' : 'inviteCode'}
+        next={submission.submit}
         autoFocus
-        {...(!offer && FIELD_HINTS.code)}
-        {...thenSend(submission.submit)}
       />
     </Frame>
   );

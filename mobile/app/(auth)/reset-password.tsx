@@ -4,10 +4,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FIELD_HINTS, thenNext, thenSend } from '@/components/sign-up/field-hints';
+import { AccountField } from '@/components/sign-up/account-field';
 import { Frame } from '@/components/sign-up/frame';
 import { MainAction } from '@/components/sign-up/main-action';
-import { FormField } from '@/components/ui/text-field';
 import { usePasswordReset } from '@/hooks/sign-up/credentials';
 import { typablePasswordField } from '@/hooks/sign-up/new-password';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
@@ -36,29 +35,9 @@ export default function ResetPasswordScreen(): ReactElement {
       onBack={() => router.dismissTo('/welcome')}
       action={<MainAction label={t('signUp.reset.action')} {...submission} />}
     >
-      <FormField
-        control={form.control}
-        name="email"
-        label={t('signUp.fields.email')}
-        {...FIELD_HINTS.email}
-        {...thenNext(() => form.setFocus('code'))}
-      />
-      <FormField
-        control={form.control}
-        name="code"
-        label={t('signUp.fields.resetCode')}
-        hint={t('signUp.fields.codeHint')}
-        {...FIELD_HINTS.code}
-        {...thenNext(() => form.setFocus('password'))}
-      />
-      <FormField
-        control={form.control}
-        name="password"
-        label={t('signUp.fields.newPassword')}
-        hint={t('signUp.fields.passwordHint')}
-        {...FIELD_HINTS.newPassword}
-        {...thenSend(submission.submit)}
-      />
+      <AccountField form={form} name="email" kind="email" next="code" />
+      <AccountField form={form} name="code" kind="resetCode" next="password" />
+      <AccountField form={form} name="password" kind="newPassword" next={submission.submit} />
     </Frame>
   );
 }

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PasswordForm } from '@/components/settings/password-form';
-import { FIELD_HINTS, thenNext, thenSend } from '@/components/sign-up/field-hints';
-import { FormField } from '@/components/ui/text-field';
+import { AccountField } from '@/components/sign-up/account-field';
 import { useMe } from '@/hooks/account';
 import { useChangeCredentials } from '@/hooks/profile';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
@@ -33,20 +32,18 @@ export default function EmailScreen(): ReactElement {
       action={t('common.save')}
       submission={submission}
     >
-      <FormField
-        control={form.control}
+      <AccountField
+        form={form}
         name="email"
-        label={t('signUp.fields.email')}
+        kind="email"
+        next="currentPassword"
         hint={t('settings.email.hint')}
-        {...FIELD_HINTS.email}
-        {...thenNext(() => form.setFocus('currentPassword'))}
       />
-      <FormField
-        control={form.control}
+      <AccountField
+        form={form}
         name="currentPassword"
-        label={t('settings.password.current')}
-        {...FIELD_HINTS.password}
-        {...thenSend(submission.submit)}
+        kind="currentPassword"
+        next={submission.submit}
       />
     </PasswordForm>
   );

@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PasswordForm } from '@/components/settings/password-form';
-import { FIELD_HINTS, thenSend } from '@/components/sign-up/field-hints';
+import { AccountField } from '@/components/sign-up/account-field';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { FormField } from '@/components/ui/text-field';
 import { useEraseAccount } from '@/hooks/profile';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 
@@ -31,13 +30,7 @@ export default function EraseAccountScreen(): ReactElement {
         <Text>{t('settings.erase.stays')}</Text>
         <Text tone="quiet">{t('settings.erase.backups')}</Text>
       </Card>
-      <FormField
-        control={form.control}
-        name="password"
-        label={t('settings.password.current')}
-        {...FIELD_HINTS.password}
-        {...thenSend(submission.submit)}
-      />
+      <AccountField form={form} name="password" kind="currentPassword" next={submission.submit} />
     </PasswordForm>
   );
 }

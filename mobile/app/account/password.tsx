@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PasswordForm } from '@/components/settings/password-form';
-import { FIELD_HINTS, thenNext, thenSend } from '@/components/sign-up/field-hints';
+import { AccountField } from '@/components/sign-up/account-field';
 import { Notice } from '@/components/ui/notice';
-import { FormField } from '@/components/ui/text-field';
 import { useChangeCredentials } from '@/hooks/profile';
 import { typablePasswordField } from '@/hooks/sign-up/new-password';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
@@ -31,22 +30,14 @@ export default function PasswordScreen(): ReactElement {
       action={t('common.save')}
       submission={submission}
     >
-      <FormField
-        control={form.control}
+      <AccountField
+        form={form}
         name="currentPassword"
-        label={t('settings.password.current')}
+        kind="currentPassword"
+        next="password"
         hint={t('settings.password.forgot')}
-        {...FIELD_HINTS.password}
-        {...thenNext(() => form.setFocus('password'))}
       />
-      <FormField
-        control={form.control}
-        name="password"
-        label={t('signUp.fields.newPassword')}
-        hint={t('signUp.fields.passwordHint')}
-        {...FIELD_HINTS.newPassword}
-        {...thenSend(submission.submit)}
-      />
+      <AccountField form={form} name="password" kind="newPassword" next={submission.submit} />
       <Notice text={t('settings.password.hint')} />
     </PasswordForm>
   );

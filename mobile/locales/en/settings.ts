@@ -15,7 +15,6 @@ export const settings = {
   },
   password: {
     title: 'Change password',
-    current: 'Current password',
     forgot: 'Forgotten it? Get a reset code, sign out, and tap “Forgot password?”.',
     wrong: 'That is not your current password.',
     hint: 'Your other phones and browsers will be signed out.',

@@ -5,6 +5,7 @@ export const signUp = {
     nameHint: 'As the other teachers know you',
     email: 'Email',
     password: 'Password',
+    currentPassword: 'Current password',
     newPassword: 'New password',
     passwordHint: 'At least 8 English letters, digits or symbols',
     passwordNotLatin:

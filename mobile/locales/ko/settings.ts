@@ -17,7 +17,6 @@ export const settings: typeof en.settings = {
   },
   password: {
     title: '비밀번호 바꾸기',
-    current: '지금 비밀번호',
     forgot: '잊으셨다면 재설정 코드를 받은 뒤, 로그아웃하고 ‘비밀번호를 잊었어요’를 눌러 주세요.',
     wrong: '지금 비밀번호가 맞지 않아요.',
     hint: '다른 휴대폰과 브라우저에서는 로그아웃돼요.',

@@ -7,6 +7,7 @@ export const signUp: typeof en.signUp = {
     nameHint: '다른 선생님들에게 보이는 이름이에요',
     email: '이메일',
     password: '비밀번호',
+    currentPassword: '지금 비밀번호',
     newPassword: '새 비밀번호',
     passwordHint: '영문, 숫자, 기호로 8자 이상',
     passwordNotLatin:
