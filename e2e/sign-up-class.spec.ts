@@ -1,6 +1,7 @@
 import { DEMO } from '../backend/src/cli/demo-data';
 import {
   button,
+  comeToForeground,
   loseSignal,
   MINISTER,
   openAs,
@@ -201,6 +202,8 @@ test('a member can go back from PIN Entry, or join another department and land o
     return { id: me.memberships.find(({ departmentName }) => departmentName === '중고등부').id };
   };
   await youth.call('endMembership', { params: await youthMembership() });
+  await comeToForeground(page);
+  await expect(page.getByRole('alert')).toContainText('A minister removed you from 중고등부');
   await openPinEntry();
   await enterPin(page, DEMO.youthPin);
   await joinClass(page, '믿음반');
