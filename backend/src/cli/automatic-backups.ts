@@ -10,6 +10,8 @@ import { writeAndCheck, writeBackup } from './backup-file';
 const DAYS_KEPT = 14;
 /** A day's backup is due from this hour, where the first church is. */
 const NIGHT_HOUR = 3;
+/** Enough for the database's log to grow by two files. */
+const SPARE_BYTES = 32 * 2 ** 20;
 /** Other files in the folder are the operator's, and are left alone. */
 const OWN_FILE = /^automatic-(\d{4}-\d\d-\d\d)(-before-upgrade-\d+)?\.backup(\.partial)?$/;
 
@@ -25,8 +27,19 @@ async function backupDay({ db, clock }: Context): Promise<string | undefined> {
   return first && wallClockAt(clock() - NIGHT_HOUR * HOUR, first.timezone).date;
 }
 
+/** A backup that filled the disk would stop the database beside it. */
+function requireRoom(folder: string): void {
+  const own = fs.readdirSync(folder).filter((name) => OWN_FILE.test(name));
+  const sizes = own.map((name) => fs.statSync(path.join(folder, name)).size);
+  const { bavail, bsize } = fs.statfsSync(folder);
+  if (bavail * bsize < Math.max(0, ...sizes) + SPARE_BYTES) {
+    throw new Error(`The disk of ${folder} is nearly full. Free some space, or set BACKUP_DIR.`);
+  }
+}
+
 async function save(context: Context, file: string, signal?: AbortSignal): Promise<void> {
   fs.mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  requireRoom(path.dirname(file));
   await createAtomically(file, (draft) =>
     writeAndCheck(draft, (output) => writeBackup({ context, isDemo: false }, output, signal)),
   );

@@ -89,17 +89,17 @@ async function openServerDatabase(
   await closeOnFailure(db, async () => {
     const isNew = (await db.appliedMigrations()) === 0;
     if (isNew && !mayCreate(purpose)) throw noDatabase(settings);
-    const known = isNew
-      ? undefined
-      : await db.asOwnerBypassingRowSecurity((tx) => readNote(tx, 'secret fingerprint'));
+    const bringsSecret = isNew || purpose === 'serve';
+    if (bringsSecret) await db.migrate();
+    const known = await db.asOwnerBypassingRowSecurity((tx) => readNote(tx, 'secret fingerprint'));
     if (known !== undefined && known !== fingerprintOf(secret)) {
       if (purpose !== 'serve') {
         throw new Error("SECRET differs from the server's. Set the one that it last started with.");
       }
       logWarning('SECRET has changed, which ends every sign-in, PIN and open code');
     }
-    if (purpose !== 'copy') await db.migrate();
-    if (isNew || purpose === 'serve') await rememberSecret(db, secret);
+    if (bringsSecret) await rememberSecret(db, secret);
+    else if (purpose !== 'copy') await db.migrate();
   });
   return { context: { db, clock: Date.now, secret }, isDemo: false, jobs: [], close: db.close };
 }

@@ -79,6 +79,13 @@ export function registerEndpoints(api: FastifyInstance, context: Context): void 
     const handler = handlers[name] as unknown as AnyHandler;
     const answer = (request: FastifyRequest): Promise<unknown> =>
       handler(endpoint.open ? context : request.getDecorator('callerContext'), request);
+    // Answers for phones that gave up waiting would keep the queue from ever clearing.
+    const answerInTurn: typeof answer = (request) =>
+      inTurn(() =>
+        request.socket.destroyed
+          ? Promise.reject(new Refusal('too_many_requests'))
+          : answer(request),
+      );
     const max = ADDRESS_LIMITS[name];
     api.route({
       method: endpoint.method,
@@ -87,7 +94,7 @@ export function registerEndpoints(api: FastifyInstance, context: Context): void 
       schema: schemaOf(name, endpoint),
       config: { rateLimit: max ? { max, timeWindow: MINUTE } : false },
       onRequest: endpoint.open ? [] : [requireSignIn],
-      handler: LARGE_ANSWERS.includes(name) ? (request) => inTurn(answer, request) : answer,
+      handler: LARGE_ANSWERS.includes(name) ? answerInTurn : answer,
     });
   }
 }

@@ -82,3 +82,12 @@ test('a backup that does not read back whole is discarded, and pushes out nothin
   await expect(backUpDaily(context, folder)).rejects.toThrow('0 of the 2 rows of churches');
   expect(names()).toEqual(before);
 });
+
+test('no backup is begun on a disk that it would fill', async () => {
+  const { folder, names } = fullFolder();
+  const { blocks, bsize } = fs.statfsSync(folder);
+  // A sparse file, which takes no room.
+  fs.truncateSync(path.join(folder, nameOf(14)), blocks * bsize);
+  await expect(backUpDaily(at(NIGHT + 5 * DAY), folder)).rejects.toThrow('nearly full');
+  expect(names()).toHaveLength(14);
+});
