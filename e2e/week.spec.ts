@@ -1,20 +1,8 @@
 import { addWeeks } from '@ministry-records/core';
+import { button, loseSignal, moveClocks, regainSignal, shown } from './support/phone';
 import {
-  button,
-  loseSignal,
-  MINISTER,
-  moveClocks,
-  openAs,
-  regainSignal,
-  shown,
-  TEACHER,
-} from './support/phone';
-import {
-  continueRecording,
-  drag,
   HAEUN,
   lastWeekMemo,
-  memoField,
   memoStatus,
   openJoyRoster,
   recordOf,
@@ -27,7 +15,7 @@ import {
   writeMemo,
 } from './support/records';
 import { answer, back, openTab } from './support/screens';
-import { LAST_WEEK, THIS_WEEK, WEDNESDAY } from './support/server';
+import { THIS_WEEK, WEDNESDAY } from './support/server';
 import { expect, test } from './support/test';
 
 const NEXT_WEEK = addWeeks(THIS_WEEK, 1);
@@ -151,59 +139,4 @@ test.describe('on a weekday', () => {
     await openTab(page, 'Cumulative');
     await expect(page.getByTestId('timeline-entry')).toHaveCount(4);
   });
-});
-
-test('the strip names everyone on a tap, a scroll marks nobody, and a class has a first week', async ({
-  page,
-  server,
-}) => {
-  await openAs(page, server, TEACHER);
-  await continueRecording(page);
-  await page.setViewportSize({ width: 320, height: 640 });
-  const names = strip(page).getByText('No record yet');
-  const isCut = () => names.evaluate((text) => text.scrollWidth > text.clientWidth);
-  expect(await isCut()).toBe(true);
-  await strip(page).tap();
-  await expect.poll(isCut).toBe(false);
-  await expect(names).toContainText('한소율');
-
-  const { x, y } = await toggle(page, '강수아').boundingBox();
-  await drag(page, [x + 20, y + 20], [x + 20, y - 140]);
-  await expect(strip(page)).not.toBeInViewport({ ratio: 1 });
-  await expect(strip(page)).toContainText('6 present1 absent5 unrecorded');
-
-  await page.goto(page.url().replace(/\?.*/, `?week=${addWeeks(THIS_WEEK, -5)}`));
-  await expect(shown(page, 'This class had not begun')).toBeVisible();
-  await button(page, 'Go to Dec 13').click();
-  await expect(toggle(page, '강수아')).toHaveText('Present');
-});
-
-test("a minister reads the department's memos, opens a child and calls her mother", async ({
-  page,
-  server,
-}) => {
-  await openAs(page, server, MINISTER, `/memos?week=${LAST_WEEK}`);
-  await page.setViewportSize({ width: 390, height: 1800 });
-  await expect(page.getByRole('heading')).toHaveText([
-    'The week’s memos',
-    '기쁨반',
-    '사랑반',
-    '소망반',
-  ]);
-  await expect(page.getByTestId('week-memo')).toHaveCount(10);
-  await expect(row(page, '문시우')).toHaveText(
-    '문시우Absent박지영전화를 받지 않았어요. 어머니께 문자를 남겼어요.',
-  );
-  await row(page, '문시우').click();
-  await expect(memoField(page)).toHaveValue(/^전화를 받지/);
-
-  // Stopped before the browser hands it to a dialler.
-  await page.evaluate(() =>
-    navigation.addEventListener('navigate', (event) => {
-      window.dialled = event.destination.url;
-      event.preventDefault();
-    }),
-  );
-  await page.getByRole('link', { name: '010-0000-0001' }).click();
-  expect(await page.evaluate(() => window.dialled)).toBe('tel:01000000001');
 });

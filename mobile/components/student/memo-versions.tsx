@@ -34,7 +34,7 @@ export function MemoVersions({ place, onPutBack }: MemoVersionsProps): ReactElem
     <View className="gap-2">
       {versions?.map((version) => (
         <View key={version.id} testID="memo-version" className="rounded-input bg-ground pt-2.5">
-          <Text variant="small" tone="quiet" className="px-3">
+          <Text capped variant="small" tone="quiet" className="px-3">
             {`${authorName(t, version.authorName)} · ${moment(version.writtenAt)}`}
           </Text>
           <Text selectable className="px-3">
@@ -42,6 +42,7 @@ export function MemoVersions({ place, onPutBack }: MemoVersionsProps): ReactElem
           </Text>
           <View className="flex-row flex-wrap justify-between">
             <Button
+              capped
               variant="plain"
               tone="danger"
               label={deleteLabel}
@@ -49,6 +50,7 @@ export function MemoVersions({ place, onPutBack }: MemoVersionsProps): ReactElem
             />
             {onPutBack ? (
               <Button
+                capped
                 variant="plain"
                 label={t('records.versions.putBack')}
                 onPress={() => onPutBack(version.memo)}
