@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAfterPaint } from '@/hooks/after-paint';
+import { useAnnouncement } from '@/hooks/announce';
 import { useDateWords } from '@/hooks/dates';
 import { useMarkRest, useTally } from '@/hooks/records';
 import { useIsToCome } from '@/hooks/week';
@@ -37,6 +38,12 @@ const Bar = memo(function Bar({
     const timer = setTimeout(() => setResting(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [isResting]);
+
+  const outcome =
+    markedCount > 0
+      ? t('records.roster.markedRest', { number: markedCount })
+      : t('records.roster.finished');
+  useAnnouncement(unrecorded > 0 ? null : outcome);
 
   function act(action: () => void): void {
     feelTap();
@@ -74,9 +81,7 @@ const Bar = memo(function Bar({
         <View aria-live="polite" className="min-h-14 flex-1 flex-row items-center gap-2">
           <Icon as={Check} tone="present" />
           <Text capped className="flex-1">
-            {markedCount > 0
-              ? t('records.roster.markedRest', { number: markedCount })
-              : t('records.roster.finished')}
+            {outcome}
           </Text>
         </View>
       )}

@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/announce';
 import { useWeekWords } from '@/hooks/dates';
 import { useSwipe } from '@/hooks/swipe';
 import { useCurrentWeek } from '@/hooks/week';
@@ -23,6 +24,7 @@ export function WeekPager({ weekKey, onChange, children }: WeekPagerProps): Reac
   const currentWeek = useCurrentWeek();
   const weeksAgo = weeksBetween(weekKey, currentWeek);
   const isPast = weeksAgo > 0;
+  useAnnouncement(`${sunday(weekKey)}, ${fromToday(weekKey)}`);
   const step = (direction: -1 | 1): void => {
     if (direction === -1 || isPast) onChange(addWeeks(weekKey, direction));
   };

@@ -9,7 +9,8 @@ const touchAt = (pageX, pageY) => ({ nativeEvent: { pageX, pageY, touches: [{}] 
 /** Says whether the week switcher took the touch from whatever it began on. */
 function drag(from, to) {
   const { props } = screen.root.find(
-    ({ type, props }) => type === 'View' && props.onMoveShouldSetResponderCapture,
+    ({ type, props }) =>
+      type === 'View' && props.onMoveShouldSetResponderCapture && !props.onResponderMove,
   );
   props.onStartShouldSetResponderCapture(touchAt(...from));
   const isTaken = props.onMoveShouldSetResponderCapture(touchAt(...to));
