@@ -3,7 +3,7 @@ import { QueryClient, QueryObserver, type Query, type QueryKey } from '@tanstack
 import { SignedInApi } from './api/signed-in-api';
 import { LOST_MEMOS_KEY, ME_KEY, parseKey, TOLD_MEMOS_KEY } from './cache/cache-keys';
 import { DiskCache, wipeCaches } from './cache/disk-cache';
-import { describeOldDrafts, upgradeCache } from './cache/first-release';
+import { upgradeCache } from './cache/first-release';
 import { keepPriority } from './cache/keep-priority';
 import { ChangePoller, reread } from './change-poller';
 import type { Device } from './device';
@@ -109,7 +109,7 @@ export class Account {
     void this.changes.poll();
     this.stops.push(
       this.outbox.subscribe(cache.makeRoom),
-      this.store.subscribe(() => describeOldDrafts(this.messages, this.store)),
+      this.store.subscribe(() => this.messages.fillNames(() => this.store.rosters.all())),
       this.me.subscribe(() => this.followMemberships()),
       queries.getQueryCache().subscribe((event) => {
         if (event.type !== 'updated' || event.action.type !== 'success') return;
@@ -118,7 +118,6 @@ export class Account {
       }),
     );
     this.followMemberships();
-    describeOldDrafts(this.messages, this.store);
   }
 
   async rereadMe(): Promise<void> {
@@ -213,6 +212,7 @@ export class Account {
     // At launch, the disk may still hold a department whose wiping was cut short.
     if (before && !before.some(({ departmentId }) => isLost(departmentId))) return;
     this.store.forgetDepartments(isLost);
+    this.messages.forgetNames(isLost);
     // Resetting, unlike removing, also empties the screens that show these queries.
     void this.queries.resetQueries({ predicate: ({ queryKey }) => isLostKey(queryKey) });
   }

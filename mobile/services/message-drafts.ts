@@ -1,7 +1,8 @@
-import { endpoints, hasText } from '@ministry-records/core';
+import { endpoints, hasText, shownName } from '@ministry-records/core';
 import * as z from 'zod';
 import { Observable } from './observable';
 import type { Matcher } from './records/record-write';
+import type { ShownRoster } from './records/rosters';
 import { parseStored, readUnder, succeeds, type Storage } from './storage';
 
 const messageDraft = z.object({
@@ -68,6 +69,28 @@ export class MessageDrafts extends Observable {
         ? this.storage.setItem(key, JSON.stringify(draft))
         : this.storage.multiRemove([key]),
     );
+  }
+
+  /** A lost department's drafts keep only her own words. */
+  forgetNames(isLost: (departmentId: string) => boolean): void {
+    for (const [subjectId, { about }] of this.all()) {
+      if (!about?.studentName || !isLost(about.departmentId)) continue;
+      void this.update(subjectId, { about: { ...about, studentName: '' } });
+    }
+  }
+
+  /** Names the child where a draft does not. Release 0.1 kept a briefing's under her id alone. */
+  fillNames(rosters: () => ShownRoster[]): void {
+    for (const [subjectId, { about }] of this.all()) {
+      const studentId = about?.studentId ?? subjectId;
+      for (const { departmentId, students } of about?.studentName ? [] : rosters()) {
+        const student = students.find(({ id }) => id === studentId);
+        if (!student) continue;
+        const named = { departmentId, studentId, studentName: shownName(student) };
+        void this.update(subjectId, { about: { kind: about?.kind ?? 'briefing', ...named } });
+        break;
+      }
+    }
   }
 
   discard(subjectId: string): Promise<boolean> {

@@ -7,9 +7,6 @@ import {
   type TimelineEntry,
   type WeekKey,
 } from '@ministry-records/core';
-import type { MessageDrafts } from '../message-drafts';
-import { placeOf } from '../records/record-editor';
-import type { RecordStore } from '../records/record-store';
 import { ME_KEY, parseKey, recordKeys } from './cache-keys';
 import type { Cached, DiskCache } from './disk-cache';
 
@@ -66,18 +63,4 @@ export function upgradeCache(values: Cached[], cache: DiskCache): Cached[] {
   });
   for (const { queryKey, data } of upgraded) cache.keep(queryKey, () => data);
   return [...values.filter((value) => !isOld(value)).map(upgradeAccount), ...upgraded];
-}
-
-/** Release 0.1 kept a briefing's draft under the student's id alone. */
-export function describeOldDrafts(messages: MessageDrafts, { rosters }: RecordStore): void {
-  for (const [id] of messages.all(({ departmentId }) => !departmentId)) {
-    const [place] = rosters
-      .all()
-      .flatMap((roster) =>
-        roster.students.filter((student) => student.id === id).map((one) => placeOf(roster, one)),
-      );
-    if (!place) continue;
-    const { departmentId, studentId, studentName } = place;
-    void messages.update(id, { about: { kind: 'briefing', departmentId, studentId, studentName } });
-  }
 }

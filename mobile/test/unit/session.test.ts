@@ -108,3 +108,20 @@ test('the cache gives way to a draft and to a queued write on a disk that is ful
   expect(await account.drafts.queue(place('minjun'))).toBe('stored');
   expect(disk.keys('cache:').join()).toMatch(/"me".*2027-01-10|2027-01-10.*"me"/);
 });
+
+test('a removed member’s draft keeps her words but not the child’s name, until she is back', async () => {
+  const { disk, account, hearRoster } = await offlinePhone();
+  const about = {
+    kind: 'comment',
+    departmentId: 'primary',
+    studentId: 'minjun',
+    studentName: '민준',
+  } as const;
+  await account.messages.update('a briefing', { body: '댓글', about });
+  account.queries.setQueryData(ME_KEY, { ...ME, memberships: [] });
+  await settle();
+  expect([...disk.values.values()].join()).not.toContain('민준');
+  account.queries.setQueryData(ME_KEY, ME);
+  await hearRoster(roster(WEEK));
+  expect(account.messages.for('a briefing')).toEqual({ body: '댓글', about });
+});
