@@ -92,9 +92,11 @@ begin
     end;
 end $$;
 
-create function list_rosters(department uuid, week date) returns json language plpgsql stable as $$
+-- A row for each class, since the engine would copy one large value several times.
+create function list_rosters(department uuid, week date) returns setof json
+language plpgsql stable as $$
 begin
-  return to_json(array(select roster_json(k, week) from classes_in_week(department, week) k));
+  return query select roster_json(k, week) from classes_in_week(department, week) k;
 end $$;
 
 create function get_overview(department uuid, week date) returns json

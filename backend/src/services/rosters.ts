@@ -10,7 +10,7 @@ import {
 } from '@ministry-records/core';
 import * as inSql from '../db/functions/records';
 import type { Names, StoredRoster, StoredStudent } from '../db/functions/records';
-import { callFunction, type CallerContext } from './caller';
+import { callFunction, callFunctionForRows, type CallerContext } from './caller';
 import type { ParamsOf, QueryOf } from './requests';
 import { recordState, timelineEntry } from './stored-records';
 
@@ -64,7 +64,10 @@ export async function listRosters(
   context: CallerContext,
   { id, weekKey }: ParamsOf<'listRosters'>,
 ): Promise<Roster[]> {
-  const rosters = await callFunction(context, inSql.listRosters({ department: id, week: weekKey }));
+  const rosters = await callFunctionForRows(
+    context,
+    inSql.listRosters({ department: id, week: weekKey }),
+  );
   const classOf = (roster: Roster): Named => ({ id: roster.classId, name: roster.className });
   return rosters.map(arrangeRoster).sort((a, b) => byName(classOf(a), classOf(b)));
 }
