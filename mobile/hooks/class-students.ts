@@ -1,5 +1,6 @@
 import { LIMITS, type ReplyOf, type RequestOf, type Student } from '@ministry-records/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { departmentKey } from '@/services/cache/cache-keys';
 import { useAccount, useMembership } from './account';
 import { useChange, type Change } from './changes';
@@ -8,9 +9,10 @@ import { usePages, type Pages } from './pages';
 
 export type FoundStudent = ReplyOf<'findStudents'>['students'][number];
 
+const TYPING_PAUSE_MS = 200;
 const meta = { topic: 'rosters' } as const;
 
-/** Selecting a whole class, or finding a namesake, needs every page. */
+/** Selecting a whole class, or checking a pasted list, needs every page. */
 async function everyPage<Page extends { students: unknown[]; nextCursor: string | null }>(
   fetchPage: (query: { cursor?: string; limit: number }) => Promise<Page>,
   cursor?: string,
@@ -31,20 +33,41 @@ export function useClassStudents(id: string): Pages<Student> {
   );
 }
 
-export function useDepartmentStudents(): UseQueryResult<ReplyOf<'findStudents'>> {
+export function useDepartmentStudents(): UseQueryResult<FoundStudent[]> {
   const { api } = useAccount();
   const { departmentId: id } = useMembership();
   return useQuery({
     queryKey: departmentKey(id, 'students'),
-    queryFn: () => everyPage((query) => api.call('findStudents', { params: { id }, query })),
+    queryFn: async () =>
+      (await everyPage((query) => api.call('findStudents', { params: { id }, query }))).students,
     staleTime: 0,
     meta,
   });
 }
 
-export function useStudentSearch(q: string): Pages<FoundStudent> {
+export function useDepartmentHasRecords(): boolean | undefined {
   const { api } = useAccount();
   const { departmentId: id } = useMembership();
+  return useQuery({
+    queryKey: departmentKey(id, 'hasRecords'),
+    queryFn: async () =>
+      (await api.call('findStudents', { params: { id }, query: { limit: 1 } }))
+        .departmentHasRecords,
+    staleTime: 0,
+  }).data;
+}
+
+/** Asks once the typing pauses. */
+export function useStudentSearch(typed: string): Pages<FoundStudent> {
+  const { api } = useAccount();
+  const { departmentId: id } = useMembership();
+  // A Korean keyboard shows the next syllable's first letter alone, which is in no name.
+  const wanted = [...typed.trim().replace(/[ㄱ-ㅣ]$/, '')].slice(0, LIMITS.name).join('');
+  const [q, setQ] = useState(wanted);
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(wanted), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [wanted]);
   return usePages(
     'students',
     (cursor) => api.call('findStudents', { params: { id }, query: { q, cursor } }),

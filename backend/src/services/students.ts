@@ -11,8 +11,6 @@ import { begunWeek, lockStudents, move, readStudents, setFirstWeek } from './pla
 import { firstOrRefuse, Refusal } from './refusal';
 import { hasChanges, type BodyOf, type QueryOf } from './requests';
 
-export { createStudent } from './enrolment';
-
 async function readStudent(tx: Transaction, id: string): Promise<Student> {
   return firstOrRefuse(await readStudents(tx, [id]));
 }

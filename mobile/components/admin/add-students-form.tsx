@@ -14,7 +14,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/announce';
-import { useCreateStudent, useDepartmentStudents } from '@/hooks/class-students';
+import { useCreateStudent } from '@/hooks/class-students';
 import { useLeaveGuard } from '@/hooks/leave-guard';
 import { device } from '@/stores/device';
 import type { ClassPageProps } from './linked-class';
@@ -35,7 +35,6 @@ interface Unconfirmed {
 export function AddStudentsForm({ linked }: ClassPageProps): ReactElement {
   const { t } = useTranslation();
   const create = useCreateStudent();
-  const department = useDepartmentStudents().data;
   const form = useForm({ resolver: useDetailsResolver(), defaultValues: BLANK });
   const [firstWeek, setFirstWeek] = useState<WeekKey>();
   const [list, setList] = useState<string>();
@@ -120,11 +119,7 @@ export function AddStudentsForm({ linked }: ClassPageProps): ReactElement {
           </Card>
         ))}
         <StudentFields control={form.control} onSubmit={submit} takeList={takeList} />
-        <FirstSundayField
-          week={firstWeek}
-          onChange={setFirstWeek}
-          departmentHasRecords={department?.departmentHasRecords}
-        />
+        <FirstSundayField week={firstWeek} onChange={setFirstWeek} />
       </ScrollBody>
     </Screen>
   );

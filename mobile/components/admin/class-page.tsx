@@ -15,6 +15,7 @@ import { NothingHere } from '@/components/ui/nothing-here';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { useClassStudents } from '@/hooks/class-students';
 import { useTwinClassProblem, useUpdateClass } from '@/hooks/classes';
 import { useMembers } from '@/hooks/members';
@@ -76,6 +77,9 @@ function ClassActions({
           obstacle={archived ? twinProblem(name) : notEmpty}
         />
       </Card>
+      <Text role="heading" variant="label" tone="quiet" className="px-1 pt-2">
+        {t('admin.students.title')}
+      </Text>
       {!archived && (
         <Button
           icon={UserPlus}

@@ -51,7 +51,7 @@ export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormPr
     () => allClasses.data?.filter(({ archived }) => !archived),
     [allClasses.data],
   );
-  const students = department.data?.students;
+  const students = department.data;
   const settledText = useDeferredValue(text);
   const list = useMemo(
     () => readStudentList(settledText, { thisYear, classNames: classes?.map(({ name }) => name) }),
@@ -89,13 +89,13 @@ export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormPr
     create.mutate({ students: batch, firstWeek }, { onSuccess });
   }
 
+  const namesakes = chosen.filter(({ namesake }) => namesake).length;
   const needsClass = !linked && list.students.some(({ className }) => !className);
   const header = (
     <View className="gap-3 pb-1">
       <TextField
         label={t('admin.paste.label')}
         hint={text ? undefined : t('admin.paste.hint')}
-        placeholder={t('admin.paste.example')}
         value={text}
         onChangeText={setText}
         multiline
@@ -135,13 +135,10 @@ export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormPr
           text={t(`admin.paste.${obstacle.code}`, { name: obstacle.name, limit: obstacle.limit })}
         />
       )}
-      {rows.length > 0 && (
-        <FirstSundayField
-          week={firstWeek}
-          onChange={setFirstWeek}
-          departmentHasRecords={department.data?.departmentHasRecords}
-        />
+      {namesakes > 0 && (
+        <Notice tone="absent" text={t('admin.paste.namesakes', { count: namesakes })} />
       )}
+      {rows.length > 0 && <FirstSundayField week={firstWeek} onChange={setFirstWeek} />}
     </View>
   );
 
@@ -150,12 +147,14 @@ export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormPr
       title={t('admin.students.add')}
       subtitle={linked?.name ?? departmentName}
       footer={
-        <SubmitBar
-          label={t('admin.paste.submit', { count })}
-          change={create}
-          disabled={count === 0 || obstacle !== undefined}
-          onPress={submit}
-        />
+        rows.length > 0 && (
+          <SubmitBar
+            label={t('admin.paste.submit', { count })}
+            change={create}
+            disabled={count === 0 || obstacle !== undefined}
+            onPress={submit}
+          />
+        )
       }
     >
       <FlashList

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Notice } from '@/components/ui/notice';
 import { FormField, TextField } from '@/components/ui/text-field';
-import { useDepartmentStudents } from '@/hooks/class-students';
+import { useStudentSearch } from '@/hooks/class-students';
 import { problemMessage } from '@/hooks/messages';
 import { useToday } from '@/hooks/week';
 
@@ -46,7 +46,7 @@ export function useDetailsResolver(): Resolver<TypedDetails, unknown, Details> {
 function NamesakeNotice({ name, ownId }: { name: string; ownId?: string }): ReactElement | null {
   const { t } = useTranslation();
   const key = nameKey(name);
-  const namesake = useDepartmentStudents().data?.students.find(
+  const namesake = useStudentSearch(name).items?.find(
     (student) => student.id !== ownId && nameKey(student.name) === key,
   );
   if (!namesake) return null;
@@ -97,7 +97,7 @@ function NameField({ control, onSubmit, id, takeList }: StudentFieldsProps): Rea
         submitBehavior="submit"
         onSubmitEditing={() => onSubmit()}
       />
-      {isDirty && value.length <= LIMITS.name && <NamesakeNotice name={value} ownId={id} />}
+      {isDirty && value.trim().length > 1 && <NamesakeNotice name={value} ownId={id} />}
     </>
   );
 }

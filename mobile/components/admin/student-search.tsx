@@ -1,8 +1,7 @@
-import { LIMITS } from '@ministry-records/core';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
@@ -15,8 +14,6 @@ import { useMembership } from '@/hooks/account';
 import { useStudentSearch, type FoundStudent } from '@/hooks/class-students';
 import { openTimeline } from '@/lib/navigation';
 import { useStudentFacts } from './student-facts';
-
-const TYPING_PAUSE_MS = 200;
 
 function FoundRow({ student }: { student: FoundStudent }): ReactElement {
   const { t } = useTranslation();
@@ -47,14 +44,6 @@ function FoundRow({ student }: { student: FoundStudent }): ReactElement {
 export function StudentSearch(): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const [wanted, setWanted] = useState('');
-  useEffect(() => {
-    // A Korean keyboard shows the next syllable's first letter alone, which is in no name.
-    const settled = [...typed.trim().replace(/[ㄱ-ㅣ]$/, '')].slice(0, LIMITS.name).join('');
-    const timer = setTimeout(() => setWanted(settled), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-
   return (
     <Screen title={t('admin.find.title')} subtitle={useMembership().departmentName}>
       <View className="px-4 pt-4">
@@ -68,7 +57,7 @@ export function StudentSearch(): ReactElement {
         />
       </View>
       <PagedList
-        {...useStudentSearch(wanted)}
+        {...useStudentSearch(typed)}
         keyOf={({ id }) => id}
         renderItem={(student) => <FoundRow student={student} />}
         empty={

@@ -9,6 +9,7 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/announce';
+import { useDepartmentHasRecords } from '@/hooks/class-students';
 import { useDateWords, useWeekWords } from '@/hooks/dates';
 import { useToday } from '@/hooks/week';
 
@@ -69,16 +70,14 @@ interface FirstSundayFieldProps {
   /** Undefined leaves it to the server, which takes the current week. */
   week: WeekKey | undefined;
   onChange: (week: WeekKey) => void;
-  departmentHasRecords: boolean | undefined;
 }
 
 /** For students who are being added. */
-export function FirstSundayField(props: FirstSundayFieldProps): ReactElement {
-  const { week, onChange, departmentHasRecords } = props;
+export function FirstSundayField({ week, onChange }: FirstSundayFieldProps): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const today = useToday();
-  if (departmentHasRecords === false && !week) {
+  if (useDepartmentHasRecords() === false && !week) {
     return (
       <Text variant="small" tone="quiet" className="px-1">
         {t('admin.sunday.noRecordsYet')}

@@ -86,8 +86,7 @@ export const admin = {
     open: 'Paste a list',
     summary: 'Paste a list, with its classes',
     label: 'List',
-    hint: 'From a spreadsheet, a table or a chat message. You see it before anything is saved.',
-    example: 'Name, Class, Birth year\nAnn Lee, Acorns, 2018',
+    hint: 'From a spreadsheet, a table or a chat message. A first line such as “Name, Class, Birth year” says what each column is. You see the result before anything is saved.',
     paste: 'Paste',
     nothingToPaste: 'Copy a list first, or paste it into the box',
     chooseClass: 'Class, where the list gives none',
@@ -97,6 +96,10 @@ export const admin = {
     namesake: 'Same name as a student in {{className}}',
     archivedNamesake: 'Same name as an archived student of {{className}}',
     namesakeInList: 'This name is in the list more than once',
+    namesakes_one:
+      '{{count}} ticked student has a name that the department already has. If it is the same child, untick the row, and move or restore the student instead.',
+    namesakes_other:
+      '{{count}} ticked students have names that the department already has. Untick any who are the same child, and move or restore them instead.',
     leftOutColumns: 'Columns left out: {{names}}',
     leftOutLines: 'Lines left out: {{lines}}',
     twinClass: 'Two classes are named {{name}}. Rename one of them first.',

@@ -87,8 +87,7 @@ export const admin: typeof en.admin = {
     open: '명단 붙여넣기',
     summary: '명단을 붙여넣으면 반도 함께 만들어요',
     label: '명단',
-    hint: '엑셀, 한글 표, 채팅 메시지에서 복사해 오세요. 저장하기 전에 미리 볼 수 있어요.',
-    example: '기쁨반 김하은 2018\n사랑반 박서준 2017',
+    hint: '엑셀, 한글 표, 채팅 메시지에서 복사해 오세요. ‘기쁨반 김하은 2018’처럼 적어도 돼요. 저장하기 전에 미리 볼 수 있어요.',
     paste: '붙여넣기',
     nothingToPaste: '명단을 먼저 복사하거나, 칸에 직접 붙여넣어 주세요',
     chooseClass: '반이 적혀 있지 않은 학생의 반',
@@ -98,6 +97,10 @@ export const admin: typeof en.admin = {
     namesake: '{{className}}에 같은 이름이 있어요',
     archivedNamesake: '{{className}}에 보관된 같은 이름이 있어요',
     namesakeInList: '명단에 같은 이름이 또 있어요',
+    namesakes_one:
+      '선택한 학생 중 {{count}}명은 부서에 같은 이름이 이미 있어요. 같은 아이라면 선택을 해제하고, 옮기기나 복원을 이용해 주세요.',
+    namesakes_other:
+      '선택한 학생 중 {{count}}명은 부서에 같은 이름이 이미 있어요. 같은 아이라면 선택을 해제하고, 옮기기나 복원을 이용해 주세요.',
     leftOutColumns: '가져오지 않는 열: {{names}}',
     leftOutLines: '가져오지 않는 줄: {{lines}}',
     twinClass: '‘{{name}}’ 반이 두 개예요. 먼저 한 반의 이름을 바꿔 주세요.',
