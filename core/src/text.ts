@@ -30,9 +30,19 @@ export function isStorable(text: string): boolean {
 
 const nameCollator = new Intl.Collator('ko', { numeric: true });
 
-/** Korean dictionary order, with "Class 2" before "Class 10" and the id settling namesakes. */
-export function byName(a: { id: string; name: string }, b: { id: string; name: string }): number {
-  return nameCollator.compare(a.name, b.name) || (a.id < b.id ? -1 : 1);
+interface Sortable {
+  id: string;
+  name: string;
+  nameTag?: string;
+}
+
+/** Korean dictionary order, with "Class 2" before "Class 10". Tags, then ids, settle namesakes. */
+export function byName(a: Sortable, b: Sortable): number {
+  return (
+    nameCollator.compare(a.name, b.name) ||
+    nameCollator.compare(a.nameTag ?? '', b.nameTag ?? '') ||
+    (a.id < b.id ? -1 : 1)
+  );
 }
 
 /** A student's name as every screen shows it, which tells namesakes apart. */

@@ -117,13 +117,7 @@ onEachEngine((server) => {
       expect(students.map(({ name }) => name).join()).toBe(
         '강수아,김민서,김민서,학생 2,학생 10,한소율,anna,Zoe',
       );
-      expect(students[1].id < students[2].id).toBe(true);
-      expect(
-        students
-          .slice(1, 3)
-          .map(({ birthYear }) => birthYear)
-          .sort(),
-      ).toEqual([2018, 2019]);
+      expect(students.slice(1, 3).map(({ nameTag }) => nameTag)).toEqual(['2018', '2019']);
     });
   });
 
