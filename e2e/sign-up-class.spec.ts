@@ -203,7 +203,7 @@ test('a member can go back from PIN Entry, or join another department and land o
   };
   await youth.call('endMembership', { params: await youthMembership() });
   await comeToForeground(page);
-  await expect(page.getByRole('alert')).toContainText('A minister removed you from 중고등부');
+  await expect(shown(page, 'A minister removed you from 중고등부')).toBeVisible();
   await openPinEntry();
   await enterPin(page, DEMO.youthPin);
   await joinClass(page, '믿음반');

@@ -29,6 +29,7 @@ export function CodeScreen({ kind, name, make, messageFor }: CodeScreenProps): R
     <View className="gap-2 px-4 py-3">
       <FailureNotice error={make.error} />
       <Button
+        capped
         label={t(`members.${kind}.confirm`)}
         busy={make.isPending}
         onPress={() => make.mutate(undefined)}
@@ -44,7 +45,8 @@ export function CodeScreen({ kind, name, make, messageFor }: CodeScreenProps): R
             <MessagePreview message={messageFor(code)} />
           </>
         ) : (
-          <Card className="gap-2 p-4">
+          // A keyboard can scroll only what holds something to focus.
+          <Card tabIndex={0} className="gap-2 p-4">
             <Text variant="heading">{t(`members.${kind}.question`, { name })}</Text>
             <Text>{t(`members.${kind}.allows`)}</Text>
           </Card>

@@ -17,7 +17,8 @@ function MemberActions({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const approve = useApproveMembership();
   const end = useEndMembership();
-  const ending = member.status === 'pending' ? 'decline' : 'remove';
+  const isPending = member.status === 'pending';
+  const ending = isPending ? 'decline' : 'remove';
 
   async function askAndEnd(): Promise<void> {
     const isSure = await confirmDestructive(
@@ -29,9 +30,14 @@ function MemberActions({ member }: { member: Member }): ReactElement {
   }
 
   return (
-    <View role="group" aria-label={member.displayName} className="flex-row flex-wrap gap-2 pt-2">
-      {member.status === 'pending' && (
+    <View
+      role="group"
+      aria-label={member.displayName}
+      className={`flex-row flex-wrap ${isPending ? 'gap-2 pt-2' : '-mb-2 -ml-3'}`}
+    >
+      {isPending && (
         <Button
+          capped
           variant="outline"
           label={t('members.list.approve')}
           busy={approve.isPending}
@@ -43,9 +49,10 @@ function MemberActions({ member }: { member: Member }): ReactElement {
           }
         />
       )}
-      {member.status === 'active' && member.role === 'teacher' && (
+      {!isPending && member.role === 'teacher' && (
         <Button
-          variant="outline"
+          capped
+          variant="plain"
           label={t('members.list.resetCode')}
           onPress={() =>
             router.navigate({ pathname: '/admin/reset-code', params: { id: member.id } })
@@ -53,7 +60,8 @@ function MemberActions({ member }: { member: Member }): ReactElement {
         />
       )}
       <Button
-        variant="outline"
+        capped
+        variant={isPending ? 'outline' : 'plain'}
         tone="danger"
         label={t(`members.list.${ending}`)}
         busy={end.isPending}

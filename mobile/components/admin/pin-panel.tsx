@@ -72,6 +72,7 @@ export function PinPanel({ department }: { department: Department }): ReactEleme
         />
       )}
       <Button
+        capped
         label={t(pinUpdatedAt ? 'members.pin.regenerate' : 'members.pin.issue')}
         busy={issue.isPending}
         onPress={askAndIssue}
@@ -81,7 +82,8 @@ export function PinPanel({ department }: { department: Department }): ReactEleme
   return (
     <Screen title={t('members.pin.invite')} subtitle={name} footer={footer}>
       <ScrollBody>
-        <Card className="gap-1 p-4">
+        {/* A keyboard can scroll only what holds something to focus. */}
+        <Card tabIndex={0} className="gap-1 p-4">
           <Text>{t('members.pin.explanation')}</Text>
           <PinState department={department} />
         </Card>

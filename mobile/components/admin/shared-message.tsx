@@ -39,6 +39,7 @@ export function ShareBar({ label, message }: { label: string; message: string })
   return (
     <View className="px-4 py-3">
       <Button
+        capped
         icon={Share2}
         label={label}
         onPress={() => Share.share({ message }).catch(copyInstead)}

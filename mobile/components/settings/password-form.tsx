@@ -19,7 +19,13 @@ export function PasswordForm(props: PasswordFormProps): ReactElement {
   const footer = (
     <View className="gap-2 px-4 py-3">
       <FailureOrCountdown error={submission.error} />
-      <Button label={action} tone={tone} busy={submission.busy} onPress={submission.submit} />
+      <Button
+        capped
+        label={action}
+        tone={tone}
+        busy={submission.busy}
+        onPress={submission.submit}
+      />
     </View>
   );
   return (

@@ -74,7 +74,7 @@ export function Heading(props: HeadingProps & { fit: LayoutFit }): ReactElement 
           {isTitleInBar
             ? titleText
             : step && (
-                <Text capped tone="snow">
+                <Text capped variant="small" tone="snow">
                   {t('signUp.step', { number: step })}
                 </Text>
               )}

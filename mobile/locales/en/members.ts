@@ -26,7 +26,7 @@ export const members = {
       'You are invited to Ministry Records for {{church}} {{department}}.\n1. Open the link and create an account.\n{{link}}\n2. Enter the PIN {{pin}}.\n3. Choose your class.',
   },
   share: {
-    shownOnce: 'It is shown only now. Send it or write it down.',
+    shownOnce: 'Shown only now, so send it or note it.',
     invitation: 'Send the invitation',
     code: 'Send the code',
     copied: 'Copied. Paste it into your chat.',
