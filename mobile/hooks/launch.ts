@@ -1,7 +1,7 @@
-// On the web a module runs on first use. These two have work to do before that.
-import '@/lib/member-screens';
+// On the web a module runs on first use, and this one must run before any text is shown.
 import '@/i18n';
 import { useEffect, useState } from 'react';
+import { isKeptByBrowser } from '@/lib/browser';
 import { useAppFonts } from '@/lib/fonts';
 import { loadMemberScreens } from '@/lib/member-screens';
 import { forgetEarlierInstall } from '@/services/api/token-vault';
@@ -14,6 +14,9 @@ import { session, watchSession } from '@/stores/session';
 import { usePinMemory } from '@/stores/sign-up';
 import { useBrowser } from './browser';
 import { applyLanguage, followLanguage } from './language';
+
+// It then costs no signal, and can be read while the app starts.
+if (isKeptByBrowser) void succeeds(loadMemberScreens());
 
 function watchPhone(): () => void {
   const stops = [

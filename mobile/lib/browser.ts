@@ -2,6 +2,9 @@ import { Platform } from 'react-native';
 
 const agent = Platform.OS === 'web' ? navigator.userAgent : '';
 
+/** This page came from the service worker's copy of the app. */
+export const isKeptByBrowser = Boolean(navigator.serviceWorker?.controller);
+
 /** Its built-in browser cannot install the app, and on an iPhone cannot open it offline. */
 export const isInKakaoTalk = /KAKAOTALK/i.test(agent);
 

@@ -19,6 +19,3 @@ export function loadMemberScreens(): Promise<Screens> {
   );
   return loading;
 }
-
-// When the browser holds the app, this costs no signal, and can be read while the app starts.
-if (navigator.serviceWorker?.controller) loadMemberScreens().catch(() => undefined);

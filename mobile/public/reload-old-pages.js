@@ -1,4 +1,3 @@
-/* global self, caches */
 // Part of the service worker. The pages of release 0.1 cannot update themselves, so the worker that
 // replaces theirs loads them again. Their marks and drafts are on disk by then.
 self.addEventListener('activate', (event) => {
