@@ -47,6 +47,8 @@ test('the keyboard leaves the field, its button and last week’s memo in view',
   await row(page, HAEUN).click();
   await expectAboveKeyboard(page, memoField(page), lastWeekMemo(page), button(page, 'Done'));
   await picture('memo');
+  const hintColor = (box) => getComputedStyle(box, '::placeholder').color;
+  expect(await memoField(page).evaluate(hintColor)).toBe('rgb(75, 85, 99)');
 
   const app = () => page.locator('#root').boundingBox();
   await closeKeyboard(page);

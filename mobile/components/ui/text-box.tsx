@@ -28,7 +28,7 @@ function Entry(props: TextInputProps): ReactElement {
       placeholderTextColor={useColors().quiet}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       // On iOS a line height pushes a single line off centre.
-      className={`min-h-12 min-w-0 flex-1 px-3 py-2.5 font-regular text-ink web:outline-none ${props.multiline ? 'text-base' : 'text-[1rem] web:leading-normal'}`}
+      className={`min-h-12 min-w-0 flex-1 px-3 py-2.5 font-regular text-ink web:outline-none web:placeholder:text-quiet ${props.multiline ? 'text-base' : 'text-[1rem] web:leading-normal'}`}
     />
   );
 }
