@@ -5,7 +5,6 @@ export const records = {
   syncTrouble: 'The server is not answering properly. Your changes are kept. Tap to try again.',
   week: {
     sunday: 'Sunday, {{date}}',
-    thisWeek: 'This week',
     timeFormat: 'h:mm a',
     today: 'Today',
     tomorrow: 'Tomorrow',

@@ -7,7 +7,6 @@ export const records: typeof en.records = {
   syncTrouble: '서버 응답에 문제가 있어요. 기록은 보관 중이에요. 눌러서 다시 시도해 주세요.',
   week: {
     sunday: '{{date}} 주일',
-    thisWeek: '이번 주',
     timeFormat: 'a h:mm',
     today: '오늘',
     tomorrow: '내일',
