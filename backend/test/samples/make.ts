@@ -1,8 +1,9 @@
 // Run once for each release: npx tsx backend/test/samples/make.ts
 import fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { format, resolveConfig } from 'prettier';
 import { version } from '../../../package.json';
-import { writeBackup } from '../../src/cli/backup-file';
+import { writeAndCheck, writeBackup } from '../../src/cli/backup-file';
 import { seedDemo } from '../../src/cli/demo-data';
 import { openEmbedded } from '../../src/db/engines/embedded';
 import { answersOf, folderFormatOf } from './answers';
@@ -15,8 +16,10 @@ const context = {
 };
 await seedDemo(context);
 
-const backup = fs.createWriteStream(new URL(`${version}.backup`, import.meta.url));
-await writeBackup({ context, isDemo: true }, backup);
+// It fails if the file exists, since a released sample must never change.
+await writeAndCheck(fileURLToPath(new URL(`${version}.backup`, import.meta.url)), (output) =>
+  writeBackup({ context, isDemo: true }, output),
+);
 
 const file = new URL(`${version}.json`, import.meta.url);
 const expected = { folderFormat: await folderFormatOf(context), answers: await answersOf(context) };
