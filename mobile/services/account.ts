@@ -86,6 +86,7 @@ export class Account {
     this.editor = new RecordEditor({ ...device, userId, records, known: store.known, work });
     this.sync = new RecordSync({
       ...{ api, store, cache, work, now: device.now, isOpen: this.isOpen },
+      firstPoll: () => this.changes.firstPoll,
       checkMemberships: () => this.me.refetch({ throwOnError: true }),
       onErased: (studentIds) => this.forgetStudents(studentIds),
     });
@@ -106,7 +107,7 @@ export class Account {
       if (!parseKey(queryKey).departmentId) queries.setQueryData(queryKey, data, { updatedAt: 1 });
     }
     this.store.load(values);
-    void this.changes.poll();
+    this.changes.start();
     this.stops.push(
       this.outbox.subscribe(cache.makeRoom),
       this.store.subscribe(() => this.messages.fillNames(() => this.store.rosters.all())),

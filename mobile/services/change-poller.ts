@@ -28,6 +28,9 @@ interface PollerOptions {
 
 /** Asks the server what has changed, and announces each answer. */
 export class ChangePoller extends Observable {
+  /** Reads of records wait for this at launch, so that no change falls between them and the cursor. */
+  firstPoll: Promise<void> | undefined;
+  private isLaunching = true;
   private last: Changes | undefined;
   private asking: Promise<unknown> | undefined;
   private cancelPause: (() => void) | undefined;
@@ -35,6 +38,10 @@ export class ChangePoller extends Observable {
 
   constructor(private readonly options: PollerOptions) {
     super();
+  }
+
+  start(): void {
+    this.firstPoll = this.poll().then(() => void (this.isLaunching = false));
   }
 
   /** Asks now if it can, and again after each pause. */
@@ -58,8 +65,8 @@ export class ChangePoller extends Observable {
     const changes = (this.last = await read(before?.cursor));
     const isAll = changes.databaseId !== before?.databaseId || changes.stale.includes('records');
     onAnswer(changes);
-    if (before) void reread(queries, isAll ? TOPICS : changes.stale);
-    // What is under way at launch was asked for after this was, so it need not be asked twice.
+    if (!this.isLaunching) void reread(queries, isAll ? TOPICS : changes.stale);
+    // What is under way at launch has waited for this answer, so it need not be asked twice.
     else
       void queries.invalidateQueries(
         { predicate: ({ meta }) => !!meta?.topic },

@@ -57,7 +57,7 @@ export class Session extends Observable {
       if (this.account) await this.end(this.account);
       await this.device.vault.write(tokens);
       const account = await this.openAccount(tokens);
-      await Promise.all([account.changes.poll(), account.me.refetch({ cancelRefetch: false })]);
+      await Promise.all([account.changes.firstPoll, account.me.refetch({ cancelRefetch: false })]);
       this.expired = false;
       this.show(account);
     }).catch(failOnStorage);

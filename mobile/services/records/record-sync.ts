@@ -22,6 +22,7 @@ interface SyncOptions {
   work: UnsentWork;
   now: () => number;
   isOpen: (departmentId: string) => boolean;
+  firstPoll: () => Promise<void> | undefined;
   /** Rejects if the memberships cannot be read. */
   checkMemberships: () => Promise<unknown>;
   onErased: (studentIds: string[]) => Promise<void>;
@@ -31,7 +32,8 @@ interface SyncOptions {
 export class RecordSync {
   constructor(private readonly options: SyncOptions) {}
 
-  readRoster(id: string, weekKey: WeekKey): Promise<Roster> {
+  async readRoster(id: string, weekKey: WeekKey): Promise<Roster> {
+    await this.options.firstPoll();
     return this.ask(
       this.options.api.call('getRoster', { params: { id, weekKey } }),
       (roster, at) => {
@@ -43,6 +45,7 @@ export class RecordSync {
   async readRosters(departmentId: string, weekKey: WeekKey): Promise<void> {
     const { api, store, isOpen } = this.options;
     const params = { id: departmentId, weekKey };
+    await this.options.firstPoll();
     await this.ask(api.call('listRosters', { params }), ({ rosters }, askedAt) => {
       if (!isOpen(departmentId)) return;
       for (const roster of rosters) store.hearRoster(roster, askedAt);
@@ -51,9 +54,14 @@ export class RecordSync {
     });
   }
 
-  readTimeline(departmentId: string, id: string, before: WeekKey): Promise<ReplyOf<'getTimeline'>> {
+  async readTimeline(
+    departmentId: string,
+    id: string,
+    before: WeekKey,
+  ): Promise<ReplyOf<'getTimeline'>> {
     const { api, store, isOpen } = this.options;
     const query = { before: before || undefined };
+    await this.options.firstPoll();
     return this.ask(api.call('getTimeline', { params: { id }, query }), (page, askedAt) => {
       if (isOpen(departmentId)) store.hearTimeline(id, before, page, { departmentId, askedAt });
     });
