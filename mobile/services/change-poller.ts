@@ -65,13 +65,9 @@ export class ChangePoller extends Observable {
     const changes = (this.last = await read(before?.cursor));
     const isAll = changes.databaseId !== before?.databaseId || changes.stale.includes('records');
     onAnswer(changes);
-    if (!this.isLaunching) void reread(queries, isAll ? TOPICS : changes.stale);
-    // What is under way at launch has waited for this answer, so it need not be asked twice.
-    else
-      void queries.invalidateQueries(
-        { predicate: ({ meta }) => !!meta?.topic },
-        { cancelRefetch: false },
-      );
+    // Records that are under way at launch have waited for this answer, and need not be asked twice.
+    if (this.isLaunching) void reread(queries, ['members', 'briefings']);
+    else void reread(queries, isAll ? TOPICS : changes.stale);
 
     const hasFailed = ({ meta, state }: Query): boolean =>
       !!meta?.topic && state.status === 'error' && !isRefusal(state.error);
