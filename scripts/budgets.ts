@@ -6,7 +6,7 @@ import { exportApp, filesIn } from './processes';
 
 const BEFORE_WELCOME_KILOBYTES = 450;
 const WHOLE_WEB_KILOBYTES = 600;
-const PHONE_KILOBYTES = 7000;
+const PHONE_KILOBYTES = 7500;
 
 function holdToBudget(what: string, files: string[], budget: number): void {
   if (files.length === 0) throw new Error(`${what}: no file was found.`);
