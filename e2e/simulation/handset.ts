@@ -36,6 +36,7 @@ export class Handset extends Phone {
   ) {
     super(name, world.church);
     this.hadTabs = tabCount > 1;
+    if (this.hadTabs) world.ledger.phonesWithTabs.add(name);
     for (let count = 1; count <= tabCount; count += 1)
       this.tabs.push(new Tab(`${name}${count}`, this));
   }

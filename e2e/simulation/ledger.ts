@@ -26,6 +26,7 @@ export class Ledger {
   readonly counts: Record<string, number> = {};
   /** Every state that a record has had, by its id and revision. */
   readonly states = new Map<string, RecordState>();
+  readonly phonesWithTabs = new Set<string>();
   private readonly byFingerprint = new Map<string, Edit[]>();
   private records = new Map<string, RecordState>();
   private winners = new Map<string, Edit>();
@@ -172,7 +173,9 @@ export class Ledger {
     if (loser.number < winner.number) return false;
     const loserArrivedSecond = storedStamp !== undefined;
     // An edit that is sent again has its first stamp, and not the one that the server put right.
-    if (this.counts['restore'] && !this.clocksWereRight(loser)) return false;
+    // And with two tabs, one may send a write that the other has just replaced.
+    const mayBeOutOfOrder = this.counts['restore'] || this.phonesWithTabs.has(loser.phone);
+    if (mayBeOutOfOrder && !this.clocksWereRight(loser)) return false;
     if (loserArrivedSecond && loser.replacedStamp === storedStamp) return true;
     if (!loserArrivedSecond && sameHands(loser, winner)) {
       return !winner.wasRefused && !winner.discarded && !this.isStale(winner);
