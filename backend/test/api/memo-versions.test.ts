@@ -100,14 +100,12 @@ onEachEngine((server) => {
         authorId: teacher.id,
       };
       await server.context.db.asOwnerBypassingRowSecurity((tx) =>
-        tx
-          .insert(replacedMemos)
-          .values({
-            ...old,
-            memo: 'stored',
-            writtenAt: server.time(-DAY),
-            staysUntilDismissed: true,
-          }),
+        tx.insert(replacedMemos).values({
+          ...old,
+          memo: 'stored',
+          writtenAt: server.time(-DAY),
+          staysUntilDismissed: true,
+        }),
       );
       await times(30, (index) =>
         teacher.write(studentId, { memo: `<${index}>`, updatedAt: minutesAgo(index + 1) }),
