@@ -24,7 +24,7 @@ returns setof caller_classes language sql stable as $$
     where p.student_id = student and week between p.first_week and p.last_week
       and ended_lately(stamp, p.ended_at)
       -- A later first week is no move: it says that she had not yet come.
-      and week >= all (select min(first_week) from placements where student_id = student having count(*) > 0)
+      and week >= coalesce((select min(first_week) from placements where student_id = student), week)
   )) and (k.can_edit or exists (
     select from staff_terms t
     where t.class_id = k.id and t.user_id = caller_id()

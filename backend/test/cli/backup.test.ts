@@ -47,12 +47,16 @@ async function backUpWhileWriting() {
       api.ok('putRecord', room.memoWrite(1, `memo ${count}`), room.token),
     ]);
   }
+  const databaseIdAt = async (server) =>
+    (await server.ok('getChanges', { query: {} }, room.token)).databaseId;
+  const sourceId = await databaseIdAt(api);
   await stop();
 
   async function expectEverythingIn(target: Installation) {
     expect(rowsIn(await backUp(target))).toEqual(rowsIn(await backingUp));
     const restored = (await target.start()).api;
     expect(await room.memos(restored)).toEqual([AWKWARD_MEMO, expect.stringMatching(/^memo \d+$/)]);
+    expect(await databaseIdAt(restored), 'phones must notice the restore').not.toBe(sourceId);
     expect(await restored.status('signIn', { body: MINISTER })).toBe(200);
     const newcomer = await signUp(restored, 'new@example.org');
     expect(await restored.status('verifyPin', { body: { pin: room.pin } }, newcomer)).toBe(200);
