@@ -30,22 +30,20 @@ export function isStorable(text: string): boolean {
 
 const nameCollator = new Intl.Collator('ko', { numeric: true });
 
-interface Sortable {
-  id: string;
-  name: string;
-  nameTag?: string;
-}
-
-/** Korean dictionary order, with "Class 2" before "Class 10". Tags, then ids, settle namesakes. */
-export function byName(a: Sortable, b: Sortable): number {
-  return (
-    nameCollator.compare(a.name, b.name) ||
-    nameCollator.compare(a.nameTag ?? '', b.nameTag ?? '') ||
-    (a.id < b.id ? -1 : 1)
-  );
+/** Korean dictionary order, with "Class 2" before "Class 10" and the id settling namesakes. */
+export function byName(a: { id: string; name: string }, b: { id: string; name: string }): number {
+  return nameCollator.compare(a.name, b.name) || (a.id < b.id ? -1 : 1);
 }
 
 /** A student's name as every screen shows it, which tells namesakes apart. */
 export function shownName({ name, nameTag }: { name: string; nameTag: string }): string {
   return nameTag ? `${name} (${nameTag})` : name;
+}
+
+/** The order on screen, where namesakes follow their tags. */
+export function byShownName<Student extends { id: string; name: string; nameTag: string }>(
+  a: Student,
+  b: Student,
+): number {
+  return a.name === b.name ? nameCollator.compare(a.nameTag, b.nameTag) : byName(a, b);
 }

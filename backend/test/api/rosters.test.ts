@@ -2,6 +2,7 @@ import {
   addWeeks,
   attendanceRate,
   BLANK_RECORD,
+  byShownName,
   progress,
   weekKeyAt,
 } from '@ministry-records/core';
@@ -117,7 +118,13 @@ onEachEngine((server) => {
       expect(students.map(({ name }) => name).join()).toBe(
         '강수아,김민서,김민서,학생 2,학생 10,한소율,anna,Zoe',
       );
-      expect(students.slice(1, 3).map(({ nameTag }) => nameTag)).toEqual(['2018', '2019']);
+      expect(students[1].id < students[2].id).toBe(true);
+      expect(
+        students
+          .sort(byShownName)
+          .slice(1, 3)
+          .map(({ nameTag }) => nameTag),
+      ).toEqual(['2018', '2019']);
     });
   });
 

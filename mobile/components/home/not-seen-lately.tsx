@@ -1,4 +1,4 @@
-import { addWeeks, byName, shownName } from '@ministry-records/core';
+import { addWeeks, byShownName, shownName } from '@ministry-records/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,7 +25,7 @@ export function NotSeenLately({ rosters }: { rosters?: ShownRoster[] }): ReactEl
     [rosters, role],
   );
   const away = [...useAwayStudents(hers, addWeeks(useCurrentWeek(), 1))].sort((a, b) =>
-    byName(a.student, b.student),
+    byShownName(a.student, b.student),
   );
   if (away.length === 0) return null;
   const shown = showsAll ? away : away.slice(0, SHOWN_AT_FIRST);

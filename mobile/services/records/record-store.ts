@@ -1,6 +1,7 @@
 import {
   addWeeks,
   BLANK_RECORD,
+  byShownName,
   hasText,
   isBlank,
   type ReplyOf,
@@ -49,7 +50,7 @@ export class RecordStore extends Observable {
   hearRoster({ students, ...heading }: Roster, askedAt: number): void {
     const source = { departmentId: heading.departmentId, askedAt };
     const listed = students.map((student) => this.hearStudent(student, heading.weekKey, source));
-    this.putRoster({ ...heading, students: listed }, askedAt);
+    this.putRoster({ ...heading, students: listed.sort(byShownName) }, askedAt);
   }
 
   hearClassList(list: ClassList, askedAt: number): void {
