@@ -5,17 +5,6 @@ import { instant } from '../tables/columns';
 
 // backend/sql defines these views. Only the columns that services read are named here.
 
-export const pinStates = pgView('pin_states', {
-  departmentId: uuid('department_id').notNull(),
-  issueId: uuid('issue_id').notNull(),
-  guard: text('guard'),
-}).existing();
-
-export const callerDepartments = pgView('caller_departments', {
-  departmentId: uuid('department_id').notNull(),
-  timezone: text('timezone').notNull(),
-}).existing();
-
 export const departmentDetails = pgView('department_details', {
   id: uuid('id').notNull(),
   churchId: uuid('church_id').notNull(),
