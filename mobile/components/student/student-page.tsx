@@ -1,7 +1,7 @@
 import { shownName, type WeekKey } from '@ministry-records/core';
 import { useNavigation } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -23,7 +23,8 @@ interface StudentPageProps extends StudentInWeek {
   opensOnTimeline: boolean;
 }
 
-export function StudentPage(props: StudentPageProps): ReactElement {
+// The queries above it render again as they start, before the first paint.
+export const StudentPage = memo(function StudentPage(props: StudentPageProps): ReactElement {
   const { student, roster, rosterStudent, opensOnTimeline } = props;
   const navigation = useNavigation();
   const { t } = useTranslation();
@@ -97,4 +98,4 @@ export function StudentPage(props: StudentPageProps): ReactElement {
       </View>
     </Screen>
   );
-}
+});
