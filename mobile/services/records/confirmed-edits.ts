@@ -74,12 +74,26 @@ export class ConfirmedEdits {
   }
 
   private queueAgain(isLost: (edit: ConfirmedEdit) => boolean): void {
+    void this.remove((edit) => isLost(edit) && this.isOutdated(edit));
     for (const edit of [...this.edits.values()].filter(isLost)) {
       this.drop(edit.id);
       void this.outbox.addAgain(edit).then(async (stored) => {
         if (stored && !this.edits.has(edit.id)) await this.disk.remove([edit.id]);
       });
     }
+  }
+
+  /** Her longer text may reach the server first, and a stamp from a fast clock would then beat it. */
+  private isOutdated({ write }: ConfirmedEdit): boolean {
+    if (write.field !== 'memo' || write.value === '') return false;
+    return this.outbox.waiting
+      .ofField(write, 'memo')
+      .some(
+        ({ write: later, disk }) =>
+          disk === 'written' &&
+          later.updatedAt > write.updatedAt &&
+          later.value.includes(write.value),
+      );
   }
 
   /** What the server has never had matters more. */
