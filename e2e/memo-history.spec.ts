@@ -77,6 +77,7 @@ test("an archived child's timeline opens from a link, and a week opens in her cl
   await openAs(page, server, MINISTER, `/student/${id}?tab=timeline`);
 
   const entries = page.getByTestId('timeline-entry');
+  await expect(entries).toHaveCount(3);
   await entries.last().getByRole('link').dblclick();
   await expect(memoField(page)).toHaveValue('찬양팀에 들어가고 싶어 해요.');
   expect(page.url()).toContain(addWeeks(THIS_WEEK, -3));

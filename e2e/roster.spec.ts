@@ -43,7 +43,8 @@ test('check 3: three single taps and a double tap give 75% and 4/5', async ({ pa
   ]) {
     await expect(strip(page)).toContainText(text);
   }
-  expect(await places()).toEqual(before);
+  // The last toggle may still be springing up.
+  await expect.poll(places).toEqual(before);
   await expect
     .poll(async () => (await rosterOf(server)).students.map(({ record }) => record.attendance))
     .toEqual(['present', 'present', 'present', 'absent', 'unrecorded']);
@@ -124,7 +125,7 @@ test('Mark the rest present leaves absences alone, and Undo outlasts a double ta
   await page.mouse.dblclick(x + width - 30, y + 28, { delay: 60 });
   await expect(button(page, 'Undo')).toBeEnabled();
   await expect(strip(page)).toContainText('80%');
-  expect(await toggle(page, last).boundingBox()).toEqual(before);
+  await expect.poll(() => toggle(page, last).boundingBox()).toEqual(before);
 
   await button(page, 'Previous week').click();
   await expect(button(page, 'Undo')).toHaveCount(0);
