@@ -10,13 +10,13 @@ import { Text } from './text';
 
 function bubble(
   icon: LucideIcon,
-  { text1, isVisible }: ToastConfigParams<unknown>,
+  { type, text1, isVisible }: ToastConfigParams<unknown>,
 ): ReactElement | null {
   // A hidden toast must leave the page, or its text would outlive a sign-out.
   if (!isVisible) return null;
   return (
     <View
-      role="alert"
+      role={type === 'error' ? 'alert' : 'status'}
       className="mx-14 max-w-form flex-row items-center gap-2 rounded-card bg-banner px-4 py-3"
     >
       <Icon as={icon} tone="snow" size={18} />
