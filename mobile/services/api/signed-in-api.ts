@@ -105,9 +105,12 @@ export class SignedInApi {
 
     const tokens = await transport('refresh', { body: { refreshToken: stored.refreshToken } })
       .finally(() => this.requireLive())
-      .catch((error: unknown) => {
-        if (failureCode(error) === 'refresh_refused') this.giveUp();
-        throw error;
+      .catch(async (error: unknown) => {
+        if (failureCode(error) !== 'refresh_refused') throw error;
+        // She may have signed in again in another tab meanwhile.
+        const latest = await vault.read().catch(() => stored);
+        if (!this.isOurs(latest) || latest.refreshToken === stored.refreshToken) this.giveUp();
+        return latest;
       });
     // Another tab may have signed out meanwhile, and must not find tokens put back.
     if (!this.isOurs(await vault.read().catch(() => stored))) this.giveUp();

@@ -70,6 +70,16 @@ test('a refused refresh ends the sign-in once', async () => {
   expect([refresh.mock.calls.length, onRefreshRefused.mock.calls.length]).toEqual([1, 1]);
 });
 
+test('a refusal of the old token leaves alone a sign-in that another tab has made since', async () => {
+  const { disk, refresh, onRefreshRefused, getMe } = setUp();
+  refresh.mockImplementation(async () => {
+    disk.tokens = RENEWED;
+    throw new ApiError('refresh_refused', 401);
+  });
+  expect(await getMe()).toEqual(ME);
+  expect(onRefreshRefused).not.toHaveBeenCalled();
+});
+
 test('tokens that arrive after signing out are not stored', async () => {
   const { disk, api, refresh, getMe } = setUp();
   refresh.mockImplementation(async () => (api.end(), await settle(), RENEWED));
