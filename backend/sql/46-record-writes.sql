@@ -2,11 +2,11 @@
 
 -- A null attendance or memo is a field that this write leaves alone.
 create function writes_in(writes json) returns table (
-  place integer, student uuid, week date, device text, sent timestamptz,
+  place integer, student uuid, week date, device text, sent timestamptz, corrected timestamptz,
   attendance attendance, bulk boolean, memo text, seen_memo_at timestamptz
 ) language sql stable as $$
   select * from json_to_recordset(writes) as sent (
-    place integer, student uuid, week date, device text, sent timestamptz,
+    place integer, student uuid, week date, device text, sent timestamptz, corrected timestamptz,
     attendance attendance, bulk boolean, memo text, seen_memo_at timestamptz
   )
 $$;
@@ -60,7 +60,7 @@ begin
 
   -- One record's writes come together, and in their order, so that it is read and stored once.
   for w in
-    select sent.*, holding, stored, stored_name, caller_name, has_written
+    select sent.*, least(sent.sent, corrected) as stamp, holding, stored, stored_name, caller_name, has_written
     from writes_in(writes) sent
     left join lateral (select k from class_holding(student, week) k limit 1) h (holding) on true
     left join lateral (
@@ -75,7 +75,7 @@ begin
   loop
     class := w.holding;
     if class.can_edit is not true then
-      select * into class from class_when_stamped(w.student, w.week, w.sent);
+      select * into class from class_when_stamped(w.student, w.week, w.stamp);
     end if;
     if class.id is null then
       results[w.place] := to_json(reason_for_refusal(w.student, w.week));
@@ -110,15 +110,15 @@ begin
       hashtextextended(caller || iso(w.sent) || w.attendance, case when w.bulk then 3 else 1 end);
     if w.attendance is not null and fingerprint <> all (r.seen_writes) then
       r := case when w.bulk
-        then with_bulk_mark(r, w.attendance, caller, w.sent, present)
-        else with_tap(r, w.attendance, caller, w.device, w.sent, present)
+        then with_bulk_mark(r, w.attendance, caller, w.stamp, present)
+        else with_tap(r, w.attendance, caller, w.device, w.stamp, present)
       end;
       r.seen_writes := fingerprint || r.seen_writes[:remembered_writes - 1];
       is_changed := true;
     end if;
     fingerprint := hashtextextended(caller || iso(w.sent) || w.memo, 2);
     if w.memo is not null and fingerprint <> all (r.seen_writes) then
-      r := with_memo(r, w.memo, w.seen_memo_at, caller, w.device, w.sent, present);
+      r := with_memo(r, w.memo, w.seen_memo_at, caller, w.device, w.stamp, present);
       r.seen_writes := fingerprint || r.seen_writes[:remembered_writes - 1];
       is_changed := true;
     end if;

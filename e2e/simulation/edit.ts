@@ -1,4 +1,4 @@
-import { idOf, type RecordWrite } from '../../mobile/services/records/record-write';
+import { fieldIdOf, type RecordWrite } from '../../mobile/services/records/record-write';
 import type { Person } from './church';
 
 /** One tap or keystroke, and what became of it. */
@@ -27,7 +27,7 @@ export interface Edit {
   mayBeForgotten?: boolean;
 }
 
-export const slotOf = ({ write }: Edit) => `${idOf(write)}/${write.field}`;
+export const slotOf = ({ write }: Edit) => fieldIdOf(write);
 
 export const isBulk = ({ write }: Edit) => write.field === 'attendance' && !!write.bulk;
 

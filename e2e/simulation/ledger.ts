@@ -172,10 +172,9 @@ export class Ledger {
   private mustBeat(loser: Edit, winner: Edit, storedStamp: string | null | undefined): boolean {
     if (loser.number < winner.number) return false;
     const loserArrivedSecond = storedStamp !== undefined;
-    // An edit that is sent again has its first stamp, and not the one that the server put right.
-    // And with two tabs, one may send a write that the other has just replaced.
-    const mayBeOutOfOrder = this.counts['restore'] || this.phonesWithTabs.has(loser.phone);
-    if (mayBeOutOfOrder && !this.clocksWereRight(loser)) return false;
+    // The other tab cannot know of an edit that the disk refused, and may send its successor first.
+    const isOvertaken = this.phonesWithTabs.has(winner.phone) && winner.diskFailureReported;
+    if (isOvertaken && !this.clocksWereRight(loser)) return false;
     if (loserArrivedSecond && loser.replacedStamp === storedStamp) return true;
     if (!loserArrivedSecond && sameHands(loser, winner)) {
       return !winner.wasRefused && !winner.discarded && !this.isStale(winner);

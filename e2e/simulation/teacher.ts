@@ -192,7 +192,7 @@ export class Teacher {
       const known = store.known.get(write.studentId, write.weekKey);
       const edit = this.enter(write, known?.attendanceUpdatedAt ?? null);
       if (write.field === 'attendance' && write.bulk) this.latestEdits.delete(slotOf(edit));
-      void stored.then((onDisk) => (edit.onDisk = onDisk));
+      void stored.then((onDisk) => Object.assign(edit, { onDisk, diskFailureReported: !onDisk }));
     }
   }
 

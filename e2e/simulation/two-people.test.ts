@@ -6,7 +6,7 @@ import {
   type Roster,
   type RosterStudent,
 } from '@ministry-records/core';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { settle } from '../../mobile/test/unit/support/memory-storage';
 import { openChurch, THIS_WEEK, type Church } from './church';
 import { Dice } from './dice';
@@ -105,6 +105,57 @@ test.each([
   await phone.read();
   await phone.sync();
   expect(await onServer()).toMatchObject({ memo, attendance, memoUpdatedAt, replacedMemos: [] });
+});
+
+describe('with a clock that is an hour fast', () => {
+  beforeEach(async () => {
+    await church.backUp();
+    phone.network = NO_SIGNAL;
+    phone.clockErrorMs = 3_600_000;
+  });
+
+  async function restoreAndSync() {
+    church.clock.now += 60_000;
+    await church.restore();
+    await phone.sync();
+  }
+
+  test('an edit sent again after a restore does not beat what a colleague wrote since', async () => {
+    await phone.mark(roster, child, 'present');
+    await phone.sync();
+    church.clock.now += 60_000;
+    await church.restore();
+    await colleagueWrites({ attendance: 'absent' });
+    await phone.sync();
+    expect((await onServer())?.attendance).toBe('absent');
+  });
+
+  test('her last edit wins after a restore, also when the first answer was lost', async () => {
+    for (const mark of ['present', 'unrecorded', 'absent'] as const) {
+      await phone.mark(roster, child, mark);
+      await phone.writeMemo(roster, child, mark);
+    }
+    phone.network = async (request) => {
+      const reply = await church.send(request);
+      return request.url === endpoints.putRecords.path ? NO_SIGNAL(request) : reply;
+    };
+    phone.account.courier.hurry();
+    await vi.waitFor(async () => expect((await onServer())?.memo).toBe('absent'));
+    await settle();
+    await phone.sync();
+    await restoreAndSync();
+    expect(await onServer()).toMatchObject({ attendance: 'absent', memo: 'absent' });
+  });
+
+  test('a correction made once the phone knows the time wins after a restore', async () => {
+    await phone.writeMemo(roster, child, '처음 쓴 글');
+    await phone.sync();
+    church.clock.now += 5000;
+    await phone.writeMemo(roster, child, '고쳐 쓴 글');
+    await phone.sync();
+    await restoreAndSync();
+    expect(await onServer()).toMatchObject({ memo: '고쳐 쓴 글', replacedMemos: [] });
+  });
 });
 
 test('a confirmed edit leaves the phone after 14 days, and at once on signing out', async () => {

@@ -33,6 +33,7 @@ function toArguments(
     week: write.id.weekKey,
     device: write.writerId ? `${deviceId}/${write.writerId}` : deviceId,
     sent: storableStamp(write.updatedAt),
+    corrected: write.correctedAt && storableStamp(write.correctedAt),
     attendance: write.attendance,
     bulk: write.bulk,
     memo: write.memo,

@@ -85,6 +85,8 @@ const recordChange = z
     bulk: z.literal(true).optional(),
     memo: memoField.optional(),
     updatedAt: instantField,
+    /** For a write sent again after a restore: the earlier stamp that the server gave it before. */
+    correctedAt: instantField.optional(),
     /** The `memoUpdatedAt` of the text that the writer was looking at. */
     seenMemoUpdatedAt: instantField.nullable().optional(),
     /** Tells editors on one device apart. Each is taken to have seen its own earlier memos. */

@@ -1,7 +1,15 @@
 import type { TimelineEntry } from '@ministry-records/core';
 import * as z from 'zod';
 import type { Outbox } from './outbox';
-import { idOf, queuedWrite, type Matcher } from './record-write';
+import {
+  fieldIdOf,
+  idOf,
+  noLaterThan,
+  queuedWrite,
+  stampOf,
+  type Matcher,
+  type QueuedWrite,
+} from './record-write';
 import type { WriteDisk } from './write-disk';
 
 const KEPT_FOR_MS = 14 * 24 * 60 * 60 * 1000;
@@ -15,6 +23,20 @@ export const confirmedEdit = queuedWrite.extend({
   memoUpdatedAt: z.string().nullable(),
 });
 export type ConfirmedEdit = z.infer<typeof confirmedEdit>;
+
+/** The answer to a replay has the field's latest stamp, so several edits may have been given one. */
+function withRisingStamps(edits: ConfirmedEdit[]): ConfirmedEdit[] {
+  const justBeforeNext = new Map<string, string>();
+  return edits
+    .sort((a, b) => b.revision - a.revision || b.order - a.order)
+    .map((edit) => {
+      const field = fieldIdOf(edit.write);
+      const write = noLaterThan(edit.write, edit.write.correctedAt && justBeforeNext.get(field));
+      justBeforeNext.set(field, new Date(Date.parse(stampOf(write)) - 1).toISOString());
+      return { ...edit, write };
+    })
+    .reverse();
+}
 
 /** Edits that the server took lately, kept to be sent again should it be restored from a backup. */
 export class ConfirmedEdits {
@@ -43,7 +65,16 @@ export class ConfirmedEdits {
     else if (change) this.drop(change.id);
   }
 
-  keep(edit: ConfirmedEdit): Promise<boolean> {
+  keep(
+    { id, order, write }: QueuedWrite,
+    record: TimelineEntry,
+    confirmation: Pick<ConfirmedEdit, 'confirmedAt' | 'databaseId'>,
+  ): Promise<boolean> {
+    const { revision, memoUpdatedAt } = record;
+    // Undoing a bulk mark leaves no stamp of its own.
+    const isUndo = write.field === 'attendance' && write.bulk && write.value === 'unrecorded';
+    const taken = noLaterThan(write, isUndo ? null : record[`${write.field}UpdatedAt`]);
+    const edit = { id, order, write: taken, revision, memoUpdatedAt, ...confirmation };
     this.remember(edit);
     return this.disk.put(edit);
   }
@@ -74,26 +105,12 @@ export class ConfirmedEdits {
   }
 
   private queueAgain(isLost: (edit: ConfirmedEdit) => boolean): void {
-    void this.remove((edit) => isLost(edit) && this.isOutdated(edit));
-    for (const edit of [...this.edits.values()].filter(isLost)) {
+    for (const edit of withRisingStamps([...this.edits.values()].filter(isLost))) {
       this.drop(edit.id);
       void this.outbox.addAgain(edit).then(async (stored) => {
         if (stored && !this.edits.has(edit.id)) await this.disk.remove([edit.id]);
       });
     }
-  }
-
-  /** Her longer text may reach the server first, and a stamp from a fast clock would then beat it. */
-  private isOutdated({ write }: ConfirmedEdit): boolean {
-    if (write.field !== 'memo' || write.value === '') return false;
-    return this.outbox.waiting
-      .ofField(write, 'memo')
-      .some(
-        ({ write: later, disk }) =>
-          disk === 'written' &&
-          later.updatedAt > write.updatedAt &&
-          later.value.includes(write.value),
-      );
   }
 
   /** What the server has never had matters more. */

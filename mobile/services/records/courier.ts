@@ -64,9 +64,7 @@ export class Courier extends Observable {
       if (entry.disk === 'writing') return undefined;
       batch.push(entry);
     }
-    if (batch.every(({ origin }) => origin === 'otherTab')) return undefined;
-    for (const entry of batch) entry.mayBeSent = true;
-    return batch;
+    return batch.every(({ origin }) => origin === 'otherTab') ? undefined : batch;
   }
 
   private async sendAll(): Promise<void> {

@@ -14,11 +14,12 @@ const found = (queued: QueuedWrite, origin: OutboxEntry['origin']): OutboxEntry 
   ...queued,
   origin,
   disk: 'written',
-  mayBeSent: true,
-  replacedIds: [],
 });
 
-/** One user's unsent writes, in order. It sends nothing. */
+/**
+ * One user's unsent writes, in order. It sends nothing. A newer edit never takes an older one's
+ * place: a copy of that may yet arrive, and is harmless only if the server knows it for a replay.
+ */
 export class Outbox extends Observable {
   readonly waiting = new WriteQueue();
   private readonly refused = new WriteQueue();
@@ -46,15 +47,7 @@ export class Outbox extends Observable {
 
   /** Shows at once, and resolves to whether the write reached the phone's disk. */
   add(write: RecordWrite, origin: OutboxEntry['origin'] = 'here'): Promise<boolean> {
-    const queued = { id: this.newId(), order: this.nextOrder(write), write };
-    const entry = { ...found(queued, origin), mayBeSent: false };
-    const older = this.waiting.ofField(write, write.field).at(-1);
-    // Text that the new memo lacks is sent first, so that the server keeps it as a version.
-    const isCovered = write.field !== 'memo' || write.value.includes(older?.write.value ?? '');
-    if (older && !older.mayBeSent && isCovered && carriesOn(write, older.write)) {
-      this.absorb(entry, older);
-    }
-    return this.enqueue(entry);
+    return this.enqueue(found({ id: this.newId(), order: this.nextOrder(write), write }, origin));
   }
 
   /** Puts a write that the server has lost back in its first place. */
@@ -102,19 +95,21 @@ export class Outbox extends Observable {
 
   /** Forgets writes that the server has, or that the user has discarded. */
   async remove(writes: QueuedWrite[]): Promise<void> {
-    const entries = writes.flatMap(({ id }) => this.waiting.get(id) ?? this.refused.get(id) ?? []);
-    if (entries.length === 0) return;
-    for (const { id } of entries) this.drop(id);
+    const ids = writes.map(({ id }) => id).filter((id) => this.drop(id));
+    if (ids.length === 0) return;
     this.announce();
-    await this.disk.remove(entries.flatMap((entry) => [...entry.replacedIds, entry.id]));
+    await this.disk.remove(ids);
   }
 
   async refuse(entry: OutboxEntry, refusal: string): Promise<void> {
     const { id, write } = entry;
-    if (!this.isVisible(write) || !this.waiting.delete(id)) return;
+    if (!this.isVisible(write) || !this.waiting.get(id)) return;
     // A newer edit of the field will get its own answer.
-    const newer = this.waiting.ofField(write, write.field).at(-1);
-    if (newer && carriesOn(newer.write, write)) return this.absorb(newer, entry);
+    const newer = this.waiting
+      .ofField(write, write.field)
+      .filter((other) => other.id !== id)
+      .at(-1);
+    if (newer?.disk === 'written' && carriesOn(newer.write, write)) return this.remove([entry]);
     await this.enqueue({ ...entry, refusal });
   }
 
@@ -147,11 +142,6 @@ export class Outbox extends Observable {
     return Math.max(this.waiting.lastOrder + 1, Date.parse(updatedAt));
   }
 
-  private absorb(newer: OutboxEntry, older: OutboxEntry): void {
-    this.drop(older.id);
-    newer.replacedIds.push(...older.replacedIds, older.id);
-  }
-
   private enqueue(entry: OutboxEntry): Promise<boolean> {
     entry.disk = 'writing';
     this.place(entry);
@@ -164,16 +154,14 @@ export class Outbox extends Observable {
     (entry.refusal ? this.refused : this.waiting).add(entry);
   }
 
-  private drop(id: string): void {
-    this.waiting.delete(id);
-    this.refused.delete(id);
+  private drop(id: string): boolean {
+    return this.waiting.delete(id) || this.refused.delete(id);
   }
 
   private async store(entry: OutboxEntry): Promise<boolean> {
     const { id, order, write, refusal } = entry;
     const written = await this.disk.put({ id, order, write, refusal });
     if (entry.disk !== 'written') entry.disk = written ? 'written' : 'failed';
-    if (written) void this.disk.remove(entry.replacedIds.splice(0));
     this.announce();
     return entry.disk === 'written';
   }

@@ -105,17 +105,8 @@ export class RecordSync {
       if ('record' in result) taken.push([entry, result.record]);
       else refused.push([entry, new ApiError(result.code, ERRORS[result.code]?.status ?? 400)]);
     }
-    const kept = taken.map(([{ id, order, write }, { revision, memoUpdatedAt }]) =>
-      work.confirmed.keep({
-        id,
-        order,
-        write,
-        revision,
-        memoUpdatedAt,
-        databaseId,
-        confirmedAt: now(),
-      }),
-    );
+    const confirmation = { databaseId, confirmedAt: now() };
+    const kept = taken.map(([entry, record]) => work.confirmed.keep(entry, record, confirmation));
     await Promise.all([...kept, work.outbox.remove(taken.map(([entry]) => entry))]);
     await this.setAside(refused);
   };

@@ -19,17 +19,21 @@ const recordPlace = z.object({
 /** Which record an edit is for, with enough to name it when the cache is gone. */
 export type RecordPlace = z.infer<typeof recordPlace>;
 
-const attendanceWrite = recordPlace.extend({
+const stampedWrite = recordPlace.extend({
+  updatedAt: z.string(),
+  /** The earlier stamp that the server gave it, because the phone's clock was fast. */
+  correctedAt: z.string().optional(),
+});
+
+const attendanceWrite = stampedWrite.extend({
   field: z.literal('attendance'),
   value: z.enum(ATTENDANCE_STATES),
   bulk: z.literal(true).optional(),
-  updatedAt: z.string(),
 });
 
-export const memoWrite = recordPlace.extend({
+export const memoWrite = stampedWrite.extend({
   field: z.literal('memo'),
   value: z.string(),
-  updatedAt: z.string(),
   seenMemoUpdatedAt: z.string().nullable(),
   /** Shared by memos of which each was written in sight of the one before. */
   writerId: z.string().optional(),
@@ -63,13 +67,22 @@ export function idOf({ studentId, weekKey }: RecordAddress): string {
   return recordIdOf(studentId, weekKey);
 }
 
+export const fieldIdOf = (write: RecordWrite): string => `${idOf(write)}/${write.field}`;
+
 export function toRequest(write: RecordWrite): BatchedWrite {
   const change =
     write.field === 'memo'
       ? { memo: write.value, seenMemoUpdatedAt: write.seenMemoUpdatedAt, writerId: write.writerId }
       : { attendance: write.value, bulk: write.bulk };
-  return { id: idOf(write), ...change, updatedAt: write.updatedAt };
+  return { id: idOf(write), ...change, updatedAt: write.updatedAt, correctedAt: write.correctedAt };
 }
+
+/** The stamp by which a write wins or loses. */
+export const stampOf = (write: RecordWrite): string => write.correctedAt ?? write.updatedAt;
+
+/** The same write, counting as made no later than `stamp`. */
+export const noLaterThan = (write: RecordWrite, stamp: string | null | undefined): RecordWrite =>
+  stamp && stamp < stampOf(write) ? { ...write, correctedAt: stamp } : write;
 
 /** Now, but always later than the values being replaced, whatever the phone's clock says. */
 export function stampAfter(replaced: (string | null | undefined)[], now: number): string {

@@ -3,7 +3,7 @@ import type { Storage } from '../storage';
 import { confirmedEdit, ConfirmedEdits } from './confirmed-edits';
 import { Drafts } from './drafts';
 import { Outbox } from './outbox';
-import { queuedWrite, type Matcher } from './record-write';
+import { fieldIdOf, queuedWrite, type Matcher } from './record-write';
 import { WriteDisk } from './write-disk';
 
 /** A message draft of release 0.1 may not say its department, and then counts for any. */
@@ -38,11 +38,13 @@ export class UnsentWork {
     for (const part of [this.outbox, this.messages, this.confirmed]) part.hear(key, text);
   }
 
+  /** Several edits of one mark or memo count as one. */
   count(matches?: Matcher): number {
-    return [this.outbox, this.drafts, this.messages].reduce(
-      (sum, part) => sum + part.all(matches).length,
-      0,
-    );
+    const writes = [
+      ...this.outbox.all(matches).map(({ write }) => write),
+      ...this.drafts.all(matches),
+    ];
+    return new Set(writes.map(fieldIdOf)).size + this.messages.all(matches).length;
   }
 
   async discard(matches: Matcher): Promise<void> {

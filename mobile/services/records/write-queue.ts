@@ -4,13 +4,6 @@ export interface OutboxEntry extends QueuedWrite {
   disk: 'writing' | 'written' | 'failed';
   /** Made since this launch, found on the disk, or left to the tab that made it for now. */
   origin: 'here' | 'disk' | 'otherTab';
-  /**
-   * A copy may still be on its way. Such a write stays in line until it is answered, so that the
-   * server knows that copy for a replay and cannot let it undo a newer edit.
-   */
-  mayBeSent: boolean;
-  /** Older writes to the same field. They leave the disk only once this one is safe. */
-  replacedIds: string[];
 }
 
 /** Writes in their order, indexed so that drawing a row searches only that child's. */

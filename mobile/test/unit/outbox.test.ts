@@ -1,14 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { Outbox } from '@/services/records/outbox';
 import { launchWork, memo, place } from './support/fixtures';
-import { MemoryDisk, settle } from './support/memory-storage';
-
-/** What the courier does to the first write when it sends it. */
-function attempt(outbox: Outbox) {
-  const [first] = outbox.sendable();
-  return first && Object.assign(first, { mayBeSent: true });
-}
+import { MemoryDisk } from './support/memory-storage';
 
 async function withRefused(disk: MemoryDisk, write = memo('a', 'refused', 1)) {
   const work = await launchWork(disk);
@@ -17,30 +10,13 @@ async function withRefused(disk: MemoryDisk, write = memo('a', 'refused', 1)) {
   return work;
 }
 
-test('keeps only the newest of unsent edits that build on each other, at the end of the line', async () => {
-  const disk = new MemoryDisk();
-  const { outbox, waiting } = await launchWork(disk);
+test('every edit is sent, in order, and those of one field count as one change', async () => {
+  const work = await launchWork(new MemoryDisk());
   for (const write of [memo('a', 'old'), memo('b', 'other'), memo('a', 'old and new', 1)]) {
-    await outbox.add(write);
+    await work.outbox.add(write);
   }
-  expect(waiting()).toEqual(['other', 'old and new']);
-  expect(disk.keys()).toHaveLength(2);
-});
-
-test('text that the next edit lacks, or that another writer made, is still sent', async () => {
-  const { outbox, waiting } = await launchWork(new MemoryDisk());
-  await outbox.add(memo('a', 'precious'));
-  await outbox.add(memo('a', '', 1));
-  await outbox.add({ ...memo('a', 'unseen', 2), writerId: 'another' });
-  expect(waiting()).toEqual(['precious', '', 'unseen']);
-});
-
-test('a write that may be on its way stays ahead of the edit that follows it', async () => {
-  const { outbox, waiting } = await launchWork(new MemoryDisk());
-  await outbox.add(memo('a', 'sent'));
-  attempt(outbox);
-  await outbox.add(memo('a', 'sent, and more', 1));
-  expect(waiting()).toEqual(['sent', 'sent, and more']);
+  expect(work.waiting()).toEqual(['old', 'other', 'old and new']);
+  expect(work.count()).toBe(2);
 });
 
 test('an edit that the disk refuses leaves the earlier one there, and is stored later', async () => {
@@ -53,7 +29,7 @@ test('an edit that the disk refuses leaves the earlier one there, and is stored 
 
   disk.failing.clear();
   await outbox.storeWhatFailed();
-  expect((await launchWork(disk)).waiting()).toEqual(['old and new']);
+  expect((await launchWork(disk)).waiting()).toEqual(['old', 'old and new']);
 });
 
 test('a removal that failed is made up for by the next', async () => {
@@ -61,9 +37,9 @@ test('a removal that failed is made up for by the next', async () => {
   const { outbox } = await launchWork(disk);
   await outbox.add(memo('a', 'old'));
   disk.failing.add('remove');
-  await outbox.add(memo('a', 'old and new', 1));
-  await settle();
+  await outbox.remove(outbox.all());
   disk.failing.clear();
+  await outbox.add(memo('a', 'old and new', 1));
   await outbox.remove(outbox.all());
   expect(disk.keys()).toEqual([]);
   expect(outbox.bytes).toBe(0);
@@ -107,7 +83,7 @@ test('a damaged entry is left in place and blocks nothing, but an unreadable dis
 
 test('whatever fails, each field ends on its last stored edit or a later one, in order', async () => {
   const step = fc.record({
-    action: fc.constantFrom('edit', 'edit', 'edit', 'attempt', 'deliver', 'restart'),
+    action: fc.constantFrom('edit', 'edit', 'edit', 'deliver', 'restart'),
     student: fc.constantFrom('a', 'b', 'c'),
     failing: fc.subarray(['write', 'remove'] as const),
   });
@@ -117,7 +93,7 @@ test('whatever fails, each field ends on its last stored edit or a later one, in
     const promised = new Map<string, number>();
     const delivered = new Map<string, number>();
     async function deliver() {
-      const entry = attempt(outbox);
+      const [entry] = outbox.sendable();
       if (!entry) return false;
       const { studentId, value } = entry.write;
       delivered.set(studentId, Math.max(delivered.get(studentId) ?? 0, value.length));
@@ -127,8 +103,7 @@ test('whatever fails, each field ends on its last stored edit or a later one, in
 
     for (const [index, { action, student, failing }] of steps.entries()) {
       disk.failing = new Set(failing);
-      if (action === 'attempt') attempt(outbox);
-      else if (action === 'deliver') await deliver();
+      if (action === 'deliver') await deliver();
       else if (action === 'restart') ({ outbox } = await launchWork(disk));
       else if (await outbox.add(memo(student, '.'.repeat(index), index)))
         promised.set(student, index);

@@ -71,7 +71,7 @@ export async function launchWork(disk: MemoryDisk, gate?: Gate) {
   await work.load();
   work.outbox.setDepartments(['primary']);
   const waiting = () => [...work.outbox.sendable()].map(({ write }) => write.value);
-  return { ...work, waiting };
+  return Object.assign(work, { waiting });
 }
 
 /** Timers that fire only when a test says. */
