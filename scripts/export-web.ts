@@ -28,7 +28,7 @@ async function precompress(file: string): Promise<void> {
   const [gzip, brotli] = await Promise.all([
     promisify(zlib.gzip)(contents, { level: 9 }),
     promisify(zlib.brotliCompress)(contents, {
-      params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 },
+      params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 11 },
     }),
   ]);
   fs.writeFileSync(`${file}.gz`, gzip);

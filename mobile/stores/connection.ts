@@ -26,7 +26,10 @@ export function watchConnection(probe: () => void): () => void {
   focusManager.setEventListener((report) => onForeground(() => report()));
   const probeIfOffline = (): unknown => !useConnection.getState().online && isInFront() && probe();
   const stops = [
-    NetInfo.addEventListener(() => isInFront() && probe()),
+    // Only where the radio disagrees, since NetInfo also reports three times at each launch.
+    NetInfo.addEventListener(({ isConnected }) => {
+      if (isInFront() && isConnected === !useConnection.getState().online) probe();
+    }),
     onForeground(probeIfOffline),
   ];
   const timer = setInterval(probeIfOffline, PROBE_EVERY_MS);

@@ -29,7 +29,7 @@ export const device: Device = {
   storage: AsyncStorage,
   vault: tokenVault,
   transport: async (...call) => {
-    // A browser's disk answers at once, before the tap is painted. Out of sight, timers may not run.
+    // A browser's disk answers at once, before the next screen is painted. Out of sight, timers may not run.
     if (Platform.OS === 'web' && isInFront()) await new Promise((resolve) => setTimeout(resolve));
     return transport(...call);
   },

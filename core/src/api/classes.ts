@@ -5,10 +5,6 @@ import { idParams, ownId, renameOrArchive, type Endpoint } from './endpoint';
 import { named } from './joining';
 import { studentEndpoints } from './students';
 
-export * from './students';
-export * from '../name-key';
-export * from '../student-list/in-core';
-
 const departmentClass = named.extend({
   departmentId: z.string(),
   archived: z.boolean(),

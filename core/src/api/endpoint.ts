@@ -1,11 +1,7 @@
 import * as z from 'zod';
+import { ERRORS, type ErrorCode } from '../errors';
 import { idField, nameField, tokenField } from '../fields';
 import { LIMITS } from '../limits';
-
-export const API_ROOT = '/api';
-export const DEVICE_ID_HEADER = 'x-device-id';
-/** On every API answer, as ISO 8601, so that the app can correct a wrong phone clock. */
-export const SERVER_TIME_HEADER = 'x-server-time';
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -20,6 +16,14 @@ export interface Endpoint {
   body?: z.ZodType;
   reply: z.ZodType;
 }
+
+export const errorBody = z.object({
+  code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
+  message: z.string(),
+  lockedUntil: z.iso.datetime().optional(),
+});
+
+export type ErrorBody = z.infer<typeof errorBody>;
 
 export const idParams = z.object({ id: idField });
 

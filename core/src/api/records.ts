@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { errorBody } from '../errors';
 import {
   deviceIdField,
   idField,
@@ -9,7 +8,7 @@ import {
   weekKeyField,
 } from '../fields';
 import { LIMITS } from '../limits';
-import { emptyReply, idParams, pageSize, type Endpoint } from './endpoint';
+import { emptyReply, errorBody, idParams, pageSize, type Endpoint } from './endpoint';
 import { named } from './joining';
 import { attendance, memoVersion, recordState, timelineEntry, weekRecord } from './record-state';
 

@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { classErrors } from './classes';
 import { generalErrors } from './general';
 import { memberErrors } from './members';
@@ -8,11 +7,3 @@ import { recordErrors } from './records';
 export const ERRORS = { ...generalErrors, ...memberErrors, ...recordErrors, ...classErrors };
 
 export type ErrorCode = keyof typeof ERRORS;
-
-export const errorBody = z.object({
-  code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
-  message: z.string(),
-  lockedUntil: z.iso.datetime().optional(),
-});
-
-export type ErrorBody = z.infer<typeof errorBody>;
