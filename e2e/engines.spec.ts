@@ -39,7 +39,8 @@ async function signUpAndRecordOffline(browser, server) {
   await browser.click(button('Join 기쁨반'));
   await untilText('0/5');
   await until(() => JSON.stringify({ ...localStorage })).toContain('Grandma in hospital');
-  await until(() => navigator.serviceWorker.controller?.state).toBe('activated');
+  // WebKit may go on calling the worker "installing" after it has taken control.
+  await until(() => navigator.serviceWorker.controller !== null).toBe(true);
 
   await server.whileDown(async () => {
     await browser.goto(server.url);
