@@ -38,6 +38,30 @@ test('the strip names everyone on a tap, a scroll marks nobody, and a class has 
   await expect(toggle(page, '강수아')).toHaveText('Present');
 });
 
+test('a finger marks a child as it lifts, unless it has just stopped a scroll', async ({
+  page,
+  server,
+}) => {
+  await openAs(page, server, TEACHER);
+  await continueRecording(page);
+  // A browser sends no click after these touches, as it sends none after one that stops a scroll.
+  const touch = (stopsScroll) =>
+    toggle(page, '강수아').evaluate(async (target, scrolls) => {
+      const touches = [new Touch({ identifier: 1, target })];
+      const init = { bubbles: true, cancelable: true, changedTouches: touches };
+      await new Promise((resolve) => setTimeout(resolve, 400));
+      if (scrolls) target.dispatchEvent(new Event('scroll'));
+      target.dispatchEvent(new TouchEvent('touchstart', { ...init, touches }));
+      target.dispatchEvent(new TouchEvent('touchend', init));
+    }, stopsScroll);
+  await expect(toggle(page, '강수아')).toHaveText('Present');
+  await touch(true);
+  await touch(false);
+  await expect(toggle(page, '강수아')).toHaveText('Absent');
+  await toggle(page, '강수아').tap();
+  await expect(toggle(page, '강수아')).toHaveText('Unrecorded');
+});
+
 test('a large class scrolls to its end and keeps its place, and motion obeys the setting', async ({
   page,
   server,

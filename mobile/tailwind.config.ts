@@ -14,6 +14,8 @@ export default {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it ships no module typings
   presets: [require('nativewind/preset')],
+  // Otherwise every element declares fifty variables, which slows each change of style.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     spacing,
     colors: {
@@ -38,14 +40,14 @@ export default {
         ':root': variables(COLOR_TOKENS.light),
         // React Native's defaults, for components/roster/plain.web.tsx.
         '.plain-view': {
-          position: 'relative',
-          zIndex: '0',
           display: 'flex',
           flexDirection: 'column',
           flexShrink: '0',
           minWidth: '0',
           textAlign: 'left',
         },
+        // A row out of sight is neither laid out nor painted.
+        '.plain-row': { contentVisibility: 'auto', containIntrinsicSize: 'auto 92px' },
         '.plain-text': { overflowWrap: 'break-word' },
         '@media (prefers-color-scheme: dark)': { ':root': variables(COLOR_TOKENS.dark) },
       }),

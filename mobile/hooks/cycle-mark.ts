@@ -1,4 +1,5 @@
 import { NEXT_ATTENDANCE, type Attendance } from '@ministry-records/core';
+import { useRef, useState } from 'react';
 import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
 import { useAccount } from './account';
 import { useMark, useRecords } from './records';
@@ -11,6 +12,22 @@ export function useCycleMark(
   const { records } = useAccount();
   const mark = useMark(roster, student);
   const read = (): Attendance => records.view(student.id, roster.weekKey).attendance;
-  // Read afresh: a quick second tap can come before the first has been drawn.
-  return [useRecords(read), () => mark(NEXT_ATTENDANCE[read()])];
+  const stored = useRecords(read);
+  const [tapped, setTapped] = useState<Attendance>();
+  // A quick second tap can come before the first has been stored, or even drawn.
+  const unstored = useRef<Attendance[]>([]);
+
+  function cycle(): void {
+    const next = NEXT_ATTENDANCE[unstored.current.at(-1) ?? read()];
+    unstored.current.push(next);
+    setTapped(next);
+    // The toggle is painted first. Storing, sending and counting take longer than a frame.
+    setTimeout(() => {
+      mark(next);
+      unstored.current.shift();
+      setTapped(unstored.current.at(-1));
+    });
+  }
+
+  return [tapped ?? stored, cycle];
 }

@@ -14,21 +14,10 @@ import { toastDiskFailure, useRecords, useWatched } from './records';
 
 export type { MemoStatus };
 
-interface MemoEditor {
-  text: string;
-  status: MemoStatus | undefined;
-  onFocus: () => void;
-  onChangeText: (text: string) => void;
-  onBlur: () => void;
-  putBack: (text: string) => void;
-}
-
 /** One student's memo for one week. Mount it afresh for another. */
-export function useMemoEditor(place: RecordPlace): MemoEditor {
+export function useMemoField(place: RecordPlace): MemoField {
   const { editor } = useAccount();
   const [field] = useState(() => new MemoField(editor, place, toastDiskFailure));
-  useSyncExternalStore(field.subscribe, field.version);
-  const shown = useWatched(editor, () => ({ text: field.text, status: field.status }));
 
   // Blur does not fire on going back, on changing tab or student, or on Android's Back key.
   useFocusEffect(useCallback(() => () => void field.queue(), [field]));
@@ -36,10 +25,14 @@ export function useMemoEditor(place: RecordPlace): MemoEditor {
     const subscription = Keyboard.addListener('keyboardDidHide', field.queue);
     return () => subscription.remove();
   }, [field]);
-
-  const { focus, type, blur, putBack } = field;
-  return { ...shown, onFocus: focus, onChangeText: type, onBlur: blur, putBack };
+  return field;
 }
+
+export const useMemoText = (field: MemoField): string =>
+  useSyncExternalStore(field.watch, () => field.text);
+
+export const useMemoStatus = (field: MemoField): MemoStatus | undefined =>
+  useSyncExternalStore(field.watch, () => field.status);
 
 interface MemoVersions {
   versions: MemoVersion[] | undefined;

@@ -41,7 +41,7 @@ export function AttendanceToggle({ roster, student, words }: AttendanceTogglePro
           cycle();
         }}
         style={{ width: cappedSize(WIDTHS[locale]) }}
-        className={`min-h-16 items-center justify-center rounded-card active:opacity-70 ${roster.canEdit ? frame : 'border border-solid border-transparent bg-card'}`}
+        className={`h-16 items-center justify-center rounded-card active:opacity-70 web:[contain:strict] ${roster.canEdit ? frame : 'border border-solid border-transparent bg-card'}`}
       >
         <MarkIcon attendance={attendance} />
         <Text capped variant="label" tone={tone} numberOfLines={1}>

@@ -1,12 +1,11 @@
 import { addWeeks, type WeekKey } from '@ministry-records/core';
 import Check from 'lucide-react-native/icons/check';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useAfterPaint } from '@/hooks/after-paint';
 import { useAnnouncement } from '@/hooks/announce';
 import { useDateWords } from '@/hooks/dates';
 import { useMarkRest, useTally } from '@/hooks/records';
@@ -23,11 +22,8 @@ interface MarkRestProps {
   onChooseWeek: (week: WeekKey) => void;
 }
 
-const Bar = memo(function Bar({
-  roster,
-  onChooseWeek,
-  unrecorded,
-}: MarkRestProps & { unrecorded: number }): ReactElement {
+export function MarkRest({ roster, onChooseWeek }: MarkRestProps): ReactElement {
+  const unrecorded = useTally(roster)?.unrecorded ?? 0;
   const { t } = useTranslation();
   const { day } = useDateWords();
   const { markRest, undo, markedCount } = useMarkRest(roster);
@@ -96,9 +92,4 @@ const Bar = memo(function Bar({
       )}
     </View>
   );
-});
-
-export function MarkRest(props: MarkRestProps): ReactElement {
-  const unrecorded = useAfterPaint(useTally(props.roster)?.unrecorded ?? 0);
-  return <Bar {...props} unrecorded={unrecorded} />;
 }

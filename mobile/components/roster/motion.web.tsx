@@ -44,7 +44,12 @@ export function Pop({ value, children }: PopProps): ReactElement {
   const element = useEntrance(value, MOTION.quick, () => ({
     transform: `scale(${POP_START_SCALE})`,
   }));
-  return <div ref={element}>{children}</div>;
+  // Gaining a transform at each tap would lay the whole list out again.
+  return (
+    <div ref={element} className="web:will-change-transform">
+      {children}
+    </div>
+  );
 }
 
 /** Covers a share of its parent, from the left. */

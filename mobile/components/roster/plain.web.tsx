@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { textClasses } from '@/components/ui/text';
 import { ATTENDANCE_LOOK } from './attendance-look';
 import type { PressableProps, TextProps, ViewProps } from './plain-props';
+import { quickTap } from './quick-tap';
 
 // react-native-web spends a dozen hooks on each view, and a row has a dozen views.
 // The classes `plain-view` and `plain-text` are in tailwind.config.ts.
@@ -27,9 +28,7 @@ export function Pressable({
       type="button"
       aria-description={accessibilityHint}
       className={`plain-view ${className}`}
-      onClick={onPress}
-      // Moving the focus from row to row would cost a sixth of each tap.
-      onMouseDown={(event) => event.preventDefault()}
+      {...quickTap(onPress)}
     />
   );
 }

@@ -4,7 +4,6 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/icon';
-import { useAfterPaint } from '@/hooks/after-paint';
 import { useMarks } from '@/hooks/records';
 import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
 import { ATTENDANCE_LOOK, rateText } from './attendance-look';
@@ -61,13 +60,10 @@ const Widest = memo(function Widest({
   return <Figures counts={counts} unrecorded={students} isOpen={isOpen} />;
 });
 
-const StripCard = memo(function StripCard({
-  students,
-  marks,
-}: {
-  students: ListedStudent[];
-  marks: Attendance[];
-}): ReactElement {
+/** The class's figures. A tap shows every unrecorded name. */
+export function StatusStrip({ roster }: { roster: ShownRoster }): ReactElement {
+  const { students } = roster;
+  const marks = useMarks(roster);
   const [isOpen, setOpen] = useState(false);
   const counts = tally(marks);
   return (
@@ -75,7 +71,7 @@ const StripCard = memo(function StripCard({
       role="button"
       aria-expanded={isOpen}
       onPress={() => setOpen(!isOpen)}
-      className="rounded-card bg-card px-4 py-2 active:opacity-70"
+      className="relative rounded-card bg-card px-4 py-2 active:opacity-70"
     >
       <FixedHeight largest={<Widest students={students} isOpen={isOpen} />}>
         <View testID="status-strip">
@@ -94,9 +90,4 @@ const StripCard = memo(function StripCard({
       )}
     </Pressable>
   );
-});
-
-/** The class's figures. A tap shows every unrecorded name. */
-export function StatusStrip({ roster }: { roster: ShownRoster }): ReactElement {
-  return <StripCard students={roster.students} marks={useAfterPaint(useMarks(roster))} />;
 }

@@ -62,7 +62,7 @@ export const StudentRow = memo(function StudentRow({
   );
 
   return (
-    <View className={`flex-row items-center pr-3 ${className}`}>
+    <View className={`plain-row flex-row items-center pr-3 ${className}`}>
       <Pressable
         role="link"
         onPress={() => openStudent(student.id, roster)}

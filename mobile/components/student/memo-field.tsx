@@ -1,4 +1,4 @@
-import { hasText, LIMITS } from '@ministry-records/core';
+import { hasText } from '@ministry-records/core';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +6,12 @@ import { Keyboard, Platform } from 'react-native';
 import { View } from '@/components/roster/plain';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { TextBox } from '@/components/ui/text-box';
-import { Counter } from '@/components/ui/text-field';
-import { useMemoEditor } from '@/hooks/memo-editor';
+import { TextFrame } from '@/components/ui/text-box';
+import { useMemoField, useMemoStatus } from '@/hooks/memo-editor';
 import { useRecord } from '@/hooks/records';
 import type { RecordPlace } from '@/services/records/record-write';
 import { MemoByline } from './memo-byline';
+import { MemoCounter, MemoInput } from './memo-input';
 import { FieldStatus } from './memo-status';
 import { MemoVersions } from './memo-versions';
 
@@ -28,8 +28,8 @@ interface MemoFieldProps extends MemoProps {
 
 export function MemoField(props: MemoFieldProps): ReactElement {
   const { place, label, isCramped, onFocusChange } = props;
-  const { t } = useTranslation();
-  const editor = useMemoEditor(place);
+  const field = useMemoField(place);
+  const status = useMemoStatus(field);
   const [showsVersions, setShowsVersions] = useState(false);
   useEffect(() => () => onFocusChange(false), [onFocusChange]);
   useEffect(() => {
@@ -48,26 +48,14 @@ export function MemoField(props: MemoFieldProps): ReactElement {
         <Text capped variant="strong" className="max-w-full">
           {label}
         </Text>
-        <FieldStatus status={editor.status} />
+        <FieldStatus status={status} />
       </View>
-      <TextBox
-        multiline
-        label={label}
-        placeholder={t('records.student.memoPlaceholder')}
-        autoComplete="off"
-        value={editor.text}
-        invalid={editor.status === 'unsendable'}
-        onChangeText={editor.onChangeText}
-        onFocus={() => {
-          editor.onFocus();
-          onFocusChange(true);
-        }}
-        onBlur={() => {
-          editor.onBlur();
-          onFocusChange(false);
-        }}
+      <TextFrame
+        isInvalid={status === 'unsendable'}
         className={isCramped ? 'h-13 grow' : 'h-28 grow'}
-      />
+      >
+        <MemoInput field={field} label={label} onFocusChange={onFocusChange} />
+      </TextFrame>
       <View className="flex-row flex-wrap items-center gap-x-2">
         {!isCramped && (
           <MemoByline
@@ -77,7 +65,7 @@ export function MemoField(props: MemoFieldProps): ReactElement {
           />
         )}
         <View className="max-w-full grow py-1">
-          <Counter text={editor.text} limit={LIMITS.memo} />
+          <MemoCounter field={field} />
         </View>
       </View>
       {showsVersions && !isCramped && (
@@ -85,7 +73,7 @@ export function MemoField(props: MemoFieldProps): ReactElement {
           <MemoVersions
             place={place}
             onPutBack={(text) => {
-              editor.putBack(text);
+              field.putBack(text);
               setShowsVersions(false);
             }}
           />

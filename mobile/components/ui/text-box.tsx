@@ -33,7 +33,8 @@ function Entry(props: TextInputProps): ReactElement {
   );
 }
 
-const Base = createInput({ Root: Frame, Input: Entry, Icon: View, Slot: View });
+/** For a box whose input must render without its frame. The input is `TextFrame.Input`. */
+export const TextFrame = createInput({ Root: Frame, Input: Entry, Icon: View, Slot: View });
 
 export interface TextBoxProps extends TextInputProps {
   label: string;
@@ -53,9 +54,9 @@ export function TextBox({
   ...input
 }: TextBoxProps): ReactElement {
   return (
-    <Base isInvalid={invalid} className={className}>
-      <Base.Input {...input} aria-label={label} ref={ref as Ref<never>} />
+    <TextFrame isInvalid={invalid} className={className}>
+      <TextFrame.Input {...input} aria-label={label} ref={ref as Ref<never>} />
       {trailing && <View className="justify-center">{trailing}</View>}
-    </Base>
+    </TextFrame>
   );
 }

@@ -1,7 +1,7 @@
 import { countCodePoints } from '@ministry-records/core';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +12,13 @@ import { IconButton } from './button';
 import { Text } from './text';
 import { TextBox, type TextBoxProps } from './text-box';
 
-export function Counter({ text, limit }: { text: string; limit: number }): ReactElement {
+export const Counter = memo(function Counter({
+  text,
+  limit,
+}: {
+  text: string;
+  limit: number;
+}): ReactElement {
   const { t } = useTranslation();
   const length = countCodePoints(text);
   const excess = length - limit;
@@ -22,7 +28,7 @@ export function Counter({ text, limit }: { text: string; limit: number }): React
       {`${length.toLocaleString('en')} / ${limit.toLocaleString('en')}`}
     </Text>
   );
-}
+});
 
 interface TextFieldProps extends Omit<TextBoxProps, 'invalid' | 'trailing'> {
   error?: string;

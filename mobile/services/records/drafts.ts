@@ -6,12 +6,13 @@ import { idOf, memoWrite, type Matcher, type MemoWrite, type RecordAddress } fro
 
 export interface Draft {
   write: MemoWrite;
+  isSendable: boolean;
   diskFailed: boolean;
   /** A draft from the disk may be one that another tab is still typing. */
   origin: 'here' | 'disk';
 }
 
-export const isSendable = (write: MemoWrite): boolean => memoField.safeParse(write.value).success;
+const isSendable = (write: MemoWrite): boolean => memoField.safeParse(write.value).success;
 
 /** Memos still being typed. Each keystroke goes to disk, in case the app never gets another. */
 export class Drafts extends Observable {
@@ -50,13 +51,16 @@ export class Drafts extends Observable {
 
   /** Drafts that the server would refuse, such as one over the limit. They wait to be mended. */
   unsendable(): MemoWrite[] {
-    return this.all().filter((write) => this.outbox.isVisible(write) && !isSendable(write));
+    return this.all().filter(
+      (write) => this.outbox.isVisible(write) && !this.for(write)?.isSendable,
+    );
   }
 
   /** Resolves to whether the text reached the phone's disk. */
   async keep(write: MemoWrite): Promise<boolean> {
     const before = this.for(write);
-    const draft: Draft = { write, diskFailed: before?.diskFailed ?? false, origin: 'here' };
+    const diskFailed = before?.diskFailed ?? false;
+    const draft: Draft = { write, isSendable: isSendable(write), diskFailed, origin: 'here' };
     this.drafts.set(idOf(write), draft);
     this.announce();
     const written = await succeeds(this.storage.setItem(this.keyOf(write), JSON.stringify(write)));
@@ -71,7 +75,7 @@ export class Drafts extends Observable {
 
   async queue(address: RecordAddress): Promise<'stored' | 'diskFailed' | 'nothingToSend'> {
     const draft = this.for(address);
-    if (!draft || !isSendable(draft.write)) return 'nothingToSend';
+    if (!draft?.isSendable) return 'nothingToSend';
     const stored = this.handOver(draft.write, draft.origin);
     this.drafts.delete(idOf(address));
     this.announce();
@@ -101,7 +105,7 @@ export class Drafts extends Observable {
   /** Two tabs may each have left one. The server will refuse the older, which lists it in "Not saved". */
   private async holdUnsendable(write: MemoWrite): Promise<void> {
     const older = this.for(write);
-    this.drafts.set(idOf(write), { write, diskFailed: false, origin: 'disk' });
+    this.drafts.set(idOf(write), { write, isSendable: false, diskFailed: false, origin: 'disk' });
     if (older) await this.handOver(older.write, 'disk');
   }
 

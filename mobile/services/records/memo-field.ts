@@ -23,6 +23,12 @@ export class MemoField extends Observable {
     return this.editor.memoStatus(this.place, this.text);
   }
 
+  /** The text and the status follow the editor as well as this field. */
+  readonly watch = (listener: () => void): (() => void) => {
+    const stops = [this.subscribe(listener), this.editor.subscribe(listener)];
+    return () => stops.forEach((stop) => stop());
+  };
+
   readonly focus = (): void => {
     this.held ??= { text: this.text, base: this.editor.memoBase(this.place) };
   };

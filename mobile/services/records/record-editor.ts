@@ -1,6 +1,5 @@
 import { shownName, type Attendance } from '@ministry-records/core';
 import { Observable } from '../observable';
-import { isSendable } from './drafts';
 import type { KnownRecords } from './known-records';
 import type { RecordBook } from './record-book';
 import { stampAfter, type MemoWrite, type RecordField, type RecordPlace } from './record-write';
@@ -95,8 +94,8 @@ export class RecordEditor extends Observable {
 
   async queueMemo(place: RecordPlace): Promise<boolean> {
     const { work, now } = this.options;
-    const draft = work.drafts.for(place)?.write;
-    if (draft && isSendable(draft)) this.lastMemo = { place, text: draft.value, at: now() };
+    const draft = work.drafts.for(place);
+    if (draft?.isSendable) this.lastMemo = { place, text: draft.write.value, at: now() };
     return (await work.drafts.queue(place)) !== 'diskFailed';
   }
 
@@ -105,7 +104,7 @@ export class RecordEditor extends Observable {
     const { records, work, userId } = this.options;
     const draft = work.drafts.for(place);
     if (draft?.diskFailed) return 'diskFailed';
-    if (draft) return isSendable(draft.write) ? 'typing' : 'unsendable';
+    if (draft) return draft.isSendable ? 'typing' : 'unsendable';
     const view = records.view(place.studentId, place.weekKey);
     const { memo, memoDisk, memoUpdatedAt } = view;
     if (memoDisk) return QUEUED_STATUS[memoDisk];

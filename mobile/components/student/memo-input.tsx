@@ -1,0 +1,42 @@
+import { LIMITS } from '@ministry-records/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextFrame } from '@/components/ui/text-box';
+import { Counter } from '@/components/ui/text-field';
+import { useAfterPaint } from '@/hooks/after-paint';
+import { useMemoText } from '@/hooks/memo-editor';
+import type { MemoField } from '@/services/records/memo-field';
+
+// Only these two follow the text, so that a key renders little before it is painted.
+
+interface MemoInputProps {
+  field: MemoField;
+  label: string;
+  onFocusChange: (focused: boolean) => void;
+}
+
+export function MemoInput({ field, label, onFocusChange }: MemoInputProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextFrame.Input
+      multiline
+      aria-label={label}
+      placeholder={t('records.student.memoPlaceholder')}
+      autoComplete="off"
+      value={useMemoText(field)}
+      onChangeText={field.type}
+      onFocus={() => {
+        field.focus();
+        onFocusChange(true);
+      }}
+      onBlur={() => {
+        void field.blur();
+        onFocusChange(false);
+      }}
+    />
+  );
+}
+
+export function MemoCounter({ field }: { field: MemoField }): ReactElement {
+  return <Counter text={useAfterPaint(useMemoText(field))} limit={LIMITS.memo} />;
+}
