@@ -13,7 +13,7 @@ export interface WeekFigures {
 }
 
 /** A class, or with no `classId` the whole department, on the two Sundays that Home is about. */
-export interface Standing {
+export interface ClassFigures {
   classId: string | null;
   name: string;
   duty: ShownRoster['duty'];
@@ -24,9 +24,9 @@ export interface Standing {
 
 interface Home {
   /** What the header and the main button are about. */
-  main: Standing;
+  main: ClassFigures;
   /** Her other classes, or for a minister every class. */
-  listed: Standing[];
+  listed: ClassFigures[];
   rosters: WeekAnswer<ShownRoster[]>;
 }
 
@@ -45,7 +45,11 @@ export function useHome(): Home {
   const countsNow = useCounts(rosters.data);
   const countsBefore = useCounts(useRosters(lastWeek).data);
 
-  const standing = (classId: string | null, name: string, duty: Standing['duty']): Standing => ({
+  const figuresOf = (
+    classId: string | null,
+    name: string,
+    duty: ClassFigures['duty'],
+  ): ClassFigures => ({
     classId,
     name,
     duty,
@@ -53,17 +57,17 @@ export function useHome(): Home {
     lastWeek: { weekKey: lastWeek, counts: countsBefore(classId) },
     leadsWithLast: leadsWithLastSunday(role, daysToSunday, countsBefore(classId)),
   });
-  const classes = (rosters.data ?? []).map((it) => standing(it.classId, it.className, it.duty));
+  const classes = (rosters.data ?? []).map((it) => figuresOf(it.classId, it.className, it.duty));
   // Her membership names her class before any roster has come.
-  const own = ownClassId ? [standing(ownClassId, className ?? '', 'teacher')] : [];
+  const own = ownClassId ? [figuresOf(ownClassId, className ?? '', 'teacher')] : [];
   const taught = [...own, ...classes.filter(({ duty }) => duty === 'teacher')];
   const hers = taught.length > 0 ? taught : classes.filter(({ duty }) => duty);
   const main =
     hers.find((it) => it.leadsWithLast && it.lastWeek.counts?.unrecorded) ??
     hers[0] ??
-    standing(null, departmentName, null);
+    figuresOf(null, departmentName, null);
 
-  const isListed = ({ classId, duty }: Standing): boolean =>
+  const isListed = ({ classId, duty }: ClassFigures): boolean =>
     role === 'minister' || (duty !== null && classId !== main.classId);
   return { main, listed: classes.filter(isListed), rosters };
 }

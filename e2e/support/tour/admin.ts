@@ -8,7 +8,7 @@ const LIST = `반\t이름\t생년월일\t학교
 \t나하린\t2018.03.02
 은혜반\t도예준\t2018.07.15`;
 
-export async function administer(page, server, { common, admin }, stop) {
+export async function visitAdmin(page, server, { common, admin }, stop) {
   await openAs(page, server, MINISTER);
   async function visit(name, link, landmark, further?) {
     await rowTitled(page, link).click();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createRequire } from 'node:module';
-import { administer } from './admin';
+import { visitAdmin } from './admin';
 import { oversee } from './department';
 import { signUp } from './sign-up';
 import { teach } from './teach';
@@ -13,7 +13,7 @@ const MEMOS = { en: 'Visited, better now', ko: '병문안을 다녀왔어요. �
 
 /** Walks through every screen, and calls `look(page, name)` once each has loaded. */
 export async function tour(newPhone, server, language, look) {
-  for (const leg of [signUp, teach, oversee, administer]) {
+  for (const leg of [signUp, teach, oversee, visitAdmin]) {
     const page = await newPhone();
     await leg(
       page,

@@ -7,14 +7,14 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/account';
 import { useDateWords, useWeekWords } from '@/hooks/dates';
-import type { Standing } from '@/hooks/home';
+import type { ClassFigures } from '@/hooks/home';
 import { openRoster } from '@/lib/navigation';
 
-function ClassBar({ standing }: { standing: Standing }): ReactElement {
+function ClassBar({ figures }: { figures: ClassFigures }): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const { sunday, fromToday } = useWeekWords();
-  const { classId, name, duty, leadsWithLast, lastWeek, thisWeek } = standing;
+  const { classId, name, duty, leadsWithLast, lastWeek, thisWeek } = figures;
   const { weekKey, counts } = leadsWithLast ? lastWeek : thisWeek;
   const when = leadsWithLast
     ? t('home.lastSunday', { date: day(weekKey) })
@@ -35,14 +35,14 @@ function ClassBar({ standing }: { standing: Standing }): ReactElement {
   );
 }
 
-export function ClassBars({ classes }: { classes: Standing[] }): ReactElement | null {
+export function ClassBars({ classes }: { classes: ClassFigures[] }): ReactElement | null {
   const { t } = useTranslation();
   const { role } = useMembership();
   if (classes.length === 0) return null;
   return (
     <Section title={t(role === 'minister' ? 'home.classes' : 'home.otherClasses')}>
-      {classes.map((standing) => (
-        <ClassBar key={standing.classId} standing={standing} />
+      {classes.map((figures) => (
+        <ClassBar key={figures.classId} figures={figures} />
       ))}
     </Section>
   );

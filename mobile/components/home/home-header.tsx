@@ -12,11 +12,11 @@ import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/account';
 import { useColors } from '@/hooks/colors';
 import { useDateWords } from '@/hooks/dates';
-import type { Standing } from '@/hooks/home';
+import type { ClassFigures } from '@/hooks/home';
 import { useIsShown } from '@/hooks/shown';
 import { useToday } from '@/hooks/week';
 
-function Progress({ main }: { main: Standing }): ReactElement {
+function Progress({ main }: { main: ClassFigures }): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const isWeekday = useToday().daysToSunday > 0;
@@ -60,7 +60,7 @@ function Progress({ main }: { main: Standing }): ReactElement {
   );
 }
 
-export function HomeHeader({ main }: { main: Standing }): ReactElement {
+export function HomeHeader({ main }: { main: ClassFigures }): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const colors = useColors();

@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/card';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { useMembership } from '@/hooks/account';
 import { useDateWords } from '@/hooks/dates';
-import type { Standing } from '@/hooks/home';
+import type { ClassFigures } from '@/hooks/home';
 import { useOwnClassChoices } from '@/hooks/members';
 import { useToday } from '@/hooks/week';
 import { openRoster, weekParams } from '@/lib/navigation';
@@ -26,7 +26,7 @@ function workLeft(counts: Tally | undefined): 'record' | 'finish' | 'addMemos' {
   return counts.unrecorded > 0 ? 'finish' : 'addMemos';
 }
 
-function ClassLinks({ main, classId }: { main: Standing; classId: string }): ReactElement {
+function ClassLinks({ main, classId }: { main: ClassFigures; classId: string }): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const { thisWeek, lastWeek, leadsWithLast } = main;
@@ -53,7 +53,7 @@ function ClassLinks({ main, classId }: { main: Standing; classId: string }): Rea
   );
 }
 
-function DepartmentLinks({ main }: { main: Standing }): ReactElement | null {
+function DepartmentLinks({ main }: { main: ClassFigures }): ReactElement | null {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const { thisWeek, lastWeek, leadsWithLast } = main;
@@ -98,7 +98,7 @@ function NoClass(): ReactElement {
   );
 }
 
-export function RecordingLinks({ main }: { main: Standing }): ReactElement {
+export function RecordingLinks({ main }: { main: ClassFigures }): ReactElement {
   const { role } = useMembership();
   if (main.classId) return <ClassLinks main={main} classId={main.classId} />;
   return role === 'minister' ? <DepartmentLinks main={main} /> : <NoClass />;

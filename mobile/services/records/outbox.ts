@@ -10,7 +10,7 @@ function carriesOn(newer: RecordWrite, older: RecordWrite): boolean {
   return older.field === 'memo' && newer.writerId === older.writerId;
 }
 
-const found = (queued: QueuedWrite, origin: OutboxEntry['origin']): OutboxEntry => ({
+const entryOf = (queued: QueuedWrite, origin: OutboxEntry['origin']): OutboxEntry => ({
   ...queued,
   origin,
   disk: 'written',
@@ -33,26 +33,26 @@ export class Outbox extends Observable {
   }
 
   async load(): Promise<void> {
-    for (const queued of await this.disk.readAll()) this.place(found(queued, 'disk'));
+    for (const queued of await this.disk.readAll()) this.place(entryOf(queued, 'disk'));
   }
 
   /** Follows what another tab has done to the disk. */
   hear(key: string, text: string | null): void {
     const change = this.disk.hear(key, text);
     if (!change) return;
-    if (change.kept) this.place(found(change.kept, 'otherTab'));
+    if (change.kept) this.place(entryOf(change.kept, 'otherTab'));
     else this.drop(change.id);
     this.announce();
   }
 
   /** Shows at once, and resolves to whether the write reached the phone's disk. */
   add(write: RecordWrite, origin: OutboxEntry['origin'] = 'here'): Promise<boolean> {
-    return this.enqueue(found({ id: this.newId(), order: this.nextOrder(write), write }, origin));
+    return this.enqueue(entryOf({ id: this.newId(), order: this.nextOrder(write), write }, origin));
   }
 
   /** Puts a write that the server has lost back in its first place. */
   addAgain({ id, order, write }: QueuedWrite): Promise<boolean> {
-    return this.enqueue(found({ id, order, write }, 'disk'));
+    return this.enqueue(entryOf({ id, order, write }, 'disk'));
   }
 
   /** The waiting and refused writes to a field. A new edit has to be later than them all. */
