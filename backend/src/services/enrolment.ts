@@ -6,7 +6,7 @@ import { departmentHasRecords } from '../db/functions/students';
 import { EVERY_EARLIER_WEEK, students } from '../db/tables';
 import { underRowSecurity, evaluate, type CallerContext } from './caller';
 import { classIdsByName, lockClassAsMinister } from './classes';
-import { begunWeek, place, readStudents, requireClassesIn } from './placements';
+import { begunWeek, lockStudents, place, readStudents, requireClassesIn } from './placements';
 import { firstOrRefuse, Refusal } from './refusal';
 import { sameAsSent, type BodyOf } from './requests';
 import { timeOf } from './time';
@@ -17,6 +17,7 @@ async function enrol(
   tx: Transaction,
   { departmentId, firstWeek, students: listed }: BodyOf<'createStudents'>,
 ): Promise<Student[]> {
+  await lockStudents(tx, departmentId);
   const begun = await begunWeek(tx, departmentId, firstWeek);
   // A department with no records yet is being set up, perhaps from a notebook of earlier weeks.
   const isUnderWay = await evaluate(tx, departmentHasRecords({ department: departmentId }));

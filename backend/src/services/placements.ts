@@ -20,10 +20,16 @@ export async function readStudents(tx: Transaction, ids: string[]): Promise<Stud
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
-/** Waits for the records being written for these students, and holds off further ones. */
-export async function lockStudents(tx: Transaction, ids: string[]): Promise<void> {
-  const { id } = students;
-  await tx.select({ id }).from(students).where(among(id, ids)).orderBy(id).for('update');
+/**
+ * Waits for the records being written in a department, and holds off further ones. Locking only the
+ * students named would deadlock with a batch, since a change also tags their namesakes.
+ */
+export async function lockStudents(tx: Transaction, departmentId: string): Promise<void> {
+  await tx.execute(sql`
+    select count(*) from (
+      select from students where department_id = ${departmentId} order by id for no key update
+    ) locked
+  `);
 }
 
 const zoneOf = (departmentId: string): SQL =>

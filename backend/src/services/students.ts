@@ -67,9 +67,11 @@ export function findStudents(
   });
 }
 
-function lockDepartmentOf(tx: Transaction, studentId: string): Promise<string> {
+async function lockDepartmentOf(tx: Transaction, studentId: string): Promise<string> {
   const department = toSql(departmentOfStudent({ student: studentId }));
-  return evaluate(tx, lockAsMinister({ department }));
+  const departmentId = await evaluate(tx, lockAsMinister({ department }));
+  await lockStudents(tx, departmentId);
+  return departmentId;
 }
 
 export function updateStudent(
@@ -79,7 +81,6 @@ export function updateStudent(
 ): Promise<Student> {
   return underRowSecurity(context, async (tx) => {
     const departmentId = await lockDepartmentOf(tx, id);
-    await lockStudents(tx, [id]);
     const before = await readStudent(tx, id);
     if (hasChanges(details)) await tx.update(students).set(details).where(eq(students.id, id));
     if (hasChanges({ classId, archived })) {
@@ -104,7 +105,6 @@ export function moveStudents(
   const ids = [...new Set(studentIds)];
   return underRowSecurity(context, async (tx) => {
     const departmentId = await lockDepartmentOf(tx, firstOrRefuse(ids));
-    await lockStudents(tx, ids);
     const chosen = await readStudents(tx, ids);
     const own = chosen.filter((student) => student.departmentId === departmentId);
     if (own.length < ids.length) throw new Refusal('no_access');

@@ -1,4 +1,4 @@
-import { addWeeks, progress } from '@ministry-records/core';
+import { addWeeks, progress, recordIdOf } from '@ministry-records/core';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { newClassroom, newDepartment } from '../support/people';
@@ -219,6 +219,28 @@ onEachEngine((server) => {
         expect(countOf(outcomes).ok).toBe(1);
       }
     });
+  });
+
+  test('making namesakes never jams with a batch of records for them', async () => {
+    const { department, minister, teacher } = await newClassroom(server);
+    const ids = (await times(30, (index) => department.addStudent(`학생 ${index}`))).sort();
+    for (const [index, id] of ids.entries()) {
+      const writes = ids.map((one) => ({
+        id: recordIdOf(one, THIS_WEEK),
+        attendance: 'present',
+        updatedAt: server.time(index),
+      }));
+      const outcomes = await Promise.all([
+        minister.outcome('updateStudent', {
+          params: { id },
+          body: { name: `같은 이름 ${index % 15}` },
+        }),
+        new Promise((start) => setTimeout(start, index % 8)).then(() =>
+          teacher.outcome('putRecords', { body: { writes } }),
+        ),
+      ]);
+      expect(outcomes).toEqual(['ok', 'ok']);
+    }
   });
 
   test('no order of changes puts her in two classes, or alters a week before its Sunday', async () => {
