@@ -9,6 +9,7 @@ import {
   regainSignal,
   setVisibility,
   shown,
+  storedText,
   SUBSTITUTE,
   TEACHER,
 } from './support/phone';
@@ -172,6 +173,31 @@ test('a change of class or of substitute shows with no tap', async ({ page, newP
   await Promise.all([nextPoll(page), nextPoll(substitute)]);
   await expect(page.getByTestId('home-progress')).toContainText('0/5');
   await expect(toggle(substitute, HAEUN)).toBeDisabled();
+});
+
+test('a change to a student is read for her class alone, and is there without signal', async ({
+  page,
+  server,
+}) => {
+  await page.clock.install();
+  await openAs(page, server, TEACHER);
+  await waitForOfflineCopy(page);
+  await nextPoll(page);
+  const { classId, students } = await rosterOf(server);
+  const asked = [];
+  page.on('request', (request) => {
+    const { pathname, searchParams } = new URL(request.url());
+    if (/\/(rosters|week)\//.test(pathname)) asked.push(searchParams.get('only'));
+  });
+  const edit = { params: { id: students[0].id }, body: { name: '고친 이름' } };
+  await (await server.as(MINISTER)).call('updateStudent', edit);
+  await nextPoll(page);
+  await expect.poll(() => storedText(page)).toContain('고친 이름');
+  expect(new Set(asked)).toEqual(new Set([classId]));
+
+  await loseSignal(page);
+  await page.goto(`${server.url}/class/${classId}`);
+  await expect(row(page, '고친 이름')).toBeVisible();
 });
 
 test('two tabs are two writers, with one queue and one sign-in', async ({ page, server }) => {

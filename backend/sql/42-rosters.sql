@@ -92,11 +92,17 @@ begin
     end;
 end $$;
 
--- A row for each class, since the engine would copy one large value several times.
-create function list_rosters(department uuid, week date) returns setof json
+-- A row for each class, since the engine would copy one large value several times. A class
+-- that is not wanted is only named.
+create function list_rosters(department uuid, week date, wanted uuid[]) returns setof json
 language plpgsql stable as $$
 begin
-  return query select roster_json(k, week) from classes_in_week(department, week) k;
+  return query
+    select case
+      when wanted is null or k.id = any (wanted) then roster_json(k, week)
+      else json_build_object('classId', k.id, 'className', k.name)
+    end
+    from classes_in_week(department, week) k;
 end $$;
 
 create function get_overview(department uuid, week date) returns json

@@ -26,9 +26,7 @@ begin
     ('memberships', 'department_id', 'members'),
     ('memberships', 'user_id', 'members'),
     ('classes', 'department_id', 'members'', ''rosters'),
-    ('class_staff', 'department_id', 'members'', ''rosters'),
-    ('students', 'department_id', 'rosters'),
-    ('placements', 'department_id', 'rosters'),
+    ('class_staff', 'department_id', 'members'),
     ('notifications', 'user_id', 'briefings'),
     ('unread_briefings', 'user_id', 'briefings')
   loop
@@ -39,6 +37,31 @@ begin
     );
   end loop;
 end $$;
+
+-- Names the classes, so that phones need not read the whole department's rosters again.
+create function note_class_change() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  touched uuid[] := array[old.class_id, new.class_id];
+begin
+  -- Her name also stands on the rosters of her earlier classes.
+  if tg_table_name = 'students' then
+    touched := touched || array(select class_id from placements where student_id = old.id);
+  end if;
+  insert into live.changes (audience, topic, class_id)
+  select coalesce(new.department_id, old.department_id), 'rosters', class
+  from unnest(array_remove(touched, null)) class on conflict do nothing;
+  return null;
+end $$;
+
+create trigger note_class_change after insert or update or delete on students
+  for each row execute function note_class_change();
+
+create trigger note_class_change after insert or update or delete on placements
+  for each row execute function note_class_change();
+
+create trigger note_class_change after insert or update or delete on class_staff
+  for each row execute function note_class_change();
 
 -- Only its parties learn that a briefing has changed.
 create function note_briefing_change() returns trigger
@@ -128,17 +151,23 @@ declare
   log change_log_now;
   since constant bigint := cursor_position;
   open_departments constant uuid[] := my_departments();
-  stale text[] := '{records, rosters, members, briefings}';
+  is_followed boolean;
+  stale text[];
+  class_ids uuid[];
   changed live.changes[];
 begin
   select * into log from change_log_now;
-  if cursor_run = log.run and since >= log.pruned_below then
+  is_followed := cursor_run = log.run and since >= log.pruned_below;
+  if is_followed then
     select
       coalesce(array_agg(topic) filter (where student_id is null), '{}'),
-      array_agg((audience, 0, topic, student_id, week_key)::live.changes)
+      array_agg(class_id) filter (where topic = 'rosters'),
+      array_agg((audience, 0, topic, student_id, week_key, class_id)::live.changes)
         filter (where student_id is not null and audience = any (open_departments))
-    into stale, changed
-    from (select distinct audience, topic, student_id, week_key from changes_for(caller_id(), since)) c;
+    into stale, class_ids, changed
+    from (
+      select distinct audience, topic, student_id, week_key, class_id from changes_for(caller_id(), since)
+    ) c;
   end if;
   if cardinality(changed) > most then
     stale := stale || '{records}';
@@ -146,7 +175,8 @@ begin
   end if;
 
   return json_build_object(
-    'run', log.run, 'position', log.position, 'databaseId', log.database_id, 'stale', stale,
+    'run', log.run, 'position', log.position, 'databaseId', log.database_id,
+    'stale', stale, 'classIds', class_ids,
     'records', array(
       select (
         select written_json(r, null, (select display_name from users where id = r.memo_by))
@@ -156,7 +186,7 @@ begin
     ),
     'erasedStudentIds', array(
       select id from erased_students
-      where 'rosters' = any (stale) and department_id = any (open_departments)
+      where (not is_followed or 'rosters' = any (stale)) and department_id = any (open_departments)
     )
   );
 end $$;

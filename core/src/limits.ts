@@ -26,6 +26,7 @@ export const LIMITS = {
   studentsPerBatch: 2000,
   writesPerBatch: 100,
   recordsPerChange: 200,
+  classesPerChange: 20,
   deviceId: 100,
   requestBytes: 64 * 1024,
   recordBatchBytes: 1024 * 1024,

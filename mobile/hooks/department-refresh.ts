@@ -1,14 +1,20 @@
 import type { Topic } from '@ministry-records/core';
+import type { Query } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { departmentKey } from '@/services/cache/cache-keys';
-import { reread } from '@/services/change-poller';
+import { departmentKey, parseKey } from '@/services/cache/cache-keys';
+import { reread } from '@/services/reread';
 import { useAccount, useMembership } from './account';
 
-/** For after a change: rereads only what it can have touched. */
+const isRoster = ({ queryKey }: Query): boolean => parseKey(queryKey).kind.startsWith('roster');
+
+/** For after a change: rereads what it can have touched. The server tells which rosters those are. */
 export function useReread(...topics: Topic[]): () => Promise<void> {
-  const { queries } = useAccount();
-  return () => reread(queries, topics);
+  const { queries, changes } = useAccount();
+  return () => {
+    if (topics.includes('rosters')) void changes.pollAfresh();
+    return reread(queries, topics, isRoster);
+  };
 }
 
 /** For a pull: rereads all that is on screen about the department. */

@@ -1,6 +1,6 @@
 import { addWeeks, type WeekKey } from '@ministry-records/core';
-import { useQuery, type FetchQueryOptions } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { isOpenTo, type Account } from '@/services/account';
 import { ApiError, isRefusal } from '@/services/api/api-error';
 import { recordKeys } from '@/services/cache/cache-keys';
@@ -29,11 +29,7 @@ export function requireDepartment<Answer extends { departmentId: string }>(
 
 // These queries hold no data: they decide when to ask, and the answers go to the record store.
 
-const rostersQuery = (
-  { sync }: Account,
-  id: string,
-  weekKey: WeekKey,
-): FetchQueryOptions<null> => ({
+const rostersQuery = ({ sync }: Account, id: string, weekKey: WeekKey): UseQueryOptions<null> => ({
   queryKey: recordKeys.rosters(id, weekKey),
   queryFn: () => sync.readRosters(id, weekKey).then(() => null),
   staleTime: Infinity,
@@ -78,14 +74,10 @@ export function useRostersKeptOnPhone(): void {
   const account = useAccount();
   const membership = useMembership();
   const thisWeek = useCurrentWeek();
-  const id = isOpenTo(membership) && membership.departmentId;
-  useEffect(() => {
-    const readIfStale = (): void => {
-      for (const week of [thisWeek, addWeeks(thisWeek, -1)]) {
-        if (id) void account.queries.prefetchQuery(rostersQuery(account, id, week));
-      }
-    };
-    readIfStale();
-    return account.changes.subscribe(readIfStale);
-  }, [account, id, thisWeek]);
+  useQueries({
+    queries: (isOpenTo(membership) ? [thisWeek, addWeeks(thisWeek, -1)] : []).map((week) => ({
+      ...rostersQuery(account, membership.departmentId, week),
+      notifyOnChangeProps: [],
+    })),
+  });
 }

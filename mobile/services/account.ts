@@ -5,7 +5,7 @@ import { LOST_MEMOS_KEY, ME_KEY, parseKey, TOLD_MEMOS_KEY } from './cache/cache-
 import { DiskCache, wipeCaches } from './cache/disk-cache';
 import { upgradeCache } from './cache/first-release';
 import { keepPriority } from './cache/keep-priority';
-import { ChangePoller, reread } from './change-poller';
+import { ChangePoller } from './change-poller';
 import type { Device } from './device';
 import { Courier } from './records/courier';
 import { inspectAnswer } from './records/inspect-answer';
@@ -14,6 +14,7 @@ import { RecordEditor } from './records/record-editor';
 import { RecordStore } from './records/record-store';
 import { RecordSync } from './records/record-sync';
 import { inDepartment, type UnsentWork } from './records/unsent-work';
+import { reread } from './reread';
 import { succeeds } from './storage';
 
 const QUERY_DEFAULTS = {
@@ -92,8 +93,7 @@ export class Account {
     });
     this.courier = new Courier(outbox, this.sync.deliver, device.schedule);
     this.changes = new ChangePoller({
-      ...{ ...device, queries },
-      read: (cursor) => this.sync.readChanges(cursor),
+      ...{ ...device, queries, sync: this.sync },
       onAnswer: (changes) => this.follow(changes),
     });
   }

@@ -35,7 +35,18 @@ function quickCheckOf(db: Database): QuickCheck {
 }
 
 function nothingNewAt({ run, position, databaseId }: LogPosition): Changes {
-  return { cursor: `${run}.${position}`, databaseId, stale: [], records: [], erasedStudentIds: [] };
+  return {
+    cursor: `${run}.${position}`,
+    databaseId,
+    stale: [],
+    staleClassIds: null,
+    records: [],
+    erasedStudentIds: [],
+  };
+}
+
+function fewClasses(ids: (string | null)[] | null): string[] | null {
+  return ids?.every((id) => id !== null) && ids.length <= LIMITS.classesPerChange ? ids : null;
 }
 
 export async function getChanges(context: CallerContext, cursor = ''): Promise<Changes> {
@@ -50,7 +61,8 @@ export async function getChanges(context: CallerContext, cursor = ''): Promise<C
   );
   return {
     ...nothingNewAt(found),
-    stale: TOPICS.filter((topic) => found.stale.includes(topic)),
+    stale: TOPICS.filter((topic) => found.stale?.includes(topic) ?? true),
+    staleClassIds: fewClasses(found.classIds),
     records: found.records.map(([studentId, , departmentId, , authorName, stored]) => ({
       studentId,
       departmentId,

@@ -63,13 +63,21 @@ export async function getRoster(
 export async function listRosters(
   context: CallerContext,
   { id, weekKey }: ParamsOf<'listRosters'>,
-): Promise<Roster[]> {
-  const rosters = await callFunctionForRows(
+  wanted: string[] | null,
+): Promise<ReplyOf<'listRosters'>> {
+  const classes = await callFunctionForRows(
     context,
-    inSql.listRosters({ department: id, week: weekKey }),
+    inSql.listRosters({ department: id, week: weekKey, wanted }),
   );
-  const classOf = (roster: Roster): Named => ({ id: roster.classId, name: roster.className });
-  return rosters.map(arrangeRoster).sort((a, b) => byName(classOf(a), classOf(b)));
+  const nameOf = (one: (typeof classes)[number]): Named => ({
+    id: one.classId,
+    name: one.className,
+  });
+  classes.sort((a, b) => byName(nameOf(a), nameOf(b)));
+  return {
+    rosters: classes.filter((one) => 'students' in one).map(arrangeRoster),
+    classIds: classes.map(({ classId }) => classId),
+  };
 }
 
 export async function getOverview(

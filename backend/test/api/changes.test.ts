@@ -96,6 +96,30 @@ onEachEngine((server) => {
     expect(await hear()).toMatchObject(NOTHING);
   });
 
+  test('a change to a student names only the classes that show her', async () => {
+    const { department, teacher, minister, classId, studentId } = await newClassroom(server);
+    const [otherId, thirdId] = [
+      await department.addClass('소망반'),
+      await department.addClass('화평반'),
+    ];
+    const hear = await follow(teacher);
+    const touchedBy = async (body) => {
+      await minister.ok('updateStudent', { params: { id: studentId }, body });
+      return (await hear()).staleClassIds?.sort();
+    };
+    expect(await touchedBy({ guardianNote: '할머니' })).toEqual([classId]);
+    expect(await touchedBy({ classId: otherId })).toEqual([classId, otherId].sort());
+    expect(await touchedBy({ name: '새 이름' })).toEqual([classId, otherId].sort());
+
+    const params = { id: department.id, weekKey: THIS_WEEK };
+    expect(await teacher.ok('listRosters', { params, query: { only: otherId } })).toMatchObject({
+      rosters: [{ classId: otherId, students: [{ name: '새 이름' }] }],
+      classIds: [classId, otherId, thirdId],
+    });
+    await minister.ok('updateClass', { params: { id: thirdId }, body: { name: '사랑반' } });
+    expect(await hear()).toMatchObject({ stale: ['rosters', 'members'], staleClassIds: null });
+  });
+
   test('a token from before a password reset is refused, though nothing else has changed', async () => {
     const { teacher } = await newClassroom(server);
     await asOwner((tx) =>

@@ -20,6 +20,8 @@ const changes = z.object({
   databaseId: z.string(),
   /** Every topic, when the cursor is missing or too old. */
   stale: z.array(z.enum(TOPICS)),
+  /** The only classes whose rosters are stale, or null if any may be. */
+  staleClassIds: z.array(z.string()).nullable(),
   /** Records that changed, as they now stand. One may be listed in two answers. */
   records: z.array(timelineEntry.extend({ studentId: z.string(), departmentId: z.string() })),
   /** All that were ever erased from the caller's departments, when "rosters" is stale. */

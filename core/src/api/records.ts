@@ -106,6 +106,11 @@ export type BatchedWrite = z.input<typeof batchedWrite>;
 
 const weekParams = idParams.extend({ weekKey: weekKeyField });
 
+const classIdList = z
+  .string()
+  .transform((ids) => ids.split(','))
+  .pipe(z.array(idField).max(LIMITS.classesPerChange));
+
 export const recordEndpoints = {
   getRoster: {
     method: 'GET',
@@ -119,7 +124,12 @@ export const recordEndpoints = {
     path: '/departments/:id/rosters/:weekKey',
     summary: "Every class's roster for one week, for use without signal",
     params: weekParams,
-    reply: z.object({ rosters: z.array(roster) }),
+    query: z.object({ only: classIdList.optional() }),
+    reply: z.object({
+      rosters: z.array(roster),
+      /** All of that week's classes in order, whichever were asked for. */
+      classIds: z.array(z.string()),
+    }),
   },
   getOverview: {
     method: 'GET',

@@ -1,7 +1,7 @@
 import { TOPICS, type TimelineEntry } from '@ministry-records/core';
 import type { Account } from '../account';
 import { LOST_MEMOS_KEY } from '../cache/cache-keys';
-import { reread } from '../change-poller';
+import { reread } from '../reread';
 
 /** Before a fresh answer is stored: has the server gone back in time, or has a text of hers lost? */
 export function inspectAnswer(

@@ -42,14 +42,13 @@ export class RecordSync {
     );
   }
 
-  async readRosters(departmentId: string, weekKey: WeekKey): Promise<void> {
+  async readRosters(departmentId: string, weekKey: WeekKey, only?: string[]): Promise<void> {
     const { api, store, isOpen } = this.options;
-    const params = { id: departmentId, weekKey };
+    const request = { params: { id: departmentId, weekKey }, query: { only: only?.join() } };
     await this.options.firstPoll();
-    await this.ask(api.call('listRosters', { params }), ({ rosters }, askedAt) => {
+    await this.ask(api.call('listRosters', request), ({ rosters, classIds }, askedAt) => {
       if (!isOpen(departmentId)) return;
       for (const roster of rosters) store.hearRoster(roster, askedAt);
-      const classIds = rosters.map(({ classId }) => classId);
       store.hearClassList({ departmentId, weekKey, classIds }, askedAt);
     });
   }

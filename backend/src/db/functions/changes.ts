@@ -16,6 +16,15 @@ export const getChanges = sqlFunction('get_changes', {
   cursor_run: 'text',
   cursor_position: 'text',
   most: 'integer',
-}).gives<LogPosition & { stale: Topic[]; records: StoredWrite[]; erasedStudentIds: string[] }>();
+}).gives<
+  LogPosition & {
+    /** Null when the cursor cannot be followed. */
+    stale: Topic[] | null;
+    /** Holds a null where a change was to the whole department. */
+    classIds: (string | null)[] | null;
+    records: StoredWrite[];
+    erasedStudentIds: string[];
+  }
+>();
 
 export const pruneChanges = sqlFunction('prune_changes', {}).gives<''>();

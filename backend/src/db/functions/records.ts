@@ -60,7 +60,10 @@ export const getRoster = sqlFunction('get_roster', {
   week: 'date',
 }).gives<StoredRoster>();
 
-export const listRosters = sqlFunction('list_rosters', departmentWeek).gives<StoredRoster[]>();
+export const listRosters = sqlFunction('list_rosters', {
+  ...departmentWeek,
+  wanted: 'uuid[]',
+}).gives<(StoredRoster | Pick<StoredRoster, 'classId' | 'className'>)[]>();
 
 export const getOverview = sqlFunction('get_overview', departmentWeek).gives<
   (Named & { canEdit: boolean; teacherNames: Names; marks: Attendance[] })[]

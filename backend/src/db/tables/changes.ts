@@ -18,10 +18,19 @@ export const changes = live
       /** Set when the change is to one record. */
       studentId: uuid('student_id'),
       weekKey: date('week_key'),
+      /** Set when the change is to one class's roster. */
+      classId: uuid('class_id'),
     },
     (table) => [
       unique('changes_once')
-        .on(table.audience, table.transactionId, table.topic, table.studentId, table.weekKey)
+        .on(
+          table.audience,
+          table.transactionId,
+          table.topic,
+          table.studentId,
+          table.weekKey,
+          table.classId,
+        )
         .nullsNotDistinct(),
     ],
   )

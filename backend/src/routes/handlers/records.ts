@@ -7,9 +7,8 @@ import type { Handlers } from './handler';
 
 export const recordHandlers: Handlers<typeof recordEndpoints & typeof changeEndpoints> = {
   getRoster: (context, { params }) => rosters.getRoster(context, params),
-  listRosters: async (context, { params }) => ({
-    rosters: await rosters.listRosters(context, params),
-  }),
+  listRosters: (context, { params, query }) =>
+    rosters.listRosters(context, params, query.only ?? null),
   getOverview: async (context, { params }) => ({
     classes: await rosters.getOverview(context, params),
   }),
