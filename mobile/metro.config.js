@@ -5,9 +5,13 @@ const { NARROWED_ON_WEB, UNUSED, UNUSED_ON_WEB } = require('./metro.unused');
 
 const APP = path.join(__dirname, 'app');
 const MEMBER_SCREEN = path.join(__dirname, 'components/navigation/member-screen.tsx');
+const SVG_TAGS = path.join(__dirname, 'lib/svg-tags.ts');
 
 function resolveRequest(context, name, platform) {
   const isWeb = platform === 'web';
+  const isIcon = context.originModulePath.includes('lucide-react-native');
+  if (isWeb && isIcon && name === 'react-native-svg')
+    return { type: 'sourceFile', filePath: SVG_TAGS };
   const found = context.resolveRequest(context, (isWeb && NARROWED_ON_WEB[name]) || name, platform);
   if (found.type !== 'sourceFile') return found;
   const file = found.filePath.replaceAll('\\', '/');
