@@ -10,6 +10,11 @@ create function clock_now() returns timestamptz language sql stable as $$
   select coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now())
 $$;
 
+-- Left by a server whose clock has since been put back.
+create function is_far_ahead(moment timestamptz) returns boolean language sql stable as $$
+  select moment > clock_now() + interval '1 hour'
+$$;
+
 -- The message is one of the API's error codes.
 create function refuse(code text) returns void language plpgsql as $$
 begin

@@ -26,7 +26,11 @@ create view department_details with (security_barrier) as
       ) order by m.joined_at, m.id), '[]')
       from memberships own
       join memberships m on m.department_id = own.department_id and m.id <> own.id
-        and m.joined_at >= coalesce(own.joins_seen_through + interval '1 millisecond', own.joined_at)
+        and not is_far_ahead(m.joined_at) and m.joined_at >= case
+          when not is_far_ahead(own.joins_seen_through) then own.joins_seen_through + interval '1 millisecond'
+          when not is_far_ahead(own.joined_at) then own.joined_at
+          else '-infinity'
+        end
       join users u on u.id = m.user_id
       where own.department_id = d.id and own.user_id = caller_id()
         and (m.status = 'active' or (m.status = 'ended' and m.departed_at >= m.joined_at))

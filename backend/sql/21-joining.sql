@@ -137,7 +137,8 @@ begin
   set joins_seen_through = case
     when joins_seen_through between through and clock_now() then joins_seen_through else through
   end
-  where department_id = department and user_id = caller_id() and joined_at <= through;
+  where department_id = department and user_id = caller_id()
+    and (joined_at <= through or is_far_ahead(joined_at));
   return '{}';
 end $$;
 

@@ -86,6 +86,25 @@ onEachEngine((server) => {
       }
     });
 
+    test('are shown joins as usual once a clock that ran a year ahead is put right', async () => {
+      const now = server.now;
+      server.now += 365 * DAY;
+      const { department, minister } = await newClassroom(server);
+      const names = async () =>
+        (await department.details()).newJoins.map((join) => join.displayName);
+      const dismiss = () =>
+        minister.ok('markJoinsSeen', { ...at(department.id), body: { through: server.time() } });
+      await dismiss();
+      server.now += MINUTE;
+      await department.addTeacher(null, '내년');
+
+      server.now = now;
+      await department.addTeacher(null, '올해');
+      expect(await names()).toEqual(['올해']);
+      await dismiss();
+      expect(await names()).toEqual([]);
+    });
+
     test("see each member's duties, and for 90 days who went, how and from which classes", async () => {
       const { department, teacher, minister, classId } = await newClassroom(server);
       const other = await department.addClass('소망반');
