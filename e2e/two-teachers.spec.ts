@@ -22,6 +22,8 @@ import {
   recordOf,
   rosterOf,
   row,
+  shownWeek,
+  strip,
   toggle,
   waitForOfflineCopy,
   writeAs,
@@ -91,6 +93,38 @@ test('two people in one class see each other’s work with no tap, and lose none
     await expect(page.getByTestId('replaced-memo')).toBeVisible();
     await expect(shown(page, /took the place/)).toHaveCount(0);
   });
+});
+
+test('on a Tuesday, two people finish last Sunday together, one of them without signal', async ({
+  page,
+  newPhone,
+  server,
+}) => {
+  const colleague = await newPhone();
+  server.advance(2 * 24 * 3_600_000);
+  const { classId, students } = await rosterOf(server);
+  const [first, second] = students.map(({ name }) => name);
+  const link = `/class/${classId}?week=${THIS_WEEK}`;
+  await openAs(page, server, MINISTER, link);
+  await openAs(colleague, server, MINISTER, link);
+  await expect(shownWeek(page)).toHaveText('Sunday, Jan 10Last week');
+  await loseSignal(page);
+  await button(page, 'Mark the rest present').click();
+  // One tap too many, and round again.
+  for (const state of ['Absent', 'Unrecorded', 'Present']) {
+    await toggle(page, first).tap();
+    await expect(toggle(page, first)).toHaveText(state);
+  }
+  await toggle(colleague, second).tap();
+  await toggle(colleague, second).tap();
+  await expect.poll(() => recordOf(server, second)).toMatchObject({ attendance: 'absent' });
+
+  await regainSignal(page);
+  for (const phone of [page, colleague]) {
+    await expect(strip(phone)).toContainText('4 present1 absent0 unrecorded', {
+      timeout: 30_000,
+    });
+  }
 });
 
 test('a quiet poll redraws nothing, locking sends the memo, and then nothing is asked', async ({
