@@ -2,27 +2,33 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from './icon';
 import { Text } from './text';
 
+/** A browser reads out only what enters a live region that was there before. */
+const LIVE = Platform.OS === 'web' ? 'polite' : undefined;
+
 function bubble(
   icon: LucideIcon,
   { type, text1, isVisible }: ToastConfigParams<unknown>,
-): ReactElement | null {
-  // A hidden toast must leave the page, or its text would outlive a sign-out.
-  if (!isVisible) return null;
+): ReactElement {
   return (
-    <View
-      role={type === 'error' ? 'alert' : 'status'}
-      className="mx-14 max-w-form flex-row items-center gap-2 rounded-card bg-banner px-4 py-3"
-    >
-      <Icon as={icon} tone="snow" size={18} />
-      <Text capped variant="label" tone="snow" className="shrink">
-        {text1}
-      </Text>
+    <View aria-live={LIVE} className="mx-14 max-w-form">
+      {/* A hidden toast must leave the page, or its text would outlive a sign-out. */}
+      {isVisible && (
+        <View
+          role={type === 'error' ? 'alert' : 'status'}
+          className="flex-row items-center gap-2 rounded-card bg-banner px-4 py-3"
+        >
+          <Icon as={icon} tone="snow" size={18} />
+          <Text capped variant="label" tone="snow" className="shrink">
+            {text1}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
