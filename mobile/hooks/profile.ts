@@ -64,8 +64,7 @@ export function useEraseAccount(): (body: RequestOf<'eraseAccount'>['body']) => 
 
 export function useLostMemberships(): { lost: LostMembership[]; dismiss: (id: string) => void } {
   const account = useAccount();
-  // What an earlier release left on the phone has no such list.
-  const { lostMemberships: lost = [] } = useMe();
+  const { lostMemberships: lost } = useMe();
   const hide = (id: string): Promise<void> =>
     amendMe(account, (me) => ({
       ...me,

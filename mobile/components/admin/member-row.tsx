@@ -10,6 +10,7 @@ import { useMembership } from '@/hooks/account';
 import { useDateWords } from '@/hooks/dates';
 import { useApproveMembership, useDutyWords, useEndMembership } from '@/hooks/members';
 import { toastFailure } from '@/hooks/messages';
+import { personName } from '@/lib/person-name';
 import { flashMessage } from '@/lib/toast';
 import { confirmDestructive } from '@/stores/dialog';
 
@@ -99,7 +100,7 @@ export function FormerMemberRow({ member }: { member: FormerMember }): ReactElem
     t(`members.former.${departure}`, { date: day(departedAt) }),
   ];
   return (
-    <ListRow title={displayName || t('common.formerMember')} detail={email ?? undefined}>
+    <ListRow title={personName(t, displayName)} detail={email ?? undefined}>
       {duties ? <Text variant="small">{duties}</Text> : null}
       <Text variant="small" tone="quiet">
         {dates.filter(Boolean).join(' · ')}

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useNewJoins } from '@/hooks/departments';
+import { personName } from '@/lib/person-name';
 
 /** Anyone with the PIN can read the department at once, so its ministers are shown every name. */
 export function NewJoins(): ReactElement | null {
@@ -17,7 +18,7 @@ export function NewJoins(): ReactElement | null {
   const names = joins.map(({ displayName, role, className, hasLeft }) => {
     const place = role === 'minister' ? t('settings.roles.minister') : className;
     const note = hasLeft ? t('members.joins.hasLeft') : place;
-    return `${displayName || t('common.formerMember')}${note ? ` (${note})` : ''}`;
+    return `${personName(t, displayName)}${note ? ` (${note})` : ''}`;
   });
   return (
     <Card testID="new-joins">

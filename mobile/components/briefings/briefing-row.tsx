@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useDateWords } from '@/hooks/dates';
 import { useOtherDepartmentName } from '@/hooks/notifications';
+import { personName } from '@/lib/person-name';
 import { Byline } from './byline';
 import { openBriefing } from './open-briefing';
 
@@ -12,7 +13,7 @@ export function BriefingRow({ briefing }: { briefing: Briefing }): ReactElement 
   const { id, departmentId, studentName, nameTag, body, unread, priority } = briefing;
   const { t } = useTranslation();
   const department = useOtherDepartmentName(departmentId);
-  const author = briefing.authorName || t('common.formerMember');
+  const author = personName(t, briefing.authorName);
   const lastActive = useDateWords().ago(briefing.lastCommentAt ?? briefing.createdAt);
   return (
     <ListRow

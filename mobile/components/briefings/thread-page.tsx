@@ -16,6 +16,7 @@ import { useSetBriefingStatus, type Thread } from '@/hooks/briefings';
 import { useDateWords } from '@/hooks/dates';
 import { toastFailure } from '@/hooks/messages';
 import { openStudent } from '@/lib/navigation';
+import { personName } from '@/lib/person-name';
 import { failureCode } from '@/services/api/api-error';
 import { Byline } from './byline';
 import { CommentBox } from './comment-box';
@@ -26,7 +27,7 @@ function Comment({ comment }: { comment: BriefingComment }): ReactElement {
   const isOwn = comment.authorId === useMembership().userId;
   return (
     <View className={`gap-1 rounded-card p-4 ${isOwn ? 'ml-8 bg-action-soft' : 'mr-8 bg-card'}`}>
-      <Byline parts={[comment.authorName || t('common.formerMember'), ago(comment.createdAt)]} />
+      <Byline parts={[personName(t, comment.authorName), ago(comment.createdAt)]} />
       <Text selectable>{comment.body}</Text>
     </View>
   );
@@ -98,7 +99,7 @@ export function ThreadPage({ thread, error, onRefresh }: ThreadPageProps): React
       >
         <Card className="gap-2 p-4">
           <Byline
-            parts={[thread.authorName || t('common.formerMember'), day(thread.createdAt)]}
+            parts={[personName(t, thread.authorName), day(thread.createdAt)]}
             isUrgent={thread.priority === 'urgent'}
           />
           <Text selectable>{thread.body}</Text>

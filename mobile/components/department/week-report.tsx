@@ -18,6 +18,7 @@ import { useWeekWords } from '@/hooks/dates';
 import { useTallies } from '@/hooks/records';
 import { useCurrentWeek } from '@/hooks/week';
 import { openRoster } from '@/lib/navigation';
+import { personName } from '@/lib/person-name';
 import { flashMessage } from '@/lib/toast';
 import { sumTallies } from '@/services/leading-week';
 import type { ShownRoster } from '@/services/records/rosters';
@@ -31,7 +32,7 @@ function countsText(t: TFunction, counts: Tally): string {
 function ClassRow({ roster, counts }: { roster: ShownRoster; counts: Tally }): ReactElement {
   const { t } = useTranslation();
   const { classId, className, weekKey, teachers, canEdit } = roster;
-  const names = teachers.map(({ displayName }) => displayName || t('common.formerMember'));
+  const names = teachers.map(({ displayName }) => personName(t, displayName));
   const staff = names.join(', ') || t('department.noTeacher');
   return (
     <ListRow

@@ -34,11 +34,5 @@ export function LeaveRow(): ReactElement {
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  return (
-    <ListRow
-      icon={LogOut}
-      title={t('common.signOut.action')}
-      onPress={() => signOut().catch(toastFailure)}
-    />
-  );
+  return <ListRow icon={LogOut} title={t('common.signOut.action')} onPress={signOut} />;
 }

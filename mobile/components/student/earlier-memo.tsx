@@ -4,8 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useWeekWords } from '@/hooks/dates';
 import { useCarriedMemo, useRecord, useRecords } from '@/hooks/records';
+import { personName } from '@/lib/person-name';
 import type { ShownRoster } from '@/services/records/rosters';
-import { authorName } from './author-name';
 import { ReplacedMemoCard } from './replaced-memo-card';
 
 interface EarlierMemoProps {
@@ -62,7 +62,7 @@ export const EarlierMemo = memo(function EarlierMemo({
                 {isFromLastWeek ? `${when} · ${mark}` : dated(carried.weekKey, weekKey)}
               </Text>
               <Text capped variant="small" tone="recall" className="max-w-full">
-                {authorName(t, carried.memoAuthorName)}
+                {personName(t, carried.memoAuthorName)}
               </Text>
             </View>
             <Text selectable>{carried.memo.trim()}</Text>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useRecord } from '@/hooks/records';
+import { personName } from '@/lib/person-name';
 import type { RecordPlace } from '@/services/records/record-write';
-import { authorName } from './author-name';
 
 interface MemoBylineProps {
   place: RecordPlace;
@@ -21,7 +21,7 @@ export const MemoByline = memo(function MemoByline({
 }: MemoBylineProps): ReactElement {
   const { t } = useTranslation();
   const record = useRecord(place.studentId, place.weekKey);
-  const name = authorName(t, record.memoAuthorName);
+  const name = personName(t, record.memoAuthorName);
   return (
     <View className="min-h-11 max-w-full flex-row flex-wrap items-center gap-x-3">
       {record.memoAuthorName !== null && (

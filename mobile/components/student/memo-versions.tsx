@@ -8,9 +8,9 @@ import { FailureNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useDateWords } from '@/hooks/dates';
 import { useMemoVersions } from '@/hooks/memo-editor';
+import { personName } from '@/lib/person-name';
 import type { RecordPlace } from '@/services/records/record-write';
 import { confirmDestructive } from '@/stores/dialog';
-import { authorName } from './author-name';
 
 interface MemoVersionsProps {
   place: RecordPlace;
@@ -35,7 +35,7 @@ export function MemoVersions({ place, onPutBack }: MemoVersionsProps): ReactElem
       {versions?.map((version) => (
         <View key={version.id} testID="memo-version" className="rounded-input bg-ground pt-2.5">
           <Text capped variant="small" tone="quiet" className="px-3">
-            {`${authorName(t, version.authorName)} · ${moment(version.writtenAt)}`}
+            {`${personName(t, version.authorName)} · ${moment(version.writtenAt)}`}
           </Text>
           <Text selectable className="px-3">
             {version.memo}

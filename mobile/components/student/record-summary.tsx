@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
 import { Text } from '@/components/ui/text';
+import { personName } from '@/lib/person-name';
 import type { RecordView } from '@/services/records/record-book';
-import { authorName } from './author-name';
 
 interface RecordSummaryProps {
   title: string;
@@ -28,7 +28,7 @@ export function RecordSummary({ title, record, onPress }: RecordSummaryProps): R
         </Text>
         {hasText(memo) && (
           <Text variant="small" tone="quiet" className="max-w-full">
-            {authorName(t, memoAuthorName)}
+            {personName(t, memoAuthorName)}
           </Text>
         )}
       </View>
@@ -36,7 +36,7 @@ export function RecordSummary({ title, record, onPress }: RecordSummaryProps): R
       {replacedMemos.map((replaced) => (
         <View key={replaced.id} className="mt-1 gap-0.5 rounded-input bg-action-soft px-3 py-2">
           <Text variant="label" tone="action">
-            {t('records.student.alsoWrote', { name: authorName(t, replaced.authorName) })}
+            {t('records.student.alsoWrote', { name: personName(t, replaced.authorName) })}
           </Text>
           <Text>{replaced.memo}</Text>
         </View>

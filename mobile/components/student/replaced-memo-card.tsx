@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useDateWords } from '@/hooks/dates';
 import { useDismissReplacedMemo } from '@/hooks/records';
+import { personName } from '@/lib/person-name';
 import { confirmDestructive } from '@/stores/dialog';
-import { authorName } from './author-name';
 
 /** Text that lost to an edit made without seeing it. */
 export function ReplacedMemoCard({
@@ -46,7 +46,7 @@ export function ReplacedMemoCard({
         contentContainerClassName="gap-0.5 px-3"
       >
         <Text capped variant="label" tone="action">
-          {`${t('records.student.alsoWrote', { name: authorName(t, replaced.authorName) })} · ${day(weekKey)}`}
+          {`${t('records.student.alsoWrote', { name: personName(t, replaced.authorName) })} · ${day(weekKey)}`}
         </Text>
         <Text selectable>{replaced.memo}</Text>
       </ScrollView>

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
 
 /** An erased account has an empty name. */
-export const authorName = (t: TFunction, name: string | null): string =>
+export const personName = (t: TFunction, name: string | null): string =>
   name === '' ? t('common.formerMember') : (name ?? '');
