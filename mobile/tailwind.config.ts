@@ -46,8 +46,12 @@ export default {
           minWidth: '0',
           textAlign: 'left',
         },
-        // A row out of sight is neither laid out nor painted.
-        '.plain-row': { contentVisibility: 'auto', containIntrinsicSize: 'auto 92px' },
+        '.plain-row': { contain: 'content' },
+        // In a large class, a row out of sight is neither laid out nor painted.
+        '.plain-row:nth-child(n + 16)': {
+          contentVisibility: 'auto',
+          containIntrinsicSize: 'auto 92px',
+        },
         '.plain-text': { overflowWrap: 'break-word' },
         '@media (prefers-color-scheme: dark)': { ':root': variables(COLOR_TOKENS.dark) },
       }),
