@@ -147,6 +147,19 @@ describe('with a clock that is an hour fast', () => {
     expect(await onServer()).toMatchObject({ attendance: 'absent', memo: 'absent' });
   });
 
+  test('a refused mark that is tried again does not beat one made since', async () => {
+    await church.assign(['jisu']);
+    await phone.mark(roster, child, 'present');
+    await phone.sync();
+    await colleagueWrites({ attendance: 'absent' });
+    await church.assign(['hana', 'jisu']);
+    const refusals = phone.account.outbox.refusals();
+    expect(refusals).toHaveLength(1);
+    for (const { id } of refusals) await phone.account.outbox.retry(id);
+    await phone.sync();
+    expect([(await onServer())?.attendance, phone.account.outbox.size]).toEqual(['absent', 0]);
+  });
+
   test('a correction made once the phone knows the time wins after a restore', async () => {
     await phone.writeMemo(roster, child, '처음 쓴 글');
     await phone.sync();

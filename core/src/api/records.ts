@@ -84,7 +84,7 @@ const recordChange = z
     bulk: z.literal(true).optional(),
     memo: memoField.optional(),
     updatedAt: instantField,
-    /** For a write sent again after a restore: the earlier stamp that the server gave it before. */
+    /** For a write sent again whose `updatedAt` proved to be ahead: the time to count it by. */
     correctedAt: instantField.optional(),
     /** The `memoUpdatedAt` of the text that the writer was looking at. */
     seenMemoUpdatedAt: instantField.nullable().optional(),

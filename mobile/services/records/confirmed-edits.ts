@@ -2,6 +2,7 @@ import type { TimelineEntry } from '@ministry-records/core';
 import * as z from 'zod';
 import type { Outbox } from './outbox';
 import {
+  byStamp,
   fieldIdOf,
   idOf,
   noLaterThan,
@@ -27,11 +28,14 @@ export type ConfirmedEdit = z.infer<typeof confirmedEdit>;
 /** The answer to a replay has the field's latest stamp, so several edits may have been given one. */
 function withRisingStamps(edits: ConfirmedEdit[]): ConfirmedEdit[] {
   const justBeforeNext = new Map<string, string>();
+  const latestFirst = (a: ConfirmedEdit, b: ConfirmedEdit): number =>
+    byStamp(b.write, a.write) || b.order - a.order;
   return edits
-    .sort((a, b) => b.revision - a.revision || b.order - a.order)
+    .sort(latestFirst)
     .map((edit) => {
+      if (!edit.write.correctedAt) return edit;
       const field = fieldIdOf(edit.write);
-      const write = noLaterThan(edit.write, edit.write.correctedAt && justBeforeNext.get(field));
+      const write = noLaterThan(edit.write, justBeforeNext.get(field));
       justBeforeNext.set(field, new Date(Date.parse(stampOf(write)) - 1).toISOString());
       return { ...edit, write };
     })

@@ -2,7 +2,14 @@ import { memoField } from '@ministry-records/core';
 import { Observable } from '../observable';
 import { readUnder, succeeds, type Storage } from '../storage';
 import type { Outbox } from './outbox';
-import { idOf, memoWrite, type Matcher, type MemoWrite, type RecordAddress } from './record-write';
+import {
+  byStamp,
+  idOf,
+  memoWrite,
+  type Matcher,
+  type MemoWrite,
+  type RecordAddress,
+} from './record-write';
 
 export interface Draft {
   write: MemoWrite;
@@ -123,7 +130,7 @@ export class Drafts extends Observable {
     return this.outbox
       .writesTo(draft, 'memo')
       .filter(({ write }) => write.field === 'memo' && write.writerId === draft.writerId)
-      .filter(({ write }) => write.updatedAt >= draft.updatedAt);
+      .filter(({ write }) => write.updatedAt === draft.updatedAt || byStamp(write, draft) > 0);
   }
 
   private removeFromDisk(write: MemoWrite): Promise<boolean> {

@@ -1,11 +1,19 @@
 import { Observable } from '../observable';
-import type { Matcher, QueuedWrite, RecordAddress, RecordField, RecordWrite } from './record-write';
+import {
+  byStamp,
+  noLaterThan,
+  type Matcher,
+  type QueuedWrite,
+  type RecordAddress,
+  type RecordField,
+  type RecordWrite,
+} from './record-write';
 import type { WriteDisk } from './write-disk';
 import { WriteQueue, type OutboxEntry } from './write-queue';
 
 /** A bulk mark depends on what it finds, and another writer's memo may not have been seen. */
 function carriesOn(newer: RecordWrite, older: RecordWrite): boolean {
-  if (newer.updatedAt < older.updatedAt) return false;
+  if (byStamp(newer, older) < 0) return false;
   if (newer.field === 'attendance') return !newer.bulk;
   return older.field === 'memo' && newer.writerId === older.writerId;
 }
@@ -101,7 +109,8 @@ export class Outbox extends Observable {
     await this.disk.remove(ids);
   }
 
-  async refuse(entry: OutboxEntry, refusal: string): Promise<void> {
+  /** `at` is the time just after an answer, when the phone's clock can be trusted. */
+  async refuse(entry: OutboxEntry, refusal: string, at?: string): Promise<void> {
     const { id, write } = entry;
     if (!this.isVisible(write) || !this.waiting.get(id)) return;
     // A newer edit of the field will get its own answer.
@@ -110,7 +119,7 @@ export class Outbox extends Observable {
       .filter((other) => other.id !== id)
       .at(-1);
     if (newer?.disk === 'written' && carriesOn(newer.write, write)) return this.remove([entry]);
-    await this.enqueue({ ...entry, refusal });
+    await this.enqueue({ ...entry, write: noLaterThan(write, at), refusal });
   }
 
   /** The stamp stays, so that a retried write cannot beat edits made since. */

@@ -2,7 +2,13 @@ import { shownName, type Attendance } from '@ministry-records/core';
 import { Observable } from '../observable';
 import type { KnownRecords } from './known-records';
 import type { RecordBook } from './record-book';
-import { stampAfter, type MemoWrite, type RecordField, type RecordPlace } from './record-write';
+import {
+  stampAfter,
+  stampOf,
+  type MemoWrite,
+  type RecordField,
+  type RecordPlace,
+} from './record-write';
 import type { ListedStudent, ShownRoster } from './rosters';
 import type { UnsentWork } from './unsent-work';
 
@@ -112,7 +118,7 @@ export class RecordEditor extends Observable {
       .writesTo(place, 'memo')
       .some(
         ({ write }) =>
-          write.updatedAt > (memoUpdatedAt ?? '') || (write.value === text && text !== memo),
+          stampOf(write) > (memoUpdatedAt ?? '') || (write.value === text && text !== memo),
       );
     if (isRefused) return 'refused';
     // Whether a colleague's text is saved is not what its loser wants to know.
@@ -134,7 +140,7 @@ export class RecordEditor extends Observable {
   private nextStamp(place: RecordPlace, field: RecordField): string {
     const { known, work, now } = this.options;
     const drafted = field === 'memo' ? work.drafts.for(place)?.write.updatedAt : undefined;
-    const unsent = work.outbox.writesTo(place, field).map(({ write }) => write.updatedAt);
+    const unsent = work.outbox.writesTo(place, field).map(({ write }) => stampOf(write));
     const stored = known.get(place.studentId, place.weekKey)?.[`${field}UpdatedAt`];
     return stampAfter([stored, drafted, ...unsent], now());
   }

@@ -111,7 +111,8 @@ export class RecordSync {
   };
 
   private async setAside(refused: [OutboxEntry, ApiError][]): Promise<void> {
-    const { work, checkMemberships, onErased } = this.options;
+    const { work, checkMemberships, onErased, now } = this.options;
+    const at = new Date(now()).toISOString();
     const having = (code: string): string[] =>
       refused.flatMap(([{ write }, error]) => (error.code === code ? [write.studentId] : []));
     await onErased(having('student_erased'));
@@ -119,7 +120,7 @@ export class RecordSync {
     if (having('no_access').length > 0) await checkMemberships();
     for (const [entry, error] of refused) {
       if (!isRefusal(error)) throw error;
-      await work.outbox.refuse(entry, error.code);
+      await work.outbox.refuse(entry, error.code, at);
     }
   }
 

@@ -21,7 +21,7 @@ export type RecordPlace = z.infer<typeof recordPlace>;
 
 const stampedWrite = recordPlace.extend({
   updatedAt: z.string(),
-  /** The earlier stamp that the server gave it, because the phone's clock was fast. */
+  /** An earlier stamp, from the server's answer, because the phone's clock was fast. */
   correctedAt: z.string().optional(),
 });
 
@@ -79,6 +79,9 @@ export function toRequest(write: RecordWrite): BatchedWrite {
 
 /** The stamp by which a write wins or loses. */
 export const stampOf = (write: RecordWrite): string => write.correctedAt ?? write.updatedAt;
+
+export const byStamp = (a: RecordWrite, b: RecordWrite): number =>
+  Date.parse(stampOf(a)) - Date.parse(stampOf(b));
 
 /** The same write, counting as made no later than `stamp`. */
 export const noLaterThan = (write: RecordWrite, stamp: string | null | undefined): RecordWrite =>

@@ -1,4 +1,4 @@
-import type { QueuedWrite, RecordAddress, RecordField } from './record-write';
+import { byStamp, type QueuedWrite, type RecordAddress, type RecordField } from './record-write';
 
 export interface OutboxEntry extends QueuedWrite {
   disk: 'writing' | 'written' | 'failed';
@@ -35,7 +35,7 @@ export class WriteQueue {
   ofField({ studentId, weekKey }: RecordAddress, field: RecordField): OutboxEntry[] {
     return this.ofStudent(studentId)
       .filter(({ write }) => write.weekKey === weekKey && write.field === field)
-      .sort((a, b) => Date.parse(a.write.updatedAt) - Date.parse(b.write.updatedAt));
+      .sort((a, b) => byStamp(a.write, b.write));
   }
 
   add(entry: OutboxEntry): void {

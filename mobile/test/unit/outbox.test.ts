@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { launchWork, memo, place } from './support/fixtures';
+import { at, launchWork, memo, place } from './support/fixtures';
 import { MemoryDisk } from './support/memory-storage';
 
 async function withRefused(disk: MemoryDisk, write = memo('a', 'refused', 1)) {
@@ -51,6 +51,14 @@ test('a refusal survives a restart with its reason', async () => {
   const { outbox, waiting } = await launchWork(disk);
   expect(waiting()).toEqual([]);
   expect(outbox.refusals()).toMatchObject([{ refusal: 'read_only', write: { value: 'refused' } }]);
+});
+
+test('a refusal is kept beside an earlier edit whose stamp was ahead', async () => {
+  const { outbox } = await launchWork(new MemoryDisk());
+  await outbox.add({ ...memo('a', 'sent again', 3600), correctedAt: at(0) });
+  await outbox.add(memo('a', 'refused', 1));
+  for (const entry of [...outbox.sendable()].slice(1)) await outbox.refuse(entry, 'read_only');
+  expect(outbox.refusals()).toMatchObject([{ write: { value: 'refused' } }]);
 });
 
 test('retrying an old refusal sends it without hiding or dropping a newer edit', async () => {
