@@ -116,7 +116,7 @@ export class Outbox extends Observable {
     // A newer edit of the field will get its own answer.
     const newer = this.waiting
       .ofField(write, write.field)
-      .filter((other) => other.id !== id)
+      .filter(({ order }) => order > entry.order)
       .at(-1);
     if (newer?.disk === 'written' && carriesOn(newer.write, write)) return this.remove([entry]);
     await this.enqueue({ ...entry, write: noLaterThan(write, at), refusal });
