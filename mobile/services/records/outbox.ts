@@ -13,7 +13,8 @@ import { WriteQueue, type OutboxEntry } from './write-queue';
 
 /** A bulk mark depends on what it finds, and another writer's memo may not have been seen. */
 function carriesOn(newer: RecordWrite, older: RecordWrite): boolean {
-  if (byStamp(newer, older) < 0) return false;
+  // A corrected stamp says only that the edit was made by then.
+  if (newer.correctedAt || byStamp(newer, older) < 0) return false;
   if (newer.field === 'attendance') return !newer.bulk;
   return older.field === 'memo' && newer.writerId === older.writerId;
 }
@@ -116,7 +117,7 @@ export class Outbox extends Observable {
     // A newer edit of the field will get its own answer.
     const newer = this.waiting
       .ofField(write, write.field)
-      .filter(({ order }) => order > entry.order)
+      .filter((other) => other.id !== id && other.order > entry.order)
       .at(-1);
     if (newer?.disk === 'written' && carriesOn(newer.write, write)) return this.remove([entry]);
     await this.enqueue({ ...entry, write: noLaterThan(write, at), refusal });

@@ -61,6 +61,14 @@ test('a refusal is kept beside an earlier edit whose stamp was ahead', async () 
   expect(outbox.refusals()).toMatchObject([{ write: { value: 'refused' } }]);
 });
 
+test('a refusal that arrives after the same write was tried again keeps it', async () => {
+  const { outbox } = await withRefused(new MemoryDisk());
+  const [sent] = outbox.refusals();
+  await outbox.retry(sent.id);
+  await outbox.refuse(sent, 'read_only');
+  expect(outbox.refusals()).toMatchObject([{ write: { value: 'refused' } }]);
+});
+
 test('retrying an old refusal sends it without hiding or dropping a newer edit', async () => {
   const { outbox, waiting } = await withRefused(new MemoryDisk());
   await outbox.add(memo('a', 'newer', 2));
