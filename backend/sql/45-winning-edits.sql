@@ -7,7 +7,7 @@ create function winning_stamp(
   sent timestamptz, writer text, stored timestamptz, stored_writer text, present timestamptz
 ) returns timestamptz language sql stable as $$
   select case
-    when stored is null or sent > present or sent > stored or stored > present + interval '1 hour'
+    when stored is null or sent > present or sent > stored or is_far_ahead(stored)
       or (sent = stored and writer >= stored_writer collate "C")
     then greatest(least(sent, present), stored + interval '1 millisecond')
   end
