@@ -37,11 +37,7 @@ const wholeIconSet = {
   message: 'Import icons one by one: the package root adds 2.3 MB.',
 };
 
-const leftOutOfWebBuild = {
-  name: 'react-i18next',
-  importNames: ['Trans'],
-  message: 'mobile/metro.unused.js leaves this out of the web build.',
-};
+
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'test-results/', 'data/']),
@@ -58,7 +54,8 @@ export default defineConfig(
         'error',
         { basePath: import.meta.dirname, zones: [...upwardImports, ...crossPackageImports] },
       ],
-      // The compiler checks these, and far faster.
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+// The compiler checks these, and far faster.
       'import/namespace': 'off',
       'import/default': 'off',
       'import/export': 'off',
@@ -80,7 +77,7 @@ export default defineConfig(
       'no-restricted-properties': ['error', ...missingFromHermes],
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { paths: [wholeIconSet, leftOutOfWebBuild] },
+        { paths: [wholeIconSet] },
       ],
     },
   },

@@ -14,8 +14,7 @@ export default {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it ships no module typings
   presets: [require('nativewind/preset')],
-  // Otherwise every element declares fifty variables, which slows each change of style.
-  experimental: { optimizeUniversalDefaults: true },
+
   theme: {
     spacing,
     colors: {
@@ -38,7 +37,7 @@ export default {
     plugin(({ addBase }) =>
       addBase({
         ':root': variables(COLOR_TOKENS.light),
-        // React Native's defaults, for components/roster/plain.web.tsx.
+        // React Native's defaults, for components/ui/plain.web.tsx.
         '.plain-view': {
           display: 'flex',
           flexDirection: 'column',

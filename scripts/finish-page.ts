@@ -26,7 +26,7 @@ async function addServiceWorker(web: string): Promise<void> {
     // The whole fonts are kept once a rare syllable has called for them.
     runtimeCaching: [{ urlPattern: /\.woff2$/, handler: 'CacheFirst' }],
     cacheId: 'ministry-records',
-    importScripts: ['reload-old-pages.js'],
+
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     maximumFileSizeToCacheInBytes: 10_000_000,
     navigateFallback: '/index.html',

@@ -1,7 +1,7 @@
 import { addWeeks, LIMITS, type Roster, type RosterStudent } from '@ministry-records/core';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { wipeCaches } from '../../mobile/services/cache/disk-cache';
-import type { ShownRoster } from '../../mobile/services/records/rosters';
+import type { ShownRoster } from '../../mobile/services/records/read/rosters';
 import { settle } from '../../mobile/test/unit/support/memory-storage';
 import { openChurch, THIS_WEEK, type Church } from './church';
 import { DirectPhone, NO_SIGNAL } from './direct-phone';

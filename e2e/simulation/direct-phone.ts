@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import type { Attendance } from '@ministry-records/core';
-import type { Account } from '../../mobile/services/account';
-import { MemoField } from '../../mobile/services/records/memo-field';
-import { placeOf, type RosterHeading } from '../../mobile/services/records/record-editor';
-import type { ListedStudent } from '../../mobile/services/records/rosters';
-import type { Session } from '../../mobile/services/session';
+import type { StudentOnRoster } from '../../mobile/services/records/read/rosters';
+import { MemoSession } from '../../mobile/services/records/write/memo-session';
+import { placeOf, type RosterHeading } from '../../mobile/services/records/write/record-editor';
+import type { Account } from '../../mobile/services/session/account';
+import type { Session } from '../../mobile/services/session/session';
 import { settle } from '../../mobile/test/unit/support/memory-storage';
 import { THIS_WEEK, type Person } from './church';
 import { Phone } from './phone';
@@ -31,7 +31,7 @@ export class DirectPhone extends Phone {
       schedule: () => () => undefined,
     });
     await this.session.resume();
-    await this.session.account?.changes.poll();
+    await this.session.account?.poller.poll();
     await settle();
   }
 
@@ -46,15 +46,15 @@ export class DirectPhone extends Phone {
     await this.account.cache.settled;
   }
 
-  async mark(roster: RosterHeading, student: ListedStudent, value: Attendance): Promise<void> {
+  async mark(roster: RosterHeading, student: StudentOnRoster, value: Attendance): Promise<void> {
     assert(await this.account.editor.mark(placeOf(roster, student), value));
   }
 
-  openField(roster: RosterHeading, student: ListedStudent): MemoField {
-    return new MemoField(this.account.editor, placeOf(roster, student), () => undefined);
+  openField(roster: RosterHeading, student: StudentOnRoster): MemoSession {
+    return new MemoSession(this.account.editor, placeOf(roster, student), () => undefined);
   }
 
-  async writeMemo(roster: RosterHeading, student: ListedStudent, text: string): Promise<void> {
+  async writeMemo(roster: RosterHeading, student: StudentOnRoster, text: string): Promise<void> {
     const field = this.openField(roster, student);
     field.focus();
     await field.type(text);
@@ -64,13 +64,13 @@ export class DirectPhone extends Phone {
   /** The signal is back. Resolves once nothing is left to send. */
   async sync(network = this.church.send): Promise<void> {
     this.network = network;
-    await Promise.all([this.account.rereadMe(), this.account.changes.poll()]);
+    await Promise.all([this.account.rereadMe(), this.account.poller.poll()]);
     await this.drain();
   }
 
   async drain(): Promise<void> {
-    const { outbox, courier } = this.account;
-    courier.hurry();
+    const { outbox, sender } = this.account;
+    sender.hurry();
     await Promise.all([...outbox.sendable()].slice(-1).map(({ id }) => outbox.outcomeOf(id)));
     await settle();
   }

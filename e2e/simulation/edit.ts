@@ -1,4 +1,4 @@
-import { fieldIdOf, type RecordWrite } from '../../mobile/services/records/record-write';
+import { fieldIdOf, type RecordWrite } from '../../mobile/services/records/write/record-write';
 import type { Person } from './church';
 
 /** One tap or keystroke, and what became of it. */

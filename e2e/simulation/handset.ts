@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { succeeds } from '../../mobile/services/storage';
+import { succeeds } from '../../mobile/services/session/storage';
 import type { Church, Person } from './church';
 import type { Dice } from './dice';
 import type { Ledger } from './ledger';

@@ -8,7 +8,7 @@ import {
   type WeekRecord,
 } from '@ministry-records/core';
 import { readClaims } from '../../mobile/services/api/claims';
-import { idOf, toRequest } from '../../mobile/services/records/record-write';
+import { idOf, toRequest } from '../../mobile/services/records/write/record-write';
 import { PEOPLE, personOf, type Person } from './church';
 import { describe, isBulk, sameHands, slotOf, type Edit } from './edit';
 import type { WireReply, WireRequest } from './wire';

@@ -1,7 +1,7 @@
-import type { Account } from '../../mobile/services/account';
-import type { Device } from '../../mobile/services/device';
-import { rosterInWeek } from '../../mobile/services/records/rosters';
-import { Session } from '../../mobile/services/session';
+import { rosterInWeek } from '../../mobile/services/records/read/rosters';
+import type { Account } from '../../mobile/services/session/account';
+import type { Device } from '../../mobile/services/session/device';
+import { Session } from '../../mobile/services/session/session';
 import { MemoryDisk, type Gate, type Watcher } from '../../mobile/test/unit/support/memory-storage';
 import { THIS_WEEK, type Church } from './church';
 import { connect, type Send } from './wire';

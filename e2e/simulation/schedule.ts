@@ -166,12 +166,12 @@ export class Schedule {
       for (const person of new Set([...holder, ...edits.map((edit) => edit.person)])) {
         const teacher = await stage.visit(handset, person);
         assert.deepEqual([...teacher.account.outbox.sendable()], [], 'A write is stuck');
-        assert.equal(teacher.account.courier.trouble, undefined);
+        assert.equal(teacher.account.sender.trouble, undefined);
         for (const edit of teacher.notSaved()) edit.inNotSaved = true;
         for (const draft of ledger.counts['sign-out, discard'] ? [] : this.briefingDrafts) {
           if (draft.handset !== handset || draft.person !== person) continue;
           assert.equal(
-            teacher.account.messages.for(draft.body).body,
+            teacher.account.messageDrafts.for(draft.body).body,
             draft.body,
             'A briefing draft is lost',
           );
@@ -186,7 +186,7 @@ export class Schedule {
     for (const handset of stage.handsets) {
       await stage.visit(handset, TEACHERS.find((one) => one === handset.tabs[0]?.person) ?? 'hana');
     }
-    await stage.takeAndFinish(() => stage.tabs.map((tab) => tab.session.account?.changes.poll()));
+    await stage.takeAndFinish(() => stage.tabs.map((tab) => tab.session.account?.poller.poll()));
     const { students } = await this.world.church.roster();
     // A phone may find only now that its sign-in was revoked.
     for (const { name, session } of stage.tabs.filter(({ person }) => person)) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { addWeeks, BLANK_RECORD, hasText, isBlank, recordIdOf } from '@ministry-records/core';
-import type { Account } from '../../mobile/services/account';
-import type { ShownRoster } from '../../mobile/services/records/rosters';
+import type { ShownRoster } from '../../mobile/services/records/read/rosters';
+import type { Account } from '../../mobile/services/session/account';
 import type { Ledger } from './ledger';
 
 /** The roster, its counts, next week's page and the timeline all show one value for a record. */

@@ -1,6 +1,6 @@
 import { SERVER_TIME_HEADER } from '@ministry-records/core';
-import type { Session } from '../../mobile/services/session';
-import { succeeds } from '../../mobile/services/storage';
+import type { Session } from '../../mobile/services/session/session';
+import { succeeds } from '../../mobile/services/session/storage';
 import type { Gate } from '../../mobile/test/unit/support/memory-storage';
 import { personOf, type Person } from './church';
 import type { Handset } from './handset';

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { LIMITS, NEXT_ATTENDANCE } from '@ministry-records/core';
 import { QueryObserver } from '@tanstack/react-query';
-import type { Account } from '../../mobile/services/account';
 import { recordKeys } from '../../mobile/services/cache/cache-keys';
-import { MemoField } from '../../mobile/services/records/memo-field';
-import { placeOf } from '../../mobile/services/records/record-editor';
-import { toRequest, type RecordWrite } from '../../mobile/services/records/record-write';
-import { succeeds } from '../../mobile/services/storage';
+import { MemoSession } from '../../mobile/services/records/write/memo-session';
+import { placeOf } from '../../mobile/services/records/write/record-editor';
+import { toRequest, type RecordWrite } from '../../mobile/services/records/write/record-write';
+import type { Account } from '../../mobile/services/session/account';
+import { succeeds } from '../../mobile/services/session/storage';
 import { THIS_WEEK, type Person } from './church';
 import { slotOf, type Edit } from './edit';
 import type { World } from './handset';
@@ -18,7 +18,7 @@ const EXCESS = '가'.repeat(LIMITS.memo);
 
 /** Whoever holds a tab for the length of one sign-in, with the class's roster open. */
 export class Teacher {
-  private field: MemoField | undefined;
+  private field: MemoSession | undefined;
   private checkedVersion = -1;
   private readonly latestEdits = new Map<string, Edit>();
   private readonly revisions = new Map<string, number>();
@@ -76,7 +76,7 @@ export class Teacher {
     if (!place) return this.findRoster();
     const { records, drafts, editor } = this.account;
     const { dice, ledger } = this.world;
-    const field = (this.field ??= new MemoField(editor, place, () => undefined));
+    const field = (this.field ??= new MemoSession(editor, place, () => undefined));
     field.focus();
     const { memoUpdatedAt } = records.view(field.place.studentId, THIS_WEEK);
     const typed = `${field.text.replace(EXCESS, '')}글${ledger.edits.length}.${dice.chance(0.04) ? EXCESS : ''}`;
@@ -104,7 +104,7 @@ export class Teacher {
     const body = `${this.person} ${this.world.ledger.story.length}`;
     const about = { kind: 'briefing', departmentId, studentId: body, studentName: '' } as const;
     this.world.ledger.note('briefing draft', this.tab.name);
-    return (await this.account.messages.update(body, { body, about })) ? body : undefined;
+    return (await this.account.messageDrafts.update(body, { body, about })) ? body : undefined;
   }
 
   answerRefusal() {
@@ -127,13 +127,13 @@ export class Teacher {
 
   assertScreenIsRight() {
     const { account, world } = this;
-    const version = account.editor.version() + account.messages.version();
+    const version = account.editor.version() + account.messageDrafts.version();
     if (version === this.checkedVersion) return;
     this.checkedVersion = version;
     const unsent = [...account.outbox.sendable()].flatMap(({ write }) => this.editsOf(write));
     const shown = [...unsent, ...this.notSaved()];
     const roster = shownRoster(account, world.church);
-    for (const [, { body }] of account.messages.all()) {
+    for (const [, { body }] of account.messageDrafts.all()) {
       assert(body.startsWith(this.person), 'A briefing draft is shown to someone else');
     }
     if (this.isMember() === false)

@@ -139,7 +139,7 @@ describe('with a clock that is an hour fast', () => {
       const reply = await church.send(request);
       return request.url === endpoints.putRecords.path ? NO_SIGNAL(request) : reply;
     };
-    phone.account.courier.hurry();
+    phone.account.sender.hurry();
     await vi.waitFor(async () => expect((await onServer())?.memo).toBe('absent'));
     await settle();
     await phone.sync();
@@ -240,13 +240,13 @@ test.each(['a refusal', 'a poll'])(
       studentId: erased.id,
       studentName: name,
     } as const;
-    await account.messages.update('a briefing', { body: '댓글', about });
+    await account.messageDrafts.update('a briefing', { body: '댓글', about });
     const field = phone.openField(roster, erased);
     field.focus();
     await field.type('쓰던 글');
     await church.call('minister', 'eraseStudent', { params: { id: erased.id } });
 
-    if (how === 'a poll') await account.changes.poll();
+    if (how === 'a poll') await account.poller.poll();
     else await phone.mark(roster, erased, 'present');
     await phone.mark(roster, child, 'present');
     await phone.drain();

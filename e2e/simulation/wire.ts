@@ -1,7 +1,7 @@
 import type { Endpoint } from '@ministry-records/core';
 import type { AxiosResponse } from 'axios';
 import { createTransport } from '../../mobile/services/api/transport';
-import { ServerClock } from '../../mobile/services/server-clock';
+import { ServerClock } from '../../mobile/services/session/server-clock';
 
 export interface WireRequest {
   method: Endpoint['method'];

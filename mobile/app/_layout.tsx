@@ -2,10 +2,10 @@ import '../global.css';
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AppProviders } from '@/components/navigation/app-providers';
-import { useSignInState } from '@/hooks/account';
-import { useSendLocale } from '@/hooks/language';
-import { useLaunch } from '@/hooks/launch';
-import { watchBrowserExits } from '@/lib/browser-exits';
+import { useSignInState } from '@/hooks/session/account';
+import { useSendLocale } from '@/hooks/session/language';
+import { useLaunch } from '@/hooks/session/launch';
+import { watchBrowserExits } from '@/lib/web/browser-exits';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
 

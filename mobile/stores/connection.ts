@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { isInFront, onForeground } from '@/services/foreground';
+import { isInFront, onForeground } from '@/services/session/foreground';
 
 const PROBE_EVERY_MS = 5000;
 

@@ -5,9 +5,9 @@ import { Platform } from 'react-native';
 import { randomUUID } from '@/lib/random-uuid';
 import { tokenVault } from '@/services/api/token-vault';
 import { createTransport } from '@/services/api/transport';
-import type { Device } from '@/services/device';
-import { isInFront } from '@/services/foreground';
-import { ServerClock } from '@/services/server-clock';
+import type { Device } from '@/services/session/device';
+import { isInFront } from '@/services/session/foreground';
+import { ServerClock } from '@/services/session/server-clock';
 import { setOnline, useConnection } from './connection';
 import { usePreferences } from './preferences';
 

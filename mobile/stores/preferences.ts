@@ -1,9 +1,9 @@
 import type { Locale } from '@ministry-records/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from '@/lib/random-uuid';
 import { create } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
-import { succeeds } from '@/services/storage';
+import { randomUUID } from '@/lib/random-uuid';
+import { succeeds } from '@/services/session/storage';
 
 /** Facts about this phone. They outlive a sign-out, so none of them may be a department's data. */
 interface Preferences {

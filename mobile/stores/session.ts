@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { onBackground, onForeground } from '@/services/foreground';
-import { Session } from '@/services/session';
+import { onBackground, onForeground } from '@/services/session/foreground';
+import { Session } from '@/services/session/session';
 import { onReconnect } from './connection';
 import { device } from './device';
 

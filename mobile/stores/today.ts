@@ -1,5 +1,5 @@
 import { calendarDate, wallClockAt, weekKeyAt, type WeekKey } from '@ministry-records/core';
-import { onForeground } from '@/services/foreground';
+import { onForeground } from '@/services/session/foreground';
 import { device } from './device';
 import { usePreferences } from './preferences';
 

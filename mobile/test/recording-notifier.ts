@@ -1,4 +1,4 @@
-import type { Notifier } from '@/services/notifier';
+import type { Notifier } from '@/services/briefings/notifier';
 
 /** Records what the app asks of it, and lets a test deliver. */
 export class RecordingNotifier implements Notifier {

@@ -12,13 +12,13 @@ import * as inSql from '../db/functions/records';
 import type { Names, StoredRoster, StoredStudent } from '../db/functions/records';
 import { callFunction, callFunctionForRows, type CallerContext } from './caller';
 import type { ParamsOf, QueryOf } from './requests';
-import { recordState, timelineEntry } from './stored-records';
+import { datedRecord, recordState } from './stored-records';
 
 // SQL decides and gathers. Names are sorted here, because the engines share no Korean collation.
 
 function rosterStudent(stored: StoredStudent, names: Names): RosterStudent {
   const [id, name, nameTag, birthYear, guardianNote, thisWeek, lastWeek, earlier, marks] = stored;
-  const earlierRecord = earlier && timelineEntry(earlier, names);
+  const earlierRecord = earlier && datedRecord(earlier, names);
   const earlierMarks = Object.entries(marks ?? {})
     .map(([weekKey, attendance]) => ({ weekKey, attendance }))
     .sort((a, b) => (a.weekKey < b.weekKey ? 1 : -1));
@@ -101,7 +101,7 @@ export async function getTimeline(
     context,
     inSql.getTimeline({ student: studentId, before_week: before || 'infinity', most: limit + 1 }),
   );
-  const entries = records.slice(0, limit).map((record) => timelineEntry(record, names));
+  const entries = records.slice(0, limit).map((record) => datedRecord(record, names));
   const last = records.length > limit ? entries.at(-1) : undefined;
   return { entries, nextBefore: last?.weekKey ?? null };
 }

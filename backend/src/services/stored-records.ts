@@ -1,4 +1,4 @@
-import { BLANK_RECORD, type RecordState, type TimelineEntry } from '@ministry-records/core';
+import { BLANK_RECORD, type DatedRecord, type RecordState } from '@ministry-records/core';
 import type { Names, StoredRecord } from '../db/functions/records';
 
 /** PostgreSQL writes UTC as +00:00, and drops trailing zeros. `Date` would take a tenth of a read. */
@@ -22,7 +22,7 @@ export function recordState(stored: StoredRecord | null, names: Names): RecordSt
   };
 }
 
-export function timelineEntry(stored: StoredRecord, names: Names): TimelineEntry {
+export function datedRecord(stored: StoredRecord, names: Names): DatedRecord {
   const [weekKey] = stored;
   return { weekKey, ...recordState(stored, names) };
 }
@@ -32,6 +32,6 @@ export function authorOf([, , , , , , memoBy]: StoredRecord): string | null {
 }
 
 /** For a record that comes with its own author's name. */
-export function entryBy(authorName: string | null, stored: StoredRecord): TimelineEntry {
-  return timelineEntry(stored, { [authorOf(stored) ?? '']: authorName ?? '' });
+export function entryBy(authorName: string | null, stored: StoredRecord): DatedRecord {
+  return datedRecord(stored, { [authorOf(stored) ?? '']: authorName ?? '' });
 }

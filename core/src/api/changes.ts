@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { tokenField } from '../fields';
 import type { Endpoint } from './endpoint';
-import { timelineEntry } from './record-state';
+import { datedRecord } from './record-state';
 
 /**
  * What a client should read again.
@@ -23,7 +23,7 @@ const changes = z.object({
   /** The only classes whose rosters are stale, or null if any may be. */
   staleClassIds: z.array(z.string()).nullable(),
   /** Records that changed, as they now stand. One may be listed in two answers. */
-  records: z.array(timelineEntry.extend({ studentId: z.string(), departmentId: z.string() })),
+  records: z.array(datedRecord.extend({ studentId: z.string(), departmentId: z.string() })),
   /** All that were ever erased from the caller's departments, when "rosters" is stale. */
   erasedStudentIds: z.array(z.string()),
 });

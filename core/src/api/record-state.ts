@@ -44,10 +44,10 @@ export const BLANK_RECORD: RecordState = {
   revision: 0,
 };
 
-export const timelineEntry = recordState.extend({ weekKey: z.string() });
-export type TimelineEntry = z.infer<typeof timelineEntry>;
+export const datedRecord = recordState.extend({ weekKey: z.string() });
+export type DatedRecord = z.infer<typeof datedRecord>;
 
-export const weekRecord = timelineEntry.extend({
+export const weekRecord = datedRecord.extend({
   id: z.string(),
   studentId: z.string(),
   classId: z.string(),

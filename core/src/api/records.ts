@@ -10,7 +10,7 @@ import {
 import { LIMITS } from '../limits';
 import { emptyReply, errorBody, idParams, pageSize, type Endpoint } from './endpoint';
 import { named } from './joining';
-import { attendance, memoVersion, recordState, timelineEntry, weekRecord } from './record-state';
+import { attendance, datedRecord, memoVersion, recordState, weekRecord } from './record-state';
 
 const rosterStudent = named.extend({
   nameTag: z.string(),
@@ -24,7 +24,7 @@ const rosterStudent = named.extend({
   away: z.object({ lastPresentWeek: z.string().nullable() }).nullable(),
   // From these two, a phone works out the two above for a week that begins offline.
   /** The whole record that `earlierMemo` is from. */
-  earlierRecord: timelineEntry.nullable(),
+  earlierRecord: datedRecord.nullable(),
   /** Unless she came last week: her two latest marks before it, and her latest present one. */
   earlierMarks: z.array(z.object({ weekKey: z.string(), attendance })),
 });
@@ -194,6 +194,6 @@ export const recordEndpoints = {
       before: z.union([weekKeyField, z.literal('')]).optional(),
       limit: pageSize(LIMITS.timelinePage),
     }),
-    reply: z.object({ entries: z.array(timelineEntry), nextBefore: z.string().nullable() }),
+    reply: z.object({ entries: z.array(datedRecord), nextBefore: z.string().nullable() }),
   },
 } as const satisfies Record<string, Endpoint>;

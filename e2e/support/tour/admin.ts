@@ -20,11 +20,11 @@ export async function visitAdmin(page, server, { common, admin }, stop) {
   await stop('admin', rowTitled(page, JOY_CLASS));
   await visit('admin-name', admin.classes.add, field(page, admin.classes.name));
   await visit('find-student', admin.find.title, rowTitled(page, '강수아'));
-  await visit('admin-paste', admin.students.add, button(page, admin.paste.paste), async () => {
-    await field(page, admin.paste.label).fill(LIST);
+  await visit('admin-paste', admin.students.add, button(page, paste.paste), async () => {
+    await field(page, paste.label).fill(LIST);
     await page.getByRole('checkbox').first().scrollIntoViewIfNeeded();
     await stop('admin-preview', page.getByRole('checkbox').first());
-    await field(page, admin.paste.label).fill('');
+    await field(page, paste.label).fill('');
   });
   await visit('admin-class', JOY_CLASS, rowTitled(page, admin.classes.rename), async () => {
     await visit('admin-staff', admin.staff.substituteUserIds, page.getByRole('checkbox').first());

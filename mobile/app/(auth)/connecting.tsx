@@ -3,10 +3,10 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Frame } from '@/components/sign-up/frame';
 import { SignOutLink } from '@/components/sign-up/account-links';
+import { Frame } from '@/components/sign-up/frame';
 import { MainAction } from '@/components/sign-up/main-action';
-import { useAccount } from '@/hooks/account';
+import { useAccount } from '@/hooks/session/account';
 
 /** Signed in, but the server has not yet said which department is hers. */
 export default function ConnectingScreen(): ReactElement {

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountField } from '@/components/sign-up/account-field';
 import { Frame } from '@/components/sign-up/frame';
 import { MainAction } from '@/components/sign-up/main-action';
-import { useLocale } from '@/hooks/language';
+import { useLocale } from '@/hooks/session/language';
 import { useCreateAccount } from '@/hooks/sign-up/credentials';
 import { typablePasswordField } from '@/hooks/sign-up/new-password';
 import { useFormSubmission } from '@/hooks/sign-up/submission';

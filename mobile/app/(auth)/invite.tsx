@@ -9,7 +9,7 @@ import { Frame } from '@/components/sign-up/frame';
 import { LockCountdown } from '@/components/sign-up/lock-countdown';
 import { MainAction } from '@/components/sign-up/main-action';
 import { Notice } from '@/components/ui/notice';
-import { useMe } from '@/hooks/account';
+import { useMe } from '@/hooks/session/account';
 import { useInviteSteps } from '@/hooks/sign-up/invite';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 

@@ -8,7 +8,7 @@ import { PinPad } from '@/components/sign-up/pin-pad';
 import { Button } from '@/components/ui/button';
 import { LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
-import { MembershipContext } from '@/hooks/account';
+import { MembershipContext } from '@/hooks/session/account';
 import { usePinChurch } from '@/hooks/sign-up/churches';
 import { leaveScreen } from '@/lib/navigation';
 import { useSignUpSteps } from '@/stores/sign-up';

@@ -9,7 +9,7 @@ import { LostMemberships } from '@/components/sign-up/lost-memberships';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { MembershipContext, useMe } from '@/hooks/account';
+import { MembershipContext, useMe } from '@/hooks/session/account';
 import { useApproval } from '@/hooks/sign-up/approval';
 import { leaveScreen } from '@/lib/navigation';
 

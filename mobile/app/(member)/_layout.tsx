@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MemberFrame } from '@/components/navigation/member-frame';
-import { useRostersKeptOnPhone } from '@/hooks/rosters';
+import { useRostersKeptOnPhone } from '@/hooks/records/rosters';
 
 // A screen opened by a link still has Home behind it.
 export const unstable_settings = { anchor: '(tabs)' };

@@ -1,1 +1,1 @@
-export { StudentSearch as default } from '@/components/admin/student-search';
+export { StudentSearch as default } from '@/components/admin/students/student-search';

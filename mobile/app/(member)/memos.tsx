@@ -5,17 +5,17 @@ import { WeekMemos } from '@/components/roster/week-memos';
 import { WeekPager } from '@/components/roster/week-pager';
 import { LoadState } from '@/components/ui/load-state';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useMembership } from '@/hooks/account';
-import { useLastKnown } from '@/hooks/last-known';
-import { useRoster, useRosters, type WeekAnswer } from '@/hooks/rosters';
-import { useLinkedWeek } from '@/hooks/week';
-import type { ShownRoster } from '@/services/records/rosters';
+import { useRoster, useRosters, type Loadable } from '@/hooks/records/rosters';
+import { useLinkedWeek } from '@/hooks/records/week';
+import { useMembership } from '@/hooks/session/account';
+import { useLastKnown } from '@/hooks/ui/last-known';
+import type { ShownRoster } from '@/services/records/read/rosters';
 
 interface MemosPageProps {
   weekKey: string;
   subtitle: string | undefined;
   namesClasses: boolean;
-  query: WeekAnswer<ShownRoster[]>;
+  query: Loadable<ShownRoster[]>;
 }
 
 const chooseWeek = (week: string): void => router.setParams({ week });

@@ -7,11 +7,11 @@ import { DiscardButton, UnsavedCard } from '@/components/sync/unsaved-card';
 import { Button } from '@/components/ui/button';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useAccount } from '@/hooks/account';
-import { problemMessage } from '@/hooks/messages';
-import { useLostMemos, useRefusedWrites, useUnsendableDrafts } from '@/hooks/outbox';
+import { useLostMemos, useRefusedWrites, useUnsendableDrafts } from '@/hooks/records/outbox';
+import { useAccount } from '@/hooks/session/account';
+import { problemMessage } from '@/hooks/ui/error-text';
 import { openStudent } from '@/lib/navigation';
-import { idOf, type RecordPlace } from '@/services/records/record-write';
+import { idOf, type RecordPlace } from '@/services/records/write/record-write';
 import { chooseDepartment } from '@/stores/preferences';
 
 function openWeek(place: RecordPlace): void {

@@ -1,11 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotificationRow } from '@/components/notifications/notification-row';
+import { NotificationRow } from '@/components/briefings/notification-row';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
-import { useNotifications } from '@/hooks/notifications';
+import { useNotifications } from '@/hooks/briefings/notifications';
 
 export default function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldGroup } from '@/components/forms/field-group';
-import { LoadingScreen } from '@/components/forms/loading-screen';
-import { SubmitBar } from '@/components/forms/submit-bar';
 import { ClassChoices } from '@/components/sign-up/class-choices';
-import { Notice } from '@/components/ui/notice';
+import { FieldGroup } from '@/components/ui/field-group';
+import { LoadingScreen } from '@/components/ui/loading-screen';
 import { NothingHere } from '@/components/ui/nothing-here';
+import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useMembership } from '@/hooks/account';
-import { useChangeOwnClass, useOwnClassChoices } from '@/hooks/members';
+import { SubmitBar } from '@/components/ui/submit-bar';
+import { useChangeOwnClass, useOwnClassChoices } from '@/hooks/admin/members';
+import { useMembership } from '@/hooks/session/account';
 import { goHome } from '@/lib/navigation';
 
 export default function YourClassScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameForm } from '@/components/forms/name-form';
-import { useMe } from '@/hooks/account';
-import { useUpdateProfile } from '@/hooks/profile';
+import { NameForm } from '@/components/ui/name-form';
+import { useMe } from '@/hooks/session/account';
+import { useUpdateProfile } from '@/hooks/session/profile';
 
 export default function YourNameScreen(): ReactElement {
   const { t } = useTranslation();

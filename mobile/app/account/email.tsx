@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PasswordForm } from '@/components/settings/password-form';
 import { AccountField } from '@/components/sign-up/account-field';
-import { useMe } from '@/hooks/account';
-import { useChangeCredentials } from '@/hooks/profile';
+import { useMe } from '@/hooks/session/account';
+import { useChangeCredentials } from '@/hooks/session/profile';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 
 const fields = endpoints.changeCredentials.body.extend({ email: emailField });

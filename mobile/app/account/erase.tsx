@@ -7,7 +7,7 @@ import { PasswordForm } from '@/components/settings/password-form';
 import { AccountField } from '@/components/sign-up/account-field';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useEraseAccount } from '@/hooks/profile';
+import { useEraseAccount } from '@/hooks/session/profile';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 
 export default function EraseAccountScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { CredentialRows, EraseRow } from '@/components/settings/account-rows';
 import { LanguageChoices } from '@/components/settings/language-choices';
 import { Card } from '@/components/ui/card';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useMe } from '@/hooks/account';
+import { useMe } from '@/hooks/session/account';
 
 export default function AccountScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { PasswordForm } from '@/components/settings/password-form';
 import { AccountField } from '@/components/sign-up/account-field';
 import { Notice } from '@/components/ui/notice';
-import { useChangeCredentials } from '@/hooks/profile';
+import { useChangeCredentials } from '@/hooks/session/profile';
 import { typablePasswordField } from '@/hooks/sign-up/new-password';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 

@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams, type Href } from 'expo-router';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { useSignInState, type SignInState } from '@/hooks/account';
+import { useSignInState, type SignInState } from '@/hooks/session/account';
 import { followChurchLink } from '@/hooks/sign-up/churches';
 
 function nextScreen({ account, me, membership }: SignInState, churchId: string): Href {

@@ -3,7 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
-import { toastFailure } from '@/hooks/messages';
+import { toastFailure } from '@/hooks/ui/error-text';
 import { flashMessage } from '@/lib/toast';
 import { confirmDestructive } from '@/stores/dialog';
 

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameForm } from '@/components/forms/name-form';
-import type { Change } from '@/hooks/changes';
-import { confirmDepartmentName } from '@/hooks/department-name';
+import { NameForm } from '@/components/ui/name-form';
+import type { Change } from '@/hooks/session/mutations';
+import { confirmDepartmentName } from './confirm-department-name';
 
 type Fields = { name: string };
 

@@ -8,11 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { Card, Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { useMembership } from '@/hooks/account';
-import { useDepartment, useUpdateDepartment } from '@/hooks/departments';
+import { useDepartment, useUpdateDepartment } from '@/hooks/admin/departments';
+import { useMembership } from '@/hooks/session/account';
 import { goHome } from '@/lib/navigation';
 import { ArchiveRow } from './archive-row';
-import { PinState } from './pin-state';
+import { PinState } from './members/pin-state';
 
 /** Who is in the department, and how others get in. */
 export function AccessRows(): ReactElement {

@@ -8,10 +8,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { useClasses } from '@/hooks/classes';
-import { useDepartment } from '@/hooks/departments';
+import { useClasses } from '@/hooks/admin/classes';
+import { useDepartment } from '@/hooks/admin/departments';
 import { AdminRow } from './admin-row';
-import { NewJoins } from './new-joins';
+import { NewJoins } from './members/new-joins';
 
 function SetupSteps(): ReactElement | null {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ function SetupSteps(): ReactElement | null {
         <ListRow
           icon={ClipboardList}
           title={t('admin.students.add')}
-          detail={t('admin.paste.summary')}
+          detail={t('paste.summary')}
           onPress={() => router.navigate('/admin/add-students')}
         />
       )}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useMembership } from '@/hooks/account';
+import { useMembership } from '@/hooks/session/account';
 
 export function MinistersOnly({ children }: { children: ReactElement }): ReactElement {
   const { t } = useTranslation();

@@ -4,14 +4,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FieldGroup } from '@/components/forms/field-group';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { FieldGroup } from '@/components/ui/field-group';
 import { Text } from '@/components/ui/text';
-import { useAnnouncement } from '@/hooks/announce';
-import { useDepartmentHasRecords } from '@/hooks/class-students';
-import { useDateWords, useWeekWords } from '@/hooks/dates';
-import { useToday } from '@/hooks/week';
+import { useDepartmentHasRecords } from '@/hooks/admin/class-students';
+import { useToday } from '@/hooks/records/week';
+import { useAnnouncement } from '@/hooks/ui/announce';
+import { useDateWords, useWeekWords } from '@/hooks/ui/dates';
 
 interface SundayFieldProps {
   label: string;

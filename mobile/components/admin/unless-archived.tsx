@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useMembership } from '@/hooks/account';
-import { useUpdateDepartment } from '@/hooks/departments';
-import { toastFailure } from '@/hooks/messages';
+import { useUpdateDepartment } from '@/hooks/admin/departments';
+import { useMembership } from '@/hooks/session/account';
+import { toastFailure } from '@/hooks/ui/error-text';
 
 /** Takes the place of a screen while the department is archived. */
 export function UnlessArchived({ children }: { children: ReactElement }): ReactElement {

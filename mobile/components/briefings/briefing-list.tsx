@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
-import { useMembership } from '@/hooks/account';
-import { useBriefings, type BoxFilter } from '@/hooks/briefings';
-import { useBriefingDrafts } from '@/hooks/outbox';
+import { useBriefings, type BoxFilter } from '@/hooks/briefings/briefings';
+import { useBriefingDrafts } from '@/hooks/records/outbox';
+import { useMembership } from '@/hooks/session/account';
 import { BriefingRow } from './briefing-row';
 import { DraftRows } from './draft-rows';
 

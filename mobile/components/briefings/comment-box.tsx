@@ -5,13 +5,17 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SendProblem } from '@/components/forms/send-problem';
 import { IconButton } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { SendProblem } from '@/components/ui/send-problem';
 import { FormField } from '@/components/ui/text-field';
-import { useMembership } from '@/hooks/account';
-import { useAddComment, type Thread } from '@/hooks/briefings';
-import { useDraftOnDisk, useStoredDraft, type DraftSubject } from '@/hooks/message-drafts';
+import { useAddComment, type Thread } from '@/hooks/briefings/briefings';
+import {
+  useDraftOnDisk,
+  useStoredDraft,
+  type DraftSubject,
+} from '@/hooks/briefings/message-drafts';
+import { useMembership } from '@/hooks/session/account';
 
 const commentForm = endpoints.addComment.body.pick({ body: true });
 

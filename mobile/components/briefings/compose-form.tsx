@@ -6,14 +6,18 @@ import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SubmitBar } from '@/components/forms/submit-bar';
 import { Choice } from '@/components/ui/choice';
 import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollBody } from '@/components/ui/screen';
+import { SubmitBar } from '@/components/ui/submit-bar';
 import { FormField } from '@/components/ui/text-field';
-import { useMembership } from '@/hooks/account';
-import { useIsOnlyMinister, useSendBriefing } from '@/hooks/briefings';
-import { useDraftOnDisk, useStoredDraft, type DraftSubject } from '@/hooks/message-drafts';
+import { useIsOnlyMinister, useSendBriefing } from '@/hooks/briefings/briefings';
+import {
+  useDraftOnDisk,
+  useStoredDraft,
+  type DraftSubject,
+} from '@/hooks/briefings/message-drafts';
+import { useMembership } from '@/hooks/session/account';
 
 const briefingForm = endpoints.createBriefing.body.pick({ priority: true, body: true });
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { useMembership } from '@/hooks/account';
-import { useBriefingDrafts } from '@/hooks/outbox';
+import { useBriefingDrafts } from '@/hooks/records/outbox';
+import { useMembership } from '@/hooks/session/account';
 import { Byline } from './byline';
 import { openBriefing } from './open-briefing';
 

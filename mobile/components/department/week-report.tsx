@@ -13,15 +13,15 @@ import { ListRow } from '@/components/ui/list-row';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useMembership } from '@/hooks/account';
-import { useWeekWords } from '@/hooks/dates';
-import { useTallies } from '@/hooks/records';
-import { useCurrentWeek } from '@/hooks/week';
+import { useTallies } from '@/hooks/records/records';
+import { useCurrentWeek } from '@/hooks/records/week';
+import { useMembership } from '@/hooks/session/account';
+import { useWeekWords } from '@/hooks/ui/dates';
 import { openRoster } from '@/lib/navigation';
 import { personName } from '@/lib/person-name';
 import { flashMessage } from '@/lib/toast';
-import { sumTallies } from '@/services/leading-week';
-import type { ShownRoster } from '@/services/records/rosters';
+import { sumTallies } from '@/services/records/read/leading-week';
+import type { ShownRoster } from '@/services/records/read/rosters';
 import { Totals } from './totals';
 
 function countsText(t: TFunction, counts: Tally): string {

@@ -5,9 +5,9 @@ import { progressText, TallyBar } from '@/components/roster/tally-bar';
 import { Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { useMembership } from '@/hooks/account';
-import { useDateWords, useWeekWords } from '@/hooks/dates';
-import type { ClassFigures } from '@/hooks/home';
+import type { ClassFigures } from '@/hooks/records/home';
+import { useMembership } from '@/hooks/session/account';
+import { useDateWords, useWeekWords } from '@/hooks/ui/dates';
 import { openRoster } from '@/lib/navigation';
 
 function ClassBar({ figures }: { figures: ClassFigures }): ReactElement {

@@ -9,12 +9,12 @@ import { Gradient } from '@/components/ui/gradient';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useMembership } from '@/hooks/account';
-import { useColors } from '@/hooks/colors';
-import { useDateWords } from '@/hooks/dates';
-import type { ClassFigures } from '@/hooks/home';
-import { useIsShown } from '@/hooks/shown';
-import { useToday } from '@/hooks/week';
+import type { ClassFigures } from '@/hooks/records/home';
+import { useToday } from '@/hooks/records/week';
+import { useMembership } from '@/hooks/session/account';
+import { useColors } from '@/hooks/ui/colors';
+import { useDateWords } from '@/hooks/ui/dates';
+import { useIsShown } from '@/hooks/ui/shown';
 
 function Progress({ main }: { main: ClassFigures }): ReactElement {
   const { t } = useTranslation();

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { CallButton, hasPhoneNumber } from '@/components/student/guardian-note';
 import { Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { useMembership } from '@/hooks/account';
-import { useWeekWords } from '@/hooks/dates';
-import { useAwayStudents } from '@/hooks/records';
-import { useCurrentWeek } from '@/hooks/week';
+import { useAwayStudents } from '@/hooks/records/records';
+import { useCurrentWeek } from '@/hooks/records/week';
+import { useMembership } from '@/hooks/session/account';
+import { useWeekWords } from '@/hooks/ui/dates';
 import { openStudent } from '@/lib/navigation';
-import type { ShownRoster } from '@/services/records/rosters';
+import type { ShownRoster } from '@/services/records/read/rosters';
 
 const SHOWN_AT_FIRST = 5;
 

@@ -8,11 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { NothingHere } from '@/components/ui/nothing-here';
-import { useMembership } from '@/hooks/account';
-import { useDateWords } from '@/hooks/dates';
-import type { ClassFigures } from '@/hooks/home';
-import { useOwnClassChoices } from '@/hooks/members';
-import { useToday } from '@/hooks/week';
+import { useOwnClassChoices } from '@/hooks/admin/members';
+import type { ClassFigures } from '@/hooks/records/home';
+import { useToday } from '@/hooks/records/week';
+import { useMembership } from '@/hooks/session/account';
+import { useDateWords } from '@/hooks/ui/dates';
 import { openRoster, weekParams } from '@/lib/navigation';
 
 function openDepartment(week?: WeekKey): void {

@@ -5,8 +5,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { ToastHost } from '@/components/ui/toast-host';
-import { AccountContext, MeContext, MembershipContext, type SignInState } from '@/hooks/account';
-import { useColors } from '@/hooks/colors';
+import {
+  AccountContext,
+  MeContext,
+  MembershipContext,
+  type SignInState,
+} from '@/hooks/session/account';
+import { useColors } from '@/hooks/ui/colors';
 
 const signedOutQueries = new QueryClient({
   defaultOptions: {

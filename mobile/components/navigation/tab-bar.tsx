@@ -10,7 +10,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useUnreadBriefings } from '@/hooks/briefings';
+import { useUnreadBriefings } from '@/hooks/briefings/briefings';
 import { feelTap } from '@/lib/haptics';
 import type { common } from '@/locales/en';
 

@@ -1,21 +1,21 @@
 import { NEXT_ATTENDANCE, shownName, type Locale } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import type { WeekWords } from '@/hooks/dates';
-import { useCycleMark } from '@/hooks/cycle-mark';
+import { cappedSize } from '@/components/ui/capped-size';
+import { Pop } from '@/components/ui/motion';
+import { MarkIcon, Pressable, Text } from '@/components/ui/plain';
+import { useCycleMark } from '@/hooks/records/cycle-mark';
+import type { WeekWords } from '@/hooks/ui/dates';
 import { feelTap } from '@/lib/haptics';
-import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
+import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
 import { ATTENDANCE_LOOK } from './attendance-look';
-import { cappedSize } from './capped-size';
-import { Pop } from './motion';
-import { MarkIcon, Pressable, Text } from './plain';
 
 /** Room for the longest of the three words. */
 const WIDTHS: Record<Locale, number> = { en: 98, ko: 72 };
 
 interface AttendanceToggleProps {
   roster: ShownRoster;
-  student: ListedStudent;
+  student: StudentOnRoster;
   words: WeekWords;
 }
 

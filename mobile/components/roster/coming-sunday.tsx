@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useDateWords } from '@/hooks/dates';
-import { useIsToCome } from '@/hooks/week';
+import { useIsToCome } from '@/hooks/records/week';
+import { useDateWords } from '@/hooks/ui/dates';
 
 interface ComingSundayProps {
   weekKey: WeekKey;

@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useAnnouncement } from '@/hooks/announce';
-import { useDateWords } from '@/hooks/dates';
-import { useMarkRest, useTally } from '@/hooks/records';
-import { useIsToCome } from '@/hooks/week';
+import { useMarkRest, useTally } from '@/hooks/records/records';
+import { useIsToCome } from '@/hooks/records/week';
+import { useAnnouncement } from '@/hooks/ui/announce';
+import { useDateWords } from '@/hooks/ui/dates';
 import { feelTap } from '@/lib/haptics';
-import type { ShownRoster } from '@/services/records/rosters';
+import type { ShownRoster } from '@/services/records/read/rosters';
 import { ask } from '@/stores/dialog';
 
 /** The buttons trade places under the thumb, so the second of two quick taps must do nothing. */

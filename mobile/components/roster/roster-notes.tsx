@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import type { Loadable } from '@/components/ui/load-state';
 import { FailureNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useDateWords } from '@/hooks/dates';
+import { useDateWords } from '@/hooks/ui/dates';
 import { failureCode } from '@/services/api/api-error';
 
 interface RosterNotesProps {

@@ -3,19 +3,19 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FixedHeight } from '@/components/ui/fixed-height';
 import { Icon } from '@/components/ui/icon';
-import { useMarks } from '@/hooks/records';
-import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
+import { Pressable, Text, View } from '@/components/ui/plain';
+import { useMarks } from '@/hooks/records/records';
+import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
 import { ATTENDANCE_LOOK, rateText } from './attendance-look';
-import { FixedHeight } from './fixed-height';
-import { Pressable, Text, View } from './plain';
 import { TallyBar } from './tally-bar';
 
 const COUNTED: Attendance[] = ['present', 'absent', 'unrecorded'];
 
 interface FiguresProps {
   counts: Tally;
-  unrecorded: ListedStudent[];
+  unrecorded: StudentOnRoster[];
   isOpen: boolean;
   /** Missing where the figures only reserve room. */
   bar?: ReactElement;
@@ -53,7 +53,7 @@ const Widest = memo(function Widest({
   students,
   isOpen,
 }: {
-  students: ListedStudent[];
+  students: StudentOnRoster[];
   isOpen: boolean;
 }): ReactElement {
   const counts = { present: students.length, absent: 0, unrecorded: students.length };

@@ -2,14 +2,14 @@ import { addWeeks, shownName } from '@ministry-records/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { cappedSize } from '@/components/ui/capped-size';
 import { Icon } from '@/components/ui/icon';
-import type { WeekWords } from '@/hooks/dates';
-import { useRecords } from '@/hooks/records';
+import { Pressable, Text, View } from '@/components/ui/plain';
+import { useRecords } from '@/hooks/records/records';
+import type { WeekWords } from '@/hooks/ui/dates';
 import { openStudent } from '@/lib/navigation';
-import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
+import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
 import { AttendanceToggle } from './attendance-toggle';
-import { cappedSize } from './capped-size';
-import { Pressable, Text, View } from './plain';
 
 // More than fits on two lines, and far less than the 2,000 characters that would be laid out unseen.
 const PREVIEW_LENGTH = 200;
@@ -19,7 +19,7 @@ const preview = (text = ''): string => text.trim().slice(0, PREVIEW_LENGTH).repl
 
 interface StudentRowProps {
   roster: ShownRoster;
-  student: ListedStudent;
+  student: StudentOnRoster;
   words: WeekWords;
   className: string;
 }
@@ -115,7 +115,7 @@ function NoMemo({ canEdit }: { canEdit: boolean }): ReactElement {
     <View className="flex-row items-center gap-1.5">
       {canEdit && <Icon as={Pencil} tone="quiet" size={16} />}
       <Text capped tone="quiet" numberOfLines={1} className="shrink">
-        {t(canEdit ? 'records.roster.addMemo' : 'records.student.noMemo')}
+        {t(canEdit ? 'records.roster.addMemo' : 'student.noMemo')}
       </Text>
     </View>
   );

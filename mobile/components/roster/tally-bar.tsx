@@ -2,7 +2,7 @@ import { progress, type Tally } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Fill } from './motion';
+import { Fill } from '@/components/ui/motion';
 
 const LOOKS = {
   attendance: { track: 'bg-well', present: 'bg-present', absent: 'bg-absent' },

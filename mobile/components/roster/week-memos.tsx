@@ -11,11 +11,11 @@ import { NothingHere } from '@/components/ui/nothing-here';
 import { cardSlice, LIST_PROPS } from '@/components/ui/paged-list';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { Text } from '@/components/ui/text';
-import { useDateWords } from '@/hooks/dates';
-import { useRecords } from '@/hooks/records';
-import { useIsToCome } from '@/hooks/week';
+import { useRecords } from '@/hooks/records/records';
+import { useIsToCome } from '@/hooks/records/week';
+import { useDateWords } from '@/hooks/ui/dates';
 import { openStudent } from '@/lib/navigation';
-import type { ShownRoster } from '@/services/records/rosters';
+import type { ShownRoster } from '@/services/records/read/rosters';
 import { RosterNotes } from './roster-notes';
 
 interface WeekMemosProps {

@@ -5,12 +5,12 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
+import { Slide } from '@/components/ui/motion';
 import { Text } from '@/components/ui/text';
-import { useAnnouncement } from '@/hooks/announce';
-import { useWeekWords } from '@/hooks/dates';
-import { useSwipe } from '@/hooks/swipe';
-import { useCurrentWeek } from '@/hooks/week';
-import { Slide } from './motion';
+import { useCurrentWeek } from '@/hooks/records/week';
+import { useAnnouncement } from '@/hooks/ui/announce';
+import { useWeekWords } from '@/hooks/ui/dates';
+import { useSwipe } from '@/hooks/ui/swipe';
 
 interface WeekPagerProps {
   weekKey: WeekKey;

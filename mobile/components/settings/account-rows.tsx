@@ -5,7 +5,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
-import { useMe } from '@/hooks/account';
+import { useMe } from '@/hooks/session/account';
 
 export function CredentialRows(): ReactElement {
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldGroup } from '@/components/forms/field-group';
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
-import { useMe, useMembership } from '@/hooks/account';
+import { FieldGroup } from '@/components/ui/field-group';
+import { useMe, useMembership } from '@/hooks/session/account';
 import { chooseDepartment } from '@/stores/preferences';
 
 function DepartmentChoice({ membership }: { membership: Membership }): ReactElement {

@@ -3,11 +3,11 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
-import { useMembership } from '@/hooks/account';
-import { useLeaveDepartment } from '@/hooks/members';
-import { toastFailure } from '@/hooks/messages';
-import { useUnsentCount } from '@/hooks/outbox';
-import { useSignOut } from '@/hooks/sign-out';
+import { useLeaveDepartment } from '@/hooks/admin/members';
+import { useUnsentCount } from '@/hooks/records/outbox';
+import { useMembership } from '@/hooks/session/account';
+import { useSignOut } from '@/hooks/session/sign-out';
+import { toastFailure } from '@/hooks/ui/error-text';
 import { confirmDestructive } from '@/stores/dialog';
 
 export function LeaveRow(): ReactElement {

@@ -1,9 +1,9 @@
 import { LOCALES, type Locale } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldGroup } from '@/components/forms/field-group';
 import { Choice } from '@/components/ui/choice';
-import { chooseLocale, useLocale } from '@/hooks/language';
+import { FieldGroup } from '@/components/ui/field-group';
+import { chooseLocale, useLocale } from '@/hooks/session/language';
 
 // Each in its own language, so that it can be found from the other.
 const LANGUAGE_NAMES: Record<Locale, string> = { ko: '한국어', en: 'English' };

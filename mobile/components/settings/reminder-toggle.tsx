@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldGroup } from '@/components/forms/field-group';
 import { Choice } from '@/components/ui/choice';
+import { FieldGroup } from '@/components/ui/field-group';
 import { Text } from '@/components/ui/text';
-import { useMe } from '@/hooks/account';
-import { toastFailure } from '@/hooks/messages';
-import { useUpdateProfile } from '@/hooks/profile';
+import { useMe } from '@/hooks/session/account';
+import { useUpdateProfile } from '@/hooks/session/profile';
+import { toastFailure } from '@/hooks/ui/error-text';
 
 export function ReminderToggle(): ReactElement {
   const { t } = useTranslation();

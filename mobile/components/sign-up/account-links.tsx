@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
-import { useSignOut } from '@/hooks/sign-out';
+import { useSignOut } from '@/hooks/session/sign-out';
 import { CornerLink } from './heading';
 
 export function SignOutLink(): ReactElement {

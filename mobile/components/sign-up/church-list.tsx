@@ -9,14 +9,14 @@ import { LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useAnnouncement } from '@/hooks/announce';
-import { mayHaveMore, rememberChurch, useChurches } from '@/hooks/sign-up/churches';
+import { mayHaveMore, rememberChurch, useChurchSearch } from '@/hooks/sign-up/churches';
+import { useAnnouncement } from '@/hooks/ui/announce';
 
 export function ChurchList(): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const isTooLong = countCodePoints(typed) > LIMITS.name;
-  const query = useChurches(isTooLong ? '' : typed);
+  const query = useChurchSearch(isTooLong ? '' : typed);
   const churches = query.data;
   const remark =
     churches?.length === 0

@@ -4,9 +4,9 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '@/components/ui/gradient';
-import { useColors } from '@/hooks/colors';
-import { useFocusedFieldInView } from '@/hooks/focused-field';
 import { useLayoutFit } from '@/hooks/sign-up/layout-fit';
+import { useColors } from '@/hooks/ui/colors';
+import { useFocusedFieldInView } from '@/hooks/ui/focused-field';
 import { Heading, type HeadingProps } from './heading';
 
 const MARGIN = 12;

@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { MembershipContext } from '@/hooks/account';
+import { MembershipContext } from '@/hooks/session/account';
 import type { LayoutFit } from '@/hooks/sign-up/layout-fit';
 
 export interface HeadingProps {

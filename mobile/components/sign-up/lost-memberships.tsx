@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useAnnouncement } from '@/hooks/announce';
-import { useLostMemberships } from '@/hooks/profile';
+import { useLostMemberships } from '@/hooks/session/profile';
+import { useAnnouncement } from '@/hooks/ui/announce';
 
 /** Why a department is no longer open to her, until she dismisses it. */
 export function LostMemberships(): ReactElement {

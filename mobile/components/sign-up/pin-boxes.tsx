@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, Platform, TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { useLostMemberships } from '@/hooks/profile';
+import { useLostMemberships } from '@/hooks/session/profile';
 import type { PinEntry } from '@/hooks/sign-up/pin-entry';
 import { catchStrayKeys } from '@/lib/stray-keys';
 

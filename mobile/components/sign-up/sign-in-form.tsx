@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { useLocale } from '@/hooks/language';
+import { useLocale } from '@/hooks/session/language';
 import { signIn } from '@/hooks/sign-up/credentials';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 import { session } from '@/stores/session';

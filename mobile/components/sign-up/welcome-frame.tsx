@@ -2,13 +2,13 @@ import { shownName } from '@ministry-records/core';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OpenInBrowser } from '@/components/install/open-in-browser';
-import { chooseLocale, useLocale } from '@/hooks/language';
+import { chooseLocale, useLocale } from '@/hooks/session/language';
 import { useLinkedChurch } from '@/hooks/sign-up/churches';
 import { joinLink } from '@/lib/links';
 import { usePinMemory } from '@/stores/sign-up';
 import { Frame } from './frame';
 import { CornerLink } from './heading';
+import { OpenInBrowser } from './open-in-browser';
 
 type WelcomeFrameProps = Pick<ComponentProps<typeof Frame>, 'children' | 'action' | 'links'>;
 

@@ -2,10 +2,10 @@ import { addWeeks } from '@ministry-records/core';
 import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { useWeekWords } from '@/hooks/dates';
-import { useCarriedMemo, useRecord, useRecords } from '@/hooks/records';
+import { useCarriedMemo, useRecord, useRecords } from '@/hooks/records/records';
+import { useWeekWords } from '@/hooks/ui/dates';
 import { personName } from '@/lib/person-name';
-import type { ShownRoster } from '@/services/records/rosters';
+import type { ShownRoster } from '@/services/records/read/rosters';
 import { ReplacedMemoCard } from './replaced-memo-card';
 
 interface EarlierMemoProps {
@@ -42,8 +42,8 @@ export const EarlierMemo = memo(function EarlierMemo({
       {!isFromLastWeek && !(isCramped && carried) && (
         <Text capped testID="no-memo-last-week" variant="small" tone="quiet">
           {isKnown
-            ? t('records.student.noLastMemo', { when, mark })
-            : t('records.student.lastWeekUnknown', { when })}
+            ? t('student.noLastMemo', { when, mark })
+            : t('student.lastWeekUnknown', { when })}
         </Text>
       )}
       {carried && (

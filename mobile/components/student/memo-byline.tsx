@@ -3,9 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { useRecord } from '@/hooks/records';
+import { useRecord } from '@/hooks/records/records';
 import { personName } from '@/lib/person-name';
-import type { RecordPlace } from '@/services/records/record-write';
+import type { RecordPlace } from '@/services/records/write/record-write';
 
 interface MemoBylineProps {
   place: RecordPlace;
@@ -33,11 +33,11 @@ export const MemoByline = memo(function MemoByline({
             className="min-h-11 justify-center active:opacity-60"
           >
             <Text capped variant="label" tone="action">
-              {t('records.versions.title')}
+              {t('student.versions.title')}
             </Text>
           </Pressable>
           <Text capped testID="memo-author" variant="small" tone="quiet" className="max-w-full">
-            {t(hasText(record.memo) ? 'records.student.writtenBy' : 'records.student.emptiedBy', {
+            {t(hasText(record.memo) ? 'student.writtenBy' : 'student.emptiedBy', {
               name,
             })}
           </Text>

@@ -3,13 +3,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
-import { View } from '@/components/roster/plain';
 import { Notice } from '@/components/ui/notice';
+import { View } from '@/components/ui/plain';
 import { Text } from '@/components/ui/text';
 import { TextFrame } from '@/components/ui/text-box';
-import { useMemoField, useMemoStatus } from '@/hooks/memo-editor';
-import { useRecord } from '@/hooks/records';
-import type { RecordPlace } from '@/services/records/record-write';
+import { useMemoSession, useMemoStatus } from '@/hooks/records/memo-editor';
+import { useRecord } from '@/hooks/records/records';
+import type { RecordPlace } from '@/services/records/write/record-write';
 import { MemoByline } from './memo-byline';
 import { MemoCounter, MemoInput } from './memo-input';
 import { FieldStatus } from './memo-status';
@@ -28,7 +28,7 @@ interface MemoFieldProps extends MemoProps {
 
 export function MemoField(props: MemoFieldProps): ReactElement {
   const { place, label, isCramped, onFocusChange } = props;
-  const field = useMemoField(place);
+  const field = useMemoSession(place);
   const status = useMemoStatus(field);
   const [showsVersions, setShowsVersions] = useState(false);
   useEffect(() => () => onFocusChange(false), [onFocusChange]);
@@ -91,7 +91,7 @@ export function ReadOnlyMemo({ place, label }: MemoProps): ReactElement {
     <View className="gap-1.5 pb-3 wide:flex-1">
       <Text variant="strong">{label}</Text>
       <Text selectable tone={hasText(memo) ? 'ink' : 'quiet'}>
-        {hasText(memo) ? memo : t('records.student.noMemo')}
+        {hasText(memo) ? memo : t('student.noMemo')}
       </Text>
       <MemoByline place={place} showsVersions={showsVersions} onShowVersions={setShowsVersions} />
       {showsVersions && <MemoVersions place={place} />}

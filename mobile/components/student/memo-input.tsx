@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextFrame } from '@/components/ui/text-box';
 import { Counter } from '@/components/ui/text-field';
-import { useAfterPaint } from '@/hooks/after-paint';
-import { useMemoText } from '@/hooks/memo-editor';
-import type { MemoField } from '@/services/records/memo-field';
+import { useMemoText } from '@/hooks/records/memo-editor';
+import { useAfterPaint } from '@/hooks/ui/after-paint';
+import type { MemoSession } from '@/services/records/write/memo-session';
 
 // Only these two follow the text, so that a key renders little before it is painted.
 
 interface MemoInputProps {
-  field: MemoField;
+  field: MemoSession;
   label: string;
   onFocusChange: (focused: boolean) => void;
 }
@@ -21,7 +21,7 @@ export function MemoInput({ field, label, onFocusChange }: MemoInputProps): Reac
     <TextFrame.Input
       multiline
       aria-label={label}
-      placeholder={t('records.student.memoPlaceholder')}
+      placeholder={t('student.memoPlaceholder')}
       autoComplete="off"
       value={useMemoText(field)}
       onChangeText={field.type}
@@ -37,6 +37,6 @@ export function MemoInput({ field, label, onFocusChange }: MemoInputProps): Reac
   );
 }
 
-export function MemoCounter({ field }: { field: MemoField }): ReactElement {
+export function MemoCounter({ field }: { field: MemoSession }): ReactElement {
   return <Counter text={useAfterPaint(useMemoText(field))} limit={LIMITS.memo} />;
 }

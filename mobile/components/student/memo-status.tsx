@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text, type Tone } from '@/components/ui/text';
-import { useAnnouncement } from '@/hooks/announce';
-import { useLastMemo, type MemoStatus } from '@/hooks/memo-editor';
+import { useLastMemo, type MemoStatus } from '@/hooks/records/memo-editor';
+import { useAnnouncement } from '@/hooks/ui/announce';
 import { flashMessage } from '@/lib/toast';
 import { device } from '@/stores/device';
 
@@ -34,7 +34,7 @@ interface StatusLineProps {
 
 function StatusLine({ status, name, testID }: StatusLineProps): ReactElement {
   const { t } = useTranslation();
-  const word = status && t(`records.memoStatus.${status}`);
+  const word = status && t(`student.memoStatus.${status}`);
   const text = name && word ? `${name} · ${word}` : word;
   // The toast says "Saved" aloud for the memo on screen.
   const isQuiet = PASSING.includes(status) || (status === 'saved' && !name);

@@ -6,10 +6,10 @@ import { CopyButton } from '@/components/sync/copy-button';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useDateWords } from '@/hooks/dates';
-import { useMemoVersions } from '@/hooks/memo-editor';
+import { useMemoVersions } from '@/hooks/records/memo-editor';
+import { useDateWords } from '@/hooks/ui/dates';
 import { personName } from '@/lib/person-name';
-import type { RecordPlace } from '@/services/records/record-write';
+import type { RecordPlace } from '@/services/records/write/record-write';
 import { confirmDestructive } from '@/stores/dialog';
 
 interface MemoVersionsProps {
@@ -23,10 +23,10 @@ export function MemoVersions({ place, onPutBack }: MemoVersionsProps): ReactElem
   const { t } = useTranslation();
   const { moment } = useDateWords();
   const { versions, error, refetch, remove } = useMemoVersions(place);
-  const deleteLabel = t('records.versions.delete');
+  const deleteLabel = t('student.versions.delete');
 
   async function askToDelete({ id, memo }: MemoVersion): Promise<void> {
-    if (await confirmDestructive(t('records.versions.deleteTitle'), memo, deleteLabel))
+    if (await confirmDestructive(t('student.versions.deleteTitle'), memo, deleteLabel))
       remove.mutate(id);
   }
 
@@ -52,7 +52,7 @@ export function MemoVersions({ place, onPutBack }: MemoVersionsProps): ReactElem
               <Button
                 capped
                 variant="plain"
-                label={t('records.versions.putBack')}
+                label={t('student.versions.putBack')}
                 onPress={() => onPutBack(version.memo)}
               />
             ) : (
@@ -68,7 +68,7 @@ export function MemoVersions({ place, onPutBack }: MemoVersionsProps): ReactElem
         </>
       ) : versions ? (
         <Text variant="small" tone="quiet">
-          {t(versions.length > 0 ? 'records.versions.hint' : 'records.versions.none')}
+          {t(versions.length > 0 ? 'student.versions.hint' : 'student.versions.none')}
         </Text>
       ) : (
         <ActivityIndicator aria-label={t('common.loading')} />

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
 import { Text } from '@/components/ui/text';
 import { personName } from '@/lib/person-name';
-import type { RecordView } from '@/services/records/record-book';
+import type { RecordView } from '@/services/records/read/record-book';
 
 interface RecordSummaryProps {
   title: string;
@@ -36,7 +36,7 @@ export function RecordSummary({ title, record, onPress }: RecordSummaryProps): R
       {replacedMemos.map((replaced) => (
         <View key={replaced.id} className="mt-1 gap-0.5 rounded-input bg-action-soft px-3 py-2">
           <Text variant="label" tone="action">
-            {t('records.student.alsoWrote', { name: personName(t, replaced.authorName) })}
+            {t('student.alsoWrote', { name: personName(t, replaced.authorName) })}
           </Text>
           <Text>{replaced.memo}</Text>
         </View>

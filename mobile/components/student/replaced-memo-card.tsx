@@ -5,8 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { CopyButton } from '@/components/sync/copy-button';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useDateWords } from '@/hooks/dates';
-import { useDismissReplacedMemo } from '@/hooks/records';
+import { useDismissReplacedMemo } from '@/hooks/records/records';
+import { useDateWords } from '@/hooks/ui/dates';
 import { personName } from '@/lib/person-name';
 import { confirmDestructive } from '@/stores/dialog';
 
@@ -23,16 +23,10 @@ export function ReplacedMemoCard({
   const { t } = useTranslation();
   const { day } = useDateWords();
   const dismissal = useDismissReplacedMemo();
-  const label = t('records.student.dismiss');
+  const label = t('student.dismiss');
 
   async function dismiss(): Promise<void> {
-    if (
-      await confirmDestructive(
-        t('records.student.dismissTitle'),
-        t('records.student.dismissHint'),
-        label,
-      )
-    ) {
+    if (await confirmDestructive(t('student.dismissTitle'), t('student.dismissHint'), label)) {
       dismissal.mutate(replaced.id);
     }
   }
@@ -46,7 +40,7 @@ export function ReplacedMemoCard({
         contentContainerClassName="gap-0.5 px-3"
       >
         <Text capped variant="label" tone="action">
-          {`${t('records.student.alsoWrote', { name: personName(t, replaced.authorName) })} · ${day(weekKey)}`}
+          {`${t('student.alsoWrote', { name: personName(t, replaced.authorName) })} · ${day(weekKey)}`}
         </Text>
         <Text selectable>{replaced.memo}</Text>
       </ScrollView>

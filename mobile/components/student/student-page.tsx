@@ -8,9 +8,9 @@ import { Button } from '@/components/ui/button';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
-import { useDateWords } from '@/hooks/dates';
-import type { StudentInWeek } from '@/hooks/students';
-import { useCurrentWeek } from '@/hooks/week';
+import type { StudentInWeek } from '@/hooks/records/students';
+import { useCurrentWeek } from '@/hooks/records/week';
+import { useDateWords } from '@/hooks/ui/dates';
 import { pushStudentWeek } from '@/lib/navigation';
 import { StudentPager } from './student-pager';
 import { TimelineTab } from './timeline-tab';
@@ -36,7 +36,7 @@ export const StudentPage = memo(function StudentPage(props: StudentPageProps): R
   const [isShort, setShort] = useState(false);
   const isCramped = isTyping && isShort;
   const isCurrent = roster.weekKey === useCurrentWeek();
-  const born = student.birthYear && t('records.student.born', { year: student.birthYear });
+  const born = student.birthYear && t('student.born', { year: student.birthYear });
 
   function openWeek(weekKey: WeekKey): void {
     if (weekKey === roster.weekKey) setTab('week');
@@ -50,12 +50,7 @@ export const StudentPage = memo(function StudentPage(props: StudentPageProps): R
       subtitle={[born, roster.className].filter(Boolean).join(' · ')}
       action={
         isTyping && (
-          <Button
-            capped
-            variant="plain"
-            label={t('records.student.done')}
-            onPress={Keyboard.dismiss}
-          />
+          <Button capped variant="plain" label={t('student.done')} onPress={Keyboard.dismiss} />
         )
       }
     >
@@ -73,9 +68,9 @@ export const StudentPage = memo(function StudentPage(props: StudentPageProps): R
               options={[
                 {
                   value: 'week',
-                  label: isCurrent ? t('records.student.thisWeekTab') : day(roster.weekKey),
+                  label: isCurrent ? t('student.thisWeekTab') : day(roster.weekKey),
                 },
-                { value: 'cumulative', label: t('records.student.cumulativeTab') },
+                { value: 'cumulative', label: t('student.cumulativeTab') },
               ]}
             />
           </View>

@@ -8,7 +8,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { weekParams } from '@/lib/navigation';
-import type { ShownRoster } from '@/services/records/rosters';
+import type { ShownRoster } from '@/services/records/read/rosters';
 import { LeftMemoStatus } from './memo-status';
 
 const SIDES = {
@@ -36,7 +36,7 @@ export function StudentPager({
     return (
       <Pressable
         role="button"
-        aria-label={t(`records.student.${side}`, { name })}
+        aria-label={t(`student.${side}`, { name })}
         onPress={() => router.setParams({ id: student.id, classId, ...weekParams(weekKey) })}
         className={`min-h-14 flex-1 items-center gap-0.5 px-2 active:opacity-60 ${layout}`}
       >
@@ -53,7 +53,7 @@ export function StudentPager({
       {neighbour('previous')}
       <View className="max-w-[46%] items-center">
         <Text capped variant="small" tone="quiet">
-          {t('records.student.position', { number: index + 1, total: students.length })}
+          {t('student.position', { number: index + 1, total: students.length })}
         </Text>
         <LeftMemoStatus key={studentId} studentId={studentId} />
       </View>

@@ -8,8 +8,8 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
-import { useDateWords } from '@/hooks/dates';
-import { useTimeline } from '@/hooks/students';
+import { useTimeline } from '@/hooks/records/students';
+import { useDateWords } from '@/hooks/ui/dates';
 import { RecordSummary } from './record-summary';
 
 interface TimelineTabProps {
@@ -44,7 +44,7 @@ export function TimelineTab({ studentId, onOpenWeek }: TimelineTabProps): ReactE
           </View>
         );
       }}
-      empty={<NothingHere icon={NotebookPen} title={t('records.student.noRecords')} />}
+      empty={<NothingHere icon={NotebookPen} title={t('student.noRecords')} />}
     />
   );
 }

@@ -8,17 +8,17 @@ import { AttendanceToggle } from '@/components/roster/attendance-toggle';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useDateWords, useWeekWords } from '@/hooks/dates';
-import { placeOf, useAway } from '@/hooks/records';
-import { useCurrentWeek, useIsToCome } from '@/hooks/week';
-import type { ListedStudent, ShownRoster } from '@/services/records/rosters';
+import { placeOf, useAway } from '@/hooks/records/records';
+import { useCurrentWeek, useIsToCome } from '@/hooks/records/week';
+import { useDateWords, useWeekWords } from '@/hooks/ui/dates';
+import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
 import { EarlierMemo } from './earlier-memo';
 import { GuardianNote } from './guardian-note';
 import { MemoField, ReadOnlyMemo } from './memo-field';
 
 interface StudentInRoster {
   roster: ShownRoster;
-  student: ListedStudent;
+  student: StudentOnRoster;
 }
 
 function SundayCard({ roster, student }: StudentInRoster): ReactElement {
@@ -64,8 +64,8 @@ export function WeekTab({ roster, student, isCramped, onFocusChange }: WeekTabPr
   const place = useMemo(() => placeOf(roster, student), [roster, student]);
   const label =
     roster.weekKey === useCurrentWeek()
-      ? t('records.student.memo')
-      : t('records.student.memoOf', { date: day(roster.weekKey) });
+      ? t('student.memo')
+      : t('student.memoOf', { date: day(roster.weekKey) });
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -91,7 +91,7 @@ export function WeekTab({ roster, student, isCramped, onFocusChange }: WeekTabPr
         <Button
           variant="outline"
           icon={Send}
-          label={t('records.student.sendBriefing')}
+          label={t('student.sendBriefing')}
           onPress={() =>
             router.navigate({
               pathname: '/briefing/new',

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
-import { useAccount } from '@/hooks/account';
-import { codeMessage } from '@/hooks/messages';
-import { useClassMovedTo } from '@/hooks/outbox';
+import { useClassMovedTo } from '@/hooks/records/outbox';
+import { useAccount } from '@/hooks/session/account';
+import { codeMessage } from '@/hooks/ui/error-text';
 import { flashMessage } from '@/lib/toast';
-import type { QueuedWrite } from '@/services/records/record-write';
+import type { QueuedWrite } from '@/services/records/write/record-write';
 import { DiscardButton, UnsavedCard } from './unsaved-card';
 
 export function RefusedCard({ refused }: { refused: QueuedWrite }): ReactElement {

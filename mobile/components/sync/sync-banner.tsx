@@ -8,16 +8,16 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useAccount } from '@/hooks/account';
-import { useAnnouncement } from '@/hooks/announce';
 import {
   useHasWaitingWrites,
   useLostMemos,
   useRefusedWrites,
   useSyncTrouble,
   useUnsendableDrafts,
-} from '@/hooks/outbox';
-import { useIsShown } from '@/hooks/shown';
+} from '@/hooks/records/outbox';
+import { useAccount } from '@/hooks/session/account';
+import { useAnnouncement } from '@/hooks/ui/announce';
+import { useIsShown } from '@/hooks/ui/shown';
 import { useConnection } from '@/stores/connection';
 
 const STRIP = 'flex-row items-center justify-center gap-2 bg-banner px-4 py-1.5';
@@ -50,7 +50,7 @@ const openNotSaved = (): void => router.navigate('/not-saved');
 /** Sits under the screen, not over it, so that rows stay under the finger when it appears. */
 export function SyncBanner({ linksToNotSaved }: { linksToNotSaved: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { courier } = useAccount();
+  const { sender } = useAccount();
   const online = useConnection((connection) => connection.online);
   const trouble = useSyncTrouble();
   const notSaved = useRefusedWrites().length + useUnsendableDrafts().length;
@@ -70,7 +70,7 @@ export function SyncBanner({ linksToNotSaved }: { linksToNotSaved: boolean }): R
   if (!online) {
     strips.push({ icon: WifiOff, text: t(willSync ? 'common.offlineBanner' : 'errors.offline') });
   } else if (trouble && trouble !== 'offline') {
-    strips.push({ icon: RefreshCw, text: t('records.syncTrouble'), onPress: courier.hurry });
+    strips.push({ icon: RefreshCw, text: t('records.syncTrouble'), onPress: sender.hurry });
   }
   useAnnouncement(useIsShown() ? strips.map(({ text }) => text).join(' ') : '');
 

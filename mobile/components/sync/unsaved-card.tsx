@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useDateWords } from '@/hooks/dates';
-import type { RecordPlace } from '@/services/records/record-write';
+import { useDateWords } from '@/hooks/ui/dates';
+import type { RecordPlace } from '@/services/records/write/record-write';
 import { confirmDestructive } from '@/stores/dialog';
 import { CopyButton } from './copy-button';
 

@@ -2,7 +2,7 @@ import { createButton } from '@gluestack-ui/core/button/creator';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View, type PressableProps } from 'react-native';
-import { useColors } from '@/hooks/colors';
+import { useColors } from '@/hooks/ui/colors';
 import { Icon } from './icon';
 import { Text, type Tone } from './text';
 

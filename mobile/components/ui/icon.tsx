@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useColors } from '@/hooks/colors';
+import { useColors } from '@/hooks/ui/colors';
 import type { Tone } from './text';
 
 interface IconProps {

@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { failureMessage } from '@/hooks/messages';
+import { failureMessage } from '@/hooks/ui/error-text';
 import { failureCode } from '@/services/api/api-error';
 import { Button } from './button';
 import { Card } from './card';

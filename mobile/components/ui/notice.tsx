@@ -3,8 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '@/hooks/announce';
-import { failureMessage } from '@/hooks/messages';
+import { useAnnouncement } from '@/hooks/ui/announce';
+import { failureMessage } from '@/hooks/ui/error-text';
 import { Icon } from './icon';
 import { Text } from './text';
 

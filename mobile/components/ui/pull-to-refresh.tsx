@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, RefreshControl, type RefreshControlProps } from 'react-native';
-import { useColors } from '@/hooks/colors';
+import { useColors } from '@/hooks/ui/colors';
 
 /** Spins only for a pull, never for a refetch in the background. Browsers have no such gesture. */
 export function usePullToRefresh(

@@ -3,7 +3,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFocusedFieldInView } from '@/hooks/focused-field';
+import { useFocusedFieldInView } from '@/hooks/ui/focused-field';
 import { leaveScreen } from '@/lib/navigation';
 import { IconButton } from './button';
 import { usePullToRefresh } from './pull-to-refresh';

@@ -1,7 +1,7 @@
 import { createInput } from '@gluestack-ui/core/input/creator';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps, type ViewProps } from 'react-native';
-import { useColors } from '@/hooks/colors';
+import { useColors } from '@/hooks/ui/colors';
 
 function Frame({
   states,

@@ -1,8 +1,8 @@
 import type { Membership } from '@ministry-records/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '@/hooks/account';
-import { toastFailure } from '@/hooks/messages';
+import { useAccount } from '@/hooks/session/account';
+import { toastFailure } from '@/hooks/ui/error-text';
 import { confirmDestructive } from '@/stores/dialog';
 import { useFinishJoining } from './finish-joining';
 import { useSubmission } from './submission';

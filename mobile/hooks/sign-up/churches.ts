@@ -1,10 +1,10 @@
 import { LIMITS, tidyName, type ListedChurch } from '@ministry-records/core';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useAccount } from '@/hooks/account';
+import { useAccount } from '@/hooks/session/account';
 import { device } from '@/stores/device';
 import { usePinMemory } from '@/stores/sign-up';
 
-export function useChurches(typed = ''): UseQueryResult<ListedChurch[]> {
+export function useChurchSearch(typed = ''): UseQueryResult<ListedChurch[]> {
   const { api } = useAccount();
   const q = tidyName(typed);
   return useQuery({
@@ -15,7 +15,7 @@ export function useChurches(typed = ''): UseQueryResult<ListedChurch[]> {
 }
 
 /** It needs no sign-in. */
-export function useChurch(id: string | null): UseQueryResult<ListedChurch> {
+export function useChurchById(id: string | null): UseQueryResult<ListedChurch> {
   return useQuery({
     queryKey: ['church', id],
     queryFn: id ? () => device.transport('getChurch', { params: { id } }) : skipToken,
@@ -24,7 +24,7 @@ export function useChurch(id: string | null): UseQueryResult<ListedChurch> {
 }
 
 export function useLinkedChurch(): UseQueryResult<ListedChurch> {
-  return useChurch(usePinMemory((memory) => memory.linkedChurchId));
+  return useChurchById(usePinMemory((memory) => memory.linkedChurchId));
 }
 
 /** The server lists one page of churches, so a full page may be hiding more. */
@@ -49,7 +49,7 @@ export interface PinChurch {
 
 /** The church in which a PIN will be looked up. */
 export function usePinChurch(): PinChurch {
-  const { data: listed, isFetched, refetch } = useChurches();
+  const { data: listed, isFetched, refetch } = useChurchSearch();
   const linked = useLinkedChurch();
   const chosen = usePinMemory((memory) => memory.church);
   const remembered = linked.data ?? chosen;

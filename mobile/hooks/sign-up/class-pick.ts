@@ -1,11 +1,11 @@
 import type { JoinOffer, Membership } from '@ministry-records/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useAccount } from '@/hooks/account';
-import { failureMessage } from '@/hooks/messages';
-import type { Account } from '@/services/account';
+import { useAccount } from '@/hooks/session/account';
+import { failureMessage } from '@/hooks/ui/error-text';
 import { ApiError, failureCode, type FailureCode } from '@/services/api/api-error';
-import { useSignUpSteps, type VerifiedPin, type PinPrompt } from '@/stores/sign-up';
+import type { Account } from '@/services/session/account';
+import { useSignUpSteps, type PinPrompt, type VerifiedPin } from '@/stores/sign-up';
 import { useFinishJoining } from './finish-joining';
 import { usePinLock } from './pin-lock';
 import { useSubmission } from './submission';

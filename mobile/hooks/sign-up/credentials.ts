@@ -1,6 +1,6 @@
 import type { RequestOf, Tokens } from '@ministry-records/core';
 import { useRef } from 'react';
-import { adoptAccountLocale } from '@/hooks/language';
+import { adoptAccountLocale } from '@/hooks/session/language';
 import { i18next } from '@/i18n';
 import { flashMessage } from '@/lib/toast';
 import { failureCode, isRefusal } from '@/services/api/api-error';

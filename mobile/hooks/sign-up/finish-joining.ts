@@ -1,7 +1,7 @@
 import type { Me, Membership } from '@ministry-records/core';
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
-import { useAccount, useMe } from '@/hooks/account';
+import { useAccount, useMe } from '@/hooks/session/account';
 import { feelSuccess } from '@/lib/haptics';
 import { ME_KEY } from '@/services/cache/cache-keys';
 import { chooseDepartment } from '@/stores/preferences';

@@ -1,7 +1,7 @@
 import type { InviteOffer, RequestOf } from '@ministry-records/core';
 import { useState } from 'react';
-import { useAccount } from '@/hooks/account';
-import { confirmDepartmentName } from '@/hooks/department-name';
+import { confirmDepartmentName } from '@/components/admin/confirm-department-name';
+import { useAccount } from '@/hooks/session/account';
 import { failureCode } from '@/services/api/api-error';
 import { useFinishJoining } from './finish-joining';
 import { usePinLock } from './pin-lock';

@@ -8,14 +8,14 @@ import {
 import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '@/hooks/account';
-import { failureMessage, problemMessage } from '@/hooks/messages';
+import { useAccount } from '@/hooks/session/account';
+import { failureMessage, problemMessage } from '@/hooks/ui/error-text';
 import { feelSuccess } from '@/lib/haptics';
 import { flashMessage } from '@/lib/toast';
 import { failureCode, type FailureCode } from '@/services/api/api-error';
 import { useSignUpSteps } from '@/stores/sign-up';
-import { useFinishJoining } from './finish-joining';
 import type { PinChurch } from './churches';
+import { useFinishJoining } from './finish-joining';
 import { usePinLock } from './pin-lock';
 import { useSubmission } from './submission';
 

@@ -1,4 +1,4 @@
-import { useAccount } from '@/hooks/account';
+import { useAccount } from '@/hooks/session/account';
 import { usePinMemory } from '@/stores/sign-up';
 import { lockEnd, useTimeLeft } from './time-left';
 

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
-import { failureMessage } from '@/hooks/messages';
+import { failureMessage } from '@/hooks/ui/error-text';
 import { feelRefusal } from '@/lib/haptics';
 import { failureCode, type FailureCode } from '@/services/api/api-error';
 

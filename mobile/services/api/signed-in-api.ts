@@ -1,5 +1,5 @@
 import type { EndpointName, ReplyOf, RequestOf, Tokens } from '@ministry-records/core';
-import { succeeds } from '../storage';
+import { succeeds } from '../session/storage';
 import { ApiError, failureCode } from './api-error';
 import { readClaims } from './claims';
 import type { Transport } from './transport';

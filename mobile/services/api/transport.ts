@@ -9,7 +9,7 @@ import {
   type RequestOf,
 } from '@ministry-records/core';
 import { AxiosError, create, type AxiosAdapter, type AxiosResponse } from 'axios';
-import type { ServerClock } from '../server-clock';
+import type { ServerClock } from '../session/server-clock';
 import { ApiError } from './api-error';
 
 const TIMEOUT_MS = 12_000;

@@ -1,6 +1,13 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import * as z from 'zod';
-import { bytesOnDisk, keysUnder, parseStored, readUnder, succeeds, type Storage } from '../storage';
+import {
+  bytesOnDisk,
+  keysUnder,
+  parseStored,
+  readUnder,
+  succeeds,
+  type Storage,
+} from '../session/storage';
 import { PRIORITY } from './keep-priority';
 
 // Android's AsyncStorage holds 6 MB in all and 2 MB a value. WebKit holds 5 MiB.

@@ -2,9 +2,9 @@ import {
   addWeeks,
   BLANK_RECORD,
   type ClassSummary,
+  type DatedRecord,
   type RecordState,
   type Roster,
-  type TimelineEntry,
   type WeekKey,
 } from '@ministry-records/core';
 import { ME_KEY, parseKey, recordKeys } from './cache-keys';
@@ -50,7 +50,7 @@ export function upgradeCache(values: Cached[], cache: DiskCache): Cached[] {
   const upgraded = old.flatMap(({ queryKey, data, kind, departmentId, weekKey }): Cached[] => {
     if (kind === 'roster') return [{ queryKey, data: upgradeRoster(data as Roster) }];
     if (kind === 'timeline') {
-      const entries = (data as { pages: { entries: TimelineEntry[] }[] }).pages.flatMap(
+      const entries = (data as { pages: { entries: DatedRecord[] }[] }).pages.flatMap(
         (page) => page.entries,
       );
       return [{ queryKey, data: entries.map((entry) => ({ ...BLANK_RECORD, ...entry })) }];

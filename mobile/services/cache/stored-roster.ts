@@ -5,12 +5,12 @@ import {
   type RosterStudent,
   type WeekKey,
 } from '@ministry-records/core';
-import type { KnownRecords } from '../records/known-records';
-import type { ListedStudent } from '../records/rosters';
+import type { KnownRecords } from '../records/read/known-records';
+import type { StudentOnRoster } from '../records/read/rosters';
 
 /** On disk a student has her records as the server sends them, so that each roster stands alone. */
 export function withRecords(
-  student: ListedStudent,
+  student: StudentOnRoster,
   weekKey: WeekKey,
   known: KnownRecords,
 ): Omit<RosterStudent, 'earlierMemo' | 'away'> {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { leadsWithLastSunday } from '@/services/leading-week';
+import { leadsWithLastSunday } from '@/services/records/read/leading-week';
 
 const DAYS = ['Sun', 'Sat', 'Fri', 'Thu', 'Wed', 'Tue', 'Mon'];
 const WEEKDAYS = DAYS.slice(1);

@@ -1,6 +1,6 @@
 import { LIMITS, readStudentList } from '@ministry-records/core';
 import { expect, test } from 'vitest';
-import { obstacleTo, previewOf } from '../../hooks/list-preview';
+import { obstacleTo, previewOf } from '../../components/admin/paste/list-preview';
 
 const joy = { id: 'joy', name: '기쁨반', studentCount: 1 };
 const twins = ['a', 'b'].map((id) => ({ id, name: '사랑반', studentCount: 0 }));

@@ -1,6 +1,6 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { expect, test, vi } from 'vitest';
-import { createPollingNotifier, listenForNews } from '@/services/notifier';
+import { createPollingNotifier, listenForNews } from '@/services/briefings/notifier';
 import { RecordingNotifier } from '../recording-notifier';
 
 function show(queries, name, topic) {

@@ -1,6 +1,6 @@
 import { addWeeks, BLANK_RECORD, type RecordState } from '@ministry-records/core';
 import { expect, test } from 'vitest';
-import { rosterInWeek, type ShownRoster } from '@/services/records/rosters';
+import { rosterInWeek, type ShownRoster } from '@/services/records/read/rosters';
 import { place, roster, WEEK } from './support/fixtures';
 import { settle } from './support/memory-storage';
 import { offlinePhone, relaunch } from './support/offline-phone';

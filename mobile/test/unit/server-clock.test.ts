@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { ServerClock } from '@/services/server-clock';
+import { ServerClock } from '@/services/session/server-clock';
 import { NOW } from './support/fixtures';
 
 function phoneOffBy(errorMs: number) {

@@ -78,11 +78,11 @@ test('a lost department that could not be wiped is neither shown nor kept at the
 test('leaving a department wipes it and its drafts with no signal, and spares another’s', async () => {
   const { disk, account } = await signedIn();
   const about = { kind: 'briefing', studentId: 'minjun', studentName: '민준' } as const;
-  await account.messages.update('minjun', {
+  await account.messageDrafts.update('minjun', {
     body: '심방',
     about: { ...about, departmentId: 'primary' },
   });
-  await account.messages.update('other', {
+  await account.messageDrafts.update('other', {
     body: '남음',
     about: { ...about, departmentId: 'youth' },
   });
@@ -117,11 +117,11 @@ test('a removed member’s draft keeps her words but not the child’s name, unt
     studentId: 'minjun',
     studentName: '민준',
   } as const;
-  await account.messages.update('a briefing', { body: '댓글', about });
+  await account.messageDrafts.update('a briefing', { body: '댓글', about });
   account.queries.setQueryData(ME_KEY, { ...ME, memberships: [] });
   await settle();
   expect([...disk.values.values()].join()).not.toContain('민준');
   account.queries.setQueryData(ME_KEY, ME);
   await hearRoster(roster(WEEK));
-  expect(account.messages.for('a briefing')).toEqual({ body: '댓글', about });
+  expect(account.messageDrafts.for('a briefing')).toEqual({ body: '댓글', about });
 });

@@ -5,7 +5,7 @@ import { getAdapter, type AxiosAdapter } from 'axios';
 import { expect, onTestFinished, test } from 'vitest';
 import { isRefusal } from '@/services/api/api-error';
 import { createTransport } from '@/services/api/transport';
-import { ServerClock } from '@/services/server-clock';
+import { ServerClock } from '@/services/session/server-clock';
 import { at, NOW } from './support/fixtures';
 
 const OURS = { [SERVER_TIME_HEADER]: at(3600) };

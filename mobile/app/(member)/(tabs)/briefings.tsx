@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { BriefingList } from '@/components/briefings/briefing-list';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
-import { useMembership } from '@/hooks/account';
-import { BOX_FILTERS } from '@/hooks/briefings';
-import { useRefreshOnFocus } from '@/hooks/department-refresh';
+import { BOX_FILTERS } from '@/hooks/briefings/briefings';
+import { useRefreshOnFocus } from '@/hooks/records/department-refresh';
+import { useMembership } from '@/hooks/session/account';
 
 export default function BriefingBoxScreen(): ReactElement {
   const { t } = useTranslation();

@@ -9,11 +9,11 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { LoadState } from '@/components/ui/load-state';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useMembership } from '@/hooks/account';
-import { useDepartmentRefresh, useRefreshOnFocus } from '@/hooks/department-refresh';
-import { useReportedWeek } from '@/hooks/home';
-import { useRosters } from '@/hooks/rosters';
-import { useShownWeek } from '@/hooks/week';
+import { useDepartmentRefresh, useRefreshOnFocus } from '@/hooks/records/department-refresh';
+import { useReportedWeek } from '@/hooks/records/home';
+import { useRosters } from '@/hooks/records/rosters';
+import { useShownWeek } from '@/hooks/records/week';
+import { useMembership } from '@/hooks/session/account';
 
 export default function DepartmentOverviewScreen(): ReactElement {
   const { t } = useTranslation();

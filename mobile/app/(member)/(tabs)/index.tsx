@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MinisterPrompts } from '@/components/admin/minister-prompts';
+import { UnreadNews } from '@/components/briefings/unread-news';
 import { ClassBars } from '@/components/home/class-bars';
 import { HomeHeader } from '@/components/home/home-header';
+import { HomeScreenCard } from '@/components/home/home-screen-card';
 import { NotSeenLately } from '@/components/home/not-seen-lately';
 import { RecordingLinks } from '@/components/home/recording-links';
-import { HomeScreenCard } from '@/components/install/home-screen-card';
-import { UnreadNews } from '@/components/notifications/unread-news';
 import { LostMemberships } from '@/components/sign-up/lost-memberships';
 import { LoadState } from '@/components/ui/load-state';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { COLUMN } from '@/components/ui/screen';
-import { useMembership } from '@/hooks/account';
-import { useDepartmentRefresh, useRefreshOnFocus } from '@/hooks/department-refresh';
-import { useHome } from '@/hooks/home';
+import { useDepartmentRefresh, useRefreshOnFocus } from '@/hooks/records/department-refresh';
+import { useHome } from '@/hooks/records/home';
+import { useMembership } from '@/hooks/session/account';
 
 export default function HomeScreen(): ReactElement {
   const isMinister = useMembership().role === 'minister';

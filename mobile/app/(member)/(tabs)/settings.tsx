@@ -12,7 +12,7 @@ import { ReminderToggle } from '@/components/settings/reminder-toggle';
 import { Card, Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useAccount, useMe, useMembership } from '@/hooks/account';
+import { useAccount, useMe, useMembership } from '@/hooks/session/account';
 
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

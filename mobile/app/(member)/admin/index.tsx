@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ClassSections } from '@/components/admin/class-sections';
+import { ClassSections } from '@/components/admin/classes/class-sections';
 import { AccessRows, DepartmentRows } from '@/components/admin/department-rows';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useMembership } from '@/hooks/account';
-import { useDepartmentRefresh } from '@/hooks/department-refresh';
+import { useDepartmentRefresh } from '@/hooks/records/department-refresh';
+import { useMembership } from '@/hooks/session/account';
 
 export default function AdminScreen(): ReactElement {
   const { t } = useTranslation();

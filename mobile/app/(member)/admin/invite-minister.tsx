@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CodeScreen } from '@/components/admin/code-screen';
-import { useMembership } from '@/hooks/account';
-import { useInviteMinister } from '@/hooks/members';
+import { CodeScreen } from '@/components/admin/members/code-screen';
+import { useInviteMinister } from '@/hooks/admin/members';
+import { useMembership } from '@/hooks/session/account';
 import { joinLink } from '@/lib/links';
 
 export default function InviteMinisterScreen(): ReactElement {

@@ -4,7 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FormerMemberRow, MemberRow } from '@/components/admin/member-row';
+import { FormerMemberRow, MemberRow } from '@/components/admin/members/member-row';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { NothingHere } from '@/components/ui/nothing-here';
@@ -12,8 +12,8 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
-import { useMembership } from '@/hooks/account';
-import { useFormerMembers, useMembers } from '@/hooks/members';
+import { useDepartmentPeople, useFormerMembers } from '@/hooks/admin/members';
+import { useMembership } from '@/hooks/session/account';
 
 const LISTS = ['present', 'former'] as const;
 
@@ -21,7 +21,7 @@ function PresentMembers(): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedList
-      {...useMembers()}
+      {...useDepartmentPeople()}
       header={
         <Card>
           <ListRow

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameForm } from '@/components/forms/name-form';
-import { useCreateClass, useTwinClassProblem } from '@/hooks/classes';
+import { NameForm } from '@/components/ui/name-form';
+import { useCreateClass, useTwinClassProblem } from '@/hooks/admin/classes';
 
 export default function NewClassScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DepartmentNameForm } from '@/components/admin/department-name-form';
-import { useMembership } from '@/hooks/account';
-import { useCreateDepartment, useDepartment } from '@/hooks/departments';
+import { useCreateDepartment, useDepartment } from '@/hooks/admin/departments';
+import { useMembership } from '@/hooks/session/account';
 import { goHome } from '@/lib/navigation';
 import { chooseDepartment } from '@/stores/preferences';
 

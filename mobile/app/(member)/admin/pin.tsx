@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PinPanel } from '@/components/admin/pin-panel';
-import { LoadingScreen } from '@/components/forms/loading-screen';
-import { useDepartment } from '@/hooks/departments';
+import { PinPanel } from '@/components/admin/members/pin-panel';
+import { LoadingScreen } from '@/components/ui/loading-screen';
+import { useDepartment } from '@/hooks/admin/departments';
 
 export default function DepartmentPinScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DepartmentNameForm } from '@/components/admin/department-name-form';
-import { useMembership } from '@/hooks/account';
-import { useDepartment, useUpdateDepartment } from '@/hooks/departments';
+import { useDepartment, useUpdateDepartment } from '@/hooks/admin/departments';
+import { useMembership } from '@/hooks/session/account';
 
 export default function RenameDepartmentScreen(): ReactElement {
   const { t } = useTranslation();

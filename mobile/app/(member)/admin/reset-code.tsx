@@ -1,15 +1,15 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CodeScreen } from '@/components/admin/code-screen';
-import { LoadingScreen } from '@/components/forms/loading-screen';
-import { useMakeResetCode, useMembers } from '@/hooks/members';
+import { CodeScreen } from '@/components/admin/members/code-screen';
+import { LoadingScreen } from '@/components/ui/loading-screen';
+import { useDepartmentPeople, useMakeResetCode } from '@/hooks/admin/members';
 import { webLink } from '@/lib/links';
 
 export default function ResetCodeScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { query, items } = useMembers();
+  const { query, items } = useDepartmentPeople();
   const make = useMakeResetCode(id);
   if (!items) return <LoadingScreen title={t('members.resetCode.title')} query={query} />;
   const member = items.find((candidate) => candidate.id === id);

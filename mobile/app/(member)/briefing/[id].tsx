@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThreadPage } from '@/components/briefings/thread-page';
-import { LoadingScreen } from '@/components/forms/loading-screen';
-import { useThread } from '@/hooks/briefings';
+import { LoadingScreen } from '@/components/ui/loading-screen';
+import { useThread } from '@/hooks/briefings/briefings';
 import { isRefusal } from '@/services/api/api-error';
 
 export default function BriefingThreadScreen(): ReactElement {

@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ComposeForm } from '@/components/briefings/compose-form';
-import { LoadingScreen } from '@/components/forms/loading-screen';
-import { useBriefingDrafts } from '@/hooks/outbox';
-import { useStudentInWeek } from '@/hooks/students';
-import { useLinkedWeek } from '@/hooks/week';
+import { LoadingScreen } from '@/components/ui/loading-screen';
+import { useBriefingDrafts } from '@/hooks/records/outbox';
+import { useStudentInWeek } from '@/hooks/records/students';
+import { useLinkedWeek } from '@/hooks/records/week';
 import { isRefusal } from '@/services/api/api-error';
 
 export default function BriefingComposeScreen(): ReactElement {

@@ -7,9 +7,9 @@ import { WeekMemosLink } from '@/components/roster/week-memos-link';
 import { WeekPager } from '@/components/roster/week-pager';
 import { LoadState } from '@/components/ui/load-state';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useLastKnown } from '@/hooks/last-known';
-import { useRoster } from '@/hooks/rosters';
-import { useShownWeek } from '@/hooks/week';
+import { useRoster } from '@/hooks/records/rosters';
+import { useShownWeek } from '@/hooks/records/week';
+import { useLastKnown } from '@/hooks/ui/last-known';
 
 export default function ClassRosterScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadingScreen } from '@/components/forms/loading-screen';
 import { StudentPage } from '@/components/student/student-page';
-import { useStudentInWeek } from '@/hooks/students';
-import { useShownWeek } from '@/hooks/week';
+import { LoadingScreen } from '@/components/ui/loading-screen';
+import { useStudentInWeek } from '@/hooks/records/students';
+import { useShownWeek } from '@/hooks/records/week';
 
 export default function StudentScreen(): ReactElement {
   const { t } = useTranslation();
@@ -16,5 +16,5 @@ export default function StudentScreen(): ReactElement {
   const [weekKey] = useShownWeek();
   const found = useStudentInWeek(id, weekKey, classId);
   if (found.data) return <StudentPage {...found.data} opensOnTimeline={tab === 'timeline'} />;
-  return <LoadingScreen title={t('records.student.title')} query={found} />;
+  return <LoadingScreen title={t('student.title')} query={found} />;
 }

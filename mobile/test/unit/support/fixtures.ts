@@ -5,9 +5,9 @@ import {
   type Roster,
   type Tokens,
 } from '@ministry-records/core';
-import type { Schedule } from '@/services/records/courier';
-import type { MemoWrite, RecordPlace } from '@/services/records/record-write';
-import { UnsentWork } from '@/services/records/unsent-work';
+import type { Schedule } from '@/services/records/sync/sender';
+import type { MemoWrite, RecordPlace } from '@/services/records/write/record-write';
+import { UnsentWork } from '@/services/records/write/unsent-work';
 import type { Gate, MemoryDisk } from './memory-storage';
 
 export const WEEK = '2027-01-10';

@@ -1,6 +1,6 @@
 import type { Tokens } from '@ministry-records/core';
 import type { TokenVault } from '../../../services/api/signed-in-api';
-import type { Storage } from '../../../services/storage';
+import type { Storage } from '../../../services/session/storage';
 
 export type Operation = 'read' | 'write' | 'remove';
 

@@ -2,7 +2,7 @@ import type { Roster } from '@ministry-records/core';
 import { ApiError } from '@/services/api/api-error';
 import type { Transport } from '@/services/api/transport';
 import { ME_KEY } from '@/services/cache/cache-keys';
-import { Session } from '@/services/session';
+import { Session } from '@/services/session/session';
 import { ME, NOW, roster, Timers, tokensOf, WEEK } from './fixtures';
 import { MemoryDisk, settle } from './memory-storage';
 

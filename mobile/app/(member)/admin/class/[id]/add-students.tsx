@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { AddStudentsForm } from '@/components/admin/add-students-form';
-import { LinkedClass } from '@/components/admin/linked-class';
+import { LinkedClass } from '@/components/admin/classes/linked-class';
+import { AddStudentsForm } from '@/components/admin/paste/add-students-form';
 
 export default function AddStudentsScreen(): ReactElement {
   return <LinkedClass page={AddStudentsForm} />;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ClassCopy } from '@/components/admin/copy-form';
-import { LinkedClass } from '@/components/admin/linked-class';
+import { LinkedClass } from '@/components/admin/classes/linked-class';
+import { ClassCopy } from '@/components/admin/students/copy-form';
 
 export default function CopyStudentsScreen(): ReactElement {
   return <LinkedClass page={ClassCopy} />;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { LinkedClass, type ClassPageProps } from '@/components/admin/linked-class';
-import { ClassPlacement } from '@/components/admin/placement-form';
+import { LinkedClass, type ClassPageProps } from '@/components/admin/classes/linked-class';
+import { ClassPlacement } from '@/components/admin/students/placement-form';
 
 const Form = (props: ClassPageProps): ReactElement => <ClassPlacement {...props} action="move" />;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkedClass, type ClassPageProps } from '@/components/admin/linked-class';
-import { NameForm } from '@/components/forms/name-form';
-import { useTwinClassProblem, useUpdateClass } from '@/hooks/classes';
+import { LinkedClass, type ClassPageProps } from '@/components/admin/classes/linked-class';
+import { NameForm } from '@/components/ui/name-form';
+import { useTwinClassProblem, useUpdateClass } from '@/hooks/admin/classes';
 
 function RenameForm({ linked }: ClassPageProps): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { Student } from '@ministry-records/core';
 import type { ReactElement } from 'react';
-import { LinkedStudent } from '@/components/admin/linked-student';
-import { StudentPlacement } from '@/components/admin/placement-form';
+import { LinkedStudent } from '@/components/admin/students/linked-student';
+import { StudentPlacement } from '@/components/admin/students/placement-form';
 
 const Form = (props: { student: Student }): ReactElement => (
   <StudentPlacement {...props} action="move" />

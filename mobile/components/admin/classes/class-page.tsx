@@ -1,0 +1,132 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ArchiveRow } from '@/components/admin/archive-row';
+import { useStudentFacts } from '@/components/admin/students/student-facts';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { NothingHere } from '@/components/ui/nothing-here';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useClassStudents } from '@/hooks/admin/class-students';
+import { useTwinClassProblem, useUpdateClass } from '@/hooks/admin/classes';
+import { useDepartmentPeople } from '@/hooks/admin/members';
+import type { ClassPageProps } from './linked-class';
+import type { Duty } from './staff-picker';
+
+function StaffRow({ linked, duty }: ClassPageProps & { duty: Duty }): ReactElement {
+  const { t } = useTranslation();
+  const { items: members = [] } = useDepartmentPeople();
+  const userIds = linked[`${duty}UserIds`];
+  const count = userIds.length;
+  const names = members
+    .filter(({ userId }) => userIds.includes(userId))
+    .map(({ displayName }) => displayName);
+  // Some of them may be on a page of members that has not been read.
+  const staff = names.length === count ? names.join(', ') : t('admin.staff.people', { count });
+  return (
+    <ListRow
+      icon={duty === 'teacher' ? UserRound : Users}
+      title={t(`admin.staff.${duty}UserIds`)}
+      detail={staff || t('admin.staff.nobody')}
+      onPress={() => router.navigate(`/admin/class/${linked.id}/${duty}s`)}
+    />
+  );
+}
+
+const BULK_ICONS = { move: ArrowRightLeft, archive: Archive, copy: Copy };
+
+function ClassActions({
+  linked,
+  hasStudents,
+}: ClassPageProps & { hasStudents: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { id, name, archived, studentCount } = linked;
+  const update = useUpdateClass(id);
+  const twinProblem = useTwinClassProblem(id);
+  const notEmpty = studentCount > 0 ? t('errors.class_has_students') : undefined;
+  const actions = studentCount > 0 ? (['move', 'archive', 'copy'] as const) : (['copy'] as const);
+  return (
+    <>
+      <Card>
+        {!archived && (
+          <>
+            <StaffRow linked={linked} duty="teacher" />
+            <StaffRow linked={linked} duty="substitute" />
+          </>
+        )}
+        <ListRow
+          icon={Pencil}
+          title={t('admin.classes.rename')}
+          onPress={() => router.navigate(`/admin/class/${id}/rename`)}
+        />
+        <ArchiveRow
+          kind="classes"
+          subject={linked}
+          update={update.mutateAsync}
+          obstacle={archived ? twinProblem(name) : notEmpty}
+        />
+      </Card>
+      <Text role="heading" variant="label" tone="quiet" className="px-1 pt-2">
+        {t('admin.students.title')}
+      </Text>
+      {!archived && (
+        <Button
+          icon={UserPlus}
+          label={t('admin.students.add')}
+          onPress={() => router.navigate(`/admin/class/${id}/add-students`)}
+        />
+      )}
+      {hasStudents && (
+        <View className="flex-row flex-wrap gap-2">
+          {actions.map((action) => (
+            <Button
+              key={action}
+              variant="outline"
+              className="grow"
+              icon={BULK_ICONS[action]}
+              label={t(`admin.classes.selected.${action}`)}
+              onPress={() => router.navigate(`/admin/class/${id}/${action}`)}
+            />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+export function ClassPage({ linked }: ClassPageProps): ReactElement {
+  const { t } = useTranslation();
+  const { id, name, archived, studentCount: count } = linked;
+  const students = useClassStudents(id);
+  const factsOf = useStudentFacts();
+  return (
+    <Screen
+      title={name}
+      subtitle={archived ? t('admin.archived') : t('admin.classes.students', { count })}
+    >
+      <PagedList
+        {...students}
+        header={<ClassActions linked={linked} hasStudents={Boolean(students.items?.length)} />}
+        keyOf={(student) => student.id}
+        renderItem={(student) => (
+          <ListRow
+            {...factsOf(student)}
+            onPress={() => router.navigate(`/admin/student/${student.id}`)}
+          />
+        )}
+        empty={<NothingHere icon={Users} title={t('admin.students.empty')} />}
+      />
+    </Screen>
+  );
+}

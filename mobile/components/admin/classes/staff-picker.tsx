@@ -1,0 +1,72 @@
+import type { Member, StaffChange } from '@ministry-records/core';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '@/components/ui/choice';
+import { NothingHere } from '@/components/ui/nothing-here';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { SubmitBar } from '@/components/ui/submit-bar';
+import { Text } from '@/components/ui/text';
+import { useUpdateClass } from '@/hooks/admin/classes';
+import { useDepartmentPeople, useDutyWords } from '@/hooks/admin/members';
+import { useTicks } from '@/hooks/admin/ticks';
+import { useLeaveGuard } from '@/hooks/ui/leave-guard';
+import type { ClassPageProps } from './linked-class';
+
+export type Duty = StaffChange['duty'];
+
+function StaffPicker({ linked, duty }: ClassPageProps & { duty: Duty }): ReactElement {
+  const { t } = useTranslation();
+  const { query, items } = useDepartmentPeople();
+  const dutyWords = useDutyWords();
+  const update = useUpdateClass(linked.id);
+  const isAssigned = ({ userId }: Member): boolean => linked[`${duty}UserIds`].includes(userId);
+  const ticks = useTicks(({ userId }) => userId, isAssigned);
+  const members = items?.filter(({ status }) => status === 'active');
+  // Only the ticks that she changed, so that a teacher who joins meanwhile keeps her place.
+  const staffChanges = (members ?? [])
+    .filter((member) => ticks.isTicked(member) !== isAssigned(member))
+    .map((member) => ({ userId: member.userId, duty, assigned: ticks.isTicked(member) }));
+  const leave = useLeaveGuard(staffChanges.length > 0);
+  const save = (): void => update.mutate({ staffChanges }, { onSuccess: () => leave() });
+
+  function detailOf({ classes, email }: Member): string {
+    const others = classes.filter((post) => post.id !== linked.id || post.duty !== duty);
+    return [dutyWords(others), email].filter(Boolean).join('\n');
+  }
+
+  return (
+    <Screen
+      title={t(`admin.staff.${duty}UserIds`)}
+      subtitle={linked.name}
+      footer={<SubmitBar label={t('common.save')} change={update} onPress={save} />}
+    >
+      <PagedList
+        query={query}
+        items={members}
+        grouped={false}
+        header={<Text tone="quiet">{t('admin.staff.hint')}</Text>}
+        keyOf={({ id }) => id}
+        renderItem={(member) => (
+          <Choice
+            role="checkbox"
+            title={member.displayName}
+            detail={detailOf(member)}
+            checked={ticks.isTicked(member)}
+            onPress={() => ticks.toggle(member)}
+          />
+        )}
+        empty={<NothingHere icon={Users} title={t('members.list.empty')} />}
+      />
+    </Screen>
+  );
+}
+
+export function TeacherPicker({ linked }: ClassPageProps): ReactElement {
+  return <StaffPicker linked={linked} duty="teacher" />;
+}
+
+export function SubstitutePicker({ linked }: ClassPageProps): ReactElement {
+  return <StaffPicker linked={linked} duty="substitute" />;
+}

@@ -1,0 +1,58 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { FailureNotice, Notice } from '@/components/ui/notice';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import type { Change } from '@/hooks/session/mutations';
+import { SecretCard } from './secret-card';
+import { ShareBar, TextToShare } from './shared-message';
+
+interface CodeScreenProps {
+  kind: 'resetCode' | 'ministerInvite';
+  /** Whom or what the code is for. */
+  name: string;
+  make: Change<undefined, string>;
+  messageFor: (code: string) => string;
+}
+
+/** Says what a code allows, makes it once she confirms, and offers it as a message. */
+export function CodeScreen({ kind, name, make, messageFor }: CodeScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const code = make.data;
+  const footer = code ? (
+    <ShareBar label={t('members.share.code')} message={messageFor(code)} />
+  ) : (
+    <View className="gap-2 px-4 py-3">
+      <FailureNotice error={make.error} />
+      <Button
+        capped
+        label={t(`members.${kind}.confirm`)}
+        busy={make.isPending}
+        onPress={() => make.mutate(undefined)}
+      />
+    </View>
+  );
+  return (
+    <Screen title={t(`members.${kind}.title`)} subtitle={name} footer={footer}>
+      <ScrollBody>
+        {code ? (
+          <>
+            <SecretCard label={t(`members.${kind}.label`)} secret={code} testID="new-code" />
+            <TextToShare message={messageFor(code)} />
+          </>
+        ) : (
+          // A keyboard can scroll only what holds something to focus.
+          <Card tabIndex={0} className="gap-2 p-4">
+            <Text variant="heading">{t(`members.${kind}.question`, { name })}</Text>
+            <Text>{t(`members.${kind}.allows`)}</Text>
+          </Card>
+        )}
+        <Notice tone="absent" icon={ShieldAlert} text={t(`members.${kind}.warning`)} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { useNewJoins } from '@/hooks/admin/departments';
+import { personName } from '@/lib/person-name';
+
+/** Anyone with the PIN can read the department at once, so its ministers are shown every name. */
+export function NewJoins(): ReactElement | null {
+  const { t } = useTranslation();
+  const { joins, markSeen } = useNewJoins();
+  if (joins.length === 0) return null;
+  const names = joins.map(({ displayName, role, className, hasLeft }) => {
+    const place = role === 'minister' ? t('settings.roles.minister') : className;
+    const note = hasLeft ? t('members.joins.hasLeft') : place;
+    return `${personName(t, displayName)}${note ? ` (${note})` : ''}`;
+  });
+  return (
+    <Card testID="new-joins">
+      <ListRow icon={UserPlus} title={t('members.joins.title', { count: joins.length })}>
+        <Text variant="small">{names.join(', ')}</Text>
+      </ListRow>
+      <View className="-mt-2 flex-row flex-wrap justify-end px-2 pb-1">
+        <Button
+          variant="plain"
+          label={t('members.joins.open')}
+          onPress={() => router.navigate('/admin/members')}
+        />
+        <Button variant="plain" label={t('common.gotIt')} onPress={markSeen} />
+      </View>
+    </Card>
+  );
+}

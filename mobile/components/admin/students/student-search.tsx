@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
+import { NothingHere } from '@/components/ui/nothing-here';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { TextField } from '@/components/ui/text-field';
+import { useStudentSearch, type FoundStudent } from '@/hooks/admin/class-students';
+import { useMembership } from '@/hooks/session/account';
+import { openTimeline } from '@/lib/navigation';
+import { useStudentFacts } from './student-facts';
+
+function FoundRow({ student }: { student: FoundStudent }): ReactElement {
+  const { t } = useTranslation();
+  const facts = useStudentFacts()(student);
+  const isMinister = useMembership().role === 'minister';
+  return (
+    <View className="flex-row items-center">
+      <View className="flex-1">
+        <ListRow
+          {...facts}
+          trailing={isMinister ? false : undefined}
+          onPress={() => openTimeline(student.id)}
+        />
+      </View>
+      {isMinister && (
+        <IconButton
+          icon={Pencil}
+          tone="quiet"
+          label={t('admin.find.edit', { name: facts.title })}
+          onPress={() => router.navigate(`/admin/student/${student.id}`)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** For any member. With nothing typed, it lists the whole department. */
+export function StudentSearch(): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  return (
+    <Screen title={t('admin.find.title')} subtitle={useMembership().departmentName}>
+      <View className="px-4 pt-4">
+        <TextField
+          label={t('admin.find.label')}
+          value={typed}
+          onChangeText={setTyped}
+          autoFocus
+          autoCorrect={false}
+          returnKeyType="search"
+        />
+      </View>
+      <PagedList
+        {...useStudentSearch(typed)}
+        keyOf={({ id }) => id}
+        renderItem={(student) => <FoundRow student={student} />}
+        empty={
+          <NothingHere icon={Search} title={t('admin.find.none')} hint={t('admin.find.noneHint')} />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { isInKakaoTalk, openOutsideKakaoTalk } from '@/lib/web/browser';
+
+/** Inside KakaoTalk, offers the phone's own browser. `link` is where it opens, if not the start. */
+export function OpenInBrowser({ link }: { link?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!isInKakaoTalk) return null;
+  return (
+    <View className="gap-2 rounded-card bg-brand-soft p-4">
+      <Text role="heading" variant="strong">
+        {t('install.kakaoTitle')}
+      </Text>
+      <Text variant="small">{t('install.kakaoWhy')}</Text>
+      <Button
+        tone="brand"
+        icon={ExternalLink}
+        label={t('install.openInBrowser')}
+        onPress={() => openOutsideKakaoTalk(link ?? window.location.origin)}
+      />
+      <Text variant="small" tone="quiet">
+        {t('install.kakaoMenu')}
+      </Text>
+    </View>
+  );
+}

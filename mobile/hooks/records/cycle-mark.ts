@@ -1,0 +1,33 @@
+import { NEXT_ATTENDANCE, type Attendance } from '@ministry-records/core';
+import { useRef, useState } from 'react';
+import { useAccount } from '@/hooks/session/account';
+import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
+import { useMark, useRecords } from './records';
+
+/** A student's attendance, and a way to move it on to the next state. */
+export function useCycleMark(
+  roster: ShownRoster,
+  student: StudentOnRoster,
+): [Attendance, () => void] {
+  const { records } = useAccount();
+  const mark = useMark(roster, student);
+  const read = (): Attendance => records.view(student.id, roster.weekKey).attendance;
+  const stored = useRecords(read);
+  const [tapped, setTapped] = useState<Attendance>();
+  // A quick second tap can come before the first has been stored, or even drawn.
+  const unstored = useRef<Attendance[]>([]);
+
+  function cycle(): void {
+    const next = NEXT_ATTENDANCE[unstored.current.at(-1) ?? read()];
+    unstored.current.push(next);
+    setTapped(next);
+    // The toggle is painted first. Storing, sending and counting take longer than a frame.
+    setTimeout(() => {
+      mark(next);
+      unstored.current.shift();
+      setTapped(unstored.current.at(-1));
+    });
+  }
+
+  return [tapped ?? stored, cycle];
+}

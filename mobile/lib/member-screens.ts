@@ -1,2 +1,0 @@
-/** A phone's bundle holds every screen. See the web's twin. */
-export const loadMemberScreens = (): Promise<unknown> => Promise.resolve();
