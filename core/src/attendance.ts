@@ -16,6 +16,11 @@ export function tally(marks: Iterable<Attendance>): Tally {
   return counts;
 }
 
+export function sumTallies(tallies: Tally[]): Tally {
+  const sum = (mark: Attendance): number => tallies.reduce((all, counts) => all + counts[mark], 0);
+  return { present: sum('present'), absent: sum('absent'), unrecorded: sum('unrecorded') };
+}
+
 export function progress(counts: Tally): { recorded: number; total: number } {
   const recorded = counts.present + counts.absent;
   return { recorded, total: recorded + counts.unrecorded };

@@ -9,6 +9,7 @@ export const FIELD_PROBLEMS = {
   tooLong: 'is too long',
   unstorable: 'holds a character that cannot be stored',
   email: 'must be an email address',
+  emailDomain: 'must end in a domain such as naver.com',
   passwordLength: `must have ${LIMITS.passwordMin} to ${LIMITS.passwordMax} characters`,
   pin: `must be ${LIMITS.pinDigits} digits`,
   code: `must have ${LIMITS.codeLength} letters and digits`,
@@ -60,6 +61,12 @@ export const emailField = upTo(
   LIMITS.email,
   storableText.normalize('NFKC').trim().toLowerCase(),
 ).regex(z.regexes.unicodeEmail, FIELD_PROBLEMS.email);
+
+/** For an email that is to be stored. One that is stored already may have a slip in its domain. */
+export const newEmailField = emailField.regex(
+  /@(?:[\p{L}\p{M}\d-]+\.)+[\p{L}\p{M}\d-]{2,}$/u,
+  FIELD_PROBLEMS.emailDomain,
+);
 
 // Normalised so that a password typed on one keyboard also works on another.
 const passwordText = storableText.normalize('NFKC');

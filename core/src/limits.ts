@@ -14,6 +14,7 @@ export const LIMITS = {
   latestYear: 2200,
   earliestRecordedYear: 2000,
   timelinePage: 12,
+  weeksPerPeriod: 53,
   listPage: 50,
   largestPage: 200,
   departmentsPerChurch: 500,

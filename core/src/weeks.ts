@@ -65,3 +65,5 @@ const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 export function weeksBetween(earlier: WeekKey, later: WeekKey): number {
   return (calendarDate(later).getTime() - calendarDate(earlier).getTime()) / WEEK_MS;
 }
+
+export const laterOf = (a: WeekKey, b: WeekKey): WeekKey => (a > b ? a : b);

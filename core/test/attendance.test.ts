@@ -6,6 +6,7 @@ import {
   NEXT_ATTENDANCE,
   progress,
   tally,
+  writeAttendanceTable,
   type Attendance,
 } from '../src';
 
@@ -36,4 +37,24 @@ test('an unrecorded student adds to the total and never moves the rate', () => {
     expect(attendanceRate(withOneMore)).toBe(attendanceRate(tally(marks)));
   });
   fc.assert(holds, { seed: 3 });
+});
+
+test("a period's table has a cell for each count, and a class's name stays text", () => {
+  const counts = { present: 2, absent: 1, unrecorded: 0 };
+  const words = { sunday: 'Sunday', department: 'All', present: 'P', absent: 'A', unrecorded: 'U' };
+  const weeks = [
+    { weekKey: '2027-01-03', classes: [{ id: 'a', name: '=1+1', ...counts }] },
+    {
+      weekKey: '2027-01-10',
+      classes: [
+        { id: 'a', name: '=1+1', ...counts },
+        { id: 'b', name: '1-2', ...counts },
+      ],
+    },
+  ];
+  expect(writeAttendanceTable(weeks, words).replaceAll('\t', '|').split('\n')).toEqual([
+    "Sunday|All P|All A|All U|'=1+1 P|'=1+1 A|'=1+1 U|1-2 P|1-2 A|1-2 U",
+    '2027-01-03|2|1|0|2|1|0|||',
+    '2027-01-10|4|2|0|2|1|0|2|1|0',
+  ]);
 });

@@ -58,7 +58,10 @@ const SAMPLES: [string, string[]][] = [
     '이름→비고⏎김하은→"땅콩 알레르기⏎이모가 데리러 옴"',
     ['김하은///땅콩 알레르기\n이모가 데리러 옴'],
   ],
-  ['이름→보호자 성명→전화⏎김하은→이미경→010-0000-0001', ['김하은///이미경 · 010-0000-0001']],
+  [
+    '이름→보호자 성명→전화⏎김하은→이미경→010-0000-0001',
+    ['김하은///보호자 성명: 이미경 · 전화: 010-0000-0001'],
+  ],
   ['이름→생일→비고⏎김하은→-→-', ['김하은']],
   ['친구→반→생일⏎김하은→기쁨반→2018', ['김하은/2018/기쁨반']],
   ['김하은 2018 엄마가 교사', ['김하은/2018//엄마가 교사']],
@@ -72,6 +75,27 @@ const SAMPLES: [string, string[]][] = [
   [`\ufeff${'김하은'.normalize('NFD')}\u00a0⏎박\u200b서준⏎\u200b\u3164⏎이도윤`, THREE],
   ['이름→비고⏎<b>→=1+1', ['<b>///=1+1']],
   ['=1+1⏎<b>', ['=1+1', '<b>']],
+  ['학년,반,번호,이름⏎1,1,1,김하나⏎2,1,1,박세찬', ['김하나//1-1반', '박세찬//2-1반']],
+  ['학년→반→이름⏎1학년→1반→김하나', ['김하나//1학년 1반']],
+  ['학년→반→이름⏎1→기쁨반→김하나', ['김하나//기쁨반']],
+  ['남: 탁서진, 탁도현⏎여: 탁하늘', ['탁서진', '탁도현', '탁하늘']],
+  ['새친구: 최지아', ['최지아']],
+  ['1학년: 김하늘, 박서진⏎2학년: 최지아', ['김하늘//1학년', '박서진//1학년', '최지아//2학년']],
+  ['소망반(이은혜 선생님): 김하늘, 박서진', ['김하늘//소망반', '박서진//소망반']],
+  ['Joy class: Emma Johnson, Liam Smith', ['Emma Johnson//Joy class', 'Liam Smith//Joy class']],
+  ['김하늘 박서진 Daniel 이도현', ['김하늘', '박서진', 'Daniel', '이도현']],
+  ['소망반 - 이은혜 선생님⏎김하늘⏎감사합니다^^', ['김하늘//소망반']],
+  ['2026년 12월 1일 오후 3:12, 김집사 : 보내 드려요⏎김하늘', ['김하늘']],
+  ['김하늘→소망반→김철수', ['김하늘//소망반/김철수']],
+  [
+    '이름,학생연락처,학부모연락처,알레르기⏎김하늘,010-1,010-2,땅콩',
+    ['김하늘///학부모연락처: 010-2 · 학생연락처: 010-1 · 알레르기: 땅콩'],
+  ],
+  ['family_name,first_name,last_name⏎The Parks,Ann,Lee', ['Ann Lee']],
+  [
+    '구분,꼬마,반,생일⏎학생,김하은,기쁨반,2019⏎학생,박서준,기쁨반,2018',
+    ['김하은/2019/기쁨반', '박서준/2018/기쁨반'],
+  ],
 ];
 
 describe('reading a list', () => {
@@ -121,11 +145,29 @@ describe('reading a list', () => {
   });
 
   test('says when a line could be read another way', () => {
-    expect(read('김하은→2018→이미경').problems).toEqual([{ line: 1, code: 'columns_unclear' }]);
+    expect(read('김하은 2018 이미경').problems).toEqual([{ line: 1, code: 'columns_unclear' }]);
     expect(read('이름→비고⏎김하은→"조용함⏎박서준→')).toMatchObject({
       students: [{ name: '김하은' }, { name: '박서준' }],
       problems: [{ line: 2, code: 'quote_unmatched' }],
     });
+  });
+
+  test('takes each column for what she says that it is', () => {
+    const text = spelled('김→하늘→Oaks→김철수→2018');
+    const roles = { 0: 'name', 1: 'name', 2: 'class', 3: 'leftOut' } as const;
+    expect(readStudentList(text, { thisYear, roles }).students).toEqual([
+      { name: '김하늘', className: 'Oaks', birthYear: 2018, guardianNote: null },
+    ]);
+  });
+
+  test.each([
+    ['Smith, John⏎Lee, Ann', { 0: 'lineUnclear', 1: 'lineUnclear' }],
+    ['이름→반⏎김하나→기쁨반⏎최네모→', { 1: 'classGuessed' }],
+    ['김하늘⏎넵 알겠', { 1: 'notAName' }],
+    ['꼬마→태어난 해⏎김하늘→2018⏎박서진→2019', { 0: 'notAName' }],
+    ['김하늘(초2) 박서진(초3)', { 0: 'lineUnclear' }],
+  ])('says what is doubtful in %j', (text, doubts) => {
+    expect(read(text).doubts).toEqual(doubts);
   });
 
   test('takes as many as one request can add, and refuses more', () => {

@@ -4,6 +4,7 @@ import {
   emailField,
   knownPasswordField,
   nameField,
+  newEmailField,
   newPasswordField,
   tokenField,
 } from '../fields';
@@ -31,10 +32,14 @@ const me = z.object({
   displayName: z.string(),
   locale: z.enum(LOCALES),
   /** False while `locale` is only the default. */
-  localeChosen: z.boolean(),
+  localeChosen: z.boolean().default(false),
   remindersOn: z.boolean(),
   memberships: z.array(membership),
-  lostMemberships: z.array(lostMembership),
+  lostMemberships: z.array(lostMembership).default([]),
+  /** Those that she still holds in an archived department or an inactive church, and can leave. */
+  closedMemberships: z
+    .array(lostMembership.omit({ reason: true }).extend({ departmentId: z.string() }))
+    .default([]),
 });
 export type Me = z.infer<typeof me>;
 
@@ -55,10 +60,11 @@ export const accountEndpoints = {
     open: true,
     body: z.object({
       displayName: nameField,
-      email: emailField,
+      email: newEmailField,
       password: newPasswordField,
       locale: z.enum(LOCALES).optional(),
     }),
+    secret: true,
     reply: tokens,
   },
   signIn: {
@@ -67,6 +73,7 @@ export const accountEndpoints = {
     summary: 'Sign in',
     open: true,
     body: z.object({ email: emailField, password: knownPasswordField }),
+    secret: true,
     reply: tokens,
   },
   refresh: {
@@ -75,6 +82,7 @@ export const accountEndpoints = {
     summary: 'Trade a refresh token for new tokens',
     open: true,
     body: refreshTokenBody,
+    secret: true,
     reply: tokens,
   },
   signOut: {
@@ -109,9 +117,10 @@ export const accountEndpoints = {
     summary: 'Change the email or the password. A new password ends every other sign-in.',
     body: z.object({
       currentPassword: knownPasswordField,
-      email: emailField.optional(),
+      email: newEmailField.optional(),
       password: newPasswordField.optional(),
     }),
+    secret: true,
     reply: tokens,
   },
   eraseAccount: {

@@ -24,6 +24,7 @@ const briefing = z.object({
   studentId: z.string(),
   studentName: z.string(),
   nameTag: z.string(),
+  className: z.string(),
   authorId: z.string(),
   authorName: z.string(),
   priority,
@@ -36,6 +37,8 @@ const briefing = z.object({
   unread: z.boolean(),
   /** What is unread includes a comment. */
   hasUnreadReply: z.boolean(),
+  /** It was sent to the caller, who has yet to open it. */
+  neverRead: z.boolean(),
 });
 export type Briefing = z.infer<typeof briefing>;
 
@@ -65,6 +68,7 @@ export const briefingEndpoints = {
     summary: 'The briefings that the caller may see: urgent open ones first, then latest activity',
     query: pageQuery.extend({
       departmentId: idField.optional(),
+      studentId: idField.optional(),
       status: status.optional(),
       /** Only briefings with something, or with a comment, that the caller has not read. */
       only: z.enum(['unread', 'unreadReplies']).optional(),

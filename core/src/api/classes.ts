@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, nameField } from '../fields';
+import { idField, nameField, recordedWeekField } from '../fields';
 import { LIMITS } from '../limits';
 import { idParams, ownId, renameOrArchive, type Endpoint } from './endpoint';
 import { named } from './joining';
@@ -49,6 +49,8 @@ export const classEndpoints = {
         substituteUserIds: staffIds,
         /** Unlike the two lists, leaves everyone that it does not name as they are. */
         staffChanges: z.array(staffChange).max(4 * LIMITS.staffPerClass),
+        /** The first Sunday of the name and the teachers. Earlier weeks then keep theirs. */
+        fromWeek: recordedWeekField,
       })
       .partial(),
     reply: departmentClass,

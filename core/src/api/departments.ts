@@ -32,7 +32,12 @@ const department = named.extend({
   pinUpdatedAt: z.string().nullable(),
   /** Why joins with the present PIN wait for approval, if they do. */
   pinGuard: z.enum(['wrongPins', 'memberRemoved']).nullable(),
+  /** For the invitation's link. It lasts as long as the PIN. */
+  invitationKey: z.string().nullable(),
+  /** Even a join with that key waits for approval. */
+  invitationGuarded: z.boolean(),
   pendingCount: z.int(),
+  openBriefingCount: z.int(),
   /** Joins that the caller has not marked as seen, oldest first. */
   newJoins: z.array(newJoin),
   otherDepartmentNames: z.array(z.string()),
@@ -49,6 +54,8 @@ const member = membership
     displayName: z.string(),
     email: z.string(),
     classes: classDuties,
+    /** Whether the caller may make her a reset code. */
+    canResetPassword: z.boolean(),
   });
 export type Member = z.infer<typeof member>;
 
@@ -71,6 +78,7 @@ export const departmentEndpoints = {
     path: '/departments',
     summary: 'Create a department and become its minister',
     body: z.object({ ...ownId, churchId: idField, name: nameField }),
+    secret: true,
     reply: department,
   },
   getDepartment: {
@@ -78,6 +86,7 @@ export const departmentEndpoints = {
     path: '/departments/:id',
     summary: 'A department with the state of its PIN, for its ministers',
     params: idParams,
+    secret: true,
     reply: department,
   },
   updateDepartment: {
@@ -86,6 +95,7 @@ export const departmentEndpoints = {
     summary: 'Rename, archive or restore a department',
     params: idParams,
     body: renameOrArchive.partial(),
+    secret: true,
     reply: department,
   },
   regeneratePin: {
@@ -93,7 +103,8 @@ export const departmentEndpoints = {
     path: '/departments/:id/pin',
     summary: 'Issue a new PIN, which is shown only in this answer',
     params: idParams,
-    reply: z.object({ pin: z.string() }),
+    secret: true,
+    reply: z.object({ pin: z.string(), invitationKey: z.string() }),
   },
   listMembers: {
     method: 'GET',
@@ -124,6 +135,7 @@ export const departmentEndpoints = {
     path: '/departments/:id/invites',
     summary: 'An invite code that makes one person a minister of this department',
     params: idParams,
+    secret: true,
     reply: z.object({ inviteCode: z.string() }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -9,6 +9,8 @@ export interface Endpoint {
   summary: string;
   /** Needs no access token. */
   open?: true;
+  /** Its answer holds a token, code or key, so it is never compressed: its size could give that away. */
+  secret?: true;
   /** The largest body, where that is more than `LIMITS.requestBytes`. */
   bodyBytes?: number;
   params?: z.ZodType;
@@ -21,6 +23,8 @@ export const errorBody = z.object({
   code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
   message: z.string(),
   lockedUntil: z.iso.datetime().optional(),
+  /** Why a sign-in has ended, where that is known. */
+  reason: z.enum(['passwordChanged', 'accountErased']).optional(),
 });
 
 export type ErrorBody = z.infer<typeof errorBody>;

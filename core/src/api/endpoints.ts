@@ -25,8 +25,8 @@ export type EndpointName = keyof Endpoints;
 
 /** What a caller sends. */
 export type RequestOf<Name extends EndpointName> = {
-  [Part in keyof Endpoints[Name] & RequestPart]: z.input<Endpoints[Name][Part]>;
-};
+  [Part in keyof Endpoints[Name] & ('params' | 'body')]: z.input<Endpoints[Name][Part]>;
+} & { [Part in keyof Endpoints[Name] & 'query']?: z.input<Endpoints[Name][Part]> };
 
 /** What the server has after validation. */
 export type ParsedRequestOf<Name extends EndpointName> = {

@@ -73,13 +73,24 @@ export const joiningEndpoints = {
     summary: "The active church that an invitation's link names",
     open: true,
     params: idParams,
-    reply: listedChurch,
+    query: z.object({ key: tokenField.optional() }),
+    reply: listedChurch.extend({
+      /** Only for a good key. */
+      department: named.optional(),
+      /** The operator says that there is a phone app for this server. */
+      hasPhoneApp: z.literal(true).optional(),
+    }),
   },
   verifyPin: {
     method: 'POST',
     path: '/pin/verify',
     summary: 'Trade a department PIN for a join ticket',
-    body: z.object({ pin: pinField, churchId: idField.optional() }),
+    body: z.object({
+      pin: pinField,
+      churchId: idField.optional(),
+      invitationKey: tokenField.optional(),
+    }),
+    secret: true,
     reply: joinOffer,
   },
   join: {
@@ -106,7 +117,8 @@ export const joiningEndpoints = {
   approveMembership: {
     method: 'PATCH',
     path: '/memberships/:id',
-    summary: "Approve a pending join with `status`, or else change one's own class with `classId`",
+    summary:
+      "Approve a pending join with `status`, or else change the member's class with `classId`",
     params: idParams,
     body: z
       .object({ status: z.literal('active').optional(), classId: idField.nullable().optional() })
@@ -135,6 +147,7 @@ export const joiningEndpoints = {
     path: '/memberships/:id/reset-code',
     summary: "A password reset code for someone who only teaches in the caller's departments",
     params: idParams,
+    secret: true,
     reply: z.object({ code: z.string() }),
   },
   endMembership: {
@@ -142,6 +155,8 @@ export const joiningEndpoints = {
     path: '/memberships/:id',
     summary: 'Leave a department, or remove a member',
     params: idParams,
+    /** For declining or withdrawing a request, which must not end it once it is approved. */
+    query: z.object({ only: z.literal('pending').optional() }),
     reply: emptyReply,
   },
 } as const satisfies Record<string, Endpoint>;

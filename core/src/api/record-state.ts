@@ -3,31 +3,33 @@ import { ATTENDANCE_STATES } from '../attendance';
 import { hasText } from '../text';
 import type { WeekKey } from '../weeks';
 
+// A phone reads its stored answers through these schemas, so a field that is added needs a default.
+
 export const attendance = z.enum(ATTENDANCE_STATES);
 
-/** Text that was overwritten. An erased account's name is empty. */
-export const memoVersion = z.object({
+/** One of a record's texts other than its memo. An erased account's name is empty. */
+export const memoText = z.object({
   id: z.string(),
   memo: z.string(),
+  authorId: z.string().default(''),
   authorName: z.string(),
   writtenAt: z.string(),
 });
-export type MemoVersion = z.infer<typeof memoVersion>;
-
-/** Text that lost to a memo whose writer had not seen it. */
-const replacedMemo = memoVersion.extend({ authorId: z.string() });
-export type ReplacedMemo = z.infer<typeof replacedMemo>;
+export type MemoText = z.infer<typeof memoText>;
 
 export const recordState = z.object({
   attendance,
   memo: z.string(),
   attendanceUpdatedAt: z.string().nullable(),
   /** Whose "Mark the rest present" the attendance came from, if it was no tap. */
-  bulkMarkedBy: z.string().nullable(),
+  bulkMarkedBy: z.string().nullable().default(null),
   memoUpdatedAt: z.string().nullable(),
   /** Who last changed the memo, which includes emptying it. */
-  memoAuthorName: z.string().nullable(),
-  replacedMemos: z.array(replacedMemo),
+  memoAuthorName: z.string().nullable().default(null),
+  /** Everyone whose words the memo holds, in order. */
+  memoWriterNames: z.array(z.string()).default([]),
+  /** The standing texts that show beside the memo. */
+  replacedMemos: z.array(memoText),
   /** Grows with every change, so that of two answers about one record the newer is known. */
   revision: z.number(),
 });
@@ -40,6 +42,7 @@ export const BLANK_RECORD: RecordState = {
   bulkMarkedBy: null,
   memoUpdatedAt: null,
   memoAuthorName: null,
+  memoWriterNames: [],
   replacedMemos: [],
   revision: 0,
 };

@@ -8,30 +8,33 @@ import {
   weekKeyField,
 } from '../fields';
 import { LIMITS } from '../limits';
+import { weeksBetween } from '../weeks';
 import { emptyReply, errorBody, idParams, pageSize, type Endpoint } from './endpoint';
 import { named } from './joining';
-import { attendance, datedRecord, memoVersion, recordState, weekRecord } from './record-state';
+import { attendance, datedRecord, memoText, recordState, weekRecord } from './record-state';
 
 const rosterStudent = named.extend({
-  nameTag: z.string(),
+  nameTag: z.string().default(''),
   birthYear: z.int().nullable(),
   guardianNote: z.string(),
   record: recordState,
   lastWeek: recordState,
   /** The latest memo before last week, when last week has none. */
-  earlierMemo: z.object({ weekKey: z.string(), memo: z.string() }).nullable(),
+  earlierMemo: z.object({ weekKey: z.string(), memo: z.string() }).nullable().default(null),
   /** Judged on the weeks before this one. */
-  away: z.object({ lastPresentWeek: z.string().nullable() }).nullable(),
+  away: z.object({ lastPresentWeek: z.string().nullable() }).nullable().default(null),
   // From these two, a phone works out the two above for a week that begins offline.
   /** The whole record that `earlierMemo` is from. */
-  earlierRecord: datedRecord.nullable(),
+  earlierRecord: datedRecord.nullable().default(null),
   /** Unless she came last week: her two latest marks before it, and her latest present one. */
-  earlierMarks: z.array(z.object({ weekKey: z.string(), attendance })),
+  earlierMarks: z.array(z.object({ weekKey: z.string(), attendance })).default([]),
 });
 export type RosterStudent = z.infer<typeof rosterStudent>;
 
 /** Those who taught the class in that week. */
 const teachers = z.array(z.object({ id: z.string(), displayName: z.string() }));
+
+const duty = z.enum(['teacher', 'substitute']).nullable().default(null);
 
 const roster = z.object({
   classId: z.string(),
@@ -40,24 +43,22 @@ const roster = z.object({
   weekKey: z.string(),
   canEdit: z.boolean(),
   /** What the caller is to this class now. A minister may record without either. */
-  duty: z.enum(['teacher', 'substitute']).nullable(),
-  teachers,
+  duty,
+  /** What she was to it when that Sunday ended, or will be. */
+  dutyThen: duty,
+  teachers: teachers.default([]),
   /** The class's first week, when that is after the week asked for. */
-  beginsOn: z.string().nullable(),
+  beginsOn: z.string().nullable().default(null),
   students: z.array(rosterStudent),
 });
 export type Roster = z.infer<typeof roster>;
 
-const classSummary = named.extend({
-  teachers,
-  canEdit: z.boolean(),
-  present: z.int(),
-  absent: z.int(),
-  unrecorded: z.int(),
-});
+const classCounts = named.extend({ present: z.int(), absent: z.int(), unrecorded: z.int() });
+
+const classSummary = classCounts.extend({ teachers, canEdit: z.boolean() });
 export type ClassSummary = z.infer<typeof classSummary>;
 
-const ownReplacedMemo = memoVersion.omit({ authorName: true }).extend({
+const ownReplacedMemo = memoText.omit({ authorId: true, authorName: true }).extend({
   departmentId: z.string(),
   classId: z.string(),
   studentId: z.string(),
@@ -90,6 +91,8 @@ const recordChange = z
     seenMemoUpdatedAt: instantField.nullable().optional(),
     /** Tells editors on one device apart. Each is taken to have seen its own earlier memos. */
     writerId: deviceIdField.optional(),
+    /** The texts beside the memo that this one takes in, and so replaces. */
+    addedMemoIds: z.array(idField).max(LIMITS.largestPage).optional(),
   })
   .refine(
     (write) => write.attendance !== undefined || write.memo !== undefined,
@@ -124,7 +127,11 @@ export const recordEndpoints = {
     path: '/departments/:id/rosters/:weekKey',
     summary: "Every class's roster for one week, for use without signal",
     params: weekParams,
-    query: z.object({ only: classIdList.optional() }),
+    query: z.object({
+      only: classIdList.optional(),
+      /** Only the classes that the caller has now, or had in that week. */
+      mine: z.literal('true').optional(),
+    }),
     reply: z.object({
       rosters: z.array(roster),
       /** All of that week's classes in order, whichever were asked for. */
@@ -137,6 +144,22 @@ export const recordEndpoints = {
     summary: "Every class's teachers and counts for one week",
     params: weekParams,
     reply: z.object({ classes: z.array(classSummary) }),
+  },
+  getAttendance: {
+    method: 'GET',
+    path: '/departments/:id/attendance',
+    summary: "Every class's counts for each Sunday of a period that has a mark, oldest first",
+    params: idParams,
+    query: z
+      .object({ from: recordedWeekField, to: recordedWeekField })
+      .refine(({ from, to }) => from <= to, 'from must not be after to')
+      .refine(
+        ({ from, to }) => weeksBetween(from, to) < LIMITS.weeksPerPeriod,
+        `must span at most ${LIMITS.weeksPerPeriod} Sundays`,
+      ),
+    reply: z.object({
+      weeks: z.array(z.object({ weekKey: z.string(), classes: z.array(classCounts) })),
+    }),
   },
   putRecord: {
     method: 'PUT',
@@ -161,9 +184,10 @@ export const recordEndpoints = {
   listMemoVersions: {
     method: 'GET',
     path: '/records/:recordId/versions',
-    summary: "A memo's overwritten texts, newest first: the caller's own, or all for a minister",
+    summary:
+      "A memo's earlier texts, newest first: those the caller wrote or replaced, or all for a minister",
     params: recordParams,
-    reply: z.object({ versions: z.array(memoVersion) }),
+    reply: z.object({ versions: z.array(memoText) }),
   },
   deleteMemoVersion: {
     method: 'DELETE',
@@ -181,7 +205,7 @@ export const recordEndpoints = {
   dismissReplacedMemo: {
     method: 'DELETE',
     path: '/replaced-memos/:id',
-    summary: "Stop showing a memo that lost to a concurrent edit; it joins its author's versions",
+    summary: 'As its author or a minister, hide a text that stands beside a memo',
     params: idParams,
     reply: weekRecord,
   },

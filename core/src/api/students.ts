@@ -4,8 +4,8 @@ import {
   guardianNoteField,
   idField,
   nameField,
-  searchField,
   recordedWeekField,
+  searchField,
 } from '../fields';
 import { LIMITS } from '../limits';
 import { emptyReply, idParams, nextCursor, ownId, pageQuery, type Endpoint } from './endpoint';
@@ -50,9 +50,22 @@ const listedStudent = details
   .extend({ ...ownId, classId: idField.optional(), className: nameField.optional() })
   .refine(({ classId, className }) => !classId !== !className, 'must hold classId or className');
 
+const listedMove = z
+  .object({
+    studentId: idField,
+    classId: idField.optional(),
+    className: nameField.optional(),
+    archived: z.literal(true).optional(),
+  })
+  .refine(
+    ({ classId, className, archived }) =>
+      [classId, className, archived].filter(Boolean).length === 1,
+    'must hold classId, className or archived',
+  );
+
 function batchOf<Item extends z.ZodType>(item: Item): z.ZodArray<Item> {
   const most = LIMITS.studentsPerBatch;
-  return z.array(item).min(1).max(most, `must hold at most ${most}`);
+  return z.array(item).max(most, `must hold at most ${most}`);
 }
 
 export const studentEndpoints = {
@@ -75,6 +88,18 @@ export const studentEndpoints = {
       nextCursor,
       /** Until it has one, new students appear in every earlier week. */
       departmentHasRecords: z.boolean(),
+      /** The Sunday from which a change holds, unless one of its students is already marked. */
+      usualFromWeek: z.string(),
+    }),
+  },
+  countMarks: {
+    method: 'GET',
+    path: '/departments/:id/marks',
+    summary: 'How many marks each student has from a Sunday on, for the ministers',
+    params: idParams,
+    query: z.object({ from: recordedWeekField }),
+    reply: z.object({
+      marks: z.array(z.object({ studentId: z.string(), count: z.int(), lastWeek: z.string() })),
     }),
   },
   createStudent: {
@@ -87,13 +112,20 @@ export const studentEndpoints = {
   createStudents: {
     method: 'POST',
     path: '/students/batch',
-    summary: 'Add students, all or none. A className that the department lacks is created.',
+    summary:
+      'Add and move students, all or none. A className that the department lacks is created.',
     bodyBytes: LIMITS.studentBatchBytes,
-    body: z.object({
-      departmentId: idField,
-      firstWeek: recordedWeekField.optional(),
-      students: batchOf(listedStudent),
-    }),
+    body: z
+      .object({
+        departmentId: idField,
+        firstWeek: recordedWeekField.optional(),
+        students: batchOf(listedStudent).default([]),
+        moves: batchOf(listedMove).optional(),
+      })
+      .refine(
+        ({ students, moves = [] }) => students.length + moves.length > 0,
+        'must hold students or moves',
+      ),
     reply: students,
   },
   moveStudents: {
@@ -103,7 +135,7 @@ export const studentEndpoints = {
     bodyBytes: LIMITS.studentBatchBytes,
     body: z
       .object({
-        studentIds: batchOf(idField),
+        studentIds: batchOf(idField).min(1),
         classId: idField.optional(),
         archived: z.literal(true).optional(),
         fromWeek: recordedWeekField.optional(),

@@ -21,6 +21,7 @@ export const memberErrors = {
     status: 409,
     message: 'You have written records here, so a minister changes your class.',
   },
+  already_approved: { status: 409, message: 'That request has been approved meanwhile.' },
   last_minister: { status: 409, message: 'A department must keep at least one minister.' },
   department_name_required: {
     status: 422,

@@ -1,4 +1,13 @@
 export { readBirthYear } from './birth-year';
 export { readStudentList, type ListOptions } from './read';
-export type { ListedStudent, ListProblem, ListProblemCode, StudentList } from './types';
+export * from './plan';
+export { COLUMN_ROLES } from './types';
+export type {
+  ColumnRole,
+  ListColumn,
+  ListedStudent,
+  ListProblem,
+  ListProblemCode,
+  StudentList,
+} from './types';
 export { writeStudentList } from './write';

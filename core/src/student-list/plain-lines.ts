@@ -1,6 +1,6 @@
 import { isChildsYear, readBirthYear } from './birth-year';
 import type { Entry } from './types';
-import { classIn, isKoreanName, isTeacher, looksLikeName } from './words';
+import { classIn, isFullName, isKoreanName, isTeacher, looksLikeName } from './words';
 
 // Lines with no header to say what each piece is, as in a chat message.
 
@@ -12,7 +12,6 @@ export interface Reading {
 /** Longer than any name with its note. The patterns below never see more. */
 const LONGEST_PIECE = 500;
 
-const CHAT_BYLINE = /^\[[^\]]+\] ?\[[^\]]*\d:\d\d[^\]]*\] ?/;
 const MARKER = /^(?:[-–—•·*▪◦○●■□▶▷►✔✓☑①-⑳]+ ?|\(?\d{1,4}[.)] ?(?=\p{L})|\d{1,3} (?=\p{L}))/u;
 const PHONE = /\+?\(?\d{2,4}[-. )]+\d{3,4}[-. ]\d{4}(?!\d)|\b0\d{8,10}\b/;
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\.?';
@@ -28,7 +27,7 @@ const BIRTH = new RegExp(
   'i',
 );
 const REMARK = / ?[(:/]| [-–] | (?=(?:엄마|아빠|어머니|아버지|보호자|모|부)(?:[ :]|$))/;
-const SEX =
+export const SEX =
   /(?:^| )\(?(?:남|여|남자|여자|남아|여아)\)?(?= |$)|\([남여]\)|^(?:m|f|boy|girl|male|female)$/i;
 /** As in "김하은(A)", by which a church tells namesakes apart. */
 const NAME_SUFFIX = /^[^(:/]*\((?:[A-Za-z]|대|소|큰|작은)\)/;
@@ -48,9 +47,11 @@ export function readPiece(cell: string, { thisYear, classKeys }: Reading): Entry
   const entry: Entry = { name: '', births: [], className: classIn(cell, classKeys), notes: [] };
   if (entry.className) return entry;
   if (cell.length > LONGEST_PIECE) return { ...entry, name: cell };
-  let text = asciiDigits(cell).replace(CHAT_BYLINE, '').replace(MARKER, '').replace(SEX, '');
+  let text = asciiDigits(cell).replace(MARKER, '').replace(SEX, '');
 
-  const classWord = text.split(/[ :()/]+/).find((word) => word && classIn(word, classKeys));
+  const classWord =
+    /\d ?학년 \S{1,3} ?반/.exec(text)?.[0] ??
+    text.split(/[ :()/]+/).find((word) => word && classIn(word, classKeys));
   if (classWord) {
     entry.className = classIn(classWord, classKeys);
     text = trimmed(text.replace(classWord, ' '));
@@ -90,15 +91,40 @@ export function splitNames(cell: string, reading: Reading): string[] {
   if (filled.length > 1 && filled.every((part) => looksLikeName(readPiece(part, reading).name))) {
     return filled;
   }
-  const [first = '', ...others] = cell.split(/ +/);
+  const [first = '', ...others] = cell.match(/[A-Za-z][A-Za-z'’ -]*[a-z](?!\S)|\S+/g) ?? [];
   const lead = classIn(first, reading.classKeys) ? [first] : [];
   const words = lead.length > 0 ? others : [first, ...others];
-  const fullNames = words.filter((word) => word.length > 2).length;
-  return fullNames > 1 && words.every(isKoreanName) ? [...lead, ...words] : [cell];
+  const fullNames = words.filter((word) => word.length > 2 && isKoreanName(word)).length;
+  return fullNames > 1 && words.every(looksLikeName) ? [...lead, ...words] : [cell];
 }
+
+/** Takes off what stands before a colon and heads several children, such as their class. */
+export function splitLabel(cells: string[], reading: Reading): { label: string; rest: string[] } {
+  const [, label = '', first = ''] = /^([^:：]{1,60})[:：](.*)$/s.exec(cells[0] ?? '') ?? [];
+  const rest = [first.trim(), ...cells.slice(1)];
+  const names = rest
+    .flatMap((cell) => splitNames(cell, reading))
+    .map((cell) => readPiece(cell, reading).name);
+  const headsNames = names.some(isFullName) || names.filter(looksLikeName).length > 1;
+  const isLabel =
+    classIn(label, reading.classKeys) ||
+    (headsNames && !isFullName(readPiece(label, reading).name));
+  return label && isLabel ? { label, rest } : { label: '', rest: cells };
+}
+
+/** A name in a note, unless it is said to be a parent's, may be another child's. */
+const hidesName = (note: string): boolean =>
+  note
+    .replace(/(?:엄마|아빠|어머니|아버지|보호자|[모부][ :])[ :]*[가-힣]*/g, ' ')
+    .split(/[^가-힣]+/)
+    .some(isFullName);
 
 /** The students on a line. With none, the one entry has no name and perhaps a class. */
 export function readPlainLine(cells: string[], reading: Reading): Entry[] {
+  // "Smith, John" may be one child or two.
+  if (cells.length === 2 && cells.every((cell) => /^[A-Z][a-z'’-]+$/.test(cell))) {
+    return [{ name: cells.join(', '), births: [], className: '', notes: [], doubt: 'lineUnclear' }];
+  }
   const pieces = cells
     .filter((cell) => cell && !isTeacher(cell))
     .flatMap((cell) => splitNames(cell, reading))
@@ -115,7 +141,7 @@ export function readPlainLine(cells: string[], reading: Reading): Entry[] {
   for (const { cell, name, births, className, notes } of pieces) {
     if (name && entry.name && !isRunOfNames) {
       entry.notes.push(cell);
-      entry.isUnclear ||= looksLikeName(cell);
+      if (looksLikeName(cell) || hidesName(cell)) entry.doubt = 'lineUnclear';
       continue;
     }
     if (name && entry.name) {
@@ -126,6 +152,7 @@ export function readPlainLine(cells: string[], reading: Reading): Entry[] {
     entry.className = className || entry.className;
     entry.births.push(...births);
     entry.notes.push(...notes);
+    if (notes.some(hidesName)) entry.doubt = 'lineUnclear';
   }
   return [...entries, entry];
 }

@@ -2,17 +2,20 @@ import { LIMITS } from '../limits';
 import { nameKey } from '../name-key';
 import { countCodePoints, hasText, tidyName } from '../text';
 import { readBirthYear } from './birth-year';
+import { guessColumns } from './columns';
 import { isGuardedName } from './guard';
-import { readPiece, readPlainLine, type Reading } from './plain-lines';
+import { readPiece, readPlainLine, splitLabel, type Reading } from './plain-lines';
 import { isHeader, readRows } from './rows';
-import { leftOutOf, readHeader, readTableRow, type Table } from './tables';
-import type { Entry, ListProblemCode, Row, StudentList } from './types';
-import { classIn, columnOf, isTeacher, isTitle, isTotal } from './words';
+import { tableReader } from './tables';
+import type { ColumnRole, Entry, ListProblem, ListProblemCode, Row, StudentList } from './types';
+import { classIn, columnOf, isTeacher, isTitle, isTotal, looksLikeName } from './words';
 
 export interface ListOptions {
   /** Lets a list with no header name classes that do not end in 반. */
   classNames?: string[];
   thisYear?: number;
+  /** What she says that the columns are, by their index. */
+  roles?: Record<number, ColumnRole>;
 }
 
 const LONGEST_TEXT = 1_000_000;
@@ -21,8 +24,8 @@ const MOST_CELLS = 40 * LIMITS.studentsPerBatch;
 const isTooLong = (text: string): boolean =>
   text.length > LONGEST_TEXT || text.split(/[\t\n\r,;|]/, MOST_CELLS + 1).length > MOST_CELLS;
 
-function refused(line: number, code: ListProblemCode): StudentList {
-  return { students: [], problems: [{ line, code }], leftOutColumns: [], leftOutLines: [] };
+function emptyList(problems: ListProblem[]): StudentList {
+  return { students: [], problems, doubts: {}, columns: [], leftOutColumns: [], leftOutLines: [] };
 }
 
 function addEntry(list: StudentList, line: number, entry: Entry, thisYear: number): void {
@@ -41,7 +44,8 @@ function addEntry(list: StudentList, line: number, entry: Entry, thisYear: numbe
 
   const birthYear = births.map((birth) => readBirthYear(birth, thisYear)).find(Boolean) ?? null;
   if (births.length > 0 && !birthYear) report('birth_year_unclear');
-  if (entry.isUnclear) report('columns_unclear');
+  if (entry.doubt === 'lineUnclear') report('columns_unclear');
+  if (entry.doubt) list.doubts[list.students.length] = entry.doubt;
   list.students.push({
     name,
     birthYear,
@@ -57,59 +61,79 @@ function isLoneHeader([first = '', second]: string[]): boolean {
   return !second && (isHeader([first]) || (isHeader(words) && headings * 2 > words.length));
 }
 
-/** Follows a list from row to row, since a header or a class's name governs the rows below it. */
-function rowReader(list: StudentList, reading: Reading): (row: Row, isAbove: boolean) => Entry[] {
-  let table: Table | undefined;
+/** A word such as 학생 heads nothing when the row below has it too. */
+function headerIndex(rows: Row[]): number {
+  return rows.findIndex(({ cells }, at) => {
+    const isOwn = (cell: string, index: number): boolean =>
+      [at - 1, at + 1].every((other) => rows[other]?.cells[index] !== cell);
+    return isHeader(cells.filter(isOwn)) || isLoneHeader(cells.filter(Boolean));
+  });
+}
+
+/** The class in each cell of a row that names only classes and their teachers, or else nothing. */
+function classesHeaded(cells: string[], { classKeys }: Reading): string[] {
+  const parts = cells.map((cell) =>
+    cell.split(/ [-–/] |: /).filter((part) => part && !isTeacher(part)),
+  );
+  const classes = parts.map(([part]) => (part ? classIn(part, classKeys) : ''));
+  return classes.some(Boolean) && classes.filter(Boolean).length === parts.flat().length
+    ? classes
+    : [];
+}
+
+/** Titles, totals, and a teacher on a line of her own. */
+function isAside(filled: string[]): boolean {
+  const [first = '', second] = filled;
+  return (!second && (isTitle(first) || isTeacher(first))) || filled.slice(0, 2).some(isTotal);
+}
+
+/** Follows a list from row to row, since a class's name governs the rows below it. */
+function rowReader(
+  list: StudentList,
+  classNames: string[],
+  reading: Reading,
+): (cells: string[], isAboveHeader: boolean) => Entry[] {
+  const readTableRow = tableReader(list.columns, classNames, reading);
+  const hasClassColumn = list.columns.some(({ role }) => role === 'class');
   let classAbove = '';
   let classColumns: string[] = [];
-  const leftOut = new Set<string>();
 
-  return ({ cells }, isAboveHeader) => {
-    const filled = cells.filter(Boolean);
-    const [first = ''] = filled;
-    const skip = (): Entry[] => (list.leftOutLines.push(filled.join(' ')), []);
-    const classes = cells.map((cell) => cell && classIn(cell, reading.classKeys));
-    const classCount = classes.filter(Boolean).length;
-
-    if (!filled.some(isGuardedName)) {
-      if (isLoneHeader(filled) && (!table || filled.length === cells.length)) {
-        table = undefined;
-        return [];
-      }
-      if (isHeader(cells) && (!table || filled.filter(columnOf).length * 2 > filled.length)) {
-        table = readHeader(cells);
-        return [];
-      }
-      const isClassRow =
-        classCount > 0 && filled.filter((c) => !isTeacher(c)).length === classCount;
-      if (isClassRow && !table?.columns.includes('class')) {
-        classAbove = classCount === 1 ? (classes.find(Boolean) ?? '') : '';
-        classColumns = classCount > 1 ? classes : [];
-        return [];
-      }
-      const isAlone = filled.length === 1;
-      const isOther = isAlone && (isTitle(first) || isTeacher(first));
-      if (isAboveHeader || isOther || filled.slice(0, 2).some(isTotal)) return skip();
-    }
-
-    let entries: Entry[];
-    if (table) {
-      for (const heading of leftOutOf(table, cells)) leftOut.add(heading);
-      list.leftOutColumns = [...leftOut].slice(0, 50);
-      entries = readTableRow(table, cells, reading);
-    } else if (classColumns.length > 0) {
-      if (isTeacher(first)) return skip();
-      entries = cells.flatMap((cell, index) => {
+  function readMessageRow(cells: string[]): Entry[] {
+    if (isTeacher(cells[0] ?? '') && (classColumns.length > 0 || cells[0]?.includes(':')))
+      return [];
+    if (classColumns.length > 0) {
+      return cells.flatMap((cell, index) => {
         const className = classColumns[index] ?? '';
         return cell && !isTeacher(cell) ? [{ ...readPiece(cell, reading), className }] : [];
       });
-    } else {
-      entries = readPlainLine(cells, reading);
-      // A class that leads its line holds for the lines below, as a merged cell does.
-      const leads = readPiece(first, reading).className || classes[cells.indexOf(first) + 1];
-      if (leads) classAbove = entries[0]?.className ?? '';
-      if (!entries[0]?.name && !leads) return skip();
     }
+    const { label, rest } = splitLabel(cells.filter(Boolean), reading);
+    // A class that leads its line holds for the lines below, as a merged cell does.
+    const leading =
+      classIn(label, reading.classKeys) || readPiece(rest[0] ?? '', reading).className;
+    if (leading) classAbove = leading;
+    else if (label) list.leftOutLines.push(label);
+    return readPlainLine(rest, reading).filter(({ name }) => name || leading);
+  }
+
+  return (cells, isAboveHeader) => {
+    const filled = cells.filter(Boolean);
+    const skip = (): Entry[] => (list.leftOutLines.push(filled.join(' ')), []);
+    if (!filled.some(isGuardedName)) {
+      const repeatsHeader = isHeader(cells) && filled.filter(columnOf).length * 2 > filled.length;
+      if (repeatsHeader || isLoneHeader(cells)) return [];
+      const classes = hasClassColumn ? [] : classesHeaded(cells, reading);
+      if (classes.length > 0) {
+        const [only = '', another] = classes.filter(Boolean);
+        classAbove = another ? '' : only;
+        classColumns = another ? classes : [];
+        return [];
+      }
+      if (isAboveHeader || isAside(filled)) return skip();
+    }
+    const entries = (
+      list.columns.length > 0 && classColumns.length === 0 ? readTableRow : readMessageRow
+    )(cells);
     if (entries.length === 0) return skip();
     return entries.map((entry) => ({ ...entry, className: entry.className || classAbove }));
   };
@@ -117,19 +141,33 @@ function rowReader(list: StudentList, reading: Reading): (row: Row, isAbove: boo
 
 /** Reads students from a pasted table or message, in Korean or English. */
 export function readStudentList(text: string, options: ListOptions = {}): StudentList {
-  if (isTooLong(text)) return refused(1, 'text_too_long');
-  const { thisYear = new Date().getFullYear(), classNames = [] } = options;
-  const { rows, problems } = readRows(text);
-  const list: StudentList = { students: [], problems, leftOutColumns: [], leftOutLines: [] };
-  const readRow = rowReader(list, { thisYear, classKeys: new Set(classNames.map(nameKey)) });
-  const headerAt = rows.findIndex(
-    ({ cells }) => isHeader(cells) || isLoneHeader(cells.filter(Boolean)),
-  );
+  if (isTooLong(text)) return emptyList([{ line: 1, code: 'text_too_long' }]);
+  const { thisYear = new Date().getFullYear(), classNames = [], roles = {} } = options;
+  const reading = { thisYear, classKeys: new Set(classNames.map(nameKey)) };
+  const { rows, problems, hasTabs } = readRows(text);
+  const headerAt = headerIndex(rows);
+  const header = rows[headerAt]?.cells;
+  const headings = header && header.filter(Boolean).length > 1 ? header : undefined;
 
-  for (const [index, row] of rows.entries()) {
-    for (const entry of readRow(row, index < headerAt)) addEntry(list, row.line, entry, thisYear);
+  const list = emptyList(problems);
+  list.columns = guessColumns(headings, rows.slice(headerAt + 1), hasTabs, reading).map(
+    (column, index) => ({ ...column, role: roles[index] ?? column.role }),
+  );
+  list.leftOutColumns = list.columns.flatMap(({ heading, samples, role }) =>
+    role === 'leftOut' && heading && samples.length > 0 && columnOf(heading) !== 'number'
+      ? heading
+      : [],
+  );
+  const readRow = rowReader(list, classNames, reading);
+  for (const [index, { line, cells }] of rows.entries()) {
+    for (const entry of index === headerAt ? [] : readRow(cells, index < headerAt)) {
+      // Under a heading that says so, any text is a name.
+      if (!header && !looksLikeName(entry.name.replace(/\(.{1,2}\)$/, '')))
+        entry.doubt ??= 'notAName';
+      addEntry(list, line, entry, thisYear);
+    }
     if (list.students.length > LIMITS.studentsPerBatch)
-      return refused(row.line, 'too_many_students');
+      return emptyList([{ line, code: 'too_many_students' }]);
   }
   return list;
 }

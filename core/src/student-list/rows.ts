@@ -7,6 +7,10 @@ const SEPARATORS = ['\t', ',', ';', '|'];
 /** A header is looked for this far down when the separator is chosen. */
 const TITLE_ROWS = 30;
 
+/** Who sent a line of a chat, as copied from its window or from an export. */
+const CHAT_BYLINE =
+  /^(?:\[[^\]\n]{1,60}\] ?\[[^\]\n]{0,9}\d:\d\d[^\]\n]{0,9}\] ?|\d{4}[년.][^,\t\n]{1,20}\d:\d\d, [^:\t\n]{1,60} : )/gm;
+
 function clean(text: string): string {
   return (
     text
@@ -16,6 +20,7 @@ function clean(text: string): string {
       .normalize('NFC')
       .replace(/\r\n?|[\v\u0085\u2028\u2029]/g, '\n')
       .replace(/[\u00a0\u202f\u3000]/g, ' ')
+      .replace(CHAT_BYLINE, '')
   );
 }
 
@@ -54,10 +59,18 @@ function parse(text: string, delimiter: string, quoteChar: string): [Row[], List
 }
 
 /** The rows that hold anything, each with the line on which it begins. */
-export function readRows(pasted: string): { rows: Row[]; problems: ListProblem[] } {
+export function readRows(pasted: string): {
+  rows: Row[];
+  problems: ListProblem[];
+  hasTabs: boolean;
+} {
   const text = clean(pasted);
   const separator = separatorOf(text);
   const [rows, problems] = parse(text, separator, '"');
   // A stray quote would swallow every child after it, so quotes are then taken as plain text.
-  return { rows: problems.length > 0 ? parse(text, separator, '\0')[0] : rows, problems };
+  return {
+    rows: problems.length > 0 ? parse(text, separator, '\0')[0] : rows,
+    problems,
+    hasTabs: separator === '\t',
+  };
 }

@@ -1,81 +1,102 @@
 import { isGuardedName, unguardNote } from './guard';
 import { readPiece, splitNames, type Reading } from './plain-lines';
-import type { Entry } from './types';
-import { columnOf, isKoreanName, isTeacher, namesStudents, type Column } from './words';
+import type { ColumnRole, Entry, ListColumn } from './types';
+import { columnOf, isKoreanName, isTeacher } from './words';
 
-interface Field {
+interface Cell extends ListColumn {
   index: number;
-  column: Column | undefined;
+  text: string;
 }
 
 /** The columns for one student. A sheet may set several such blocks side by side. */
-type Block = Field[];
-
-export interface Table {
-  headings: string[];
-  columns: (Column | undefined)[];
-  blocks: Block[];
-  /** A merged cell pastes as blanks, so each class column remembers its latest value. */
-  classAbove: Map<number, string>;
-}
-
-export function readHeader(headings: string[]): Table {
-  const columns = headings.map(columnOf);
-  // The names may stand under a word that we do not know, such as 친구.
-  const unknownAt = columns.findIndex((column, index) => !column && headings[index]);
-  if (!columns.some(namesStudents) && unknownAt >= 0) columns[unknownAt] = 'name';
-  const blocks: Block[] = [[]];
+function blocksOf(columns: ListColumn[]): Omit<Cell, 'text'>[][] {
+  const blocks: Omit<Cell, 'text'>[][] = [[]];
   for (const [index, column] of columns.entries()) {
     const block = blocks.at(-1) ?? [];
     const repeats =
-      column !== 'note' && column !== 'birth' && block.some((f) => f.column === column);
-    const isComplete = block.some((field) => namesStudents(field.column));
-    if (column && repeats && isComplete) blocks.push([{ index, column }]);
-    else block.push({ index, column });
+      column.heading &&
+      column.role !== 'note' &&
+      block.some(({ heading }) => heading === column.heading);
+    if (repeats && block.some(({ role }) => role === 'name')) blocks.push([{ ...column, index }]);
+    else block.push({ ...column, index });
   }
-  return { headings, columns, blocks, classAbove: new Map() };
+  return blocks;
 }
 
-/** The headings over cells of this row that no field takes. One with no heading gets its number. */
-export function leftOutOf({ headings, columns }: Table, cells: string[]): string[] {
-  return cells.flatMap((cell, index) => {
-    const heading = headings[index] ?? '';
-    const isRowNumber = !heading && /^\d+$/.test(cell);
-    return cell && !isRowNumber && !columns[index] ? [heading || `#${index + 1}`] : [];
-  });
+function joinName(cells: Cell[]): string {
+  const isKorean = /[가-힣]/.test(cells[0]?.text ?? '');
+  const rank = ({ heading }: Cell): number =>
+    columnOf(heading) !== 'family' ? 0 : isKorean ? -1 : 1;
+  return cells
+    .sort((a, b) => rank(a) - rank(b))
+    .map(({ text }) => text)
+    .join(isKorean ? '' : ' ');
 }
 
-export function readTableRow(table: Table, cells: string[], reading: Reading): Entry[] {
-  let className = '';
-  return table.blocks.flatMap((block) => {
-    const under = (...wanted: Column[]): string[] =>
-      block.flatMap(
-        ({ index, column }) => (column && wanted.includes(column) && cells[index]) || [],
-      );
-    const classAt = block.find(({ column }) => column === 'class')?.index;
-    if (classAt !== undefined) {
-      className = cells[classAt] || (table.classAbove.get(classAt) ?? '');
-      table.classAbove.set(classAt, className);
-    }
+/** Grade 4 and class 1 are "4-1반", or the one class of the department that has those numbers. */
+function joinClass(cells: Cell[], classNames: string[]): string {
+  const parts = cells.map(({ text }) => text.normalize('NFKC'));
+  if (!parts.some((part) => /^\d+$/.test(part))) return cells.map(({ text }) => text).join(' ');
+  const joined = parts.join('-').replace(/학년|반$/g, '');
+  const [known, another] = classNames.filter((name) => name.match(/\d+/g)?.join('-') === joined);
+  if (known && !another) return known;
+  return joined + (/반|학년/.exec(cells.at(-1)?.heading ?? '')?.[0] ?? '');
+}
 
-    const [[family = ''], [given = '']] = [under('family'), under('name', 'given')];
-    const name = /[가-힣]/.test(family) ? family + given : `${given} ${family}`.trim();
-    const entry = {
-      name,
-      className,
-      births: under('birth'),
-      notes: under('note').map(unguardNote),
-    };
-    if (isGuardedName(name)) return [{ ...entry, name: name.slice(1) }];
-    if (isTeacher(name)) return [];
-    if (table.columns.includes('birth') || !name) return [entry];
+/** The guardian's come first, since the first number is the one that is offered for a call. */
+function noteParts(cells: Cell[], keepsHeadings: boolean): string[] {
+  const rank = ({ heading }: Cell): number =>
+    /보호자|부모|엄마|아빠|어머니|아버지|guardian|parent|mother|father/i.test(heading) ? 0 : 1;
+  return cells
+    .sort((a, b) => rank(a) - rank(b))
+    .map(
+      ({ heading, text }) => (keepsHeadings && heading ? `${heading}: ` : '') + unguardNote(text),
+    );
+}
 
-    // With no column of their own, years and further children share the name's cell.
-    const pieces = splitNames(name, reading).map((part) => readPiece(part, reading));
-    const isReadable =
-      pieces.length > 1 ? pieces.every((piece) => isKoreanName(piece.name)) : pieces[0]?.births[0];
-    return isReadable
-      ? pieces.map((piece) => ({ ...piece, className, notes: [...piece.notes, ...entry.notes] }))
-      : [entry];
-  });
+/** Gives the reader of a table's rows, which must be handed them in order. */
+export function tableReader(
+  columns: ListColumn[],
+  classNames: string[],
+  reading: Reading,
+): (row: string[]) => Entry[] {
+  const blocks = blocksOf(columns);
+  // A merged cell pastes as blanks, so each class column remembers its latest value.
+  const above: string[] = [];
+
+  return (row) => {
+    let inClass: Pick<Entry, 'className' | 'doubt'> = { className: '' };
+    return blocks.flatMap((block) => {
+      const having = (wanted: ColumnRole): typeof block =>
+        block.filter(({ role }) => role === wanted);
+      const under = (role: ColumnRole, texts = row): Cell[] =>
+        having(role)
+          .map((column) => ({ ...column, text: texts[column.index] ?? '' }))
+          .filter(({ text }) => text);
+
+      for (const { index, text } of under('class')) above[index] = text;
+      const classCells = under('class', above);
+      if (classCells.length > 0) {
+        const doubt = under('class').length < classCells.length ? 'classGuessed' : undefined;
+        inClass = { className: joinClass(classCells, classNames), doubt };
+      }
+
+      const name = joinName(under('name'));
+      const notes = noteParts(under('note'), having('note').length > 1);
+      const entry = { ...inClass, name, notes, births: under('birth').map(({ text }) => text) };
+      if (isGuardedName(name)) return [{ ...entry, name: name.slice(1) }];
+      if (isTeacher(name)) return [];
+      if (having('birth').length > 0 || !name) return [entry];
+
+      // With no column of their own, years and further children share the name's cell.
+      const pieces = splitNames(name, reading).map((part) => readPiece(part, reading));
+      const isReadable =
+        pieces.length > 1
+          ? pieces.every((piece) => isKoreanName(piece.name))
+          : pieces[0]?.births[0];
+      return isReadable
+        ? pieces.map((piece) => ({ ...piece, ...inClass, notes: [...piece.notes, ...notes] }))
+        : [entry];
+    });
+  };
 }

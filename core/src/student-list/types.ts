@@ -26,9 +26,26 @@ export interface ListProblem {
   code: ListProblemCode;
 }
 
+export const COLUMN_ROLES = ['name', 'class', 'birth', 'note', 'leftOut'] as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+export interface ListColumn {
+  /** Empty in a table with no header. */
+  heading: string;
+  samples: string[];
+  role: ColumnRole;
+}
+
+/** Why a student may have been misread. */
+export type Doubt = 'notAName' | 'lineUnclear' | 'classGuessed';
+
 export interface StudentList {
   students: ListedStudent[];
   problems: ListProblem[];
+  /** By the student's index. */
+  doubts: Record<number, Doubt>;
+  /** What each column was taken for. A message has none. */
+  columns: ListColumn[];
   /** The headings of columns that hold something, and for which a student has no field. */
   leftOutColumns: string[];
   /** Titles, totals and other lines that name no student. */
@@ -41,8 +58,7 @@ export interface Entry {
   births: string[];
   className: string;
   notes: string[];
-  /** More than one piece of the line could be a name. */
-  isUnclear?: boolean;
+  doubt?: Doubt;
 }
 
 export interface Row {

@@ -1,6 +1,6 @@
 import { nameKey } from '../name-key';
 
-export type Column = 'name' | 'family' | 'given' | 'birth' | 'class' | 'note' | 'number';
+export type Column = 'name' | 'family' | 'given' | 'birth' | 'class' | 'grade' | 'note' | 'number';
 
 // The first match wins, so that "보호자 성명" is a note and "반 이름" a class.
 const HEADINGS: [Column, RegExp][] = [
@@ -15,6 +15,7 @@ const HEADINGS: [Column, RegExp][] = [
     'class',
     /^(?:소속|분)?(?:반|학급|목장|셀|조)(?:명|이름)?$|^소속$|^(?:class(?:room)?|group)(?:name)?$/,
   ],
+  ['grade', /^(?:학년|grade)$/],
   [
     'birth',
     /^(?:생년|생일|출생|년생)|^(?:(?:date|year)of)?birth(?:day|date|year)?$|^(?:born|dob|year)$/,
@@ -46,7 +47,7 @@ export function isTotal(text: string): boolean {
 
 const TITLE =
   /명단|명부|목록|출석부|현황|주소록|편성|기준|작성일|교회$|주일학교|[아치년등동생이]부(?: |$)|^(?:[※#]|sep=)|\b(?:roster|class list|student list|list of|sunday school|exported)\b/i;
-const SENTENCE = /(?:니다|[세해어예에]요)[.!~ ]{0,9}$/;
+const SENTENCE = /(?:니다|[세해어예에려네게까아]요)[^가-힣]{0,9}$/;
 
 /** Judges a line that stands alone. A sentence after a name is a note about her. */
 export function isTitle(text: string): boolean {
@@ -68,9 +69,8 @@ export function classIn(text: string, knownKeys: ReadonlySet<string>): string {
     .slice(0, 200)
     .replace(/\([^()]*\):?$|\d+명$/, '')
     .replace(/^[^\p{L}\d]+|[^\p{L}\d]+$/gu, '');
-  const looksLikeOne = /^(?:\S+ )?(?:\S{2,}|[^가-힣\s]) ?반$|^(?:\S+ class|class \S{1,2})$/i.test(
-    name,
-  );
+  const looksLikeOne =
+    /^(?:\S+ )?(?:\S{2,}|[^가-힣\s]) ?반$|^\d ?학년$|^(?:\S+ class|class \S{1,2})$/i.test(name);
   return looksLikeOne || knownKeys.has(nameKey(name)) ? name : '';
 }
 
@@ -88,3 +88,9 @@ export const looksLikeName = (text: string): boolean =>
   /[가-힣]/.test(text)
     ? isKoreanName(text)
     : /^\p{L}[\p{L}'’.-]*(?: [\p{L}'’.-]+){0,3}$/u.test(text);
+
+/** Stricter, for a word that may as well be part of a sentence or a heading. */
+export const isFullName = (text: string): boolean =>
+  /^[가-힣]{3}$/.test(text)
+    ? isKoreanName(text) && !/(?:[를을가는에요함음]|학생|아이|친구)$/.test(text)
+    : /^\p{Lu}\S+ \p{Lu}\S+$/u.test(text);
