@@ -46,7 +46,7 @@ create view caller_departments with (security_barrier) as
 
 -- The classes that the caller may read, and whether she may record in each.
 create view caller_classes with (security_barrier) as
-  select k.id, k.department_id, k.name, k.archived, d.timezone, staff.duty,
+  select k.id, k.department_id, k.name, k.former_names, k.first_week, k.archived, d.timezone, staff.duty,
     d.role = 'minister' or staff.duty is not null as can_edit
   from classes k
   join caller_departments d using (department_id)
@@ -133,6 +133,10 @@ $$;
 -- The Sunday that names the present week in a time zone.
 create function current_week(zone text) returns date language sql stable as $$
   select date_trunc('week', clock_now() at time zone zone)::date + 6
+$$;
+
+create function end_of(week date, zone text) returns timestamptz language sql stable as $$
+  select (week + 1)::timestamp at time zone zone
 $$;
 
 create function has_begun(week date, zone text) returns boolean language sql stable as $$

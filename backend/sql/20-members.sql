@@ -1,18 +1,29 @@
 -- Memberships and departments: what a member sees of them.
 
--- Why joins with a department's present PIN wait for approval, if they do.
+-- Why joins with a department's present PIN wait for approval, if they do, and whether those with
+-- its key do too. A key that is used up guards both kinds, or its holder would guess on and then
+-- join without it.
 create view pin_states as
   select p.department_id, p.issue_id, p.issued_at,
     case
       when p.member_removed then 'memberRemoved'
-      when c.wrong_pin_count - p.wrong_pin_count_at_issue >= 50 then 'wrongPins'
-    end as guard
+      when guessed.with_key or guessed.without_key then 'wrongPins'
+    end as guard,
+    p.member_removed or guessed.with_key as is_key_guarded
   from department_pins p
   join departments d on d.id = p.department_id
-  join churches c on c.id = d.church_id;
+  join churches c on c.id = d.church_id,
+  lateral (select
+    not p.is_public and p.wrong_pins_with_key >= 50,
+    not p.is_public and c.wrong_pin_count - p.wrong_pin_count_at_issue >= 15
+  ) guessed (with_key, without_key);
 
 create view department_details with (security_barrier) as
   select d.id, d.church_id, d.name, d.archived, p.issued_at as pin_updated_at, p.guard as pin_guard,
+    p.issue_id as pin_issue_id, coalesce(p.is_key_guarded, false) as invitation_guarded,
+    (
+      select count(*)::integer from briefings b where b.department_id = d.id and b.status = 'open'
+    ) as open_briefing_count,
     (
       select count(*)::integer from memberships m
       where m.department_id = d.id and m.status = 'pending'
@@ -20,20 +31,15 @@ create view department_details with (security_barrier) as
     (
       -- One who has already gone again is listed too, since she could read everything meanwhile.
       select coalesce(json_agg(json_build_object(
-        'id', m.id, 'displayName', u.display_name, 'role', m.role, 'joinedAt', iso(m.joined_at),
+        'id', m.id, 'displayName', u.display_name, 'role', m.role, 'joinedAt', iso(m.admitted_at),
         'className', (select name from classes where id = m.chosen_class_id),
-        'hasLeft', m.status = 'ended'
-      ) order by m.joined_at, m.id), '[]')
+        'hasLeft', m.status <> 'active'
+      ) order by m.admitted_at, m.id), '[]')
       from memberships own
       join memberships m on m.department_id = own.department_id and m.id <> own.id
-        and not is_far_ahead(m.joined_at) and m.joined_at >= case
-          when not is_far_ahead(own.joins_seen_through) then own.joins_seen_through + interval '1 millisecond'
-          when not is_far_ahead(own.joined_at) then own.joined_at
-          else '-infinity'
-        end
+        and m.admitted_at > own.joins_seen_through
       join users u on u.id = m.user_id
       where own.department_id = d.id and own.user_id = caller_id()
-        and (m.status = 'active' or (m.status = 'ended' and m.departed_at >= m.joined_at))
     ) as new_joins,
     array(
       select name from departments where church_id = d.church_id and id <> d.id order by name
@@ -79,6 +85,15 @@ create function membership_json(m member_details) returns json language sql stab
   )
 $$;
 
+-- All that the caller holds or has held, whether or not it is open to her.
+create view own_memberships as
+  select m.id, m.status, m.notice, m.joined_at, m.department_id,
+    d.name as department_name, c.name as church_name
+  from memberships m
+  join departments d on d.id = m.department_id
+  join churches c on c.id = d.church_id
+  where m.user_id = caller_id();
+
 create function get_me() returns json
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
@@ -92,12 +107,18 @@ begin
       ),
       'lostMemberships', array(
         select json_build_object(
-          'id', m.id, 'reason', m.notice, 'departmentName', d.name, 'churchName', c.name
+          'id', id, 'reason', notice, 'departmentName', department_name, 'churchName', church_name
         )
-        from memberships m
-        join departments d on d.id = m.department_id
-        join churches c on c.id = d.church_id
-        where m.user_id = u.id and m.notice is not null order by m.joined_at, m.id
+        from own_memberships where notice is not null order by joined_at, id
+      ),
+      'closedMemberships', array(
+        select json_build_object(
+          'id', id, 'departmentId', department_id,
+          'departmentName', department_name, 'churchName', church_name
+        )
+        from own_memberships m
+        where status <> 'ended' and (select true from member_details where id = m.id) is null
+        order by joined_at, id
       )
     )
     from users u where u.id = caller_id()

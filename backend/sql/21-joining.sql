@@ -15,6 +15,21 @@ end $$;
 create trigger keep_class_staff after insert or update of status on memberships
   for each row execute function keep_class_staff();
 
+-- Nothing that she does later undoes this. It only ever grows within a department, which is
+-- locked, so that dismissing one join never hides a later one, whatever the clock says.
+create function note_admission() returns trigger language plpgsql as $$
+begin
+  new.admitted_at := greatest(clock_now(), (
+    select max(admitted_at) + interval '1 millisecond' from memberships
+    where department_id = new.department_id
+  ));
+  new.joins_seen_through := new.admitted_at;
+  return new;
+end $$;
+
+create trigger note_admission before insert or update of status on memberships
+  for each row when (new.status = 'active') execute function note_admission();
+
 create function teach_chosen_class(m memberships) returns void language sql as $$
   insert into class_staff (class_id, user_id, duty, department_id)
   select id, m.user_id, 'teacher', department_id
@@ -50,7 +65,7 @@ begin
   ) values (caller_id(), department, new_role, new_status, class, pin_issue, clock_now())
   on conflict (user_id, department_id) do update set
     role = new_role, status = new_status, chosen_class_id = class, pin_issue_id = pin_issue,
-    joined_at = clock_now(), notice = null, joins_seen_through = null;
+    joined_at = clock_now(), notice = null;
   return own_membership(department);
 end $$;
 
@@ -67,8 +82,8 @@ begin
   if is_archived then perform refuse('class_archived'); end if;
 end $$;
 
-create function join_as_teacher(department uuid, pin_issue uuid, class uuid) returns json
-language plpgsql as $$
+create function join_as_teacher(department uuid, pin_issue uuid, has_key boolean, class uuid)
+returns json language plpgsql as $$
 declare
   pin pin_states;
   must_wait boolean;
@@ -81,9 +96,10 @@ begin
   perform require_open_class(class, department);
 
   -- Otherwise leaving would be a way to pick another class, or back to an account's old briefings.
-  must_wait := pin.guard is not null or has_recorded(caller_id(), department) or exists (
+  must_wait := has_recorded(caller_id(), department) or exists (
     select from briefings where department_id = department and author_id = caller_id()
   );
+  must_wait := must_wait or case when has_key then pin.is_key_guarded else pin.guard is not null end;
   return add_membership(
     department, 'teacher', (case when must_wait then 'pending' else 'active' end)::member_status,
     class, pin_issue
@@ -133,12 +149,12 @@ create function mark_joins_seen(department uuid, through timestamptz) returns js
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform require_minister(department);
+  -- Joins that are still to come cannot have been seen.
   update memberships
-  set joins_seen_through = case
-    when joins_seen_through between through and clock_now() then joins_seen_through else through
-  end
-  where department_id = department and user_id = caller_id()
-    and (joined_at <= through or is_far_ahead(joined_at));
+  set joins_seen_through = greatest(joins_seen_through, least(through, (
+    select max(admitted_at) from memberships where department_id = department
+  )))
+  where department_id = department and user_id = caller_id();
   return '{}';
 end $$;
 
@@ -148,24 +164,25 @@ create function may_change_class(membership uuid) returns boolean language sql s
 $$;
 
 -- Swaps the class that her membership shows. Any other duty was a minister's doing, and stays.
-create function change_own_class(membership uuid, class uuid) returns json
+create function change_class(membership uuid, class uuid) returns json
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-  own member_details;
+  held member_details;
   changed memberships;
 begin
   perform lock_subject(department_id::text) from memberships where id = membership;
-  select * into own from member_details
-  where id = membership and user_id = caller_id() and not department_archived;
+  select * into held from member_details where id = membership and not department_archived;
   if not found then perform refuse('no_access'); end if;
-  if class is not distinct from own.class_id then return membership_json(own); end if;
+  if class is not distinct from held.class_id then return membership_json(held); end if;
 
-  perform require_open_class(class, own.department_id);
-  if not may_change_class(membership) then perform refuse('already_recorded'); end if;
-  delete from class_staff where class_id = own.class_id and user_id = own.user_id and duty = 'teacher';
+  perform require_open_class(class, held.department_id);
+  if held.user_id = caller_id() and not may_change_class(membership) then
+    perform refuse('already_recorded');
+  end if;
+  delete from class_staff where class_id = held.class_id and user_id = held.user_id and duty = 'teacher';
   update memberships set chosen_class_id = class where id = membership returning * into changed;
   if changed.status = 'active' then perform teach_chosen_class(changed); end if;
-  return own_membership(own.department_id);
+  return (select membership_json(m) from member_details m where m.id = membership);
 end $$;
 
 -- Whoever holds a reset code can become that person, so the account must open nothing that is
@@ -181,4 +198,9 @@ create function may_reset_password(minister uuid, person uuid) returns boolean l
     )
   ), false)
   from memberships theirs where theirs.user_id = person and theirs.status <> 'ended'
+$$;
+
+create function caller_may_reset_password(person uuid) returns boolean
+language sql stable security definer set search_path = public, pg_temp as $$
+  select may_reset_password(caller_id(), person)
 $$;

@@ -31,13 +31,18 @@ begin
     and (was_active or issue_id = ending.pin_issue_id);
 end $$;
 
-create function end_membership(membership uuid) returns json
+-- Her own can be ended even where the department is closed to her.
+create function end_membership(membership uuid, only_pending boolean) returns json
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  held member_status;
 begin
   perform lock_subject(department_id::text) from memberships where id = membership;
-  if not exists (select from member_details where id = membership) then
-    perform refuse('no_access');
-  end if;
+  select status into held from memberships
+  where id = membership and status <> 'ended'
+    and (user_id = caller_id() or department_id = any (ministered_departments()));
+  if not found then perform refuse('no_access'); end if;
+  if only_pending and held = 'active' then perform refuse('already_approved'); end if;
   perform close_membership(membership);
   return '{}';
 end $$;

@@ -17,6 +17,21 @@ end $$;
 
 grant select, insert on classes, class_staff, students, placements to ministry_app;
 grant delete on class_staff, students, placements to ministry_app;
-grant update (name, archived) on classes to ministry_app;
-grant update (class_id, name, birth_year, guardian_note, archived) on students to ministry_app;
+grant update (name, former_names, archived) on classes to ministry_app;
+grant update (class_id, name, name_tag, birth_year, guardian_note, archived) on students to ministry_app;
 grant update (first_week, last_week) on placements to ministry_app;
+
+-- What a class was called in a week, or null if that is its newest name.
+create function former_name(former_names jsonb, week date) returns text
+language plpgsql stable strict as $$
+begin
+  return (select value from jsonb_each_text(former_names) where key::date >= week order by key limit 1);
+end $$;
+
+-- What `former_names` must be for the weeks before this one to keep their names.
+create function names_before(class classes, week date) returns jsonb language sql stable as $$
+  select jsonb_object_agg(key, value) from (
+    select key, value from jsonb_each_text(class.former_names) where key::date < week
+    union select (week - 7)::text, coalesce(former_name(class.former_names, week - 7), class.name)
+  ) kept
+$$;

@@ -38,10 +38,34 @@ begin
   );
 end $$;
 
+-- The Sunday from which a change holds unless another is chosen. Once today's service is being
+-- marked, it is the next, so that today's counts stay as they are.
+create function usual_from_week(department uuid) returns date language plpgsql stable as $$
+declare
+  zone text := (select timezone from caller_departments where department_id = department);
+begin
+  return current_week(zone) + 7 * exists (
+    select from students s, lateral (
+      select from week_records r
+      where r.student_id = s.id and r.week_key = (clock_now() at time zone zone)::date
+        and r.attendance <> 'unrecorded' limit 1
+    ) r
+    where s.department_id = department
+  )::integer;
+end $$;
+
 -- Takes [{id, classId, fromWeek}]. From that Sunday on, each student is in that class, or in none
 -- if it is null. Earlier weeks are left alone.
 create function place_students(changes json) returns void language plpgsql as $$
 begin
+  -- She is archived from the class that she had then, and not from one that she was to move to.
+  update students s set class_id = p.class_id
+  from json_to_recordset(changes) c (id uuid, "classId" uuid, "fromWeek" date), lateral (
+    select class_id from placements where student_id = c.id and first_week <= c."fromWeek"
+    order by first_week desc limit 1
+  ) p
+  where c."classId" is null and s.id = c.id and s.class_id <> p.class_id;
+
   delete from placements p
   using json_to_recordset(changes) c (id uuid, "fromWeek" date)
   where p.student_id = c.id and p.first_week >= c."fromWeek";

@@ -4,11 +4,18 @@ create policy members_read on week_records for select using (
   department_id = any ((select my_departments())::uuid[])
 );
 
-create policy members_read on replaced_memos for select using (
+-- Its author, whoever replaced it and the ministers can have a text back.
+create function may_have_back(t memo_texts) returns boolean language sql stable as $$
+  select t.author_id = caller_id() or caller_id() = any (t.replaced_by)
+    or t.department_id = any (ministered_departments())
+$$;
+
+create policy members_read on memo_texts for select using (
   department_id = any ((select my_departments())::uuid[])
+  and (replaced_by = '{}' or may_have_back(memo_texts))
 );
 
-grant select on week_records, replaced_memos to ministry_app;
+grant select on week_records, memo_texts to ministry_app;
 
 -- Spaces alone are no memo. A test holds this to `hasText` in core. The first character
 -- usually settles it, which spares reading the whole memo.
@@ -21,27 +28,48 @@ create function is_blank(r week_records) returns boolean language sql immutable 
   select r.attendance = 'unrecorded' and not has_text(r.memo) and not r.has_replaced_memos
 $$;
 
-create function replaced_memos_json(student uuid, week date) returns json
-language plpgsql stable as $$
+create function holds(whole text, part text) returns boolean language sql immutable as $$
+  select strpos(whole, btrim(part, E' \t\r\n')) > 0
+$$;
+
+-- Each person's latest standing text that the memo does not hold. Those whose writer is unknown
+-- could not be replaced by her, so each of them shows.
+create function texts_beside(r week_records) returns setof memo_texts language sql stable as $$
+  select distinct on (author_id, case when device is null then id end) * from memo_texts t
+  where t.student_id = r.student_id and t.week_key = r.week_key
+    and t.replaced_by = '{}' and has_text(t.memo) and not holds(r.memo, t.memo)
+  order by author_id, case when device is null then id end, written_at desc, device collate "C" desc
+$$;
+
+create function texts_beside_json(r week_records) returns json language plpgsql stable as $$
 begin
   return to_json(array(
     select json_build_object(
       'id', id, 'memo', memo, 'writtenAt', iso(written_at),
       'authorId', author_id, 'authorName', colleague_name(author_id)
     )
-    from replaced_memos
-    where student_id = student and week_key = week and memo is not null
-    order by written_at, id
+    from texts_beside(r) order by written_at, author_id, id
   ));
 end $$;
 
--- An array, since building objects was most of a roster's time. `StoredRecord` names its parts.
-create function record_json(r week_records) returns json language sql stable as $$
-  select json_build_array(
+create function names_of(people uuid[]) returns text[] language plpgsql stable as $$
+begin
+  return array(select colleague_name(unnest(people)));
+end $$;
+
+-- A row of a named type becomes JSON faster than `json_build_object` makes the same.
+create type stored_record as (
+  "weekKey" date, attendance text, "attendanceAt" timestamptz, "bulkBy" uuid,
+  memo text, "memoAt" timestamptz, "memoBy" uuid, revision bigint, "writerNames" text[], beside json
+);
+
+create function as_stored(r week_records) returns stored_record language sql stable as $$
+  select row(
     r.week_key, r.attendance::text, coalesce(r.bulk_at, r.attendance_at), r.bulk_by,
     r.memo, r.memo_at, r.memo_by, r.revision,
-    case when r.has_replaced_memos then replaced_memos_json(r.student_id, r.week_key) end
-  )
+    case when cardinality(r.memo_writers) > 1 then names_of(r.memo_writers) end,
+    case when r.has_replaced_memos then texts_beside_json(r) end
+  )::stored_record
 $$;
 
 create function get_timeline(student uuid, before_week date, most integer) returns json
@@ -57,7 +85,7 @@ begin
       'names', colleague_names(department, array_agg(memo_by))
     )
     from (
-      select record_json(r) as record, r.week_key, r.memo_by from week_records r
+      select as_stored(r) as record, r.week_key, r.memo_by from week_records r
       where r.student_id = student and r.week_key < before_week and not is_blank(r)
       order by r.week_key desc
       limit most

@@ -4,12 +4,16 @@ create policy members_read on staff_terms for select using (
   department_id = any ((select my_departments())::uuid[])
 );
 
-grant select on staff_terms to ministry_app;
+create policy ministers_change on staff_terms for update using (
+  department_id = any ((select ministered_departments())::uuid[])
+);
+
+grant select, update (first_week, last_week) on staff_terms to ministry_app;
 
 create function keep_staff_term() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  update staff_terms set ended_at = clock_now()
+  update staff_terms set ended_at = clock_now(), given_up = user_id is not distinct from caller_id()
   where (class_id, user_id, duty) = (old.class_id, old.user_id, old.duty) and ended_at is null;
   if tg_op <> 'DELETE' then
     insert into staff_terms (class_id, user_id, duty, department_id, assigned_at)
@@ -21,18 +25,36 @@ end $$;
 create trigger keep_staff_term after insert or update or delete on class_staff
   for each row execute function keep_staff_term();
 
--- The present teachers, or for a past week those of its Sunday. An assignment that was taken back
--- within a day counts as a slip.
+-- The teachers of a week: as a minister dated them, or else the present ones, or for a past week
+-- those of its Sunday. An assignment that was taken back within a day counts as a slip.
 create function teachers_in(class uuid, week date, zone text) returns setof uuid
 language sql stable as $$
   select user_id from staff_terms
-  where class_id = class and duty = 'teacher' and case
-    when week >= current_week(zone) then ended_at is null
-    else assigned_at < (week + 1)::timestamp at time zone zone and (
-      ended_at is null
-      or ended_at > greatest(week::timestamp at time zone zone, assigned_at + interval '1 day')
-    )
-  end
+  where class_id = class and duty = 'teacher'
+    and coalesce(first_week <= week, assigned_at < end_of(week, zone) or week >= current_week(zone))
+    and coalesce(week <= last_week, ended_at is null or (
+      week < current_week(zone)
+      and ended_at > greatest(end_of(week - 1, zone), assigned_at + interval '1 day')
+    ))
+$$;
+
+-- What the caller was to a class when a Sunday ended, or will be. What she gave up does not count.
+create function duty_in(class uuid, week date, zone text) returns class_duty
+language plpgsql stable as $$
+begin
+  return (
+    select min(duty) from staff_terms
+    where class_id = class and user_id = caller_id() and not given_up
+      and coalesce(first_week <= week, assigned_at < end_of(week, zone))
+      and (ended_at is null or last_week >= week or ended_at between end_of(week, zone) and clock_now())
+  );
+end $$;
+
+-- Whoever had a class on a Sunday can write that Sunday until the next one ends.
+create function may_record(class caller_classes, week date) returns boolean language sql stable as $$
+  select class.can_edit or (
+    week >= current_week(class.timezone) - 7 and duty_in(class.id, week, class.timezone) is not null
+  )
 $$;
 
 create function keep_past_placement() returns trigger

@@ -19,7 +19,15 @@ begin
   return (select min(first_week) from placements where class_id = class);
 end $$;
 
--- `StoredStudent` names the parts of each student's array.
+create function name_in(class caller_classes, week date) returns text language sql stable as $$
+  select coalesce(former_name(class.former_names, week), class.name)
+$$;
+
+create type stored_student as (
+  id uuid, name text, "nameTag" text, "birthYear" integer, "guardianNote" text,
+  "thisWeek" stored_record, "lastWeek" stored_record, earlier stored_record, marks json
+);
+
 create function roster_json(class caller_classes, week date) returns json
 language plpgsql stable as $$
 declare
@@ -28,13 +36,13 @@ declare
   teachers uuid[];
 begin
   select
-    json_agg(json_build_array(
+    json_agg(row(
       s.id, s.name, s.name_tag, s.birth_year, s.guardian_note,
       this_week.record, last_week.record, earlier.record,
       case when last_week.attendance is distinct from 'present' then (
         select json_object_agg(m.week_key, m.attendance) from earlier_marks(s.id, week - 7) m
       ) end
-    )),
+    )::stored_student),
     array_agg(this_week.memo_by) || array_agg(last_week.memo_by) || array_agg(earlier.memo_by),
     array(select * from teachers_in(class.id, week, class.timezone))
   into children, authors, teachers
@@ -42,15 +50,15 @@ begin
   -- Each LIMIT holds the planner to one index look-up for each child, whatever the tables' sizes.
   cross join lateral (select * from students where id = p.student_id limit 1) s
   left join lateral (
-    select record_json(r) as record, r.memo_by from week_records r
+    select as_stored(r) as record, r.memo_by from week_records r
     where r.student_id = s.id and r.week_key = week limit 1
   ) this_week on true
   left join lateral (
-    select record_json(r) as record, r.memo_by, r.attendance, has_text(r.memo) as has_memo
+    select as_stored(r) as record, r.memo_by, r.attendance, has_text(r.memo) as has_memo
     from week_records r where r.student_id = s.id and r.week_key = week - 7 limit 1
   ) last_week on true
   left join lateral (
-    select record_json(r) as record, r.memo_by from week_records r
+    select as_stored(r) as record, r.memo_by from week_records r
     where last_week.has_memo is not true
       and r.student_id = s.id and r.week_key < week - 7 and r.memo <> '' and has_text(r.memo)
     order by r.week_key desc limit 1
@@ -58,8 +66,9 @@ begin
   where p.class_id = class.id;
 
   return json_build_object(
-    'classId', class.id, 'className', class.name, 'departmentId', class.department_id,
-    'weekKey', week, 'canEdit', class.can_edit, 'duty', class.duty,
+    'classId', class.id, 'className', name_in(class, week), 'departmentId', class.department_id,
+    'weekKey', week, 'canEdit', may_record(class, week),
+    'duty', class.duty, 'dutyThen', duty_in(class.id, week, class.timezone),
     'beginsOn', case when children is null then nullif(greatest(first_week_of(class.id), week), week) end,
     'teacherIds', teachers, 'students', coalesce(children, '[]'),
     'names', colleague_names(class.department_id, authors || teachers)
@@ -77,6 +86,7 @@ begin
 end $$;
 
 -- A class appears from its first child's first week, and once archived only while it had children.
+-- The current week also shows one that is waiting for its first.
 create function classes_in_week(department uuid, week date) returns setof caller_classes
 language plpgsql stable rows 10 as $$
 declare
@@ -88,39 +98,43 @@ begin
     select * from caller_classes k
     where k.department_id = department and case
       when k.archived then (select count(*) > 0 from placements_in(week) p where p.class_id = k.id)
-      else week = current_week(zone) or first_week_of(k.id) <= week
+      else (week = current_week(zone) and coalesce(k.first_week <= week, true))
+        or first_week_of(k.id) <= week
     end;
 end $$;
 
--- A row for each class, since the engine would copy one large value several times. A class
--- that is not wanted is only named.
-create function list_rosters(department uuid, week date, wanted uuid[]) returns setof json
-language plpgsql stable as $$
+create function list_classes(department uuid, week date) returns json language plpgsql stable as $$
 begin
-  return query
-    select case
-      when wanted is null or k.id = any (wanted) then roster_json(k, week)
-      else json_build_object('classId', k.id, 'className', k.name)
-    end
-    from classes_in_week(department, week) k;
+  return to_json(array(
+    select json_build_object(
+      'id', k.id, 'name', name_in(k, week),
+      'isHers', coalesce(k.duty, duty_in(k.id, week, k.timezone)) is not null
+    )
+    from classes_in_week(department, week) k
+  ));
 end $$;
+
+create function count_marks(class uuid, week date)
+returns table (present bigint, absent bigint, unrecorded bigint) language sql stable as $$
+  select count(*) filter (where mark = 'present'), count(*) filter (where mark = 'absent'),
+    count(*) filter (where coalesce(mark, 'unrecorded') = 'unrecorded')
+  from placements_in(week) p
+  left join lateral (
+    select attendance as mark from week_records where student_id = p.student_id and week_key = week limit 1
+  ) r on true
+  where p.class_id = class
+$$;
 
 create function get_overview(department uuid, week date) returns json
 language plpgsql stable as $$
 begin
   return to_json(array(
     select json_build_object(
-      'id', k.id, 'name', k.name, 'canEdit', k.can_edit,
+      'id', k.id, 'name', name_in(k, week), 'canEdit', may_record(k, week),
       'teacherNames',
         colleague_names(department, array(select * from teachers_in(k.id, week, k.timezone))),
-      'marks', array(
-        select coalesce((
-          select r.attendance from week_records r
-          where r.student_id = p.student_id and r.week_key = week
-        ), 'unrecorded')
-        from placements_in(week) p where p.class_id = k.id
-      )
+      'present', present, 'absent', absent, 'unrecorded', unrecorded
     )
-    from classes_in_week(department, week) k
+    from classes_in_week(department, week) k, count_marks(k.id, week)
   ));
 end $$;

@@ -12,8 +12,8 @@ language sql stable as $$
   select stamp < ended_at and clock_now() <= ended_at + interval '14 days'
 $$;
 
--- The class in which an edit with this stamp was the caller's to make, though it no longer is:
--- she has since been reassigned, or the child has been moved or archived.
+-- The class in which an edit with this stamp is the caller's to make, though she has since been
+-- reassigned, or the child has been moved or archived.
 create function class_when_stamped(student uuid, week date, stamp timestamptz)
 returns setof caller_classes language sql stable as $$
   select k.* from caller_classes k
@@ -25,9 +25,9 @@ returns setof caller_classes language sql stable as $$
       and ended_lately(stamp, p.ended_at)
       -- A later first week is no move: it says that she had not yet come.
       and week >= coalesce((select min(first_week) from placements where student_id = student), week)
-  )) and (k.can_edit or exists (
+  )) and (may_record(k, week) or exists (
     select from staff_terms t
-    where t.class_id = k.id and t.user_id = caller_id()
+    where t.class_id = k.id and t.user_id = caller_id() and not t.given_up
       and stamp >= t.assigned_at and ended_lately(stamp, t.ended_at)
   ))
   limit 1

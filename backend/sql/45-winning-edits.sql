@@ -61,49 +61,35 @@ begin
   return r;
 end $$;
 
-create function with_memo(
-  stored week_records, words text, seen_at timestamptz,
-  caller uuid, device text, sent timestamptz, present timestamptz
-) returns week_records language plpgsql as $$
+create function with_memo(stored week_records, w record_write, caller uuid, present timestamptz)
+returns week_records language plpgsql as $$
 declare
-  stored_writer text := stored.memo_by || stored.memo_device;
-  stamp timestamptz := winning_stamp(sent, caller || device, stored.memo_at, stored_writer, present);
+  stamp timestamptz := winning_stamp(
+    w.stamp, caller || w.device, stored.memo_at, stored.memo_by || stored.memo_device, present
+  );
   r week_records := stored;
+  shown_before uuid[];
+  shown uuid[];
+  text_count integer;
 begin
   if stamp is null then
-    if not has_text(words) then
-      return r;
-    elsif sent = r.missed_memo_at then
-      if not contains(r.memo, words) then perform keep_version(r, words, caller, sent); end if;
-    elsif keep_collision(r, words, caller, sent) then
-      r.has_replaced_memos := true;
-      r.revision := next_revision(r.revision, present);
-    end if;
-    return r;
+    shown_before := array(select id from texts_beside(r));
+    perform add_text(stored, w, w.stamp);
+  else
+    r.memo_writers := add_text(stored, w, stamp);
+    r.memo := w.memo;
+    r.memo_at := stamp;
+    r.memo_by := caller;
+    r.memo_device := w.device;
   end if;
 
-  r.memo := words;
-  r.memo_at := stamp;
-  r.memo_by := caller;
-  r.memo_device := device;
-  r.missed_memo_at := case when seen_at > coalesce(stored.memo_at, '-infinity') then seen_at end;
+  if stored.memo_at is not null then
+    select array(select id from texts_beside(r)), count(*) into shown, text_count
+    from memo_texts where student_id = r.student_id and week_key = r.week_key;
+    if text_count > 6 then perform trim_texts(r); end if;
+    if shown = shown_before then return r; end if;
+    r.has_replaced_memos := shown <> '{}';
+  end if;
   r.revision := next_revision(r.revision, present);
-
-  if r.has_replaced_memos then
-    update replaced_memos set memo = null
-    where student_id = r.student_id and week_key = r.week_key and author_id = caller
-      and not stays_until_dismissed and contains(words, memo);
-    if found then r.has_replaced_memos := has_replaced_memos(r.student_id, r.week_key); end if;
-  end if;
-
-  if not has_text(stored.memo) then return r; end if;
-  if not contains(words, stored.memo) then
-    perform keep_version(r, stored.memo, stored.memo_by, stored.memo_at);
-  end if;
-  -- A writer knew her own memo when she wrote over it.
-  if seen_at is distinct from stored.memo_at and caller || device <> stored_writer then
-    r.has_replaced_memos :=
-      keep_collision(r, stored.memo, stored.memo_by, stored.memo_at) or r.has_replaced_memos;
-  end if;
   return r;
 end $$;

@@ -1,21 +1,14 @@
 -- The requests that write records.
 
--- A null attendance or memo is a field that this write leaves alone.
-create function writes_in(writes json) returns table (
-  place integer, student uuid, week date, device text, sent timestamptz, corrected timestamptz,
-  attendance attendance, bulk boolean, memo text, seen_memo_at timestamptz
-) language sql stable as $$
-  select * from json_to_recordset(writes) as sent (
-    place integer, student uuid, week date, device text, sent timestamptz, corrected timestamptz,
-    attendance attendance, bulk boolean, memo text, seen_memo_at timestamptz
-  )
-$$;
+create type stored_write as (
+  "studentId" uuid, "classId" uuid, "departmentId" uuid, "tappedBy" uuid, "authorName" text,
+  record stored_record
+);
 
--- `StoredWrite` names the parts.
 create function written_json(r week_records, class_id uuid, author_name text) returns json
 language sql stable as $$
-  select json_build_array(
-    r.student_id, class_id, r.department_id, r.attendance_by, author_name, record_json(r)
+  select to_json(
+    row(r.student_id, class_id, r.department_id, r.attendance_by, author_name, as_stored(r))::stored_write
   )
 $$;
 
@@ -29,7 +22,7 @@ begin
       attendance_by = excluded.attendance_by, attendance_device = excluded.attendance_device,
       bulk_at = excluded.bulk_at, bulk_by = excluded.bulk_by,
       memo = excluded.memo, memo_at = excluded.memo_at, memo_by = excluded.memo_by,
-      memo_device = excluded.memo_device, missed_memo_at = excluded.missed_memo_at,
+      memo_device = excluded.memo_device, memo_writers = excluded.memo_writers,
       has_replaced_memos = excluded.has_replaced_memos, seen_writes = excluded.seen_writes,
       revision = excluded.revision
     returning department_id, student_id, week_key
@@ -60,8 +53,8 @@ begin
 
   -- One record's writes come together, and in their order, so that it is read and stored once.
   for w in
-    select sent.*, least(sent.sent, corrected) as stamp, holding, stored, stored_name, caller_name, has_written
-    from writes_in(writes) sent
+    select given.*, given, holding, stored, stored_name, caller_name, has_written
+    from json_populate_recordset(null::record_write, writes) given
     left join lateral (select k from class_holding(student, week) k limit 1) h (holding) on true
     left join lateral (
       select old, (select display_name from users where id = old.memo_by) from week_records old
@@ -71,17 +64,17 @@ begin
       (select display_name from users where id = caller),
       (select true from record_writers where (department_id, user_id) = ((holding).department_id, caller))
     ) c (caller_name, has_written)
-    order by student, week, place
+    order by student, week, number
   loop
     class := w.holding;
     if class.can_edit is not true then
       select * into class from class_when_stamped(w.student, w.week, w.stamp);
     end if;
     if class.id is null then
-      results[w.place] := to_json(reason_for_refusal(w.student, w.week));
+      results[w.number] := to_json(reason_for_refusal(w.student, w.week));
       continue;
     elsif not has_begun(w.week, class.timezone) then
-      results[w.place] := '"future_week"';
+      results[w.number] := '"future_week"';
       continue;
     end if;
     if w.has_written is null then
@@ -118,12 +111,12 @@ begin
     end if;
     fingerprint := hashtextextended(caller || iso(w.sent) || w.memo, 2);
     if w.memo is not null and fingerprint <> all (r.seen_writes) then
-      r := with_memo(r, w.memo, w.seen_memo_at, caller, w.device, w.stamp, present);
+      r := with_memo(r, w.given, caller, present);
       r.seen_writes := fingerprint || r.seen_writes[:remembered_writes - 1];
       is_changed := true;
     end if;
     if r.memo_by = caller then author_name := w.caller_name; end if;
-    results[w.place] := written_json(r, class.id, author_name);
+    results[w.number] := written_json(r, class.id, author_name);
   end loop;
 
   if is_changed then changed := changed || r; end if;
@@ -142,34 +135,27 @@ end $$;
 create function dismiss_replaced_memo(wanted uuid) returns json
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-  dismissed replaced_memos;
-  class caller_classes;
+  hidden memo_texts;
   r week_records;
 begin
   perform from students
-  where id = (select student_id from replaced_memos where id = wanted) for no key update;
-  select * into dismissed from replaced_memos
-  where id = wanted and department_id = any (my_departments());
+  where id = (select student_id from memo_texts where id = wanted) for no key update;
+  select * into hidden from memo_texts where id = wanted and department_id = any (my_departments());
   if not found then perform refuse('no_access'); end if;
-  select * into class from class_holding(dismissed.student_id, dismissed.week_key);
-  -- Its author may always take her own text down, wherever she teaches now.
-  if class.can_edit is not true and dismissed.author_id <> caller_id() then
-    perform refuse(reason_for_refusal(dismissed.student_id, dismissed.week_key));
-  end if;
+  if not may_take_down(hidden) then perform refuse('read_only'); end if;
 
-  select * into r from week_records
-  where student_id = dismissed.student_id and week_key = dismissed.week_key;
-  if dismissed.memo is not null then
-    if not contains(r.memo, dismissed.memo) then
-      perform keep_version(r, dismissed.memo, dismissed.author_id, dismissed.written_at);
-    end if;
-    update replaced_memos set memo = null where id = wanted;
-    r.has_replaced_memos := has_replaced_memos(r.student_id, r.week_key);
+  select * into r from week_records where student_id = hidden.student_id and week_key = hidden.week_key;
+  if hidden.replaced_by = '{}' then
+    update memo_texts set replaced_by = array[caller_id()] where id = wanted;
+    r.has_replaced_memos := exists (select from texts_beside(r));
     r.revision := next_revision(r.revision, clock_now());
     perform store_records(array[r]);
   end if;
   return written_json(
-    r, coalesce(class.id, (select class_id from students where id = r.student_id)),
+    r, coalesce(
+      (select id from class_holding(r.student_id, r.week_key)),
+      (select class_id from students where id = r.student_id)
+    ),
     colleague_name(r.memo_by)
   );
 end $$;

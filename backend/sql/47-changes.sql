@@ -1,5 +1,5 @@
--- The log by which open screens keep up. A cursor holds the oldest transaction that was still
--- running when it was given, so a change that commits late is never passed over.
+-- The log by which open screens keep up. A cursor lists the transactions that had not committed
+-- when it was given, so a change that commits late is never passed over.
 
 create function note_change(audiences uuid[], topics text[]) returns void language plpgsql as $$
 begin
@@ -63,7 +63,7 @@ create trigger note_class_change after insert or update or delete on placements
 create trigger note_class_change after insert or update or delete on class_staff
   for each row execute function note_class_change();
 
--- Only its parties learn that a briefing has changed.
+-- Only its parties learn that a briefing has changed. A department's details count the open ones.
 create function note_briefing_change() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
@@ -72,7 +72,7 @@ begin
   perform note_change(briefing.author_id || array(
     select user_id from memberships
     where department_id = briefing.department_id and role = 'minister' and status = 'active'
-  ), '{briefings}');
+  ), case when new.status = old.status then '{briefings}' else '{briefings, members}' end::text[]);
   return null;
 end $$;
 
@@ -105,20 +105,27 @@ end $$;
 create trigger note_change after update of name, timezone, active on churches
   for each row execute function note_church_change();
 
-create function oldest_running_transaction() returns bigint language sql stable as $$
-  select pg_snapshot_xmin(pg_current_snapshot())::text::bigint
-$$;
+-- In order. The last stands for all later ones too, so a long list can be cut short.
+create function unfinished_transactions() returns bigint[] language plpgsql stable as $$
+declare
+  moment constant pg_snapshot := pg_current_snapshot();
+begin
+  return (array(select pg_snapshot_xip(moment)) || pg_snapshot_xmax(moment))[:50]::text;
+end $$;
 
 -- Transaction numbers can repeat after a crash, so a cursor holds for one run of one database.
+-- Recovering from the crash of one process keeps the start time, but resets the statistics.
 create view change_log_now as
-  select database_id, pruned_below, oldest_running_transaction() as position,
-    left(md5(database_id || iso(pg_postmaster_start_time())), 12) as run
+  select database_id, pruned_below, unfinished_transactions() as position, left(md5(concat(
+    database_id, iso(pg_postmaster_start_time()), iso(pg_stat_get_bgwriter_stat_reset_time())
+  )), 12) as run
   from live.change_log;
 
-create function changes_for(person uuid, since bigint) returns setof live.changes
+create function changes_for(person uuid, since bigint[]) returns setof live.changes
 language sql stable as $$
   select c.* from live.changes c
-  where c.transaction_id >= since and c.audience = any (
+  where c.transaction_id >= since[1]
+    and (c.transaction_id = any (since) or c.transaction_id > all (since)) and c.audience = any (
     person || array(select department_id from memberships where user_id = person and status = 'active')
   )
 $$;
@@ -132,12 +139,12 @@ begin
       'run', log.run, 'position', log.position, 'databaseId', log.database_id,
       'unchanged', array(
         select coalesce(
-          ask.run = log.run and ask.since >= log.pruned_below
+          ask.run = log.run and ask.since[1] >= log.pruned_below
             and ask.version = (select password_version from users where id = ask.person)
             and (select true from changes_for(ask.person, ask.since) limit 1) is null,
           false
         )
-        from json_to_recordset(asks) as ask (person uuid, version integer, run text, since bigint)
+        from json_to_recordset(asks) as ask (person uuid, version integer, run text, since bigint[])
       )
     )
     from change_log_now log
@@ -149,7 +156,7 @@ create function get_changes(cursor_run text, cursor_position text, most integer)
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 declare
   log change_log_now;
-  since constant bigint := cursor_position;
+  since constant bigint[] := cursor_position;
   open_departments constant uuid[] := my_departments();
   is_followed boolean;
   stale text[];
@@ -157,7 +164,7 @@ declare
   changed live.changes[];
 begin
   select * into log from change_log_now;
-  is_followed := cursor_run = log.run and since >= log.pruned_below;
+  is_followed := cursor_run = log.run and since[1] >= log.pruned_below;
   if is_followed then
     select
       coalesce(array_agg(topic) filter (where student_id is null), '{}'),
@@ -191,10 +198,11 @@ begin
   );
 end $$;
 
--- Drops what was already in the log at the last call, which needs no clock.
-create function prune_changes() returns void language sql as $$
+-- Drops what was already in the log at the last pruning. Of servers that ask together, one prunes.
+create function prune_changes(present timestamptz) returns void language sql as $$
   update live.change_log
-  set pruned_below = next_prune_below, next_prune_below = oldest_running_transaction();
+  set pruned_below = next_prune_below, next_prune_below = (unfinished_transactions())[1], pruned_at = present
+  where pruned_at is null or abs(extract(epoch from present - pruned_at)) > 30 * 60;
   delete from live.changes where transaction_id < (select pruned_below from live.change_log);
   delete from past_placements where not ended_lately('-infinity', ended_at);
 $$;

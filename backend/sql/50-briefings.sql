@@ -120,6 +120,12 @@ create view briefing_details with (security_invoker) as
   select b.id, b.department_id, b.student_id, b.author_id, b.priority, b.body, b.status,
     b.created_at, b.last_comment_at, b.open_and_urgent, b.active_at,
     (select s.name from students s where s.id = b.student_id) as student_name,
+    (
+      select k.name from classes k where k.id = (select class_id from students where id = b.student_id)
+    ) as class_name,
+    coalesce((
+      select not n.read from notifications n where n.briefing_id = b.id and n.type = 'newBriefing' limit 1
+    ), false) as never_read,
     (select s.name_tag from students s where s.id = b.student_id) as name_tag,
     colleague_name(b.author_id) as author_name,
     (

@@ -8,4 +8,6 @@ export interface Context {
   db: Database;
   clock: Clock;
   secret: string;
+  /** The operator has published a phone app for this server. */
+  hasPhoneApp?: true;
 }

@@ -3,10 +3,10 @@ import { pipeline as connect, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import * as z from 'zod';
+import type { Context } from '../context';
 import { countRows, exportRows, type Batch, type Counts } from '../db/engines/transfer';
 import { timeOf } from '../services/time';
 import { plainMessage } from './plain-message';
-import type { Store } from './store';
 
 // A backup is gzipped text: this header, a line for each batch of rows, and a last line. The one
 // made before an upgrade must open in the older release, so the header may only gain fields.
@@ -31,9 +31,14 @@ export interface Backup extends z.infer<typeof header> {
   batches: AsyncIterable<Batch>;
 }
 
+export interface BackupSource {
+  context: Context;
+  isDemo: boolean;
+}
+
 /** Writes the database as it stands at one moment. */
 export function writeBackup(
-  { context, isDemo }: Pick<Store, 'context' | 'isDemo'>,
+  { context, isDemo }: BackupSource,
   output: Writable,
   signal?: AbortSignal,
 ): Promise<void> {

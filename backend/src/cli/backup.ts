@@ -11,9 +11,17 @@ export async function backUp(settings: Settings, file: string): Promise<BackupSu
   if (fs.existsSync(file)) throw taken;
   const folder = path.dirname(file);
   if (!fs.existsSync(folder)) throw new Error(`There is no folder ${folder}.`);
+  const draft = `${file}.${randomUUID()}.partial`;
+  // The draft holds the secret. With its listener gone, the signal then takes its usual course.
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
+    process.once(signal, () => {
+      fs.rmSync(draft, { force: true });
+      process.kill(process.pid, signal);
+    });
+  }
   return createAtomically(
     file,
-    async (draft) => {
+    async () => {
       const summary = await writeAndCheck(draft, (output) =>
         submit(settings, { name: 'backup' }, output),
       );
@@ -23,6 +31,6 @@ export async function backUp(settings: Settings, file: string): Promise<BackupSu
       });
       return summary;
     },
-    `${file}.${randomUUID()}.partial`,
+    draft,
   );
 }

@@ -1,4 +1,5 @@
 import { WEB_ROOT } from '../paths';
+import { loadHasher } from '../services/passwords';
 import { isDemoFolder } from './data-folder';
 import { perform, type Order } from './operations';
 import { listenForOperator } from './operator-socket';
@@ -13,12 +14,13 @@ const stopSignal = (): Promise<unknown> =>
 /** Serves until it is told to stop, then finishes its requests and closes the store. */
 export async function runServer(
   store: Store,
-  { host, port, trustProxy, dataDir, databaseUrl }: Omit<Settings, 'backupDir'>,
+  { host, port, trustProxy, dataDir, databaseUrl, hasPhoneApp }: Omit<Settings, 'backupDir'>,
   announce: (url: string) => void,
 ): Promise<void> {
   const stopping = stopSignal();
   const opened: { close(): Promise<void> }[] = [store];
   try {
+    await loadHasher();
     if (databaseUrl === undefined) {
       opened.push(
         await listenForOperator(dataDir, (order, output) => perform(store, order as Order, output)),
@@ -32,8 +34,7 @@ export async function runServer(
       webRoot: WEB_ROOT,
       logger: { stream: process.stderr },
       extraJobs: store.jobs,
-      // The system's temporary folder may be in memory.
-      ...(databaseUrl === undefined && { answerFolder: dataDir }),
+      hasPhoneApp,
     });
     opened.push(server);
     announce(server.url);

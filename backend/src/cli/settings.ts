@@ -33,6 +33,7 @@ const environment = z.object({
     .optional(),
   SECRET: z.string().min(SHORTEST_SECRET, SECRET_RULE).optional(),
   TRUST_PROXY: proxyList.optional(),
+  PHONE_APP: z.stringbool('must be true or false.').optional(),
 });
 
 export const SETTINGS_HELP = `
@@ -43,7 +44,8 @@ Settings, read from the environment:
   BACKUP_DIR    folder of its daily backups (default: DATA_DIR/backups)
   DATABASE_URL  a PostgreSQL database to use in place of the embedded one
   SECRET        signs tokens and keys PINs; required with DATABASE_URL
-  TRUST_PROXY   addresses of the proxies whose X-Forwarded-For is believed`;
+  TRUST_PROXY   addresses of the proxies whose X-Forwarded-For is believed
+  PHONE_APP     true if you have published the phone app, so that invitations offer it`;
 
 export interface Settings {
   host: string;
@@ -53,6 +55,7 @@ export interface Settings {
   databaseUrl?: string;
   secret?: string;
   trustProxy?: string;
+  hasPhoneApp?: true;
 }
 
 /** An empty variable counts as unset. */
@@ -68,6 +71,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     databaseUrl: given.DATABASE_URL,
     secret: given.SECRET,
     trustProxy: given.TRUST_PROXY?.join(),
+    hasPhoneApp: given.PHONE_APP || undefined,
   };
 }
 

@@ -1,8 +1,8 @@
 import type { AddressInfo, Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { scheduleJobs, type Job } from '../jobs/schedule';
 import { sendDueReminders } from '../jobs/reminders';
+import { scheduleJobs, type Job } from '../jobs/schedule';
 import { buildApi, type ApiOptions } from '../routes/api';
 import { serveWeb } from '../routes/web';
 import { pruneChanges } from '../services/changes';
@@ -51,8 +51,18 @@ function urlOf({ address, family, port }: AddressInfo): string {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { db, clock, secret, host, port, webRoot, extraJobs = [], ...apiOptions } = options;
-  const context = { db, clock, secret };
+  const {
+    db,
+    clock,
+    secret,
+    hasPhoneApp,
+    host,
+    port,
+    webRoot,
+    extraJobs = [],
+    ...apiOptions
+  } = options;
+  const context = { db, clock, secret, hasPhoneApp };
   const app = await buildApi(context, apiOptions);
   app.log.level = 'warn';
   await app.register(serveWeb, { root: webRoot });

@@ -1,22 +1,20 @@
 import { createHmac } from 'node:crypto';
-import type { Context } from '../context';
 import { connectFolder, holdsDatabase } from '../db/engines/embedded';
 import { openUnderLock } from '../db/engines/folder-lock';
 import { vacuumAndCheckpoint } from '../db/engines/housekeeping';
-import { knownMigrations } from '../db/engines/migrate';
 import { readNote, writeNote } from '../db/engines/notes';
 import { closeOnFailure, type PooledDatabase } from '../db/engines/pooled';
 import { connectPostgres } from '../db/engines/postgres';
+import { rowsOf } from '../db/engines/rows';
+import { readInOneTransaction } from '../db/engines/snapshots';
 import type { Job } from '../jobs/schedule';
-import { backUpBeforeUpgrade, backUpDaily } from './automatic-backups';
+import { backUpDaily, upgrade } from './automatic-backups';
+import type { BackupSource } from './backup-file';
 import { isDemoFolder, requireOwnFolder, secretOf } from './data-folder';
-import { plainMessage } from './plain-message';
 import { sourceOf, type Settings } from './settings';
 
 /** The database that the settings name, open, with its secret. */
-export interface Store {
-  context: Context;
-  isDemo: boolean;
+export interface Store extends BackupSource {
   /** The upkeep that this engine cannot do for itself. */
   jobs: Job[];
   close(): Promise<void>;
@@ -54,17 +52,16 @@ async function openFolder(settings: Settings, purpose: Purpose): Promise<Store> 
   const { dataDir, backupDir } = settings;
   const secret = await secretOf(dataDir, settings.secret);
   const db = await connectFolder(dataDir);
+  if (purpose === 'copy') {
+    // With no requests to make way for, it can read without writing to a disk that may be full.
+    return folderStore(
+      { ...db, readSnapshot: (read) => readInOneTransaction(db, read) },
+      dataDir,
+      secret,
+    );
+  }
   const store = folderStore(db, dataDir, secret);
-  await closeOnFailure(db, async () => {
-    if (purpose === 'copy') return;
-    const applied = await db.appliedMigrations();
-    if (applied < knownMigrations() && !store.isDemo) {
-      await backUpBeforeUpgrade(store.context, backupDir, applied).catch((error: unknown) =>
-        logWarning('job failed', { job: 'backup before upgrade', reason: plainMessage(error) }),
-      );
-    }
-    await db.migrate();
-  });
+  await closeOnFailure(db, () => upgrade(db, store, backupDir));
   const run: Job['run'] = (signal) => backUpDaily(store.context, backupDir, signal);
   return { ...store, jobs: [...store.jobs, { name: 'backup', when: '7 * * * *', run }] };
 }
@@ -86,11 +83,22 @@ async function openServerDatabase(
 ): Promise<Store> {
   const secret = requireSecret(settings);
   const db = connectPostgres(url);
+  const store = {
+    context: { db, clock: Date.now, secret },
+    isDemo: false,
+    jobs: [],
+    close: db.close,
+  };
+  // Servers that start together take turns, so that none backs up what another is migrating.
+  const upgradeInTurn = (): Promise<void> =>
+    db.asOwnerBypassingRowSecurity(async (tx) => {
+      await rowsOf(tx, "select pg_advisory_xact_lock(hashtext('ministry-records upgrade'))");
+      await upgrade(db, store, settings.backupDir);
+    });
   await closeOnFailure(db, async () => {
     const isNew = (await db.appliedMigrations()) === 0;
     if (isNew && !mayCreate(purpose)) throw noDatabase(settings);
-    const bringsSecret = isNew || purpose === 'serve';
-    if (bringsSecret) await db.migrate();
+    if (isNew) await db.migrate();
     const known = await db.asOwnerBypassingRowSecurity((tx) => readNote(tx, 'secret fingerprint'));
     if (known !== undefined && known !== fingerprintOf(secret)) {
       if (purpose !== 'serve') {
@@ -98,10 +106,10 @@ async function openServerDatabase(
       }
       logWarning('SECRET has changed, which ends every sign-in, PIN and open code');
     }
-    if (bringsSecret) await rememberSecret(db, secret);
-    else if (purpose !== 'copy') await db.migrate();
+    if (purpose !== 'copy') await upgradeInTurn();
+    if (isNew || purpose === 'serve') await rememberSecret(db, secret);
   });
-  return { context: { db, clock: Date.now, secret }, isDemo: false, jobs: [], close: db.close };
+  return store;
 }
 
 export async function openStore(settings: Settings, purpose: Purpose = 'serve'): Promise<Store> {

@@ -35,8 +35,7 @@ export interface Database {
   asOwnerBypassingRowSecurity<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   /** Runs one statement in the restricted role. */
   call(statement: PreparedCall, parameters: readonly ArgumentValue[]): Promise<string | null>;
-  /** The same for a statement that gives many rows. A large answer takes far less memory so. */
-  callForRows(statement: PreparedCall, parameters: readonly ArgumentValue[]): Promise<string[]>;
+
   /** Other work goes on meanwhile. */
   readSnapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;

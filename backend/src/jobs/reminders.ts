@@ -1,8 +1,7 @@
 import { addWeeks, wallClockAt, weekKeyAt, type WeekKey } from '@ministry-records/core';
-import { and, eq, gt, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { churches, departments, notifications } from '../db/tables';
-import { isFinishedReminder } from '../services/notifications';
 import { timeOf } from '../services/time';
 
 const REMINDER_HOUR = 13;
@@ -36,10 +35,7 @@ function remindChurch(context: Context, church: Church, week: WeekKey): Promise<
     await tx
       .delete(notifications)
       .where(
-        and(
-          inArray(notifications.departmentId, itsDepartments),
-          or(gt(notifications.weekKey, week), isFinishedReminder),
-        ),
+        and(inArray(notifications.departmentId, itsDepartments), ne(notifications.weekKey, week)),
       );
 
     await tx.execute(sql`

@@ -1,6 +1,5 @@
-import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
-import { Socket } from 'node:net';
-import os from 'node:os';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { API_ROOT, LIMITS, SERVER_TIME_HEADER } from '@ministry-records/core';
@@ -11,13 +10,11 @@ import Fastify, {
   type FastifyReply,
 } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import type { Context } from '../context';
 import { Refusal } from '../services/refusal';
 import { timeOf } from '../services/time';
 import { registerEndpoints } from './endpoints';
 import { answerError } from './errors';
-import { sendLargeAnswersFromDisk } from './large-answers';
 
 export interface ApiOptions {
   /** The addresses of proxies whose X-Forwarded-For is believed. */
@@ -26,8 +23,6 @@ export interface ApiOptions {
   logger?: boolean | { stream: { write(line: string): void } };
   /** Off only in tests and benchmarks, where every request comes from one address. */
   addressLimits?: boolean;
-  /** Where large answers wait while they are downloaded. */
-  answerFolder?: string;
 }
 
 const SECURITY_POLICY = {
@@ -40,13 +35,6 @@ const SECURITY_POLICY = {
     },
   },
 };
-
-/** They are the same for every answer, so they are worked out once. */
-function securityHeaders(): OutgoingHttpHeaders {
-  const response = new ServerResponse(new IncomingMessage(new Socket()));
-  helmet(SECURITY_POLICY)(response.req, response, () => undefined);
-  return response.getHeaders();
-}
 
 /** Clients name a content type even when they send no body, and Fastify would refuse that. */
 function acceptEmptyBodies(api: FastifyInstance): void {
@@ -65,12 +53,7 @@ function acceptEmptyBodies(api: FastifyInstance): void {
 /** The server with the API under /api. It is not yet ready, so more can be registered on it. */
 export async function buildApi(
   context: Context,
-  {
-    trustProxy = false,
-    logger = false,
-    addressLimits = true,
-    answerFolder = os.tmpdir(),
-  }: ApiOptions = {},
+  { trustProxy = false, logger = false, addressLimits = true }: ApiOptions = {},
 ): Promise<FastifyInstance> {
   const addApiHeaders = (reply: FastifyReply): FastifyReply =>
     reply.header(SERVER_TIME_HEADER, timeOf(context)).header('cache-control', 'no-store');
@@ -87,16 +70,12 @@ export async function buildApi(
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) => answerError(error, request, addApiHeaders(reply)),
   });
-  const headers = securityHeaders();
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
-    done();
-  });
+  await app.register(helmet, SECURITY_POLICY);
 
   await app.register(
     async (api) => {
       api.setValidatorCompiler(validatorCompiler);
-      // The compiler and the tests check replies. Checking each again would slow every roster.
+
       api.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
       api.setErrorHandler(answerError);
       api.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
@@ -104,9 +83,10 @@ export async function buildApi(
         addApiHeaders(reply);
         done();
       });
-      sendLargeAnswersFromDisk(api, answerFolder);
+
       acceptEmptyBodies(api);
 
+      await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
       if (addressLimits) await api.register(rateLimit, { global: false });
       await api.register(swagger, {
         openapi: {

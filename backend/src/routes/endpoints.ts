@@ -8,12 +8,12 @@ import {
   type EndpointName,
 } from '@ministry-records/core';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
-import pLimit from 'p-limit';
 import type { Context } from '../context';
 import type { CallerContext } from '../services/caller';
 import { Refusal } from '../services/refusal';
 import { MINUTE } from '../services/time';
 import { accessTokenReader } from '../services/tokens';
+import { Downloads } from './downloads';
 import { handlers } from './handlers';
 
 /** Requests a minute from one address. A whole church may share one, on its Wi-Fi. */
@@ -34,11 +34,8 @@ const ADDRESS_LIMITS: Partial<Record<EndpointName, number>> = {
   inviteMinister: 120,
 };
 
-/** These may give many megabytes, and take several times that to make, so they take turns. */
-const LARGE_ANSWERS: EndpointName[] = ['listRosters'];
-
 /** The types of `handlers` tie each one to its endpoint, which a loop over them all cannot say. */
-type AnyHandler = (context: Context, request: FastifyRequest) => Promise<unknown>;
+type AnyHandler = (context: Context, request: FastifyRequest) => Promise<object>;
 
 function schemaOf(name: EndpointName, endpoint: Endpoint): FastifySchema {
   const { summary, params, query, body, reply, open } = endpoint;
@@ -63,7 +60,8 @@ function deviceIdOf(request: FastifyRequest): string {
 
 export function registerEndpoints(api: FastifyInstance, context: Context): void {
   const readAccessToken = accessTokenReader(context);
-  const inTurn = pLimit(1);
+
+  const downloads = new Downloads();
   api.decorateRequest('callerContext', null);
 
   async function requireSignIn(request: FastifyRequest): Promise<void> {
@@ -77,15 +75,6 @@ export function registerEndpoints(api: FastifyInstance, context: Context): void 
   for (const name of Object.keys(endpoints) as EndpointName[]) {
     const endpoint: Endpoint = endpoints[name];
     const handler = handlers[name] as unknown as AnyHandler;
-    const answer = (request: FastifyRequest): Promise<unknown> =>
-      handler(endpoint.open ? context : request.getDecorator('callerContext'), request);
-    // Answers for phones that gave up waiting would keep the queue from ever clearing.
-    const answerInTurn: typeof answer = (request) =>
-      inTurn(() =>
-        request.socket.destroyed
-          ? Promise.reject(new Refusal('too_many_requests'))
-          : answer(request),
-      );
     const max = ADDRESS_LIMITS[name];
     api.route({
       method: endpoint.method,
@@ -93,8 +82,15 @@ export function registerEndpoints(api: FastifyInstance, context: Context): void 
       bodyLimit: endpoint.bodyBytes ?? LIMITS.requestBytes,
       schema: schemaOf(name, endpoint),
       config: { rateLimit: max ? { max, timeWindow: MINUTE } : false },
+      ...(endpoint.secret && { compress: false }),
       onRequest: endpoint.open ? [] : [requireSignIn],
-      handler: LARGE_ANSWERS.includes(name) ? answerInTurn : answer,
+      handler: async (request, reply) => {
+        const answer = await handler(
+          endpoint.open ? context : request.getDecorator('callerContext'),
+          request,
+        );
+        return downloads.bodyOf(answer, reply.type('application/json; charset=utf-8').raw);
+      },
     });
   }
 }

@@ -31,11 +31,11 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, message, lockedUntil } = refusalOfRequest(error, request) ?? refusalFor(error);
+  const { code, message, details } = refusalOfRequest(error, request) ?? refusalFor(error);
   const status = ERRORS[code].status;
   if (status >= 500) {
     const { method, routeOptions } = request;
     request.log.error({ method, route: routeOptions.url, failure: describeFailure(error) }, code);
   }
-  void reply.code(status).send({ code, message, lockedUntil } satisfies ErrorBody);
+  void reply.code(status).send({ code, message, ...details } satisfies ErrorBody);
 }

@@ -1,12 +1,18 @@
 import type { Locale, Me, Tokens } from '@ministry-records/core';
-import { eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { lockSubject } from '../db/functions/access';
 import * as inSql from '../db/functions/members';
 import { users } from '../db/tables';
 import { beginAttempt, countFailure, emailThrottle, unlessRefused } from './attempts';
-import { callFunction, bypassingRowSecurity, evaluate, type CallerContext } from './caller';
+import {
+  bypassingRowSecurity,
+  callFunction,
+  evaluate,
+  type Caller,
+  type CallerContext,
+} from './caller';
 import { hashPassword, inHashingSlot, passwordMatches } from './passwords';
 import { firstOrRefuse } from './refusal';
 import { hasChanges, type BodyOf } from './requests';
@@ -14,6 +20,10 @@ import { startSignIn } from './sign-ins';
 import { timeOf } from './time';
 
 export const callerColumns = { userId: users.id, passwordVersion: users.passwordVersion };
+
+/** The caller's row, unless a reset or an erasure got in first. */
+export const isStillCaller = ({ userId, passwordVersion }: Caller): SQL | undefined =>
+  and(eq(users.id, userId), eq(users.passwordVersion, passwordVersion));
 
 const localeChoice = ({ locale }: { locale?: Locale }): { localeChosen?: true } =>
   locale ? { localeChosen: true } : {};
@@ -71,7 +81,7 @@ export async function updateMe(context: CallerContext, changes: BodyOf<'updateMe
       tx
         .update(users)
         .set({ ...changes, ...localeChoice(changes) })
-        .where(eq(users.id, context.userId)),
+        .where(isStillCaller(context)),
     );
   }
   return getMe(context);

@@ -1,10 +1,11 @@
 import type { ErrorCode } from '@ministry-records/core';
 import { and, gt, inArray, lt } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { lockSubject } from '../db/functions/access';
 import { attempts } from '../db/tables';
-import { evaluate, type CallerContext } from './caller';
+import { bypassingRowSecurity, evaluate, type CallerContext } from './caller';
 import { Refusal } from './refusal';
 import { keyedHash } from './secrets';
 import { MINUTE, timeOf } from './time';
@@ -99,6 +100,23 @@ export async function countFailure(
       .onConflictDoUpdate({ target: attempts.subject, set: row });
   }
   return lockAmong(rows, throttle) ?? new Refusal(wrongCode);
+}
+
+// Guesses wait for each other's locks. Waiting here first keeps them from taking every connection.
+const guessingSlots = pLimit(2);
+
+/** One try at a PIN or an invite code. It counts as wrong when `guess` gives nothing. */
+export async function tryToJoin<Result>(
+  context: CallerContext,
+  wrongCode: ErrorCode,
+  guess: (tx: Transaction) => Promise<Result | null | undefined>,
+): Promise<Result> {
+  const throttle = joiningThrottle(context);
+  const attempt = async (tx: Transaction): Promise<Result | Refusal> => {
+    await beginAttempt(context, tx, throttle);
+    return (await guess(tx)) ?? countFailure(context, tx, throttle, wrongCode);
+  };
+  return unlessRefused(await guessingSlots(() => bypassingRowSecurity(context, attempt)));
 }
 
 export async function forgetFailures(tx: Transaction, ...throttles: Throttle[]): Promise<void> {

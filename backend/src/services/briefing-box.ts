@@ -41,6 +41,9 @@ function amongUnread(tx: Transaction, query: BoxQuery): SQL {
     .where(
       and(
         onPage(columns, query),
+        query.studentId
+          ? sql`(select student_id from briefings where id = ${id}) = ${query.studentId}`
+          : undefined,
         query.only === 'unreadReplies' ? sql`${hasReply}` : undefined,
         query.status && sql`(select status from briefings where id = ${id}) = ${query.status}`,
       ),
@@ -59,6 +62,7 @@ function amongAll(tx: Transaction, query: BoxQuery): SQL {
       and(
         eq(briefings.departmentId, sql`department`),
         onPage(briefings, query),
+        query.studentId ? eq(briefings.studentId, query.studentId) : undefined,
         query.status && eq(briefings.status, query.status),
       ),
     )

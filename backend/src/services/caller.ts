@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import type { Database, PreparedCall, Transaction } from '../db/database';
+import type { Database, Transaction } from '../db/database';
 import { startRequest } from '../db/functions/access';
 import { toSql, type ArgumentValue, type SqlCall } from '../db/sql-function';
 import { firstOrRefuse } from './refusal';
@@ -51,48 +51,25 @@ export function bypassingRowSecurity<Result>(
   });
 }
 
-function statementOf(
-  { name, values }: SqlCall<unknown, ArgumentValue>,
-  start?: SqlCall<'', ArgumentValue>,
-): [PreparedCall, ArgumentValue[]] {
-  const parameters: ArgumentValue[] = [];
-  const invoke = (call: Omit<SqlCall<unknown, ArgumentValue>, 'result'>): string =>
-    `${call.name}(${call.values.map((value) => `$${parameters.push(value)}`).join()})`;
-  const text = `select ${invoke({ name, values })}::text${start ? ` from ${invoke(start)}` : ''}`;
-  return [{ name, text }, parameters];
-}
-
-async function selectJson<Result>(
+/** Runs one SQL function that gives JSON, in the restricted role and in a single round trip. */
+export async function selectJson<Result>(
   db: Database,
   call: SqlCall<Result, ArgumentValue>,
   start?: SqlCall<'', ArgumentValue>,
 ): Promise<Result> {
-  return JSON.parse((await db.call(...statementOf(call, start))) ?? 'null') as Result;
+  const parameters: ArgumentValue[] = [];
+  const invoke = ({ name, values }: SqlCall<unknown, ArgumentValue>): string =>
+    `${name}(${values.map((value) => `$${parameters.push(value)}`).join()})`;
+  const text = `select ${invoke(call)}::text${start ? ` from ${invoke(start)}` : ''}`;
+  return JSON.parse((await db.call({ name: call.name, text }, parameters)) ?? 'null') as Result;
 }
 
-/** Runs one SQL function that gives JSON, in the restricted role and in a single round trip. */
+/** The same, as a signed-in request. */
 export function callFunction<Result>(
   context: CallerContext,
   call: SqlCall<Result, ArgumentValue>,
 ): Promise<Result> {
   return selectJson(context.db, call, requestStart(context));
-}
-
-/** The same, for a function that gives a row for each item. */
-export async function callFunctionForRows<Item>(
-  context: CallerContext,
-  call: SqlCall<Item[], ArgumentValue>,
-): Promise<Item[]> {
-  const rows = await context.db.callForRows(...statementOf(call, requestStart(context)));
-  return rows.map((row) => JSON.parse(row) as Item);
-}
-
-/** The same, for a function that needs no caller. */
-export function callWithoutCaller<Result>(
-  db: Database,
-  call: SqlCall<Result, ArgumentValue>,
-): Promise<Result> {
-  return selectJson(db, call);
 }
 
 /** The value of a call to a SQL function, within a transaction. */

@@ -3,14 +3,16 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import * as inSql from '../db/functions/changes';
 import type { LogPosition } from '../db/functions/changes';
-import { callFunction, callWithoutCaller, evaluate, type CallerContext } from './caller';
+import { callFunction, evaluate, selectJson, type CallerContext } from './caller';
 import { inBatches } from './in-batches';
-import { entryBy } from './stored-records';
+import { writtenRecord } from './stored-records';
+import { timeOf } from './time';
 
 interface Ask {
   person: string;
   version: number;
   run: string;
+  /** An array, as SQL writes one. */
   since: string;
 }
 
@@ -24,10 +26,7 @@ function quickCheckOf(db: Database): QuickCheck {
   const check =
     quickChecks.get(db) ??
     inBatches(async (asks: Ask[]) => {
-      const found = await callWithoutCaller(
-        db,
-        inSql.findUnchanged({ asks: JSON.stringify(asks) }),
-      );
+      const found = await selectJson(db, inSql.findUnchanged({ asks: JSON.stringify(asks) }));
       return found.unchanged.map((isUnchanged) => (isUnchanged ? found : undefined));
     });
   quickChecks.set(db, check);
@@ -36,7 +35,7 @@ function quickCheckOf(db: Database): QuickCheck {
 
 function nothingNewAt({ run, position, databaseId }: LogPosition): Changes {
   return {
-    cursor: `${run}.${position}`,
+    cursor: [run, ...position].join('.'),
     databaseId,
     stale: [],
     staleClassIds: null,
@@ -50,7 +49,8 @@ function fewClasses(ids: (string | null)[] | null): string[] | null {
 }
 
 export async function getChanges(context: CallerContext, cursor = ''): Promise<Changes> {
-  const [, run = '', since = '0'] = /^([0-9a-f]+)\.(\d{1,15})$/.exec(cursor) ?? [];
+  const [run = '', ...position] = /^[0-9a-f]+(\.\d{1,15})+$/.test(cursor) ? cursor.split('.') : [];
+  const since = `{${position.join()}}`;
   const ask = { person: context.userId, version: context.passwordVersion, run, since };
   const unchangedAt = run && (await quickCheckOf(context.db)(ask));
   if (unchangedAt) return nothingNewAt(unchangedAt);
@@ -63,16 +63,18 @@ export async function getChanges(context: CallerContext, cursor = ''): Promise<C
     ...nothingNewAt(found),
     stale: TOPICS.filter((topic) => found.stale?.includes(topic) ?? true),
     staleClassIds: fewClasses(found.classIds),
-    records: found.records.map(([studentId, , departmentId, , authorName, stored]) => ({
-      studentId,
-      departmentId,
-      ...entryBy(authorName, stored),
+    records: found.records.map((written) => ({
+      studentId: written.studentId,
+      departmentId: written.departmentId,
+      ...writtenRecord(written),
     })),
     erasedStudentIds: found.erasedStudentIds,
   };
 }
 
 /** A cursor older than the call before this one then finds everything stale. */
-export async function pruneChanges({ db }: Context): Promise<void> {
-  await db.asOwnerBypassingRowSecurity((tx) => evaluate(tx, inSql.pruneChanges({})));
+export async function pruneChanges(context: Context): Promise<void> {
+  await context.db.asOwnerBypassingRowSecurity((tx) =>
+    evaluate(tx, inSql.pruneChanges({ present: timeOf(context) })),
+  );
 }

@@ -1,16 +1,19 @@
 import {
   byName,
+  groupedBy,
   LIMITS,
   nameKey,
   shownName,
   type ListedChurch,
   type Named,
+  type ReplyOf,
 } from '@ministry-records/core';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { churches } from '../db/tables';
 import { bypassingRowSecurity, type CallerContext } from './caller';
+import { departmentOfKey } from './pins';
 import { firstOrRefuse } from './refusal';
 
 /** Also equal for full-width letters and digits. */
@@ -22,11 +25,7 @@ async function activeChurches(tx: Transaction): Promise<ListedChurch[]> {
     .from(churches)
     .where(eq(churches.active, true))
     .orderBy(churches.registeredAt, churches.id);
-  const namesakes = new Map<string, typeof active>();
-  for (const church of active) {
-    const key = churchNameKey(church.name);
-    namesakes.set(key, [...(namesakes.get(key) ?? []), church]);
-  }
+  const namesakes = groupedBy(active, ({ name }) => churchNameKey(name));
   return [...namesakes.values()].flatMap((group) =>
     group.map((church, index) => ({ ...church, nameTag: group.length > 1 ? `${index + 1}` : '' })),
   );
@@ -41,7 +40,14 @@ export async function searchChurches(context: CallerContext, search = ''): Promi
     .slice(0, LIMITS.listPage);
 }
 
-export async function getChurch({ db }: Context, id: string): Promise<ListedChurch> {
-  const active = await db.asOwnerBypassingRowSecurity(activeChurches);
-  return firstOrRefuse(active.filter((church) => church.id === id));
+export function getChurch(
+  context: Context,
+  id: string,
+  key?: string,
+): Promise<ReplyOf<'getChurch'>> {
+  return context.db.asOwnerBypassingRowSecurity(async (tx) => ({
+    ...firstOrRefuse((await activeChurches(tx)).filter((church) => church.id === id)),
+    department: await departmentOfKey(context, tx, id, key),
+    hasPhoneApp: context.hasPhoneApp,
+  }));
 }

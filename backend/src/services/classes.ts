@@ -5,15 +5,17 @@ import {
   nameKey,
   type DepartmentClass,
   type StaffChange,
+  type WeekKey,
 } from '@ministry-records/core';
-import { and, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { lockAsMinister, requireMinister } from '../db/functions/access';
 import { classes, classStaff } from '../db/tables';
-import { memberDetails } from '../db/views/members';
-import { underRowSecurity, evaluate, type CallerContext } from './caller';
+import { evaluate, underRowSecurity, type CallerContext } from './caller';
+import { setStaff } from './class-staff';
 import { firstOrRefuse, Refusal } from './refusal';
 import { hasChanges, sameAsSent, type BodyOf } from './requests';
+import { requireByNextWeek } from './sundays';
 
 type Duty = StaffChange['duty'];
 
@@ -42,12 +44,12 @@ async function readClass(tx: Transaction, id: string): Promise<DepartmentClass> 
   return firstOrRefuse(await readClasses(tx, eq(classes.id, id)));
 }
 
+export const departmentOfClass = (id: string): SQL =>
+  sql`(select department_id from classes where id = ${id})`;
+
 /** Refuses all but the ministers of the class's department, whose id it gives. */
 export function lockClassAsMinister(tx: Transaction, id: string): Promise<string> {
-  return evaluate(
-    tx,
-    lockAsMinister({ department: sql`(select department_id from classes where id = ${id})` }),
-  );
+  return evaluate(tx, lockAsMinister({ department: departmentOfClass(id) }));
 }
 
 export function listClasses(
@@ -88,6 +90,7 @@ export async function classIdsByName(
   tx: Transaction,
   departmentId: string,
   names: string[],
+  firstWeek: WeekKey,
 ): Promise<Map<string, string>> {
   const existing = await tx.select().from(classes).where(inUse(departmentId));
   const idsByKey = new Map<string, string[]>();
@@ -102,7 +105,7 @@ export async function classIdsByName(
     if (twin) {
       throw new Refusal('invalid_input', { message: 'className: names two classes; send classId' });
     }
-    if (!idsByKey.has(nameKey(name))) created.push({ id, departmentId, name });
+    if (!idsByKey.has(nameKey(name))) created.push({ id, departmentId, name, firstWeek });
     idsByKey.set(nameKey(name), [id]);
     found.set(name, id);
   }
@@ -113,48 +116,16 @@ export async function classIdsByName(
   return found;
 }
 
-/** Touches only the rows that differ, since each removal is kept as the end of an assignment. */
-async function setStaff(
-  tx: Transaction,
-  post: { classId: string; departmentId: string; duty: Duty },
-  wantedIds: string[],
-): Promise<void> {
-  if (wantedIds.length > LIMITS.staffPerClass) {
-    throw new Refusal('limit_reached', {
-      message: `A class has at most ${LIMITS.staffPerClass} people for each duty.`,
-    });
-  }
-  const members = await tx
-    .select({ userId: memberDetails.userId })
-    .from(memberDetails)
-    .where(
-      and(
-        eq(memberDetails.departmentId, post.departmentId),
-        eq(memberDetails.status, 'active'),
-        inArray(memberDetails.userId, wantedIds),
-      ),
-    );
-  if (members.length !== wantedIds.length) {
-    throw new Refusal('invalid_input', {
-      message: `${post.duty}UserIds: must all be approved members of the department`,
-    });
-  }
-  const ofPost = and(eq(classStaff.classId, post.classId), eq(classStaff.duty, post.duty));
-  await tx.delete(classStaff).where(and(ofPost, notInArray(classStaff.userId, wantedIds)));
-  if (members.length > 0) {
-    const rows = members.map((member) => ({ ...post, ...member }));
-    await tx.insert(classStaff).values(rows).onConflictDoNothing();
-  }
-}
-
 export function updateClass(
   context: CallerContext,
   classId: string,
-  { name, archived, staffChanges = [], ...lists }: BodyOf<'updateClass'>,
+  { name, archived, fromWeek, staffChanges = [], ...lists }: BodyOf<'updateClass'>,
 ): Promise<DepartmentClass> {
-  const changes = { name, archived };
+  const formerNames = name && fromWeek && sql`names_before(classes, ${fromWeek})`;
+  const changes = { name, formerNames, archived };
   return underRowSecurity(context, async (tx) => {
     const departmentId = await lockClassAsMinister(tx, classId);
+    if (fromWeek) await requireByNextWeek(tx, departmentId, fromWeek);
     if (hasChanges(changes)) await tx.update(classes).set(changes).where(eq(classes.id, classId));
     if (archived === false) await checkClassLimit(tx, departmentId);
 
@@ -164,7 +135,12 @@ export function updateClass(
       if (!lists[field] && ticks.length === 0) continue;
       const wanted = new Set(lists[field] ?? (await readClass(tx, classId))[field]);
       for (const { userId, assigned } of ticks) wanted[assigned ? 'add' : 'delete'](userId);
-      await setStaff(tx, { classId, departmentId, duty }, [...wanted]);
+      await setStaff(
+        tx,
+        { classId, departmentId, duty },
+        [...wanted],
+        duty === 'teacher' ? fromWeek : undefined,
+      );
     }
 
     const updated = await readClass(tx, classId);

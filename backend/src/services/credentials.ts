@@ -3,8 +3,8 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { leaveEverything, mayResetPassword } from '../db/functions/members';
-import { memberships, passwordResets, signIns, users } from '../db/tables';
-import { callerColumns, lockEmail } from './accounts';
+import { memberships, passwordResets, users } from '../db/tables';
+import { callerColumns, isStillCaller, lockEmail } from './accounts';
 import {
   beginAttempt,
   countFailure,
@@ -29,7 +29,6 @@ async function replacePassword(tx: Transaction, id: string, passwordHash: string
     .update(users)
     .set({ passwordHash, passwordVersion: sql`${users.passwordVersion} + 1` })
     .where(eq(users.id, id));
-  await tx.delete(signIns).where(eq(signIns.userId, id));
 }
 
 export async function resetPassword(
@@ -105,15 +104,14 @@ export async function changeCredentials(
   context: CallerContext,
   { currentPassword, email, password }: BodyOf<'changeCredentials'>,
 ): Promise<Tokens> {
-  const { userId, passwordVersion } = context;
+  const { userId } = context;
   const oldEmail = await requireOwnPassword(context, currentPassword);
   const passwordHash = password && (await hashPassword(password));
   const caller = await bypassingRowSecurity(context, async (tx) => {
     const isCaller = eq(users.id, userId);
-    // A reset or an erasure that got in first wins.
-    const isUnchanged = and(isCaller, eq(users.passwordVersion, passwordVersion));
+
     firstOrRefuse(
-      await tx.select().from(users).where(isUnchanged).for('no key update'),
+      await tx.select().from(users).where(isStillCaller(context)).for('no key update'),
       'unauthenticated',
     );
     if (email && email !== oldEmail) {

@@ -7,18 +7,29 @@ import {
   type ReplyOf,
 } from '@ministry-records/core';
 import { eq, getViewSelectedFields, sql } from 'drizzle-orm';
+import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { requireMinister } from '../db/functions/access';
 import * as inSql from '../db/functions/members';
 import { departments } from '../db/tables';
 import { departmentDetails, memberDetails } from '../db/views/members';
-import { underRowSecurity, callFunction, evaluate, type CallerContext } from './caller';
+import { callFunction, evaluate, underRowSecurity, type CallerContext } from './caller';
 import { pageByName, type PageQuery } from './paging';
 import { firstOrRefuse } from './refusal';
 import { hasChanges, sameAsSent, type BodyOf } from './requests';
+import { invitationKeyOf } from './secrets';
+import { storableStamp } from './time';
 
-function readDepartment(tx: Transaction, id: string): Promise<Department[]> {
-  return tx.select().from(departmentDetails).where(eq(departmentDetails.id, id));
+async function readDepartment(
+  context: Context,
+  tx: Transaction,
+  id: string,
+): Promise<Department[]> {
+  const rows = await tx.select().from(departmentDetails).where(eq(departmentDetails.id, id));
+  return rows.map(({ pinIssueId, ...department }) => ({
+    ...department,
+    invitationKey: pinIssueId && invitationKeyOf(context, pinIssueId),
+  }));
 }
 
 export function createDepartment(
@@ -35,12 +46,14 @@ export function createDepartment(
         most: LIMITS.departmentsPerChurch,
       }),
     );
-    return sameAsSent(await readDepartment(tx, id), { churchId, name });
+    return sameAsSent(await readDepartment(context, tx, id), { churchId, name });
   });
 }
 
 export function getDepartment(context: CallerContext, id: string): Promise<Department> {
-  return underRowSecurity(context, async (tx) => firstOrRefuse(await readDepartment(tx, id)));
+  return underRowSecurity(context, async (tx) =>
+    firstOrRefuse(await readDepartment(context, tx, id)),
+  );
 }
 
 export function updateDepartment(
@@ -52,7 +65,7 @@ export function updateDepartment(
     if (hasChanges(changes)) {
       await tx.update(departments).set(changes).where(eq(departments.id, id));
     }
-    return firstOrRefuse(await readDepartment(tx, id));
+    return firstOrRefuse(await readDepartment(context, tx, id));
   });
 }
 
@@ -65,6 +78,8 @@ const classDuties = sql<ClassDuties>`(
     and not k.archived
 )`;
 
+const canResetPassword = sql<boolean>`caller_may_reset_password(member_details.user_id)`;
+
 export async function listMembers(
   context: CallerContext,
   id: string,
@@ -74,7 +89,7 @@ export async function listMembers(
   const all = await underRowSecurity(context, async (tx) => {
     await evaluate(tx, requireMinister({ department: id }));
     return tx
-      .select({ ...columns, classes: classDuties })
+      .select({ ...columns, classes: classDuties, canResetPassword })
       .from(memberDetails)
       .where(eq(departmentId, id));
   });
@@ -106,7 +121,5 @@ export async function markJoinsSeen(
   department: string,
   through: string,
 ): Promise<void> {
-  // Joins that are still to come cannot have been seen.
-  const seen = new Date(Math.max(0, Math.min(Date.parse(through), context.clock()))).toISOString();
-  await callFunction(context, inSql.markJoinsSeen({ department, through: seen }));
+  await callFunction(context, inSql.markJoinsSeen({ department, through: storableStamp(through) }));
 }

@@ -3,6 +3,8 @@ import { DatabaseUnavailableError } from '../db/database';
 import { Refusal } from './refusal';
 
 const INSUFFICIENT_PRIVILEGE = '42501';
+/** What the request was about has been erased under it. */
+const FOREIGN_KEY_VIOLATION = '23503';
 /** Raised by `refuse()` in SQL, with an API error code as its message. */
 const REFUSED_BY_RULE = 'MR001';
 
@@ -21,6 +23,7 @@ export function refusalFor(error: unknown): Refusal {
   for (const cause of causesOf(error)) {
     if (cause instanceof Refusal) return cause;
     if (cause instanceof DatabaseUnavailableError) return new Refusal('unavailable');
+    if (cause.code === FOREIGN_KEY_VIOLATION) return new Refusal('no_access');
     if (cause.code === INSUFFICIENT_PRIVILEGE || cause.code === REFUSED_BY_RULE) {
       return new Refusal(isErrorCode(cause.message) ? cause.message : 'no_access');
     }

@@ -4,8 +4,8 @@ import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import * as inSql from '../db/functions/members';
 import { churches, departments, invites } from '../db/tables';
-import { beginAttempt, countFailure, joiningThrottle, unlessRefused } from './attempts';
-import { evaluate, bypassingRowSecurity, type CallerContext } from './caller';
+import { tryToJoin } from './attempts';
+import { bypassingRowSecurity, evaluate, type CallerContext } from './caller';
 import { Refusal } from './refusal';
 import type { BodyOf } from './requests';
 import { keyedHash } from './secrets';
@@ -18,24 +18,27 @@ export async function join(
   context: CallerContext,
   { joinTicket, classId }: BodyOf<'join'>,
 ): Promise<Membership> {
-  const { departmentId, pinIssueId } = await readTicket(context, joinTicket);
+  const { departmentId, pinIssueId, hasKey } = await readTicket(context, joinTicket);
   return bypassingRowSecurity(context, (tx) =>
     evaluate(
       tx,
-      inSql.joinAsTeacher({ department: departmentId, pin_issue: pinIssueId, class: classId }),
+      inSql.joinAsTeacher({
+        department: departmentId,
+        pin_issue: pinIssueId,
+        has_key: hasKey,
+        class: classId,
+      }),
     ),
   );
 }
 
 /** Counts a wrong guess when the code names no live invite, or when `act` gives nothing for it. */
-async function withInvite<Result>(
+function withInvite<Result>(
   context: CallerContext,
   code: string,
   act: (tx: Transaction, invite: Invite) => Promise<Result | null>,
 ): Promise<Result> {
-  const throttle = joiningThrottle(context);
-  const outcome = await bypassingRowSecurity(context, async (tx) => {
-    await beginAttempt(context, tx, throttle);
+  return tryToJoin(context, 'invite_not_recognised', async (tx) => {
     const [found] = await tx
       .select({ invite: invites, churchName: churches.name })
       .from(invites)
@@ -47,10 +50,8 @@ async function withInvite<Result>(
           eq(churches.active, true),
         ),
       );
-    const result = found && (await act(tx, { ...found.invite, churchName: found.churchName }));
-    return result ?? countFailure(context, tx, throttle, 'invite_not_recognised');
+    return found && act(tx, { ...found.invite, churchName: found.churchName });
   });
-  return unlessRefused(outcome);
 }
 
 export function checkInvite(context: CallerContext, code: string): Promise<InviteOffer> {
@@ -90,11 +91,9 @@ export function redeemInvite(
 ): Promise<Membership> {
   return withInvite(context, code, async (tx, invite) => {
     const { departmentId: department, usedBy, codeHash } = invite;
-    // After a lost reply, the holder is told again what she already has.
-    if (usedBy === context.userId) {
-      const held = await evaluate(tx, inSql.ownMembership({ department }));
-      return held?.role === 'minister' ? held : null;
-    }
+    // Its minister is told what she already has: her reply was lost, or she is trying out a code.
+    const held = await evaluate(tx, inSql.ownMembership({ department }));
+    if (held?.role === 'minister' && (usedBy ?? context.userId) === context.userId) return held;
     // The department is locked before the invite, as it is when the invite's maker is removed.
     if (department && !(await evaluate(tx, inSql.admitsMembers({ department })))) return null;
     const isUnused = and(eq(invites.codeHash, codeHash), isNull(invites.usedBy));

@@ -34,20 +34,20 @@ export function listClassChoices(
   });
 }
 
-export function changeOwnClass(
+export function changeClass(
   context: CallerContext,
   id: string,
   classId: string | null,
 ): Promise<Membership> {
-  return callFunction(context, inSql.changeOwnClass({ membership: id, class: classId }));
+  return callFunction(context, inSql.changeClass({ membership: id, class: classId }));
 }
 
 export function approve(context: CallerContext, id: string): Promise<Membership> {
   return callFunction(context, inSql.approveMembership({ membership: id }));
 }
 
-export async function end(context: CallerContext, id: string): Promise<void> {
-  await callFunction(context, inSql.endMembership({ membership: id }));
+export async function end(context: CallerContext, id: string, only?: 'pending'): Promise<void> {
+  await callFunction(context, inSql.endMembership({ membership: id, only_pending: !!only }));
 }
 
 export function dismissNotice(context: CallerContext, id: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { MemoVersion, OwnReplacedMemo } from '@ministry-records/core';
+import type { MemoText, OwnReplacedMemo } from '@ministry-records/core';
 import * as inSql from '../db/functions/records';
 import { callFunction, type CallerContext } from './caller';
 import type { ParamsOf } from './requests';
@@ -6,7 +6,7 @@ import type { ParamsOf } from './requests';
 export function listMemoVersions(
   context: CallerContext,
   { studentId, weekKey }: ParamsOf<'listMemoVersions'>['recordId'],
-): Promise<MemoVersion[]> {
+): Promise<MemoText[]> {
   return callFunction(context, inSql.listMemoVersions({ student: studentId, week: weekKey }));
 }
 

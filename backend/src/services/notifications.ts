@@ -2,10 +2,8 @@ import { idField, type ReplyOf } from '@ministry-records/core';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { requireMember } from '../db/functions/access';
-import { needsReminder } from '../db/functions/briefings';
-import { toSql } from '../db/sql-function';
 import { notifications } from '../db/tables';
-import { underRowSecurity, evaluate, type CallerContext } from './caller';
+import { evaluate, underRowSecurity, type CallerContext } from './caller';
 import { cursorTime, pageOf, readCursor } from './paging';
 import { firstOrRefuse } from './refusal';
 import type { QueryOf } from './requests';
@@ -23,13 +21,11 @@ const subject = {
   urgent: sql<boolean>`coalesce(${ofBriefing('open_and_urgent')}, false)`,
 };
 
-export const isFinishedReminder = sql`(${notifications.type} = 'reminder' and not ${toSql(
-  needsReminder({
-    teacher: sql`${notifications.userId}`,
-    class: sql`${notifications.refId}`,
-    week: sql`${notifications.weekKey}`,
-  }),
-)})`;
+/** A reminder goes once it is dealt with, or when the next Sunday comes. */
+const isCurrent = sql`(type <> 'reminder' or (needs_reminder(user_id, ref_id, week_key) and (
+  select clock_now() < end_of(week_key + 6, d.timezone) from caller_departments d
+  where d.department_id = notifications.department_id
+)))`;
 
 export function listNotifications(
   context: CallerContext,
@@ -45,7 +41,7 @@ export function listNotifications(
       .where(
         and(
           query.departmentId ? eq(departmentId, query.departmentId) : undefined,
-          sql`not ${isFinishedReminder}`,
+          isCurrent,
           after && sql`(${createdAt}, ${id}) < ${after}`,
         ),
       )

@@ -1,16 +1,16 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { byName, type JoinOffer, type Named } from '@ministry-records/core';
+import { byName, type JoinOffer, type Named, type ReplyOf } from '@ministry-records/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { lockAsMinister } from '../db/functions/access';
 import { churches, departmentPins, departments, memberships } from '../db/tables';
-import { beginAttempt, countFailure, joiningThrottle, unlessRefused } from './attempts';
-import { evaluate, bypassingRowSecurity, type CallerContext } from './caller';
+import { tryToJoin } from './attempts';
+import { bypassingRowSecurity, evaluate, type CallerContext } from './caller';
 import { classesOnOffer } from './memberships';
 import { firstOrRefuse, Refusal } from './refusal';
 import type { BodyOf } from './requests';
-import { keyedHash, randomPin } from './secrets';
+import { invitationKeyOf, keyedHash, randomPin } from './secrets';
 import { timeOf } from './time';
 import { issueTicket } from './tokens';
 
@@ -36,6 +36,38 @@ function holderOf(context: Context, holders: PinHolder[], digits: string): PinHo
 
 const nameOnly = ({ id, name }: Named): Named => ({ id, name });
 
+/** The department that an invitation's key names, unless its PIN has changed since. */
+function invitedTo(context: Context, holders: PinHolder[], key = ''): PinHolder | undefined {
+  // Hashes are compared, so that the time taken says nothing about the key.
+  const blind = (text: string): string => keyedHash(context, 'pin', text);
+  const given = blind(key);
+  return holders.find(
+    ({ pin }) => key && pin && blind(invitationKeyOf(context, pin.issueId)) === given,
+  );
+}
+
+export async function departmentOfKey(
+  context: Context,
+  tx: Transaction,
+  churchId: string,
+  key?: string,
+): Promise<Named | undefined> {
+  const invited = invitedTo(context, await departmentsOf(tx, churchId), key);
+  return invited && nameOnly(invited);
+}
+
+async function countWrongPin(tx: Transaction, church: Named, invited?: Named): Promise<void> {
+  await (invited
+    ? tx
+        .update(departmentPins)
+        .set({ wrongPinsWithKey: sql`${departmentPins.wrongPinsWithKey} + 1` })
+        .where(eq(departmentPins.departmentId, invited.id))
+    : tx
+        .update(churches)
+        .set({ wrongPinCount: sql`${churches.wrongPinCount} + 1` })
+        .where(eq(churches.id, church.id)));
+}
+
 /** Locks the church's row, so that its wrong PINs are counted in the order they were tried. */
 async function churchOfPin(tx: Transaction, churchId?: string): Promise<Named | undefined> {
   const candidates = await tx
@@ -51,23 +83,17 @@ async function churchOfPin(tx: Transaction, churchId?: string): Promise<Named | 
 
 export async function verifyPin(
   context: CallerContext,
-  { pin, churchId }: BodyOf<'verifyPin'>,
+  { pin, churchId, invitationKey }: BodyOf<'verifyPin'>,
 ): Promise<JoinOffer> {
-  const throttle = joiningThrottle(context);
-  const outcome = await bypassingRowSecurity(context, async (tx) => {
-    await beginAttempt(context, tx, throttle);
+  const { ticket, ...offer } = await tryToJoin(context, 'pin_not_recognised', async (tx) => {
     const church = await churchOfPin(tx, churchId);
-    if (!church) return countFailure(context, tx, throttle, 'pin_not_recognised');
+    if (!church) return null;
 
     const all = await departmentsOf(tx, church.id);
-    const department = holderOf(context, all, pin);
-    if (!department?.pin) {
-      await tx
-        .update(churches)
-        .set({ wrongPinCount: sql`${churches.wrongPinCount} + 1` })
-        .where(eq(churches.id, church.id));
-      return countFailure(context, tx, throttle, 'pin_not_recognised');
-    }
+    const invited = invitedTo(context, all, invitationKey);
+    // A try with a key is not counted against the other departments, so it must not open them.
+    const department = holderOf(context, invited ? [invited] : all, pin);
+    if (!department?.pin) return countWrongPin(tx, church, invited).then(() => null);
     if (department.archived) throw new Refusal('department_archived');
     // Someone who is already waiting now knows this PIN too.
     await tx
@@ -81,7 +107,11 @@ export async function verifyPin(
         ),
       );
     return {
-      ticket: { departmentId: department.id, pinIssueId: department.pin.issueId },
+      ticket: {
+        departmentId: department.id,
+        pinIssueId: department.pin.issueId,
+        hasKey: !!invited,
+      },
       church,
       department: nameOnly(department),
       departments: all
@@ -91,7 +121,7 @@ export async function verifyPin(
       classes: await classesOnOffer(tx, department.id),
     };
   });
-  const { ticket, ...offer } = unlessRefused(outcome);
+
   return { ...offer, joinTicket: await issueTicket(context, ticket) };
 }
 
@@ -100,7 +130,7 @@ export function regeneratePin(
   context: CallerContext,
   departmentId: string,
   draw: () => string = randomPin,
-): Promise<string> {
+): Promise<ReplyOf<'regeneratePin'>> {
   return bypassingRowSecurity(context, async (tx) => {
     await evaluate(tx, lockAsMinister({ department: departmentId }));
     const church = firstOrRefuse(
@@ -122,12 +152,14 @@ export function regeneratePin(
       hash: keyedHash(context, 'pin', `${salt}${pin}`),
       issuedAt: timeOf(context),
       wrongPinCountAtIssue: church.wrongPinCount,
+      wrongPinsWithKey: 0,
       memberRemoved: false,
+      isPublic: false,
     };
     await tx
       .insert(departmentPins)
       .values({ departmentId, ...issue })
       .onConflictDoUpdate({ target: departmentPins.departmentId, set: issue });
-    return pin;
+    return { pin, invitationKey: invitationKeyOf(context, issue.issueId) };
   });
 }

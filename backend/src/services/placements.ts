@@ -1,13 +1,12 @@
-import { addWeeks, LIMITS, type Student, type WeekKey } from '@ministry-records/core';
+import { groupedBy, LIMITS, type Student, type WeekKey } from '@ministry-records/core';
 import { and, eq, gte, lt, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import { requireBegun } from '../db/functions/access';
 import { placeStudents, restoreRecordedWeeks } from '../db/functions/students';
 import { classes, placements, students, weekRecords } from '../db/tables';
 import { studentDetails } from '../db/views/students';
 import { evaluate } from './caller';
-import { readClasses } from './classes';
 import { Refusal } from './refusal';
+import { begunWeek, requireByNextWeek, usualSundayOfMove } from './sundays';
 
 /** As `inArray`, but with one parameter however many ids there are. */
 export const among = (column: Column, ids: string[]): SQL =>
@@ -32,87 +31,104 @@ export async function lockStudents(tx: Transaction, departmentId: string): Promi
   `);
 }
 
-const zoneOf = (departmentId: string): SQL =>
-  sql`(select timezone from caller_departments where department_id = ${departmentId})`;
-
-/** The week that is given, unless it has not begun, or else the department's current one. */
-export function begunWeek(tx: Transaction, departmentId: string, week?: WeekKey): Promise<WeekKey> {
-  const zone = zoneOf(departmentId);
-  return evaluate(tx, requireBegun({ week: week ?? sql`current_week(${zone})`, zone }));
-}
-
-export async function requireClassesIn(
+/** Refuses unless each id is a student of the department. */
+export async function readOwnStudents(
   tx: Transaction,
   departmentId: string,
   ids: string[],
-): Promise<void> {
-  const own = and(eq(classes.departmentId, departmentId), among(classes.id, ids));
-  if ((await tx.$count(classes, own)) < new Set(ids).size) throw new Refusal('no_access');
+): Promise<Student[]> {
+  const own = (await readStudents(tx, ids)).filter(
+    (student) => student.departmentId === departmentId,
+  );
+  if (own.length < ids.length) throw new Refusal('no_access');
+  return own;
 }
 
+/** Where a student is to be. Null takes her off the rosters. */
 interface Placement {
   id: string;
-  /** Null takes her off the rosters. */
   classId: string | null;
-  fromWeek: string;
 }
 
-/** The one way onto and off the rosters. The students' rows must already name their classes. */
-export async function place(tx: Transaction, changes: Placement[]): Promise<void> {
-  const classIds = [...new Set(changes.flatMap(({ classId }) => classId ?? []))];
-  const targets = await readClasses(tx, among(classes.id, classIds));
-  if (targets.some(({ archived }) => archived)) throw new Refusal('class_archived');
-  if (targets.some(({ studentCount }) => studentCount > LIMITS.studentsPerClass)) {
-    throw new Refusal('limit_reached', {
-      message: `A class holds at most ${LIMITS.studentsPerClass} students.`,
-    });
-  }
-  await evaluate(tx, placeStudents({ changes: JSON.stringify(changes) }));
-}
-
-export interface Move {
-  /** Missing only when archiving, which leaves each student her last class. */
-  classId?: string;
-  archived: boolean;
-  fromWeek?: WeekKey;
-}
-
-/** Moves, archives or restores students of one department, whose rows are locked. */
-export async function move(
+/** Checks before anything is written, so that a list which cannot fit is refused at once. */
+export async function requireRoom(
   tx: Transaction,
   departmentId: string,
-  chosen: Student[],
-  { classId, archived, fromWeek }: Move,
+  changes: Placement[],
 ): Promise<void> {
-  if (classId) await requireClassesIn(tx, departmentId, [classId]);
-  // Next Sunday is allowed, so that a move after the service leaves that day's count alone.
-  if (fromWeek) await begunWeek(tx, departmentId, addWeeks(fromWeek, -1));
-  if (fromWeek && chosen.some(({ earliestFromWeek }) => fromWeek < (earliestFromWeek ?? ''))) {
+  const arriving = groupedBy(changes, ({ classId }) => classId);
+  const classIds = [...arriving.keys()].filter((id) => id !== null);
+  const staying = sql<number>`(
+    select count(*)::integer from students s
+    where s.class_id = classes.id and not s.archived
+      and s.id <> all (${sql.param(changes.map(({ id }) => id))})
+  )`;
+  const targets = await tx
+    .select({ id: classes.id, archived: classes.archived, staying })
+    .from(classes)
+    .where(and(eq(classes.departmentId, departmentId), among(classes.id, classIds)));
+  if (targets.length < classIds.length) throw new Refusal('no_access');
+  if (targets.some(({ archived }) => archived)) throw new Refusal('class_archived');
+  const most = LIMITS.studentsPerClass;
+  if (targets.some(({ id, staying }) => staying + (arriving.get(id)?.length ?? 0) > most)) {
+    throw new Refusal('limit_reached', { message: `A class holds at most ${most} students.` });
+  }
+}
+
+/** The one way onto and off the rosters. */
+export async function placeFrom(
+  tx: Transaction,
+  fromWeek: string,
+  changes: Placement[],
+): Promise<void> {
+  const dated = changes.map(({ id, classId }) => ({ id, classId, fromWeek }));
+  await evaluate(tx, placeStudents({ changes: JSON.stringify(dated) }));
+}
+
+export interface Move extends Placement {
+  before: Student;
+}
+
+export const changesClass = ({ before, classId }: Move): boolean =>
+  classId !== (before.archived ? null : before.classId);
+
+/** Moves, archives or restores students whose rows are locked, and for whom there is room. */
+export async function applyMoves(tx: Transaction, fromWeek: WeekKey, moves: Move[]): Promise<void> {
+  if (moves.some(({ before }) => fromWeek < (before.earliestFromWeek ?? ''))) {
     throw new Refusal('invalid_input', {
       message: "fromWeek: must not be before the student's present placement began",
     });
   }
-
-  const differs = (student: Student): boolean =>
-    student.archived !== archived || student.classId !== (classId ?? student.classId);
-  const moved = fromWeek ? chosen : chosen.filter(differs);
-  if (moved.length === 0) return;
-
-  const restored = moved.filter((student) => student.archived && !archived).map(({ id }) => id);
-  if (restored.length > 0) await evaluate(tx, restoreRecordedWeeks({ restored }));
-  const changedIds = moved.filter(differs).map(({ id }) => id);
-  await tx.update(students).set({ classId, archived }).where(among(students.id, changedIds));
-
-  const thisWeek = await begunWeek(tx, departmentId);
-  const nextWeek = addWeeks(thisWeek, 1);
-  await place(
-    tx,
-    moved.map(({ id, markedThisWeek }) => ({
-      id,
-      classId: archived ? null : (classId ?? null),
-      fromWeek: fromWeek ?? (markedThisWeek && !archived ? nextWeek : thisWeek),
-    })),
+  const restored = moves.flatMap(({ id, before, classId }) =>
+    before.archived && classId ? id : [],
   );
+  if (restored.length > 0) await evaluate(tx, restoreRecordedWeeks({ restored }));
+  for (const [classId, group] of groupedBy(moves.filter(changesClass), (one) => one.classId)) {
+    const ids = group.map(({ id }) => id);
+    await tx
+      .update(students)
+      .set({ classId: classId ?? undefined, archived: !classId })
+      .where(among(students.id, ids));
+  }
+  await placeFrom(tx, fromWeek, moves);
+}
+
+/** Puts students of one department in a class, or with none archives them. */
+export async function move(
+  tx: Transaction,
+  departmentId: string,
+  chosen: Student[],
+  { classId, fromWeek }: { classId: string | null; fromWeek?: WeekKey },
+): Promise<void> {
+  const moves = chosen
+    .map((before) => ({ id: before.id, classId, before }))
+    .filter((one) => fromWeek || changesClass(one));
+  await requireRoom(tx, departmentId, moves);
+  if (fromWeek) await requireByNextWeek(tx, departmentId, fromWeek);
+  fromWeek ??= await (classId
+    ? usualSundayOfMove(tx, departmentId, chosen)
+    : begunWeek(tx, departmentId));
+  await applyMoves(tx, fromWeek, moves);
 }
 
 /** Changes when the student's first placement began, unless that would hide a record or a move. */

@@ -11,44 +11,38 @@ import type { StoredWrite } from '../db/functions/records';
 import { callFunction, type CallerContext } from './caller';
 import { firstOrRefuse, Refusal } from './refusal';
 import type { BodyOf } from './requests';
-import { authorOf, entryBy } from './stored-records';
-import { timeOf } from './time';
+import { writtenRecord } from './stored-records';
+import { storableStamp, timeOf } from './time';
 
 type Write = z.output<typeof batchedWrite>;
-
-const LATEST_STAMP = Date.UTC(9999, 0);
-
-/** In UTC, to the millisecond, and within the years that the database accepts. */
-function storableStamp(sent: string): string {
-  return new Date(Math.min(Math.max(Date.parse(sent), 0), LATEST_STAMP)).toISOString();
-}
 
 function toArguments(
   { deviceId }: CallerContext,
   writes: Write[],
 ): { children: string[]; writes: string } {
   const rows = writes.map((write, index) => ({
-    place: index + 1,
+    number: index + 1,
     student: write.id.studentId,
     week: write.id.weekKey,
     device: write.writerId ? `${deviceId}/${write.writerId}` : deviceId,
     sent: storableStamp(write.updatedAt),
-    corrected: write.correctedAt && storableStamp(write.correctedAt),
+    stamp: [write.updatedAt, write.correctedAt ?? write.updatedAt].map(storableStamp).sort()[0],
     attendance: write.attendance,
     bulk: write.bulk,
     memo: write.memo,
-    seen_memo_at: write.seenMemoUpdatedAt && storableStamp(write.seenMemoUpdatedAt),
+    added_ids: write.addedMemoIds,
+    seen_at: write.seenMemoUpdatedAt && storableStamp(write.seenMemoUpdatedAt),
   }));
   return { children: rows.map(({ student }) => student), writes: JSON.stringify(rows) };
 }
 
 function weekRecord(context: CallerContext, written: StoredWrite): WeekRecord {
-  const [studentId, classId, departmentId, tappedBy, authorName, stored] = written;
-  const entry = entryBy(authorName, stored);
+  const { studentId, classId, departmentId, tappedBy } = written;
+  const entry = writtenRecord(written);
   const [updatedAt, updatedBy] =
     (entry.attendanceUpdatedAt ?? '') > (entry.memoUpdatedAt ?? '')
       ? [entry.attendanceUpdatedAt, entry.bulkMarkedBy ?? tappedBy]
-      : [entry.memoUpdatedAt, authorOf(stored)];
+      : [entry.memoUpdatedAt, written.record.memoBy];
   return {
     id: recordIdOf(studentId, entry.weekKey),
     studentId,

@@ -1,15 +1,12 @@
-import { ERRORS, type ErrorCode } from '@ministry-records/core';
+import { ERRORS, type ErrorBody, type ErrorCode } from '@ministry-records/core';
 
 /** A request that the rules turn down. Its message is safe to show to whoever asked. */
 export class Refusal extends Error {
-  readonly lockedUntil: string | undefined;
-
   constructor(
     readonly code: ErrorCode,
-    details: { message?: string; lockedUntil?: string } = {},
+    readonly details: Partial<Omit<ErrorBody, 'code'>> = {},
   ) {
     super(details.message ?? ERRORS[code].message);
-    this.lockedUntil = details.lockedUntil;
   }
 }
 

@@ -1,28 +1,29 @@
 import {
+  addWeeks,
   awayAfter,
   byName,
-  tally,
   type ClassSummary,
-  type Named,
   type ReplyOf,
   type Roster,
   type RosterStudent,
 } from '@ministry-records/core';
+import { requireMember } from '../db/functions/access';
 import * as inSql from '../db/functions/records';
 import type { Names, StoredRoster, StoredStudent } from '../db/functions/records';
-import { callFunction, callFunctionForRows, type CallerContext } from './caller';
+import { callFunction, evaluate, underRowSecurity, type CallerContext } from './caller';
 import type { ParamsOf, QueryOf } from './requests';
 import { datedRecord, recordState } from './stored-records';
+import { begunWeek } from './sundays';
 
 // SQL decides and gathers. Names are sorted here, because the engines share no Korean collation.
 
 function rosterStudent(stored: StoredStudent, names: Names): RosterStudent {
-  const [id, name, nameTag, birthYear, guardianNote, thisWeek, lastWeek, earlier, marks] = stored;
+  const { id, name, nameTag, birthYear, guardianNote, thisWeek, lastWeek, earlier, marks } = stored;
   const earlierRecord = earlier && datedRecord(earlier, names);
   const earlierMarks = Object.entries(marks ?? {})
     .map(([weekKey, attendance]) => ({ weekKey, attendance }))
     .sort((a, b) => (a.weekKey < b.weekKey ? 1 : -1));
-  const lastMark = lastWeek ? [{ weekKey: lastWeek[0], attendance: lastWeek[1] }] : [];
+
   return {
     id,
     name,
@@ -34,7 +35,7 @@ function rosterStudent(stored: StoredStudent, names: Names): RosterStudent {
     record: recordState(thisWeek, names),
     lastWeek: recordState(lastWeek, names),
     earlierMemo: earlierRecord && { weekKey: earlierRecord.weekKey, memo: earlierRecord.memo },
-    away: awayAfter([...lastMark, ...earlierMarks]),
+    away: awayAfter(lastWeek ? [lastWeek, ...earlierMarks] : earlierMarks),
   };
 }
 
@@ -60,24 +61,21 @@ export async function getRoster(
   return arrangeRoster(await callFunction(context, inSql.getRoster({ wanted: id, week: weekKey })));
 }
 
+/** Each class is read only when it is wanted, so that memory does not grow with the department. */
 export async function listRosters(
   context: CallerContext,
   { id, weekKey }: ParamsOf<'listRosters'>,
-  wanted: string[] | null,
-): Promise<ReplyOf<'listRosters'>> {
-  const classes = await callFunctionForRows(
-    context,
-    inSql.listRosters({ department: id, week: weekKey, wanted }),
-  );
-  const nameOf = (one: (typeof classes)[number]): Named => ({
-    id: one.classId,
-    name: one.className,
-  });
-  classes.sort((a, b) => byName(nameOf(a), nameOf(b)));
-  return {
-    rosters: classes.filter((one) => 'students' in one).map(arrangeRoster),
-    classIds: classes.map(({ classId }) => classId),
-  };
+  { only, mine }: QueryOf<'listRosters'>,
+): Promise<{ classIds: string[]; rosters: AsyncIterable<Roster> }> {
+  const classes = await callFunction(context, inSql.listClasses({ department: id, week: weekKey }));
+  classes.sort(byName);
+  async function* rosters(): AsyncGenerator<Roster> {
+    for (const { id, isHers } of classes) {
+      if ((isHers || !mine) && (only?.includes(id) ?? true))
+        yield getRoster(context, { id, weekKey });
+    }
+  }
+  return { classIds: classes.map(({ id }) => id), rosters: rosters() };
 }
 
 export async function getOverview(
@@ -85,11 +83,30 @@ export async function getOverview(
   { id, weekKey }: ParamsOf<'getOverview'>,
 ): Promise<ClassSummary[]> {
   const classes = await callFunction(context, inSql.getOverview({ department: id, week: weekKey }));
-  return classes.sort(byName).map(({ teacherNames, marks, ...summary }) => ({
+  return classes.sort(byName).map(({ teacherNames, ...summary }) => ({
     ...summary,
-    ...tally(marks),
+
     teachers: teachersByName(Object.keys(teacherNames), teacherNames),
   }));
+}
+
+/** A query for each Sunday, so that a year of a large department holds nobody up. */
+export async function getAttendance(
+  context: CallerContext,
+  id: string,
+  { from, to }: QueryOf<'getAttendance'>,
+): Promise<ReplyOf<'getAttendance'>> {
+  const thisWeek = await underRowSecurity(context, async (tx) =>
+    begunWeek(tx, await evaluate(tx, requireMember({ department: id }))),
+  );
+  const weeks = [];
+  for (let weekKey = from; weekKey <= to && weekKey <= thisWeek; weekKey = addWeeks(weekKey, 1)) {
+    const overview = await getOverview(context, { id, weekKey });
+    const classes = overview.map(({ teachers, canEdit, ...counts }) => counts);
+    if (classes.some(({ present, absent }) => present + absent > 0))
+      weeks.push({ weekKey, classes });
+  }
+  return { weeks };
 }
 
 export async function getTimeline(

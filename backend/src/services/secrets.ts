@@ -2,7 +2,8 @@ import { createHmac, randomInt } from 'node:crypto';
 import { LIMITS } from '@ministry-records/core';
 import type { Context } from '../context';
 
-type Purpose = 'access' | 'ticket' | 'refresh' | 'pin' | 'invite' | 'reset' | 'email';
+type Purpose =
+  'access' | 'ticket' | 'refresh' | 'pin' | 'invite' | 'reset' | 'email' | 'invitation';
 
 /** Without 0, O, 1, I and L, which are easily misread. */
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -15,6 +16,11 @@ export function keyFor({ secret }: Context, purpose: Purpose): Buffer {
 /** Keyed with the server's secret, so that a copy of the database is not enough to try guesses. */
 export function keyedHash(context: Context, purpose: Purpose, text: string): string {
   return createHmac('sha256', keyFor(context, purpose)).update(text).digest('base64url');
+}
+
+/** 132 bits, which keeps an invitation's QR code easy to scan. */
+export function invitationKeyOf(context: Context, pinIssueId: string): string {
+  return keyedHash(context, 'invitation', pinIssueId).slice(0, 22);
 }
 
 export function randomCode(): string {

@@ -84,18 +84,19 @@ export async function refreshSignIn(context: Context, token: string): Promise<To
   const hash = keyedHash(context, 'refresh', token);
   const renewed = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
     const [held] = await tx
-      .select({ signIn: signIns, parentHash: refreshTokens.parentHash })
+      .select({ signIn: signIns, parentHash: refreshTokens.parentHash, user: users })
       .from(refreshTokens)
       .innerJoin(signIns, eq(signIns.id, refreshTokens.signInId))
-      .innerJoin(
-        users,
-        and(eq(users.id, signIns.userId), eq(users.passwordVersion, signIns.passwordVersion)),
-      )
+      .innerJoin(users, eq(users.id, signIns.userId))
       .where(and(eq(refreshTokens.hash, hash), gt(refreshTokens.expiresAt, timeOf(context))))
       .for('update', { of: signIns });
     if (!held) return undefined;
 
-    const { signIn, parentHash } = held;
+    const { signIn, parentHash, user } = held;
+    if (signIn.passwordVersion !== user.passwordVersion) {
+      const reason = user.email === user.id ? 'accountErased' : 'passwordChanged';
+      throw new Refusal('refresh_refused', { reason });
+    }
     // Neither a retry nor a successor: two parties hold this chain, so it ends for both.
     if (signIn.lastUsedHash !== hash && signIn.lastUsedHash !== parentHash) {
       await tx.delete(signIns).where(eq(signIns.id, signIn.id));

@@ -1,5 +1,5 @@
-import { BLANK_RECORD, type DatedRecord, type RecordState } from '@ministry-records/core';
-import type { Names, StoredRecord } from '../db/functions/records';
+import { BLANK_RECORD, hasText, type DatedRecord, type RecordState } from '@ministry-records/core';
+import type { Names, StoredRecord, StoredWrite } from '../db/functions/records';
 
 /** PostgreSQL writes UTC as +00:00, and drops trailing zeros. `Date` would take a tenth of a read. */
 function inApiForm(moment: string | null): string | null {
@@ -8,30 +8,25 @@ function inApiForm(moment: string | null): string | null {
 
 export function recordState(stored: StoredRecord | null, names: Names): RecordState {
   if (!stored) return BLANK_RECORD;
-  const [, attendance, attendanceAt, bulkMarkedBy, memo, memoAt, memoBy, revision, replaced] =
-    stored;
+  const { memo, memoBy } = stored;
+  const memoAuthorName = memoBy && (names[memoBy] ?? '');
   return {
-    attendance,
+    attendance: stored.attendance,
     memo,
-    attendanceUpdatedAt: inApiForm(attendanceAt),
-    bulkMarkedBy,
-    memoUpdatedAt: inApiForm(memoAt),
-    memoAuthorName: memoBy && (names[memoBy] ?? ''),
-    replacedMemos: replaced ?? [],
-    revision,
+    attendanceUpdatedAt: inApiForm(stored.attendanceAt),
+    bulkMarkedBy: stored.bulkBy,
+    memoUpdatedAt: inApiForm(stored.memoAt),
+    memoAuthorName,
+    memoWriterNames: stored.writerNames ?? (hasText(memo) ? [memoAuthorName ?? ''] : []),
+    replacedMemos: stored.beside ?? [],
+    revision: stored.revision,
   };
 }
 
 export function datedRecord(stored: StoredRecord, names: Names): DatedRecord {
-  const [weekKey] = stored;
-  return { weekKey, ...recordState(stored, names) };
+  return { weekKey: stored.weekKey, ...recordState(stored, names) };
 }
 
-export function authorOf([, , , , , , memoBy]: StoredRecord): string | null {
-  return memoBy;
-}
-
-/** For a record that comes with its own author's name. */
-export function entryBy(authorName: string | null, stored: StoredRecord): DatedRecord {
-  return datedRecord(stored, { [authorOf(stored) ?? '']: authorName ?? '' });
+export function writtenRecord({ record, authorName }: StoredWrite): DatedRecord {
+  return datedRecord(record, { [record.memoBy ?? '']: authorName ?? '' });
 }

@@ -1,15 +1,18 @@
-import { nameKey, type ReplyOf, type Student } from '@ministry-records/core';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { nameKey, type ReplyOf, type Student, type WeekKey } from '@ministry-records/core';
+import { and, count, eq, gte, ne, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { lockAsMinister, requireMember, requireMinister } from '../db/functions/access';
-import { departmentHasRecords, departmentOfStudent } from '../db/functions/students';
+import { departmentHasRecords, departmentOfStudent, usualFromWeek } from '../db/functions/students';
 import { toSql } from '../db/sql-function';
-import { classes, students } from '../db/tables';
-import { underRowSecurity, evaluate, type CallerContext } from './caller';
+import { classes, students, weekRecords } from '../db/tables';
+import { evaluate, underRowSecurity, type CallerContext } from './caller';
+import { departmentOfClass } from './classes';
+import { tagNamesakes } from './namesakes';
 import { pageByName, type PageQuery } from './paging';
-import { begunWeek, lockStudents, move, readStudents, setFirstWeek } from './placements';
-import { firstOrRefuse, Refusal } from './refusal';
+import { lockStudents, move, readOwnStudents, readStudents, setFirstWeek } from './placements';
+import { firstOrRefuse } from './refusal';
 import { hasChanges, type BodyOf, type QueryOf } from './requests';
+import { begunWeek } from './sundays';
 
 async function readStudent(tx: Transaction, id: string): Promise<Student> {
   return firstOrRefuse(await readStudents(tx, [id]));
@@ -43,8 +46,7 @@ export function listStudents(
   query: PageQuery,
 ): Promise<ReplyOf<'listStudents'>> {
   return underRowSecurity(context, async (tx) => {
-    const department = sql`(select department_id from classes where id = ${classId})`;
-    await evaluate(tx, requireMinister({ department }));
+    await evaluate(tx, requireMinister({ department: departmentOfClass(classId) }));
     return pageOfStudents(tx, eq(students.classId, classId), query);
   });
 }
@@ -63,6 +65,7 @@ export function findStudents(
       students: page.students.map((one) => ({ ...one, className: names.get(one.classId) ?? '' })),
       nextCursor: page.nextCursor,
       departmentHasRecords: await evaluate(tx, departmentHasRecords({ department })),
+      usualFromWeek: await evaluate(tx, usualFromWeek({ department })),
     };
   });
 }
@@ -82,14 +85,22 @@ export function updateStudent(
   return underRowSecurity(context, async (tx) => {
     const departmentId = await lockDepartmentOf(tx, id);
     const before = await readStudent(tx, id);
-    if (hasChanges(details)) await tx.update(students).set(details).where(eq(students.id, id));
+    if (hasChanges(details)) {
+      // Her letter may be someone else's among her new namesakes.
+      const isRenamed = nameKey(details.name ?? before.name) !== nameKey(before.name);
+      const nameTag = isRenamed ? '' : undefined;
+      await tx
+        .update(students)
+        .set({ ...details, nameTag })
+        .where(eq(students.id, id));
+      await tagNamesakes(tx, departmentId);
+    }
     if (hasChanges({ classId, archived })) {
       const target = classId ?? before.classId;
       // Giving an archived student another class restores her into it.
       const staysArchived = before.archived && target === before.classId;
       await move(tx, departmentId, [before], {
-        classId: target,
-        archived: archived ?? staysArchived,
+        classId: (archived ?? staysArchived) ? null : target,
         fromWeek,
       });
     }
@@ -100,22 +111,47 @@ export function updateStudent(
 
 export function moveStudents(
   context: CallerContext,
-  { studentIds, classId, archived, fromWeek }: BodyOf<'moveStudents'>,
+  { studentIds, classId, fromWeek }: BodyOf<'moveStudents'>,
 ): Promise<Student[]> {
   const ids = [...new Set(studentIds)];
   return underRowSecurity(context, async (tx) => {
     const departmentId = await lockDepartmentOf(tx, firstOrRefuse(ids));
-    const chosen = await readStudents(tx, ids);
-    const own = chosen.filter((student) => student.departmentId === departmentId);
-    if (own.length < ids.length) throw new Refusal('no_access');
-    await move(tx, departmentId, chosen, { classId, archived: archived ?? false, fromWeek });
+    await move(tx, departmentId, await readOwnStudents(tx, departmentId, ids), {
+      classId: classId ?? null,
+      fromWeek,
+    });
     return readStudents(tx, ids);
+  });
+}
+
+export function countMarks(
+  context: CallerContext,
+  department: string,
+  from: WeekKey,
+): Promise<ReplyOf<'countMarks'>> {
+  return underRowSecurity(context, async (tx) => {
+    await evaluate(tx, requireMinister({ department }));
+    const { studentId, weekKey, attendance } = weekRecords;
+    const marks = await tx
+      .select({ studentId, count: count(), lastWeek: sql<WeekKey>`max(${weekKey})` })
+      .from(weekRecords)
+      .innerJoin(students, eq(students.id, studentId))
+      .where(
+        and(
+          eq(students.departmentId, department),
+          gte(weekKey, from),
+          ne(attendance, 'unrecorded'),
+        ),
+      )
+      .groupBy(studentId);
+    return { marks };
   });
 }
 
 export function eraseStudent(context: CallerContext, id: string): Promise<void> {
   return underRowSecurity(context, async (tx) => {
-    await lockDepartmentOf(tx, id);
+    const departmentId = await lockDepartmentOf(tx, id);
     await tx.delete(students).where(eq(students.id, id));
+    await tagNamesakes(tx, departmentId);
   });
 }

@@ -8,3 +8,10 @@ export const DAY = 24 * HOUR;
 export function timeOf({ clock }: Context, later = 0): string {
   return new Date(clock() + later).toISOString();
 }
+
+const LATEST_STAMP = Date.UTC(9999, 0);
+
+/** In UTC, to the millisecond, and within the years that the database accepts. */
+export function storableStamp(sent: string): string {
+  return new Date(Math.min(Math.max(Date.parse(sent), 0), LATEST_STAMP)).toISOString();
+}

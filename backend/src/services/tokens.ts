@@ -12,7 +12,7 @@ const REMEMBERED_TOKENS = 5000;
 type Kind = keyof typeof LIFETIMES;
 type Verified<Claims> = Claims & { sub: string; exp: number };
 
-export type Ticket = { departmentId: string; pinIssueId: string };
+export type Ticket = { departmentId: string; pinIssueId: string; hasKey: boolean };
 type AccessClaims = { passwordVersion: number };
 
 function sign(context: Context, kind: Kind, userId: string, claims: JWTPayload): Promise<string> {

@@ -6,10 +6,11 @@ import { ANYONE, MEMBERS, OUTSIDERS, RECORDERS } from '../support/routes/route-c
 import { onEachEngine } from '../support/server';
 import { databaseFingerprint } from '../support/tables';
 
-function expectedOutcome(allowed: string[], kind: string) {
+function expectedOutcome(name: string, allowed: string[], kind: string) {
   if (allowed.includes(kind)) return 'ok';
   if (kind === 'signed out') return 'unauthenticated';
-  return allowed === RECORDERS && MEMBERS.includes(kind) ? 'read_only' : 'no_access';
+  const isInSight = allowed === RECORDERS || name === 'dismissReplacedMemo';
+  return isInSight && MEMBERS.includes(kind) ? 'read_only' : 'no_access';
 }
 
 onEachEngine((server) => {
@@ -70,7 +71,7 @@ onEachEngine((server) => {
         if (writes) expect(await databaseFingerprint(server), kind).toBe(before);
       }
       expect(outcomes).toEqual(
-        Object.fromEntries(ANYONE.map((kind) => [kind, expectedOutcome(allowed, kind)])),
+        Object.fromEntries(ANYONE.map((kind) => [kind, expectedOutcome(name, allowed, kind)])),
       );
     },
   );

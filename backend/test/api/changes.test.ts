@@ -1,38 +1,21 @@
 import { TOPICS } from '@ministry-records/core';
-import { eq, sql } from 'drizzle-orm';
-import { describe, expect, test, vi } from 'vitest';
-import { rowsOf } from '../../src/db/engines/rows';
+import { eq } from 'drizzle-orm';
+import pg from 'pg';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { users } from '../../src/db/tables';
 import { pruneChanges } from '../../src/services/changes';
+import { DAY, MINUTE } from '../../src/services/time';
+import { POSTGRES_URL } from '../engines';
 import { newClassroom } from '../support/people';
 import { onEachEngine, THIS_WEEK, times } from '../support/server';
 
 const NOTHING = { stale: [], records: [] };
 
 onEachEngine((server) => {
-  const asOwner = (work) => server.context.db.asOwnerBypassingRowSecurity(work);
-
-  /** Other tests' transactions on the same PostgreSQL can make an answer repeat an earlier one. */
-  async function settle() {
-    const [{ next }] = await asOwner((tx) =>
-      rowsOf(tx, 'select pg_current_xact_id()::text as next'),
-    );
-    await vi.waitUntil(
-      async () => {
-        const rows = await asOwner((tx) =>
-          rowsOf(tx, sql`select 1 where oldest_running_transaction() > ${next}`),
-        );
-        return rows.length > 0;
-      },
-      { timeout: 120_000, interval: 5 },
-    );
-  }
-
   /** Gives a function that tells what she has heard since it was last called. */
   async function follow(person) {
     let cursor;
     async function hear() {
-      await settle();
       const answer = await person.ok('getChanges', { query: { cursor } });
       cursor = answer.cursor;
       return answer;
@@ -79,7 +62,7 @@ onEachEngine((server) => {
     const listeners = [await follow(minister), await follow(colleague)];
     await teacher.ok('createBriefing', { body: { studentId, priority: 'urgent', body: 'x' } });
     expect(await Promise.all(listeners.map(async (hear) => (await hear()).stale))).toEqual([
-      ['briefings'],
+      ['members', 'briefings'],
       [],
     ]);
   });
@@ -122,20 +105,46 @@ onEachEngine((server) => {
 
   test('a token from before a password reset is refused, though nothing else has changed', async () => {
     const { teacher } = await newClassroom(server);
-    await asOwner((tx) =>
+    await server.context.db.asOwnerBypassingRowSecurity((tx) =>
       tx.update(users).set({ passwordVersion: 2 }).where(eq(users.id, teacher.id)),
     );
     const { cursor } = await (await newClassroom(server)).teacher.ok('getChanges', { query: {} });
     expect(await teacher.outcome('getChanges', { query: { cursor } })).toBe('unauthenticated');
   });
 
+  test('two servers that prune in the same minute cost nobody her cursor', async () => {
+    const { teacher, minister, studentId } = await newClassroom(server);
+    const hear = await follow(teacher);
+    await minister.write(studentId, { memo: 'x' });
+    server.now += DAY;
+    await times(2, () => pruneChanges(server.context));
+    expect(await hear()).toMatchObject({ stale: [], records: [{ memo: 'x' }] });
+  });
+
+  test.skipIf(!POSTGRES_URL)(
+    'a transaction left open in another database repeats nothing',
+    async () => {
+      const other = new pg.Client(POSTGRES_URL);
+      await other.connect();
+      onTestFinished(() => other.end());
+      await other.query('begin; select pg_current_xact_id()');
+      const { teacher, minister, studentId } = await newClassroom(server);
+      const hear = await follow(teacher);
+      await minister.write(studentId, { memo: 'x' });
+      expect([await hear(), await hear()]).toMatchObject([
+        { stale: [], records: [{ memo: 'x' }] },
+        NOTHING,
+      ]);
+    },
+  );
+
   describe('everything is stale', () => {
     test('once the log has been pruned past the cursor', async () => {
       const { teacher, minister, studentId } = await newClassroom(server);
       const hear = await follow(teacher);
       await minister.write(studentId, { memo: 'x' });
-      await settle();
       await pruneChanges(server.context);
+      server.now += 60 * MINUTE;
       await pruneChanges(server.context);
       expect(await hear()).toMatchObject({ stale: TOPICS, records: [] });
     });

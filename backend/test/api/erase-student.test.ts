@@ -49,7 +49,7 @@ onEachEngine((server) => {
     const traces = [name, secret, briefing.id, comment.id];
     expect(await tablesHolding(...traces)).toEqual(
       expect.arrayContaining([
-        ...['students', 'week_records', 'replaced_memos', 'memo_versions'],
+        ...['students', 'week_records', 'memo_texts'],
         ...['briefings', 'comments', 'notifications'],
       ]),
     );

@@ -33,7 +33,7 @@ onEachEngine((server) => {
       });
     });
 
-    test('changes only for its holder, to an open class of her department', async () => {
+    test('changes only for its holder or a minister, to an open class of her department', async () => {
       const { department, teacher, minister } = await newClassroom(server);
       const [open, archived] = [await department.addClass('1'), await department.addClass('2')];
       await minister.ok('updateClass', { ...at(archived), body: { archived: true } });
@@ -43,7 +43,7 @@ onEachEngine((server) => {
         await changeClass(await department.addTeacher(), teacher, open),
         await changeClass(teacher, teacher, elsewhere.classId),
         await changeClass(teacher, teacher, archived),
-      ]).toEqual(['no_access', 'no_access', 'no_access', 'class_archived']);
+      ]).toEqual(['ok', 'no_access', 'no_access', 'class_archived']);
     });
 
     test('cannot be changed by leaving and joining again, once she has written', async () => {
@@ -92,15 +92,18 @@ onEachEngine((server) => {
       const { department, minister } = await newClassroom(server);
       const names = async () =>
         (await department.details()).newJoins.map((join) => join.displayName);
-      const dismiss = () =>
-        minister.ok('markJoinsSeen', { ...at(department.id), body: { through: server.time() } });
+      const dismiss = async () =>
+        minister.ok('markJoinsSeen', {
+          ...at(department.id),
+          body: { through: (await department.details()).newJoins.at(-1).joinedAt },
+        });
       await dismiss();
       server.now += MINUTE;
       await department.addTeacher(null, '내년');
 
       server.now = now;
       await department.addTeacher(null, '올해');
-      expect(await names()).toEqual(['올해']);
+      expect(await names()).toEqual(['내년', '올해']);
       await dismiss();
       expect(await names()).toEqual([]);
     });

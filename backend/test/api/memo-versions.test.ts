@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { replacedMemos } from '../../src/db/tables';
+import { rowsOf } from '../../src/db/engines/rows';
+import { memoTexts } from '../../src/db/tables';
 import { newClassroom } from '../support/people';
 import { DAY, first, MINUTE, onEachEngine, THIS_WEEK, times } from '../support/server';
 
@@ -22,7 +24,7 @@ onEachEngine((server) => {
   }
 
   describe('overwritten text', () => {
-    test('is kept for its author and the ministers, until one of them deletes it', async () => {
+    test('is kept for its author, its replacer and the ministers, and its replacer cannot delete it', async () => {
       const { department, teacher, minister, studentId, edit } = await newMemo();
       const colleague = await department.addTeacher(undefined, '최민호');
       const { memoUpdatedAt } = await edit(teacher, '할머니 입원');
@@ -36,16 +38,20 @@ onEachEngine((server) => {
         { memo: '할머니 입원', authorName: '박지영', writtenAt: memoUpdatedAt },
       ]);
       expect(await minister.versions(studentId)).toEqual(kept);
-      expect(await colleague.versions(studentId)).toEqual([]);
+      expect(await colleague.versions(studentId)).toEqual(kept);
+      expect(await (await department.addTeacher()).versions(studentId)).toEqual([]);
+      expect(await colleague.outcome('deleteMemoVersion', { params: { id: first(kept).id } })).toBe(
+        'no_access',
+      );
       await teacher.ok('deleteMemoVersion', { params: { id: first(kept).id } });
       expect(await minister.versions(studentId)).toEqual([]);
     });
 
-    test('is not kept when the new text contains it, or it was only spaces', async () => {
+    test('is kept where a colleague’s later texts contain it, unless it was only spaces', async () => {
       const { teacher, minister, studentId, edit } = await newMemo();
       for (const memo of [' ', '감기 ', '감기, 열도 있어요']) await edit(teacher, memo);
-      await edit(minister, '어제부터 감기, 열도 있어요');
-      expect(await minister.versions(studentId)).toEqual([]);
+      for (const more of '1234567') await edit(minister, `어제부터 감기, 열도 있어요 ${more}`);
+      expect(texts(await teacher.versions(studentId))).toEqual(['감기, 열도 있어요', '감기 ']);
     });
 
     test("is held to each author's last five, which never push out another's", async () => {
@@ -54,8 +60,103 @@ onEachEngine((server) => {
       for (const memo of 'ABCDEFGH') await edit(minister, memo);
       expect(texts(await minister.versions(studentId))).toEqual([...'GFEDC', 'hers']);
       for (const memo of 'GH') await edit(minister, memo);
-      expect(texts(await minister.versions(studentId))).toEqual([...'GHFED', 'hers']);
+      expect(texts(await minister.versions(studentId))).toEqual([...'GFEDC', 'hers']);
     });
+  });
+
+  test('a memo names its writers for as long as it shares their words', async () => {
+    const { teacher, minister, edit } = await newMemo();
+    const writersOf = async (person, memo) => (await edit(person, memo)).memoWriterNames;
+    expect(await writersOf(teacher, 'I will call on Wednesday')).toEqual(['박지영']);
+    expect(await writersOf(minister, 'I will call on Wednesday. No snack')).toEqual([
+      '박지영',
+      '교역자',
+    ]);
+    expect(await writersOf(minister, 'We_call on We_')).toEqual(['박지영', '교역자']);
+    expect(await writersOf(minister, 'You+call on W+')).toEqual(['교역자']);
+    expect(await writersOf(teacher, 'You')).toEqual(['교역자', '박지영']);
+    expect(await writersOf(teacher, '')).toEqual([]);
+  });
+
+  test('in any order and with any replays, the same texts stand, and none that was replaced', async () => {
+    const { department, teacher, minister } = await newClassroom(server);
+    const people = [teacher, minister, await department.addTeacher()];
+    const step = fc.record({
+      person: fc.nat(2),
+      tab: fc.nat(1),
+      saw: fc.nat(),
+      adds: fc.nat(),
+      kind: fc.constantFrom('new', 'new', 'longer', 'blank'),
+    });
+    const property = fc.asyncProperty(
+      fc.array(step, { minLength: 2, maxLength: 6 }),
+      fc.gen(),
+      async (steps, gen) => {
+        const edits = [];
+        for (const [index, { saw, adds, kind, ...who }] of steps.entries()) {
+          const seen = edits[saw % (index + 1)];
+          const memo = { new: `<${index}>`, longer: `${seen?.memo ?? ''}<${index}>`, blank: '' }[
+            kind
+          ];
+          edits.push({
+            ...who,
+            seen,
+            added: edits[adds % (3 * index + 1)],
+            memo,
+            updatedAt: minutesAgo(20 - index),
+          });
+        }
+        const { memo } = edits.at(-1);
+        const standing = edits.filter(
+          (edit, index) =>
+            !memo.includes(edit.memo) &&
+            !edits
+              .slice(index + 1)
+              .some(
+                (later) =>
+                  [later.seen, later.added].includes(edit) ||
+                  (later.person === edit.person && later.tab === edit.tab),
+              ),
+        );
+        const beside = standing.filter(
+          (edit) => edit === standing.findLast(({ person }) => person === edit.person),
+        );
+
+        const shuffled = () =>
+          gen(fc.shuffledSubarray, [...edits.keys()], { minLength: edits.length }).map(
+            (at) => edits[at],
+          );
+        const studentId = await department.addStudent('학생');
+        const asOwner = (text) =>
+          server.context.db.asOwnerBypassingRowSecurity((tx) => rowsOf(tx, text));
+        for (const order of [edits, edits.toReversed(), [...shuffled(), ...shuffled()]]) {
+          let record;
+          for (const edit of order) {
+            const { person, tab, seen, added, updatedAt } = edit;
+            record = await people[person].write(studentId, {
+              memo: edit.memo,
+              updatedAt,
+              writerId: `tab ${tab}`,
+              seenMemoUpdatedAt: seen?.updatedAt,
+              addedMemoIds: added && [added.id],
+            });
+            edit.id ??= first(
+              await asOwner(
+                `select id from memo_texts where student_id = '${studentId}' order by position desc`,
+              ),
+            ).id;
+          }
+          expect([record.memo, texts(record.replacedMemos)]).toEqual([memo, texts(beside)]);
+          // As a restore would, so that the next order meets the same record and ids.
+          await asOwner(
+            ['memo_texts', 'week_records']
+              .map((table) => `delete from ${table} where student_id = '${studentId}'`)
+              .join(';'),
+          );
+        }
+      },
+    );
+    await fc.assert(property, { seed: 16, numRuns: 40 });
   });
 
   describe('a collision', () => {
@@ -100,11 +201,13 @@ onEachEngine((server) => {
         authorId: teacher.id,
       };
       await server.context.db.asOwnerBypassingRowSecurity((tx) =>
-        tx.insert(replacedMemos).values({
+        tx.insert(memoTexts).values({
           ...old,
           memo: 'stored',
           writtenAt: server.time(-DAY),
-          staysUntilDismissed: true,
+          id: crypto.randomUUID(),
+          writerIds: [teacher.id],
+          replacedBy: [],
         }),
       );
       await times(30, (index) =>

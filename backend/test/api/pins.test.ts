@@ -54,7 +54,7 @@ onEachEngine((server) => {
       const both = [await newDepartment(server), await newDepartment(server)];
       const person = await newPerson(server);
       for (const department of both) {
-        const pin = await issueOneOf(department, '0482', '0483');
+        const { pin } = await issueOneOf(department, '0482', '0483');
         const { churchId } = department;
         const offer = await person.ok('verifyPin', { body: { pin, churchId } });
         expect(offer.departments).toMatchObject([{ id: department.id }]);
@@ -181,14 +181,14 @@ onEachEngine((server) => {
       expect(first(church).wrongPinCount).toBe(5);
     });
 
-    test('guard the PIN at the fiftieth, until it is regenerated', async () => {
+    test('guard the PIN at the fifteenth, until it is regenerated', async () => {
       const department = await newDepartment(server);
       const strangerGuesses = (count: number) =>
         times(count, async () => guess(await newPerson(server), department));
       const statusOfJoin = async () =>
         (await department.join(await newPerson(server), null)).status;
 
-      await strangerGuesses(49);
+      await strangerGuesses(14);
       expect(await statusOfJoin()).toBe('active');
       await strangerGuesses(1);
       expect(await statusOfJoin()).toBe('pending');
@@ -222,7 +222,7 @@ onEachEngine((server) => {
       });
       const taken = [department.pin, sibling.pin];
       const free = first(['0001', '0002', '0003'].filter((pin) => !taken.includes(pin)));
-      expect(await issueOneOf(department, ...taken, free)).toBe(free);
+      expect(await issueOneOf(department, ...taken, free)).toMatchObject({ pin: free });
       expect(await enter(await newPerson(server), department, free)).toBe('ok');
     });
 

@@ -70,7 +70,7 @@ onEachEngine((server) => {
       expect(await newTeacher.tryWrite(studentId, claimed, NEXT_WEEK)).toBe('ok');
     });
 
-    test('starts next Sunday for a student who is marked, and this Sunday for one who is not', async () => {
+    test('starts next Sunday for them all when one of them is marked', async () => {
       const { department, minister, teacher, classId, otherId, studentId } = await twoClasses();
       const unmarkedId = await department.addStudent('박서준');
       await teacher.write(studentId, { attendance: 'absent' });
@@ -78,10 +78,10 @@ onEachEngine((server) => {
       const moved = await minister.ok('moveStudents', { body });
       expect(moved.students).toMatchObject([
         { classId: otherId, classSince: NEXT_WEEK, previousClassId: classId },
-        { classId: otherId, classSince: THIS_WEEK, previousClassId: classId },
+        { classId: otherId, classSince: NEXT_WEEK, previousClassId: classId },
       ]);
       expect(await minister.ok('moveStudents', { body })).toEqual(moved);
-      expect(await teacher.namesIn(classId)).toEqual(['김하은']);
+      expect(await teacher.namesIn(classId)).toEqual(['김하은', '박서준']);
       server.now += 1000;
       expect(await teacher.tryWrite(studentId, { memo: 'in the evening' })).toBe('ok');
     });

@@ -161,9 +161,9 @@ onEachEngine((server) => {
       expect(last).toMatchObject({ memo: 'same', replacedMemos: [] });
     });
 
-    test('is kept when it is retried after a later memo from the same phone', async () => {
+    test('is kept when it is retried after a later memo from another writer on that phone', async () => {
       const { teacher, studentId } = await newClassroom(server);
-      await teacher.write(studentId, { memo: 'written afresh' });
+      await teacher.write(studentId, { memo: 'written afresh', writerId: 'second' });
       const retried = await teacher.write(studentId, { memo: 'refused', updatedAt: minutesAgo(8) });
       expect([retried.memo, replaced(retried)]).toEqual(['written afresh', ['refused']]);
     });

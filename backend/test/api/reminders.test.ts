@@ -25,7 +25,7 @@ onEachEngine((server) => {
       ]);
     }
     await runAt(SUNDAY_13_IN_SEOUL + 7 * DAY);
-    expect(await remindedWeeks(teacher)).toEqual([NEXT_WEEK, THIS_WEEK]);
+    expect(await remindedWeeks(teacher)).toEqual([NEXT_WEEK]);
   });
 
   test("it is due at 13:00 in the church's own zone, and not for a week before she joined", async () => {
@@ -78,7 +78,16 @@ onEachEngine((server) => {
     await runAt(SUNDAY_13_IN_SEOUL + DAY);
     expect(await remindedWeeks(teacher)).toEqual([THIS_WEEK]);
     await runAt(SUNDAY_13_IN_SEOUL + 7 * DAY);
-    expect(await remindedWeeks(teacher)).toEqual([NEXT_WEEK, THIS_WEEK]);
+    expect(await remindedWeeks(teacher)).toEqual([NEXT_WEEK]);
+  });
+
+  test('one that is never opened goes when the next Sunday comes', async () => {
+    const { teacher } = await newClassroom(server);
+    await runAt(SUNDAY_13_IN_SEOUL);
+    server.now = Date.parse('2027-01-16T23:59:00+09:00');
+    expect(await remindedWeeks(teacher)).toEqual([THIS_WEEK]);
+    server.now += 60_000;
+    expect(await remindedWeeks(teacher)).toEqual([]);
   });
 
   test('none goes to a finished or empty class, a substitute, a minister or someone who turned it off', async () => {

@@ -81,15 +81,20 @@ onEachEngine((server) => {
     await expect(contents(scene.minister, name)).rejects.toMatchObject(REFUSED);
   });
 
-  test.each([
-    'briefings',
-    'briefing_details',
-    'comments',
-    'unread_briefings',
-    'notifications',
-    'memo_versions',
-  ])('%s shows nothing to another teacher of the department', async (name) => {
-    expect(await contents(colleague, name)).toBe('[]');
+  test.each(['briefings', 'briefing_details', 'comments', 'unread_briefings', 'notifications'])(
+    '%s shows nothing to another teacher of the department',
+    async (name) => {
+      expect(await contents(colleague, name)).toBe('[]');
+    },
+  );
+
+  test('a replaced text is hidden from a colleague who neither wrote nor replaced it', async () => {
+    const { teacher, minister, studentId } = scene;
+    await teacher.write(studentId, { memo: 'taken back' });
+    server.now += 1000;
+    await teacher.write(studentId, { memo: 'what she meant' });
+    expect(await contents(minister, 'memo_texts')).toContain('taken back');
+    expect(await contents(colleague, 'memo_texts')).not.toContain('taken back');
   });
 
   test("the database refuses another department's records, and any write to them", async () => {
@@ -110,7 +115,7 @@ onEachEngine((server) => {
       [intruder, `update week_records set memo = 'x'`],
       [intruder, `select store_records(array[null::week_records])`],
       [colleague, `update week_records set memo = 'x'`],
-      [colleague, `update replaced_memos set memo = null`],
+      [colleague, `update memo_texts set memo = null`],
       [
         colleague,
         `insert into class_staff values ('${classId}', '${colleague.id}', 'substitute', '${department.id}')`,

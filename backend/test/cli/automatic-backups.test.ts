@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { backUpDaily } from '../../src/cli/automatic-backups';
 import { checkBackup } from '../../src/cli/backup-file';
 import type { Database } from '../../src/db/database';
@@ -83,11 +83,18 @@ test('a backup that does not read back whole is discarded, and pushes out nothin
   expect(names()).toEqual(before);
 });
 
-test('no backup is begun on a disk that it would fill', async () => {
-  const { folder, names } = fullFolder();
-  const { blocks, bsize } = fs.statfsSync(folder);
-  // A sparse file, which takes no room.
-  fs.truncateSync(path.join(folder, nameOf(14)), blocks * bsize);
-  await expect(backUpDaily(at(NIGHT + 5 * DAY), folder)).rejects.toThrow('nearly full');
-  expect(names()).toHaveLength(14);
+test('a day that a fast clock has already named still gets a true backup', async () => {
+  const { folder, names } = newFolder();
+  for (const days of [2, 0, 2]) await backUpDaily(at(NIGHT + days * DAY), folder);
+  expect(names()).toEqual([nameOf(10), 'automatic-2027-01-12-misdated.backup', nameOf(12)]);
+});
+
+test('not even the first backup is begun on a disk that it would fill', async () => {
+  const { folder, names } = newFolder();
+  const disk = vi
+    .spyOn(fs, 'statfsSync')
+    .mockReturnValue({ bavail: 32 * 2 ** 20 + 1, bsize: 1 } as never);
+  onTestFinished(() => disk.mockRestore());
+  await expect(backUpDaily(at(NIGHT), folder)).rejects.toThrow('nearly full');
+  expect(names()).toEqual([]);
 });

@@ -7,7 +7,7 @@ import type { Database } from '../../src/db/database';
 import { connectFolder, openEmbedded } from '../../src/db/engines/embedded';
 import { openPostgres } from '../../src/db/engines/postgres';
 import { importRows } from '../../src/db/engines/transfer';
-import { createSandbox } from '../cli/sandbox';
+import { createSandbox, refusal } from '../cli/sandbox';
 import { createScratchDatabase, POSTGRES_URL } from '../engines';
 import { answersOf, folderFormatOf } from './answers';
 
@@ -57,6 +57,10 @@ test("the first release's folder is backed up as it was, and then upgraded", asy
   });
   await old.close();
 
+  // A folder cannot be made inside a file.
+  const failed = await installation.run(['serve'], { BACKUP_DIR: pathOf('0.1.0.json/backups') });
+  expect(failed).toMatchObject(refusal(/nothing was changed/));
+
   const byHand = sandbox.newPath('backup');
   await installation.json('backup', byHand);
   await (await installation.start()).stop();
@@ -73,3 +77,22 @@ test("the first release's folder is backed up as it was, and then upgraded", asy
     expect((await readBackup(file)).migrations === migrations).toBe(file !== daily);
   }
 });
+
+test.skipIf(!POSTGRES_URL)(
+  'servers that upgrade PostgreSQL together leave one backup of it as it was',
+  async () => {
+    const { url, drop } = await createScratchDatabase();
+    onTestFinished(async () => void (await drop()));
+    const { migrations, batches, secret } = await readBackup(pathOf('0.2.0.backup'));
+    const old = await openPostgres({ url, migrations });
+    await old.asOwnerBypassingRowSecurity((tx) => importRows(tx, batches)).finally(old.close);
+
+    const installation = sandbox.install({ DATABASE_URL: url, SECRET: secret });
+    await Promise.all([installation.start(), installation.start()]);
+    const folder = path.join(installation.variables.DATA_DIR, 'backups');
+    const made = await Promise.all(
+      fs.readdirSync(folder).map((name) => readBackup(path.join(folder, name))),
+    );
+    expect(made).toMatchObject([{ migrations }]);
+  },
+);

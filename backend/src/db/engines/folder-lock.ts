@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { tryLock } from 'fs-native-extensions';
 
 export const LOCK_FILE = 'lock';
 
@@ -11,7 +10,13 @@ export class DataFolderInUseError extends Error {
 }
 
 /** The kernel holds this lock: a stalled process keeps it, and a killed one loses it at once. */
-function lockDataFolder(dataDir: string): () => void {
+async function lockDataFolder(dataDir: string): Promise<() => void> {
+  const { tryLock } = await import('fs-native-extensions').catch((cause: unknown) => {
+    throw new Error(
+      'The embedded database cannot lock its folder on this system. Use 64-bit Linux with glibc, or set DATABASE_URL to use PostgreSQL.',
+      { cause },
+    );
+  });
   fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const descriptor = fs.openSync(path.join(dataDir, LOCK_FILE), 'a+', 0o600);
   const unlock = (): void => fs.closeSync(descriptor);
@@ -25,7 +30,7 @@ export async function openUnderLock<Opened extends { close(): Promise<void> }>(
   dataDir: string,
   open: () => Promise<Opened>,
 ): Promise<Opened> {
-  const unlock = lockDataFolder(dataDir);
+  const unlock = await lockDataFolder(dataDir);
   try {
     const opened = await open();
     return { ...opened, close: () => opened.close().finally(unlock) };

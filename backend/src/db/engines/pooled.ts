@@ -115,18 +115,20 @@ export function connectPool(config: pg.PoolConfig): PooledDatabase {
     });
   }
 
-  const callForRows: Database['callForRows'] = ({ name, text }, parameters) =>
+  const call: Database['call'] = ({ name, text }, parameters) =>
     restricted(async (client) => {
       const values = [...parameters];
-      return (await client.query<[string]>({ name, text, values, rowMode: 'array' })).rows.flat();
+      return (
+        (await client.query<[string]>({ name, text, values, rowMode: 'array' })).rows[0]?.[0] ??
+        null
+      );
     }, config.pipeline);
 
   const db: PooledDatabase = {
     asUser: (userId, work) =>
       transaction(`set local ${CALLER_SETTING} = ${pg.escapeLiteral(userId)}`, work),
     asOwnerBypassingRowSecurity: (work) => transaction('set local role none', work),
-    call: async (statement, parameters) => (await callForRows(statement, parameters))[0] ?? null,
-    callForRows,
+    call,
     readSnapshot: (read) => readInOneTransaction(db, read),
     maintain: (command) => asOwner(async (client) => void (await client.query(command))),
     appliedMigrations: () => asOwner((client) => appliedMigrations(drizzle(client))),

@@ -5,7 +5,7 @@ import type pg from 'pg';
 import { ROUTINES_FOLDER } from '../../paths';
 import { RESTRICTED_ROLE } from '../database';
 
-// Routines are the functions, views, triggers, policies and grants in backend/sql. They hold no
+// Routines are the functions, views, types, triggers, policies and grants in backend/sql. They hold no
 // data, so they are dropped and made again whenever their files or the tables change.
 
 const DROP_ROUTINES = `
@@ -14,8 +14,9 @@ const DROP_ROUTINES = `
       select format('drop policy if exists %I on %s', polname, polrelid::regclass) from pg_policy
       where polrelid in (select oid from pg_class where relnamespace = 'public'::regnamespace)
       union all
-      select format('drop view if exists %s cascade', oid::regclass) from pg_class
-      where relkind = 'v' and relnamespace = 'public'::regnamespace and oid not in (
+      select format('drop %s if exists %s cascade',
+        case relkind when 'v' then 'view' else 'type' end, oid::regclass) from pg_class
+      where relkind in ('v', 'c') and relnamespace = 'public'::regnamespace and oid not in (
         select objid from pg_depend where deptype = 'e' and classid = 'pg_class'::regclass)
     loop execute command; end loop;
     for command in

@@ -1,7 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
-import type { Database, Snapshot, Transaction } from '../database';
+import {
+  DatabaseUnavailableError,
+  type Database,
+  type Snapshot,
+  type Transaction,
+} from '../database';
 import { appliedMigrations } from './migrate';
 import { rowsOf } from './rows';
 
@@ -50,7 +55,7 @@ export async function readAlongsideWrites<Result>(
     db.asOwnerBypassingRowSecurity((tx) => rowsOf<Row>(tx, text));
   const schema = `snapshot_${randomBytes(8).toString('hex')}`;
 
-  const { moment, ...contents } = await db.asOwnerBypassingRowSecurity(async (tx) => {
+  const prepared = db.asOwnerBypassingRowSecurity(async (tx) => {
     const [now] = await rowsOf<{ id: string }>(tx, 'select pg_current_xact_id()::xid as id');
     const described = { ...(await describe(tx)), moment: `age('${now?.id}'::xid)` };
     const triggers = described.tables.map(
@@ -72,6 +77,12 @@ export async function readAlongsideWrites<Result>(
     );
     return described;
   });
+  // A full disk has no room for the triggers. Requests then wait, but the backup is made.
+  const ready = await prepared.catch((error: unknown) => {
+    if (!(error instanceof DatabaseUnavailableError)) throw error;
+  });
+  if (!ready) return readInOneTransaction(db, read);
+  const { moment, ...contents } = ready;
 
   try {
     return await read({

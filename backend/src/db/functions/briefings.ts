@@ -4,9 +4,3 @@ export const countRecipients = sqlFunction('count_recipients', {
   department: 'uuid',
   author: 'uuid',
 }).gives<number>();
-
-export const needsReminder = sqlFunction('needs_reminder', {
-  teacher: 'uuid',
-  class: 'uuid',
-  week: 'date',
-}).gives<boolean>();

@@ -4,7 +4,8 @@ import type { StoredWrite } from './records';
 
 export interface LogPosition {
   run: string;
-  position: number;
+  /** The transactions that have not committed. The last stands for all later ones too. */
+  position: number[];
   databaseId: string;
 }
 
@@ -27,4 +28,6 @@ export const getChanges = sqlFunction('get_changes', {
   }
 >();
 
-export const pruneChanges = sqlFunction('prune_changes', {}).gives<''>();
+export const pruneChanges = sqlFunction('prune_changes', {
+  present: 'timestamp with time zone',
+}).gives<''>();

@@ -7,7 +7,10 @@ export const approveMembership = sqlFunction('approve_membership', {
   membership: 'uuid',
 }).gives<Membership>();
 
-export const endMembership = sqlFunction('end_membership', { membership: 'uuid' }).gives<object>();
+export const endMembership = sqlFunction('end_membership', {
+  membership: 'uuid',
+  only_pending: 'boolean',
+}).gives<object>();
 
 export const createDepartment = sqlFunction('create_department', {
   new_id: 'uuid',
@@ -26,7 +29,7 @@ export const markJoinsSeen = sqlFunction('mark_joins_seen', {
   through: 'timestamp with time zone',
 }).gives<object>();
 
-export const changeOwnClass = sqlFunction('change_own_class', {
+export const changeClass = sqlFunction('change_class', {
   membership: 'uuid',
   class: 'uuid',
 }).gives<Membership>();
@@ -40,6 +43,7 @@ export const mayChangeClass = sqlFunction('may_change_class', {
 export const joinAsTeacher = sqlFunction('join_as_teacher', {
   department: 'uuid',
   pin_issue: 'uuid',
+  has_key: 'boolean',
   class: 'uuid',
 }).gives<Membership>();
 

@@ -1,50 +1,50 @@
 import type {
   Attendance,
+  ClassSummary,
+  DatedRecord,
   ErrorCode,
-  MemoVersion,
+  MemoText,
   Named,
   OwnReplacedMemo,
-  ReplacedMemo,
   Roster,
+  Student,
   WeekKey,
+  WeekRecord,
 } from '@ministry-records/core';
 import { sqlFunction } from '../sql-function';
 
 /** Display names by user id. */
 export type Names = Record<string, string>;
 
-export type StoredRecord = [
-  weekKey: WeekKey,
-  attendance: Attendance,
-  attendanceAt: string | null,
-  bulkBy: string | null,
-  memo: string,
-  memoAt: string | null,
-  memoBy: string | null,
-  revision: number,
-  replacedMemos: ReplacedMemo[] | null,
-];
+export interface StoredRecord extends Pick<
+  DatedRecord,
+  'weekKey' | 'attendance' | 'memo' | 'revision'
+> {
+  attendanceAt: string | null;
+  bulkBy: string | null;
+  memoAt: string | null;
+  memoBy: string | null;
+  /** Null unless there are several. */
+  writerNames: string[] | null;
+  beside: MemoText[] | null;
+}
 
-export type StoredStudent = [
-  id: string,
-  name: string,
-  nameTag: string,
-  birthYear: number | null,
-  guardianNote: string,
-  thisWeek: StoredRecord | null,
-  lastWeek: StoredRecord | null,
-  earlierWithMemo: StoredRecord | null,
-  earlierMarks: Record<WeekKey, Attendance> | null,
-];
+export interface StoredStudent extends Pick<
+  Student,
+  'id' | 'name' | 'nameTag' | 'birthYear' | 'guardianNote'
+> {
+  thisWeek: StoredRecord | null;
+  lastWeek: StoredRecord | null;
+  /** The latest with a memo, when last week has none. */
+  earlier: StoredRecord | null;
+  marks: Record<WeekKey, Attendance> | null;
+}
 
-export type StoredWrite = [
-  studentId: string,
-  classId: string,
-  departmentId: string,
-  tappedBy: string | null,
-  memoAuthorName: string | null,
-  record: StoredRecord,
-];
+export interface StoredWrite extends Pick<WeekRecord, 'studentId' | 'classId' | 'departmentId'> {
+  tappedBy: string | null;
+  authorName: string | null;
+  record: StoredRecord;
+}
 
 export interface StoredRoster extends Omit<Roster, 'students' | 'teachers'> {
   students: StoredStudent[];
@@ -60,13 +60,12 @@ export const getRoster = sqlFunction('get_roster', {
   week: 'date',
 }).gives<StoredRoster>();
 
-export const listRosters = sqlFunction('list_rosters', {
-  ...departmentWeek,
-  wanted: 'uuid[]',
-}).gives<(StoredRoster | Pick<StoredRoster, 'classId' | 'className'>)[]>();
+export const listClasses = sqlFunction('list_classes', departmentWeek).gives<
+  (Named & { isHers: boolean })[]
+>();
 
 export const getOverview = sqlFunction('get_overview', departmentWeek).gives<
-  (Named & { canEdit: boolean; teacherNames: Names; marks: Attendance[] })[]
+  (Omit<ClassSummary, 'teachers'> & { teacherNames: Names })[]
 >();
 
 export const getTimeline = sqlFunction('get_timeline', {
@@ -93,7 +92,7 @@ export const listOwnReplacedMemos = sqlFunction('list_own_replaced_memos', {}).g
 export const listMemoVersions = sqlFunction('list_memo_versions', {
   student: 'uuid',
   week: 'date',
-}).gives<MemoVersion[]>();
+}).gives<MemoText[]>();
 
 export const deleteMemoVersion = sqlFunction('delete_memo_version', { wanted: 'uuid' }).gives<
   Record<string, never>

@@ -4,6 +4,8 @@ export const departmentHasRecords = sqlFunction('department_has_records', {
   department: 'uuid',
 }).gives<boolean>();
 
+export const usualFromWeek = sqlFunction('usual_from_week', { department: 'uuid' }).gives<string>();
+
 export const departmentOfStudent = sqlFunction('department_of_student', {
   student: 'uuid',
 }).gives<string | null>();

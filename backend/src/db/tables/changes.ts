@@ -1,6 +1,7 @@
 import { TOPICS } from '@ministry-records/core';
 import { sql } from 'drizzle-orm';
 import { bigint, date, pgSchema, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
 
 /** No backup holds this schema, so a restored database has a new id and an empty log. */
 export const live = pgSchema('live');
@@ -42,5 +43,6 @@ export const changeLog = live
     databaseId: uuid('database_id').primaryKey().defaultRandom(),
     prunedBelow: bigint('pruned_below', { mode: 'number' }).notNull().default(0),
     nextPruneBelow: bigint('next_prune_below', { mode: 'number' }).notNull().default(0),
+    prunedAt: instant('pruned_at'),
   })
   .enableRLS();

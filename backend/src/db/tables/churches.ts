@@ -6,6 +6,7 @@ import {
   foreignKey,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -72,7 +73,10 @@ export const departmentPins = pgTable('department_pins', {
   hash: text('hash').notNull(),
   issuedAt: instant('issued_at').notNull(),
   wrongPinCountAtIssue: integer('wrong_pin_count_at_issue').notNull(),
+  wrongPinsWithKey: integer('wrong_pins_with_key').notNull().default(0),
   memberRemoved: boolean('member_removed').notNull().default(false),
+  /** The demo's, which there is no need to guess. */
+  isPublic: boolean('is_public').notNull().default(false),
 }).enableRLS();
 
 export const invites = pgTable('invites', {
@@ -96,6 +100,10 @@ export const classes = pgTable(
       .references(() => departments.id),
     name: text('name').notNull(),
     archived: boolean('archived').notNull().default(false),
+    /** Each earlier name, under the last Sunday that bore it. */
+    formerNames: jsonb('former_names'),
+    /** Set when a pasted list made it, from that Sunday. */
+    firstWeek: date('first_week'),
   },
   (table) => [
     unique('classes_in_department').on(table.id, table.departmentId),
@@ -119,6 +127,8 @@ export const memberships = pgTable(
     role: memberRole('role').notNull(),
     status: memberStatus('status').notNull(),
     joinedAt: instant('joined_at').notNull(),
+    /** When she last gained access. Each is later than the department's one before. */
+    admittedAt: instant('admitted_at'),
     /** The latest of the department's PINs that she has entered. */
     pinIssueId: uuid('pin_issue_id'),
     /** How she last stopped being an active member. Asking to join again does not clear it. */

@@ -1,4 +1,4 @@
-import { date, index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { classDuty, classes, withinDepartment } from './churches';
 import { instant } from './columns';
 import { aboutStudent } from './records';
@@ -15,6 +15,11 @@ export const staffTerms = pgTable(
     departmentId: uuid('department_id').notNull(),
     assignedAt: instant('assigned_at').notNull(),
     endedAt: instant('ended_at'),
+    /** The first and last Sundays that name her, where a minister chose them. */
+    firstWeek: date('first_week'),
+    lastWeek: date('last_week'),
+    /** She ended it herself. */
+    givenUp: boolean('given_up').notNull().default(false),
   },
   (table) => [
     index('staff_terms_by_class').on(table.classId),

@@ -14,7 +14,6 @@ import {
   type AnyPgColumn,
   type ForeignKeyBuilder,
 } from 'drizzle-orm/pg-core';
-import { users } from './accounts';
 import { withinDepartment } from './churches';
 import { instant } from './columns';
 import { students } from './students';
@@ -53,8 +52,8 @@ export const weekRecords = pgTable(
     memoAt: instant('memo_at'),
     memoBy: uuid('memo_by'),
     memoDevice: text('memo_device'),
-    /** The stamp of a memo that this one's writer had seen, and that a restore had lost. */
-    missedMemoAt: instant('missed_memo_at'),
+    /** Those of the memo's row in `memo_texts`. */
+    memoWriters: uuid('memo_writers').array(),
     /** Spares a roster one look-up for each record. */
     hasReplacedMemos: boolean('has_replaced_memos').notNull().default(false),
     /** Fingerprints of the latest writes, by which a replay is known. */
@@ -73,43 +72,41 @@ export const weekRecords = pgTable(
     index('week_records_present')
       .on(table.studentId, table.weekKey)
       .where(sql`attendance = 'present'`),
+    index('week_records_with_other_texts')
+      .on(table.departmentId)
+      .where(sql`has_replaced_memos`),
     aboutStudent('week_records_student', table),
   ],
 ).enableRLS();
 
-const overwrittenText = {
-  id: uuid('id').primaryKey().defaultRandom(),
-  ...recordAddress,
-  authorId: uuid('author_id')
-    .notNull()
-    .references(() => users.id),
-  writtenAt: instant('written_at').notNull(),
-};
-
-/** A dismissed one loses its text but keeps its row, so that dismissing twice is harmless. */
-export const replacedMemos = pgTable(
-  'replaced_memos',
+/** Each edit of a memo, the latest included. */
+export const memoTexts = pgTable(
+  'memo_texts',
   {
-    ...overwrittenText,
+    /** Made from the edit, so that it is the same when that is sent again after a restore. */
+    id: uuid('id').primaryKey(),
+    /** The order of arrival, which settles equal stamps. */
+    position: bigint('position', { mode: 'number' }).generatedAlwaysAsIdentity(),
+    ...recordAddress,
+    /** Null once deleted or pushed out. The row goes on saying what the edit replaced. */
     memo: text('memo'),
-    /** Stored before a record was held to one for each author, so a newer one leaves it alone. */
-    staysUntilDismissed: boolean('stays_until_dismissed').notNull().default(false),
+    authorId: uuid('author_id').notNull(),
+    /** With the author, this names the writer. Null where that is unknown. */
+    device: text('device'),
+    /** Everyone whose words it holds, in order. */
+    writerIds: uuid('writer_ids').array().notNull(),
+    /** The stamp that it counts by, and the one that its writer gave it. */
+    writtenAt: instant('written_at').notNull(),
+    sentAt: instant('sent_at'),
+    /** The stamp of the text that was in her field, if that had not arrived. */
+    awaitedAt: instant('awaited_at'),
+    addedIds: uuid('added_ids').array(),
+    /** Who replaced or hid it. Empty while it stands. */
+    replacedBy: uuid('replaced_by').array().notNull(),
   },
   (table) => [
-    index('replaced_memos_by_record').on(table.studentId, table.weekKey),
-    index('replaced_memos_by_author')
-      .on(table.authorId, table.writtenAt)
-      .where(sql`memo is not null`),
-    aboutStudent('replaced_memos_student', table),
-  ],
-).enableRLS();
-
-export const memoVersions = pgTable(
-  'memo_versions',
-  { ...overwrittenText, memo: text('memo').notNull() },
-  (table) => [
-    index('memo_versions_by_record').on(table.studentId, table.weekKey),
-    aboutStudent('memo_versions_student', table),
+    index('memo_texts_by_record').on(table.studentId, table.weekKey),
+    aboutStudent('memo_texts_student', table),
   ],
 ).enableRLS();
 

@@ -10,6 +10,8 @@ export const briefingDetails = pgView('briefing_details', {
   studentId: uuid('student_id').notNull(),
   studentName: text('student_name').notNull(),
   nameTag: text('name_tag').notNull(),
+  className: text('class_name').notNull(),
+  neverRead: boolean('never_read').notNull(),
   authorId: uuid('author_id').notNull(),
   authorName: text('author_name').notNull(),
   priority: briefingPriority('priority').notNull(),

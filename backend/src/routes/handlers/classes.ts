@@ -11,6 +11,7 @@ export const classHandlers: Handlers<typeof classEndpoints> = {
   createClass: (context, { body }) => classes.createClass(context, body),
   updateClass: (context, { params, body }) => classes.updateClass(context, params.id, body),
   listStudents: (context, { params, query }) => students.listStudents(context, params.id, query),
+  countMarks: (context, { params, query }) => students.countMarks(context, params.id, query.from),
   createStudent: (context, { body }) => enrolment.createStudent(context, body),
   createStudents: async (context, { body }) => ({
     students: await enrolment.createStudents(context, body),

@@ -1,7 +1,7 @@
 import type {
   accountEndpoints,
-  joiningEndpoints,
   departmentEndpoints,
+  joiningEndpoints,
 } from '@ministry-records/core';
 import * as accounts from '../../services/accounts';
 import * as churches from '../../services/churches';
@@ -27,7 +27,7 @@ export const memberHandlers: Handlers<
   updateMe: (context, { body }) => accounts.updateMe(context, body),
   changeCredentials: (context, { body }) => credentials.changeCredentials(context, body),
   eraseAccount: (context, { body }) => credentials.eraseAccount(context, body.password).then(empty),
-  getChurch: (context, { params }) => churches.getChurch(context, params.id),
+  getChurch: (context, { params, query }) => churches.getChurch(context, params.id, query.key),
   listChurches: async (context, { query }) => ({
     churches: await churches.searchChurches(context, query.q),
   }),
@@ -38,21 +38,20 @@ export const memberHandlers: Handlers<
   approveMembership: (context, { params, body }) =>
     body.status
       ? memberships.approve(context, params.id)
-      : memberships.changeOwnClass(context, params.id, body.classId ?? null),
+      : memberships.changeClass(context, params.id, body.classId ?? null),
   listClassChoices: (context, { params }) => memberships.listClassChoices(context, params.id),
   dismissLostMembership: (context, { params }) =>
     memberships.dismissNotice(context, params.id).then(empty),
   makeResetCode: async (context, { params }) => ({
     code: await codes.makeResetCode(context, params.id),
   }),
-  endMembership: (context, { params }) => memberships.end(context, params.id).then(empty),
+  endMembership: (context, { params, query }) =>
+    memberships.end(context, params.id, query.only).then(empty),
   createDepartment: (context, { body }) => departments.createDepartment(context, body),
   getDepartment: (context, { params }) => departments.getDepartment(context, params.id),
   updateDepartment: (context, { params, body }) =>
     departments.updateDepartment(context, params.id, body),
-  regeneratePin: async (context, { params }) => ({
-    pin: await pins.regeneratePin(context, params.id),
-  }),
+  regeneratePin: (context, { params }) => pins.regeneratePin(context, params.id),
   listMembers: (context, { params, query }) => departments.listMembers(context, params.id, query),
   listFormerMembers: (context, { params, query }) =>
     departments.listFormerMembers(context, params.id, query),

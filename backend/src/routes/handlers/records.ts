@@ -3,12 +3,16 @@ import { getChanges } from '../../services/changes';
 import * as versions from '../../services/memo-versions';
 import * as writes from '../../services/records';
 import * as rosters from '../../services/rosters';
+import { jsonInPieces } from '../downloads';
 import type { Handlers } from './handler';
 
 export const recordHandlers: Handlers<typeof recordEndpoints & typeof changeEndpoints> = {
   getRoster: (context, { params }) => rosters.getRoster(context, params),
-  listRosters: (context, { params, query }) =>
-    rosters.listRosters(context, params, query.only ?? null),
+  listRosters: async (context, { params, query }) => {
+    const { classIds, rosters: items } = await rosters.listRosters(context, params, query);
+    return jsonInPieces({ classIds }, 'rosters', items);
+  },
+  getAttendance: (context, { params, query }) => rosters.getAttendance(context, params.id, query),
   getOverview: async (context, { params }) => ({
     classes: await rosters.getOverview(context, params),
   }),

@@ -21,6 +21,10 @@ export function classCases(_server: Server, scene: Scene): RouteCases<typeof cla
       }),
     },
     listStudents: { allowed: MINISTER, request: () => ({ ...at(classId), query: page }) },
+    countMarks: {
+      allowed: MINISTER,
+      request: () => ({ ...at(departmentId), query: { from: LAST_WEEK } }),
+    },
     createStudent: {
       allowed: MINISTER,
       request: () => ({

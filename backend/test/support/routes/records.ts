@@ -22,6 +22,10 @@ export function recordCases(
     getRoster: { allowed: MEMBERS, request: () => inWeek(classId) },
     listRosters: { allowed: MEMBERS, request: () => inWeek(departmentId) },
     getOverview: { allowed: MEMBERS, request: () => inWeek(departmentId) },
+    getAttendance: {
+      allowed: MEMBERS,
+      request: () => ({ ...at(departmentId), query: { from: LAST_WEEK, to: THIS_WEEK } }),
+    },
     putRecord: {
       allowed: RECORDERS,
       request: () =>
@@ -31,7 +35,7 @@ export function recordCases(
           seenMemoUpdatedAt: server.time(-1),
         }),
     },
-    dismissReplacedMemo: { allowed: RECORDERS, request: () => at(scene.replacedMemoId) },
+    dismissReplacedMemo: { allowed: AUTHOR_AND_MINISTER, request: () => at(scene.replacedMemoId) },
     putRecords: {
       // Each write in it is refused by itself, which batches.test.ts checks.
       allowed: SIGNED_IN,

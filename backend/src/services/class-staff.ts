@@ -1,0 +1,54 @@
+import { addWeeks, LIMITS, type StaffChange, type WeekKey } from '@ministry-records/core';
+import { and, eq, inArray, isNull, notInArray, type SQL } from 'drizzle-orm';
+import type { Transaction } from '../db/database';
+import { classStaff, staffTerms } from '../db/tables';
+import { memberDetails } from '../db/views/members';
+import { Refusal } from './refusal';
+
+/** Touches only the rows that differ, since each removal is kept as the end of an assignment. */
+export async function setStaff(
+  tx: Transaction,
+  post: { classId: string; departmentId: string; duty: StaffChange['duty'] },
+  wantedIds: string[],
+  fromWeek: WeekKey | undefined,
+): Promise<void> {
+  if (wantedIds.length > LIMITS.staffPerClass) {
+    throw new Refusal('limit_reached', {
+      message: `A class has at most ${LIMITS.staffPerClass} people for each duty.`,
+    });
+  }
+  const members = await tx
+    .select({ userId: memberDetails.userId })
+    .from(memberDetails)
+    .where(
+      and(
+        eq(memberDetails.departmentId, post.departmentId),
+        eq(memberDetails.status, 'active'),
+        inArray(memberDetails.userId, wantedIds),
+      ),
+    );
+  if (members.length !== wantedIds.length) {
+    throw new Refusal('invalid_input', {
+      message: `${post.duty}UserIds: must all be approved members of the department`,
+    });
+  }
+  const dateTerms = (
+    weeks: { firstWeek?: WeekKey; lastWeek?: WeekKey },
+    whose: SQL,
+  ): Promise<unknown> => {
+    const ofPost = and(eq(staffTerms.classId, post.classId), eq(staffTerms.duty, post.duty));
+    return tx
+      .update(staffTerms)
+      .set(weeks)
+      .where(and(ofPost, isNull(staffTerms.endedAt), whose));
+  };
+  if (fromWeek)
+    await dateTerms({ lastWeek: addWeeks(fromWeek, -1) }, notInArray(staffTerms.userId, wantedIds));
+  const ofPost = and(eq(classStaff.classId, post.classId), eq(classStaff.duty, post.duty));
+  await tx.delete(classStaff).where(and(ofPost, notInArray(classStaff.userId, wantedIds)));
+  if (members.length === 0) return;
+  const rows = members.map((member) => ({ ...post, ...member }));
+  const added = await tx.insert(classStaff).values(rows).onConflictDoNothing().returning();
+  const addedIds = added.map(({ userId }) => userId);
+  if (fromWeek) await dateTerms({ firstWeek: fromWeek }, inArray(staffTerms.userId, addedIds));
+}
