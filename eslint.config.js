@@ -37,8 +37,6 @@ const wholeIconSet = {
   message: 'Import icons one by one: the package root adds 2.3 MB.',
 };
 
-
-
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'test-results/', 'data/']),
   expo,
@@ -48,14 +46,17 @@ export default defineConfig(
     rules: rules ?? {},
   })),
   {
-    settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } } },
+    settings: {
+      'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } },
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: [...upwardImports, ...crossPackageImports] },
       ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
-// The compiler checks these, and far faster.
+      // The compiler checks these, and far faster.
       'import/namespace': 'off',
       'import/default': 'off',
       'import/export': 'off',
@@ -75,10 +76,7 @@ export default defineConfig(
     ignores: TESTS,
     rules: {
       'no-restricted-properties': ['error', ...missingFromHermes],
-      '@typescript-eslint/no-restricted-imports': [
-        'error',
-        { paths: [wholeIconSet] },
-      ],
+      '@typescript-eslint/no-restricted-imports': ['error', { paths: [wholeIconSet] }],
     },
   },
   {

@@ -1,15 +1,15 @@
 import { API_ROOT, weekKeyAt, type EndpointName, type RequestOf } from '@ministry-records/core';
 import { sql } from 'drizzle-orm';
 import { openEmbedded } from '../../backend/src/db/engines/embedded';
+import { users } from '../../backend/src/db/tables';
 import { buildApi } from '../../backend/src/routes/api';
 import { addChurch } from '../../backend/src/services/operator';
 import { startSignIn } from '../../backend/src/services/sign-ins';
-import { users } from '../../backend/src/db/tables';
 import { connect, type Send } from './wire';
 
 const SUNDAY_MORNING = Date.parse('2027-01-10T01:00:00Z');
 const TIME_ZONE = 'Asia/Seoul';
-const RECORD_TABLES = ['week_records', 'replaced_memos', 'memo_versions'];
+const RECORD_TABLES = ['week_records', 'memo_texts'];
 export const THIS_WEEK = weekKeyAt(SUNDAY_MORNING, TIME_ZONE);
 
 // The ids are fixed because the server settles a tie between two stamps by them.
@@ -133,7 +133,9 @@ export async function openChurch(studentCount: number) {
   async function restore({ keepsId = false, endsSignIns = false } = {}) {
     await run([
       ...emptied,
-      ...RECORD_TABLES.map((table) => `insert into ${table} select * from kept_${table}`),
+      ...RECORD_TABLES.map(
+        (table) => `insert into ${table} overriding system value select * from kept_${table}`,
+      ),
       'delete from live.changes',
       ...(keepsId ? [] : ['update live.change_log set database_id = gen_random_uuid()']),
       ...(endsSignIns ? ['delete from sign_ins'] : []),

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import type { Attendance } from '@ministry-records/core';
+import { QueryObserver } from '@tanstack/react-query';
+import { recordKeys } from '@/services/cache/cache-keys';
 import type { StudentOnRoster } from '../../mobile/services/records/read/rosters';
 import { MemoSession } from '../../mobile/services/records/write/memo-session';
-import { placeOf, type RosterHeading } from '../../mobile/services/records/write/record-editor';
+import { targetOf, type RosterHeading } from '../../mobile/services/records/write/record-editor';
 import type { Account } from '../../mobile/services/session/account';
 import type { Session } from '../../mobile/services/session/session';
 import { settle } from '../../mobile/test/unit/support/memory-storage';
@@ -46,12 +48,24 @@ export class DirectPhone extends Phone {
     await this.account.cache.settled;
   }
 
+  /** As a screen does, which is read again only when the app decides to. */
+  showRoster(): void {
+    const { departmentId, classId } = this.church;
+    const { queries, sync } = this.account;
+    const queryKey = recordKeys.roster(departmentId, THIS_WEEK, classId);
+    new QueryObserver(queries, {
+      queryKey,
+      queryFn: () => sync.readRoster(classId, THIS_WEEK),
+      meta: { topic: 'rosters' },
+    }).subscribe(() => undefined);
+  }
+
   async mark(roster: RosterHeading, student: StudentOnRoster, value: Attendance): Promise<void> {
-    assert(await this.account.editor.mark(placeOf(roster, student), value));
+    assert(await this.account.editor.mark(targetOf(roster, student), value));
   }
 
   openField(roster: RosterHeading, student: StudentOnRoster): MemoSession {
-    return new MemoSession(this.account.editor, placeOf(roster, student), () => undefined);
+    return new MemoSession(this.account.editor, targetOf(roster, student), () => undefined);
   }
 
   async writeMemo(roster: RosterHeading, student: StudentOnRoster, text: string): Promise<void> {

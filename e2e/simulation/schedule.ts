@@ -83,6 +83,7 @@ export class Schedule {
       [7, () => teacher.mark()],
       [2.5, () => teacher.markRestOrUndo()],
       [11, () => teacher.type()],
+      [5, () => teacher.addOtherText()],
       [9, () => teacher.leaveField(dice.chance(0.2))],
       [0.5, () => void teacher.draftBriefing().then(keep)],
       [0.5, () => teacher.account.catchUp()],

@@ -25,6 +25,14 @@ export class Stage {
     this.world.church.clock.now += this.world.dice.between(1, 150);
     await step();
     await settle();
+    const { church, ledger } = this.world;
+    for (const [recordId, record] of ledger.newMemos) {
+      ledger.newMemos.delete(recordId);
+      ledger.assertTextsKept(
+        record,
+        (await church.call('minister', 'listMemoVersions', { params: { recordId } })).versions,
+      );
+    }
     for (const handset of this.handsets) handset.assertRightPersonSignedIn();
     for (const tab of this.tabs) this.teacherAt(tab)?.assertScreenIsRight();
   }

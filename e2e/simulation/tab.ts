@@ -100,7 +100,7 @@ export class Tab {
       send: this.sender(launch),
       onChange: (key, text) => {
         for (const { running, session } of handset.tabs.filter((tab) => tab !== this)) {
-          running.events.push(() => session.hear(key, text));
+          running.events.push(() => session.followOtherTab(key, text));
         }
       },
       schedule: (task) => {

@@ -3,11 +3,11 @@ import { LIMITS, NEXT_ATTENDANCE } from '@ministry-records/core';
 import { QueryObserver } from '@tanstack/react-query';
 import { recordKeys } from '../../mobile/services/cache/cache-keys';
 import { MemoSession } from '../../mobile/services/records/write/memo-session';
-import { placeOf } from '../../mobile/services/records/write/record-editor';
+import { targetOf } from '../../mobile/services/records/write/record-editor';
 import { toRequest, type RecordWrite } from '../../mobile/services/records/write/record-write';
 import type { Account } from '../../mobile/services/session/account';
 import { succeeds } from '../../mobile/services/session/storage';
-import { THIS_WEEK, type Person } from './church';
+import { PEOPLE, THIS_WEEK, type Person } from './church';
 import { slotOf, type Edit } from './edit';
 import type { World } from './handset';
 import { shownRoster } from './phone';
@@ -19,7 +19,7 @@ const EXCESS = '가'.repeat(LIMITS.memo);
 /** Whoever holds a tab for the length of one sign-in, with the class's roster open. */
 export class Teacher {
   private field: MemoSession | undefined;
-  private checkedVersion = -1;
+  private checkedVersion: unknown;
   private readonly latestEdits = new Map<string, Edit>();
   private readonly revisions = new Map<string, number>();
   private readonly roster: QueryObserver<unknown>;
@@ -45,19 +45,19 @@ export class Teacher {
   }
 
   openTimeline() {
-    const place = this.pickPlace();
-    if (place)
-      void succeeds(this.account.sync.readTimeline(place.departmentId, place.studentId, ''));
+    const target = this.pickTarget();
+    if (target)
+      void succeeds(this.account.sync.readTimeline(target.departmentId, target.studentId, ''));
   }
 
   mark() {
-    const place = this.pickPlace();
-    if (!place) return this.findRoster();
+    const target = this.pickTarget();
+    if (!target) return this.findRoster();
     const { records, editor } = this.account;
-    const value = NEXT_ATTENDANCE[records.view(place.studentId, place.weekKey).attendance];
-    this.enterMarks(() => editor.mark(place, value));
+    const value = NEXT_ATTENDANCE[records.view(target.studentId, target.weekKey).attendance];
+    this.enterMarks(() => editor.mark(target, value));
     assert.equal(
-      records.view(place.studentId, place.weekKey).attendance,
+      records.view(target.studentId, target.weekKey).attendance,
       value,
       'A tap is not shown at once',
     );
@@ -65,32 +65,59 @@ export class Teacher {
 
   markRestOrUndo() {
     const roster = shownRoster(this.account, this.world.church);
-    if (!roster || !this.pickPlace()) return;
+    if (!roster || !this.pickTarget()) return;
     const { editor } = this.account;
-    const undoes = editor.ownBulkMarks(roster).length > 0;
-    this.enterMarks(() => (undoes ? editor.undoMarkRest(roster) : editor.markRest(roster)));
+    const viewOf = ({ id }) => this.account.records.view(id, THIS_WEEK);
+    const hers = roster.students.filter((one) => viewOf(one).bulkMarkedBy === PEOPLE[this.person]);
+    const rest = roster.students.filter((one) => viewOf(one).attendance === 'unrecorded');
+    this.enterMarks(() =>
+      hers.length > 0
+        ? editor.markInBulk(roster, hers, 'unrecorded')
+        : editor.markInBulk(roster, rest, 'present'),
+    );
   }
 
   type() {
-    const place = this.pickPlace();
-    if (!place) return this.findRoster();
+    const target = this.pickTarget();
+    if (!target) return this.findRoster();
     const { records, drafts, editor } = this.account;
     const { dice, ledger } = this.world;
-    const field = (this.field ??= new MemoSession(editor, place, () => undefined));
+    const field = (this.field ??= new MemoSession(editor, target, () => undefined));
     field.focus();
-    const { memoUpdatedAt } = records.view(field.place.studentId, THIS_WEEK);
+    const { memoUpdatedAt } = records.view(field.target.studentId, THIS_WEEK);
     const typed = `${field.text.replace(EXCESS, '')}글${ledger.edits.length}.${dice.chance(0.04) ? EXCESS : ''}`;
     const kept = field.type(typed);
     assert.equal(field.text, typed, 'A keystroke is not shown at once');
-    const edit = this.enter(drafts.for(field.place)?.write as RecordWrite, memoUpdatedAt);
+    const edit = this.enter(drafts.for(field.target)?.write as RecordWrite, memoUpdatedAt);
     void kept.then((onDisk) => (edit.onDisk ||= onDisk));
+  }
+
+  /** "Add to the memo", for a text that stands beside one. */
+  addOtherText() {
+    const target = this.field?.target ?? this.pickTarget();
+    if (!target || !this.pickTarget()) return;
+    const { records, drafts, outbox, editor } = this.account;
+    const { replacedMemos, memoUpdatedAt } = records.view(target.studentId, THIS_WEEK);
+    const field = this.field ?? new MemoSession(editor, target, () => undefined);
+    const other = replacedMemos.find(({ memo }) => !field.text.includes(memo));
+    if (!other || field.text.includes(EXCESS)) return;
+    const stored = field.append(other);
+    assert(field.text.endsWith(other.memo), 'An added text is not shown at once');
+    assert(
+      !records.view(target.studentId, THIS_WEEK).replacedMemos.includes(other),
+      'An added text still stands',
+    );
+    const { write } = drafts.for(target) ?? outbox.waiting.ofField(target, 'memo').at(-1);
+    const edit = this.enter(write, memoUpdatedAt);
+    this.world.ledger.note('text added');
+    void stored.then((onDisk) => Object.assign(edit, { onDisk, diskFailureReported: !onDisk }));
   }
 
   /** Hiding the keyboard queues the draft too, but the field keeps its focus. */
   leaveField(keepsFocus = false) {
     const { field } = this;
     if (!field) return;
-    const write = this.account.drafts.for(field.place)?.write;
+    const write = this.account.drafts.for(field.target)?.write;
     if (!keepsFocus) this.field = undefined;
     this.world.ledger.note('field left', this.tab.name);
     void (keepsFocus ? field.queue() : field.blur()).then((stored) => {
@@ -127,7 +154,7 @@ export class Teacher {
 
   assertScreenIsRight() {
     const { account, world } = this;
-    const version = account.editor.version() + account.messageDrafts.version();
+    const version = account.work.versions.getState();
     if (version === this.checkedVersion) return;
     this.checkedVersion = version;
     const unsent = [...account.outbox.sendable()].flatMap(({ write }) => this.editsOf(write));
@@ -178,10 +205,10 @@ export class Teacher {
     return this.world.ledger.find(this.person, this.tab.handset.name, toRequest(write));
   }
 
-  private pickPlace() {
+  private pickTarget() {
     const roster = shownRoster(this.account, this.world.church);
     if (!roster?.canEdit || !this.isMember()) return undefined;
-    return placeOf(roster, this.world.dice.pick(roster.students));
+    return targetOf(roster, this.world.dice.pick(roster.students));
   }
 
   private enterMarks(act: () => Promise<boolean>) {

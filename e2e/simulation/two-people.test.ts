@@ -7,6 +7,7 @@ import {
   type RosterStudent,
 } from '@ministry-records/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { idOf } from '@/services/records/write/record-write';
 import { settle } from '../../mobile/test/unit/support/memory-storage';
 import { openChurch, THIS_WEEK, type Church } from './church';
 import { Dice } from './dice';
@@ -98,7 +99,7 @@ test.each([
 
   await phone.restart();
   if ('endsSignIns' in how) {
-    expect(phone.session).toMatchObject({ account: null, expired: true });
+    expect(phone.session.state.getState()).toEqual({ account: null, endedBy: 'expired' });
     church.clock.now += 30 * DAY;
     await phone.signIn('hana');
   }
@@ -185,6 +186,59 @@ test('a confirmed edit leaves the phone after 14 days, and at once on signing ou
   expect(phone.disk.keys()).toEqual([]);
 });
 
+async function expectSameAsServer(weekKey) {
+  const [{ away, earlierMemo, lastWeek }] = (await church.roster(weekKey)).students;
+  const carried = lastWeek.memo.trim()
+    ? { weekKey: addWeeks(weekKey, -1), memo: lastWeek.memo }
+    : earlierMemo;
+  const shown = phone.account.records.carriedMemo(child.id, weekKey);
+  expect(shown ? { weekKey: shown.weekKey, memo: shown.memo } : null).toEqual(carried);
+  expect(phone.account.records.away(child.id, weekKey)).toEqual(away);
+}
+
+test('a tap writes its one edit and its answer, and no roster', async () => {
+  const before = new Map(phone.disk.values);
+  await phone.mark(roster, child, 'present');
+  await phone.drain();
+  const written = [...phone.disk.values].filter(([key, text]) => before.get(key) !== text);
+  expect(written.map(([key]) => /^confirmed|"record"/.test(key))).toEqual([true, true]);
+});
+
+test('a version deleted for good leaves the phone, and no restore sends it again', async () => {
+  await phone.writeMemo(roster, child, '처음 글');
+  await phone.sync();
+  await church.backUp();
+  for (const text of ['지울 글', '남는 글']) {
+    await phone.read();
+    await phone.writeMemo(roster, child, text);
+    await phone.sync();
+    church.clock.now += 1000;
+  }
+  const address = { studentId: child.id, weekKey: THIS_WEEK };
+  const versions = async () =>
+    (await church.call('hana', 'listMemoVersions', { params: { recordId: idOf(address) } }))
+      .versions;
+  await phone.account.sync.deleteText(address, (await versions())[0]);
+  await phone.restart();
+  expect(JSON.stringify([...phone.disk.values])).not.toContain('지울 글');
+  await church.restore();
+  await phone.sync();
+  expect([await onServer(), await versions()]).toMatchObject([
+    { memo: '남는 글', replacedMemos: [] },
+    [{ memo: '처음 글' }],
+  ]);
+});
+
+test('nothing of an account outlives it', async () => {
+  await phone.writeMemo(roster, child, '메모');
+  await phone.sync();
+  const { store, work } = phone.account;
+  await phone.session.signOut('keep');
+  expect([store.known.of(child.id), store.rosters.all()]).toEqual([[], []]);
+  await phone.signIn('hana');
+  expect(phone.account.work).not.toBe(work);
+});
+
 test('the carried memo and "away" match the server’s as history changes, also in a week begun offline', async () => {
   const dice = new Dice(20270110);
   const nextWeek = addWeeks(THIS_WEEK, 1);
@@ -192,6 +246,7 @@ test('the carried memo and "away" match the server’s as history changes, also 
     await church.reset();
     phone = new DirectPhone('phone', church);
     await phone.signIn('hana');
+    phone.showRoster();
     for (let visit = 0; visit < 4; visit += 1) {
       for (let count = 0; count < 5; count += 1) {
         const change = {
@@ -200,22 +255,18 @@ test('the carried memo and "away" match the server’s as history changes, also 
         };
         await colleagueWrites(change, addWeeks(THIS_WEEK, -dice.between(0, 5)));
       }
-      await phone.read(addWeeks(THIS_WEEK, -dice.between(0, 4)));
-      await phone.read();
+      if (visit % 2) await phone.read(addWeeks(THIS_WEEK, -dice.between(1, 4)));
+      await phone.sync();
+      await vi.waitUntil(() => !phone.account.queries.isFetching(), {
+        timeout: 30_000,
+        interval: 2,
+      });
+      await expectSameAsServer(THIS_WEEK);
     }
     phone.network = NO_SIGNAL;
     church.clock.now += 7 * DAY;
     await phone.restart();
-    for (const weekKey of [THIS_WEEK, nextWeek]) {
-      const { away, earlierMemo, lastWeek } = (await church.roster(weekKey))
-        .students[0] as RosterStudent;
-      const carried = lastWeek.memo.trim()
-        ? { weekKey: addWeeks(weekKey, -1), memo: lastWeek.memo }
-        : earlierMemo;
-      const shown = phone.account.records.carriedMemo(child.id, weekKey);
-      expect(shown ? { weekKey: shown.weekKey, memo: shown.memo } : null).toEqual(carried);
-      expect(phone.account.records.away(child.id, weekKey)).toEqual(away);
-    }
+    for (const weekKey of [THIS_WEEK, nextWeek]) await expectSameAsServer(weekKey);
   }
 });
 

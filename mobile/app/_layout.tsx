@@ -6,6 +6,7 @@ import { useSignInState } from '@/hooks/session/account';
 import { useSendLocale } from '@/hooks/session/language';
 import { useLaunch } from '@/hooks/session/launch';
 import { watchBrowserExits } from '@/lib/web/browser-exits';
+import { usePinMemory } from '@/stores/sign-up';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
 
@@ -17,33 +18,33 @@ function GuardedScreens(): ReactElement {
   const signIn = useSignInState();
   const { account, me, membership } = signIn;
   const isWaiting = me?.memberships.some(({ status }) => status === 'pending') ?? false;
+  const isFollowingLink = usePinMemory((memory) => memory.isFollowingLink);
   useSendLocale(account);
   useEffect(() => SplashScreen.hide(), []);
   return (
     <AppProviders signIn={signIn}>
       <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={account !== null && (me === null || isFollowingLink)}>
+          <Stack.Screen name="(auth)/connecting" />
+        </Stack.Protected>
         <Stack.Protected guard={membership !== null}>
           <Stack.Screen name="(member)" />
         </Stack.Protected>
         <Stack.Protected guard={isWaiting}>
           <Stack.Screen name="(auth)/waiting" />
         </Stack.Protected>
-        <Stack.Protected guard={me !== null && (membership !== null || !isWaiting)}>
+        <Stack.Protected guard={me !== null}>
           <Stack.Screen name="(auth)/pin" />
           <Stack.Screen name="(auth)/pick" />
-        </Stack.Protected>
-        <Stack.Protected guard={me !== null}>
           <Stack.Screen name="(auth)/invite" />
           <Stack.Screen name="account" />
         </Stack.Protected>
-        <Stack.Protected guard={account !== null && me === null}>
-          <Stack.Screen name="(auth)/connecting" />
-        </Stack.Protected>
+
         <Stack.Protected guard={account === null}>
           <Stack.Screen name="(auth)/welcome" />
           <Stack.Screen name="(auth)/create-account" />
-          <Stack.Screen name="(auth)/reset-password" />
         </Stack.Protected>
+        <Stack.Screen name="(auth)/reset-password" />
         <Stack.Screen name="join/[churchId]" />
       </Stack>
     </AppProviders>

@@ -7,5 +7,15 @@ export function webLink(path: string): string {
   return new URL(server).origin + path;
 }
 
-/** It chooses the church and opens nothing, so it may be forwarded or logged. */
-export const joinLink = (churchId: string): string => webLink(`/join/${churchId}`);
+export type JoinLink = {
+  churchId: string;
+  /** Names a department, and opens nothing without its PIN. */
+  key?: string | null;
+  /** Leads to the invite code, and not to the PIN. */
+  as?: 'minister';
+};
+
+export function joinPath({ churchId, key, as }: JoinLink): string {
+  const query = as ? '?as=minister' : key ? `?key=${encodeURIComponent(key)}` : '';
+  return `/join/${encodeURIComponent(churchId)}${query}`;
+}

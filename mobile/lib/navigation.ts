@@ -50,3 +50,7 @@ export function openWeekMemos(week: string, classId?: string): void {
 export function openTimeline(id: string): void {
   router.navigate({ pathname: '/student/[id]', params: { id, tab: 'timeline' } });
 }
+
+export function openBriefing(id: string): void {
+  router.navigate({ pathname: '/briefing/[id]', params: { id } });
+}

@@ -52,6 +52,12 @@
       #splash b {
         font-size: 1.875rem;
       }
+      /* Safari has both from 15.4, and Chrome from 97. */
+      @supports (accent-color: auto) and (font-synthesis: none) {
+        #too-old {
+          display: none;
+        }
+      }
     </style>
   </head>
   <body>
@@ -59,6 +65,10 @@
     <div id="splash">
       <b lang="ko">사역기록</b>
       <span lang="en">Ministry Records</span>
+      <p id="too-old">
+        화면이 열리지 않으면 브라우저를 업데이트해 주세요. Please update your browser: this app
+        needs Safari 15.4 or Chrome 97.
+      </p>
       <noscript>JavaScript를 켜 주세요. Please turn on JavaScript.</noscript>
     </div>
   </body>

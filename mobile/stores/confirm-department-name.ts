@@ -1,6 +1,6 @@
 import { nameKey } from '@ministry-records/core';
 import { i18next } from '@/i18n';
-import { confirmDestructive } from '@/stores/dialog';
+import { confirmDestructive } from './dialog';
 
 /** Asks before a church gets two departments of one name, which share nothing. */
 export async function confirmDepartmentName(typed = '', existing: string[] = []): Promise<boolean> {

@@ -18,7 +18,9 @@ export function watchSession(): () => void {
 }
 
 if (Platform.OS === 'web') {
-  window.addEventListener('storage', ({ key, newValue }) => session.hear(key ?? '', newValue));
+  window.addEventListener('storage', ({ key, newValue }) =>
+    session.followOtherTab(key ?? '', newValue),
+  );
   // A page that comes back from the browser's history has missed what other tabs did meanwhile.
   window.addEventListener('pageshow', ({ persisted }) => persisted && window.location.reload());
 }

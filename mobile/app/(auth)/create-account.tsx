@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountField } from '@/components/sign-up/account-field';
 import { Frame } from '@/components/sign-up/frame';
 import { MainAction } from '@/components/sign-up/main-action';
+import { Button } from '@/components/ui/button';
 import { useLocale } from '@/hooks/session/language';
 import { useCreateAccount } from '@/hooks/sign-up/credentials';
 import { typablePasswordField } from '@/hooks/sign-up/new-password';
@@ -27,6 +28,12 @@ export default function CreateAccountScreen(): ReactElement {
   const submission = useFormSubmission(form, (typed) => createAccount({ ...typed, locale }), {
     email_taken: 'email',
   });
+
+  function signInInstead(): void {
+    useSignUpSteps.setState({ email: form.getValues('email'), wantsToSignIn: true });
+    router.dismissTo('/welcome');
+  }
+
   return (
     <Frame
       step={1}
@@ -37,6 +44,14 @@ export default function CreateAccountScreen(): ReactElement {
     >
       <AccountField form={form} name="displayName" kind="name" next="email" />
       <AccountField form={form} name="email" kind="email" next="password" />
+      {form.formState.errors.email?.type === 'email_taken' && (
+        <Button
+          variant="outline"
+          tone="brand"
+          label={t('signUp.welcome.signIn')}
+          onPress={signInInstead}
+        />
+      )}
       <AccountField
         form={form}
         name="password"

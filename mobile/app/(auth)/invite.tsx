@@ -9,13 +9,13 @@ import { Frame } from '@/components/sign-up/frame';
 import { LockCountdown } from '@/components/sign-up/lock-countdown';
 import { MainAction } from '@/components/sign-up/main-action';
 import { Notice } from '@/components/ui/notice';
-import { useMe } from '@/hooks/session/account';
+import { useStartScreen } from '@/hooks/session/account';
 import { useInviteSteps } from '@/hooks/sign-up/invite';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 
 export default function InviteScreen(): ReactElement {
   const { t } = useTranslation();
-  const isWaiting = useMe().memberships.some(({ status }) => status === 'pending');
+  const start = useStartScreen();
   const { offer, redeem, backToCode, lockedFor } = useInviteSteps();
   const form = useForm({
     resolver: zodResolver(endpoints.redeemInvite.body),
@@ -27,7 +27,7 @@ export default function InviteScreen(): ReactElement {
   function stepBack(): void {
     if (offer) backToCode();
     else if (router.canGoBack()) router.back();
-    else router.replace(isWaiting ? '/waiting' : '/pin');
+    else router.replace(start);
   }
 
   return (

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints } from '@ministry-records/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccountField } from '@/components/sign-up/account-field';
 import { Frame } from '@/components/sign-up/frame';
 import { MainAction } from '@/components/sign-up/main-action';
+import { useStartScreen } from '@/hooks/session/account';
 import { usePasswordReset } from '@/hooks/sign-up/credentials';
 import { typablePasswordField } from '@/hooks/sign-up/new-password';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
@@ -22,9 +23,15 @@ export default function ResetPasswordScreen(): ReactElement {
     defaultValues: { email, code: '', password: '' },
   });
   const { reset, mayHaveWorked } = usePasswordReset();
+  const start = useStartScreen();
+  // It is open to someone who is signed in too, so no guard closes it.
+  const [isDone, setDone] = useState(false);
+  useEffect(() => {
+    if (isDone) router.dismissTo(start);
+  }, [isDone, start]);
   const submission = useFormSubmission(
     form,
-    reset,
+    (body) => reset(body).then(() => setDone(true)),
     { reset_code_invalid: 'code' },
     { reset_code_invalid: () => (mayHaveWorked() ? t('signUp.reset.mayHaveWorked') : undefined) },
   );
@@ -32,7 +39,7 @@ export default function ResetPasswordScreen(): ReactElement {
     <Frame
       title={t('signUp.reset.title')}
       subtitle={t('signUp.reset.subtitle')}
-      onBack={() => router.dismissTo('/welcome')}
+      onBack={() => router.dismissTo(start)}
       action={<MainAction label={t('signUp.reset.action')} {...submission} />}
     >
       <AccountField form={form} name="email" kind="email" next="code" />

@@ -1,4 +1,4 @@
-import { memoField, shownName, type OwnReplacedMemo } from '@ministry-records/core';
+import { memoField } from '@ministry-records/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,34 +7,31 @@ import { DiscardButton, UnsavedCard } from '@/components/sync/unsaved-card';
 import { Button } from '@/components/ui/button';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useLostMemos, useRefusedWrites, useUnsendableDrafts } from '@/hooks/records/outbox';
+import { useRefusedWrites, useUnsendableDrafts } from '@/hooks/records/outbox';
 import { useAccount } from '@/hooks/session/account';
 import { problemMessage } from '@/hooks/ui/error-text';
 import { openStudent } from '@/lib/navigation';
-import { idOf, type RecordPlace } from '@/services/records/write/record-write';
+import { idOf, type RecordTarget } from '@/services/records/write/record-write';
 import { chooseDepartment } from '@/stores/preferences';
 
-function openWeek(place: RecordPlace): void {
-  chooseDepartment(place.departmentId);
-  openStudent(place.studentId, place);
+function openWeek(target: RecordTarget): void {
+  chooseDepartment(target.departmentId);
+  openStudent(target.studentId, target);
 }
-
-const nameOf = ({ studentName, nameTag }: OwnReplacedMemo): string =>
-  shownName({ name: studentName, nameTag });
 
 export default function NotSavedScreen(): ReactElement {
   const { t } = useTranslation();
   const { drafts } = useAccount();
   const refused = useRefusedWrites();
   const unsendable = useUnsendableDrafts();
-  const { lost, acknowledge } = useLostMemos();
+
   return (
     <Screen title={t('sync.notSaved.title')}>
       <ScrollBody>
         {unsendable.map((write) => (
           <UnsavedCard
             key={idOf(write)}
-            place={write}
+            target={write}
             text={write.value}
             reason={problemMessage(
               memoField.safeParse(write.value).error?.issues[0]?.message ?? '',
@@ -51,26 +48,8 @@ export default function NotSavedScreen(): ReactElement {
         {refused.map((entry) => (
           <RefusedCard key={entry.id} refused={entry} />
         ))}
-        {lost.map((memo) => (
-          <UnsavedCard
-            key={memo.id}
-            place={{ ...memo, studentName: nameOf(memo) }}
-            text={memo.memo}
-            reason={t('sync.lost.reason')}
-          >
-            <Button
-              variant="plain"
-              label={t('sync.lost.open')}
-              onPress={() => (acknowledge(memo.id), openWeek(memo))}
-            />
-            <Button
-              variant="plain"
-              label={t('sync.lost.acknowledge')}
-              onPress={() => acknowledge(memo.id)}
-            />
-          </UnsavedCard>
-        ))}
-        {refused.length + unsendable.length + lost.length === 0 && (
+
+        {refused.length + unsendable.length === 0 && (
           <NothingHere icon={CircleCheck} title={t('sync.notSaved.empty')} />
         )}
       </ScrollBody>

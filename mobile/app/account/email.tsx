@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { emailField, endpoints } from '@ministry-records/core';
+import { endpoints, newEmailField } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { useMe } from '@/hooks/session/account';
 import { useChangeCredentials } from '@/hooks/session/profile';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 
-const fields = endpoints.changeCredentials.body.extend({ email: emailField });
+const fields = endpoints.changeCredentials.body.extend({ email: newEmailField });
 
 export default function EmailScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,19 +1,18 @@
-import { Redirect, useLocalSearchParams, type Href } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { useSignInState, type SignInState } from '@/hooks/session/account';
-import { followChurchLink } from '@/hooks/sign-up/churches';
+import { session } from '@/stores/session';
+import { usePinMemory } from '@/stores/sign-up';
 
-function nextScreen({ account, me, membership }: SignInState, churchId: string): Href {
-  if (!account) return '/welcome';
-  if (!me) return '/connecting';
-  if (!membership) return me.memberships.length > 0 ? '/waiting' : '/pin';
-  // Teachers go on opening the app from the same message for years.
-  return me.memberships.some((held) => held.churchId === churchId) ? '/' : '/pin';
-}
-
-/** Where an invitation's link and QR code lead. */
-export default function JoinLinkScreen(): ReactElement {
-  const { churchId } = useLocalSearchParams<{ churchId: string }>();
-  useLayoutEffect(() => followChurchLink(churchId), [churchId]);
-  return <Redirect href={nextScreen(useSignInState(), churchId)} />;
+/** Keeps an invitation's link until she gets where it leads, and takes its key out of the address. */
+export default function JoinLinkScreen(): ReactElement | null {
+  const { churchId, key, as } = useLocalSearchParams<{
+    churchId: string;
+    key?: string;
+    as?: 'minister';
+  }>();
+  const isKept = usePinMemory((memory) => memory.isFollowingLink);
+  useLayoutEffect(() => {
+    usePinMemory.setState({ church: null, link: { churchId, key, as }, isFollowingLink: true });
+  }, [churchId, key, as]);
+  return isKept ? <Redirect href={session.account ? '/connecting' : '/welcome'} /> : null;
 }

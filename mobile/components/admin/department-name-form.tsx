@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NameForm } from '@/components/ui/name-form';
 import type { Change } from '@/hooks/session/mutations';
-import { confirmDepartmentName } from './confirm-department-name';
+import { confirmDepartmentName } from '@/stores/confirm-department-name';
 
 type Fields = { name: string };
 

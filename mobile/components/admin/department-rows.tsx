@@ -29,7 +29,11 @@ export function AccessRows(): ReactElement {
         {department && <PinState department={department} />}
         {department?.pinGuard && (
           <Text variant="label" tone="absent">
-            {t('members.pin.guarded')}
+            {t(
+              department.invitationGuarded
+                ? 'members.pin.guarded'
+                : 'members.pin.guardedWithoutLink',
+            )}
           </Text>
         )}
       </ListRow>

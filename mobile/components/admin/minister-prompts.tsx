@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plus from 'lucide-react-native/icons/plus';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -25,7 +26,7 @@ function SetupSteps(): ReactElement | null {
       {needsStudents && (
         <ListRow
           icon={ClipboardList}
-          title={t('admin.students.add')}
+          title={t('paste.open')}
           detail={t('paste.summary')}
           onPress={() => router.navigate('/admin/add-students')}
         />
@@ -60,11 +61,9 @@ function SetupSteps(): ReactElement | null {
 /** On a minister's Home: what is waiting to be done, and the way into Admin. */
 export function MinisterPrompts(): ReactElement {
   const { t } = useTranslation();
-  const count = useDepartment().data?.pendingCount ?? 0;
+  const { pendingCount: count = 0, openBriefingCount = 0 } = useDepartment().data ?? {};
   return (
     <>
-      <SetupSteps />
-      <NewJoins />
       <Card>
         {count > 0 && (
           <ListRow
@@ -74,8 +73,17 @@ export function MinisterPrompts(): ReactElement {
             onPress={() => router.navigate('/admin/members')}
           />
         )}
+        {openBriefingCount > 0 && (
+          <ListRow
+            icon={MessagesSquare}
+            title={t('briefings.box.openCount', { count: openBriefingCount })}
+            onPress={() => router.navigate('/briefings?show=open')}
+          />
+        )}
         <AdminRow />
       </Card>
+      <NewJoins />
+      <SetupSteps />
     </>
   );
 }

@@ -7,29 +7,32 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FieldGroup } from '@/components/ui/field-group';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useDepartmentHasRecords } from '@/hooks/admin/class-students';
+import { useDepartmentDates } from '@/hooks/admin/class-students';
 import { useToday } from '@/hooks/records/week';
 import { useAnnouncement } from '@/hooks/ui/announce';
 import { useDateWords, useWeekWords } from '@/hooks/ui/dates';
 
 interface SundayFieldProps {
-  label: string;
+  label?: string;
   /** Null stands for every earlier week. */
   week: WeekKey | null;
   onChange: (week: WeekKey) => void;
   earliest?: WeekKey;
-  latest: WeekKey;
+  /** Next week, unless another is given. */
+  latest?: WeekKey;
   /** Another Sunday that is likely to be wanted, one tap away. */
   offer?: { week: WeekKey; label: string };
   children?: ReactNode;
 }
 
 export function SundayField(props: SundayFieldProps): ReactElement {
-  const { label, week, onChange, earliest = '', latest, offer, children } = props;
   const { t } = useTranslation();
   const { sunday, fromToday } = useWeekWords();
   const today = useToday();
+  const { week, onChange, earliest = '', offer, children } = props;
+  const { label = t('admin.sunday.from'), latest = addWeeks(today.week, 1) } = props;
   const words = week ? sunday(week) : t('admin.sunday.everyWeek');
   useAnnouncement(words);
   return (
@@ -55,7 +58,7 @@ export function SundayField(props: SundayFieldProps): ReactElement {
           icon={ChevronRight}
           label={t('admin.sunday.later')}
           disabled={week !== null && week >= latest}
-          onPress={() => onChange(week ? addWeeks(week, 1) : latest)}
+          onPress={() => onChange(week ? addWeeks(week, 1) : today.week)}
         />
       </Card>
       {children}
@@ -67,32 +70,29 @@ export function SundayField(props: SundayFieldProps): ReactElement {
 }
 
 interface FirstSundayFieldProps {
-  /** Undefined leaves it to the server, which takes the current week. */
+  latest?: WeekKey;
+  /** Undefined leaves it to the server. */
   week: WeekKey | undefined;
   onChange: (week: WeekKey) => void;
 }
 
 /** For students who are being added. */
-export function FirstSundayField({ week, onChange }: FirstSundayFieldProps): ReactElement {
+export function FirstSundayField({ week, onChange, latest }: FirstSundayFieldProps): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const today = useToday();
-  if (useDepartmentHasRecords() === false && !week) {
-    return (
-      <Text variant="small" tone="quiet" className="px-1">
-        {t('admin.sunday.noRecordsYet')}
-      </Text>
-    );
-  }
+  const isEveryWeek = useDepartmentDates()?.departmentHasRecords === false && !week;
   const last = addWeeks(today.week, -1);
   const offer = { week: last, label: t('admin.sunday.cameLastSunday', { date: day(last) }) };
   return (
     <SundayField
       label={t('admin.sunday.first')}
-      week={week ?? today.week}
+      week={isEveryWeek ? null : (week ?? today.week)}
       onChange={onChange}
-      latest={today.week}
-      offer={today.daysToSunday > 0 ? offer : undefined}
-    />
+      latest={latest}
+      offer={today.daysToSunday > 0 && !isEveryWeek ? offer : undefined}
+    >
+      {isEveryWeek && <Notice text={t('admin.sunday.noRecordsYet')} />}
+    </SundayField>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { useBriefings, type BoxFilter } from '@/hooks/briefings/briefings';
-import { useBriefingDrafts } from '@/hooks/records/outbox';
+import { useBriefingDrafts } from '@/hooks/briefings/message-drafts';
 import { useMembership } from '@/hooks/session/account';
 import { BriefingRow } from './briefing-row';
 import { DraftRows } from './draft-rows';
@@ -15,7 +15,7 @@ export function BriefingList({ filter }: { filter: BoxFilter }): ReactElement {
   const hasDrafts = useBriefingDrafts().length > 0;
   return (
     <PagedList
-      {...useBriefings(filter)}
+      {...useBriefings(filter === 'unread' ? { only: filter } : { status: filter })}
       header={hasDrafts && filter === 'open' ? <DraftRows /> : undefined}
       keyOf={({ id }) => id}
       renderItem={(briefing) => <BriefingRow briefing={briefing} />}

@@ -1,23 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { endpoints, LIMITS } from '@ministry-records/core';
+import { hasText, LIMITS } from '@ministry-records/core';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { SendProblem } from '@/components/ui/send-problem';
-import { FormField } from '@/components/ui/text-field';
-import { useAddComment, type Thread } from '@/hooks/briefings/briefings';
-import {
-  useDraftOnDisk,
-  useStoredDraft,
-  type DraftSubject,
-} from '@/hooks/briefings/message-drafts';
+import { TextField } from '@/components/ui/text-field';
+import type { Thread } from '@/hooks/briefings/briefings';
+import { useMessageForm } from '@/hooks/briefings/message-drafts';
 import { useMembership } from '@/hooks/session/account';
-
-const commentForm = endpoints.addComment.body.pick({ body: true });
 
 // Above the keyboard, a counter is worth its line only near the limit.
 const COUNT_FROM = LIMITS.comment * 0.8;
@@ -32,26 +24,8 @@ export function CommentBox({ thread, studentName, onSent }: CommentBoxProps): Re
   const { t } = useTranslation();
   const { id, departmentId, studentId, authorId, recipients } = thread;
   const isAuthor = useMembership().userId === authorId;
-  const subject: DraftSubject = {
-    id,
-    about: { kind: 'comment', departmentId, studentId, studentName },
-  };
-  const add = useAddComment(subject);
-  const { body } = useStoredDraft(subject);
-  const form = useForm({ resolver: zodResolver(commentForm), defaultValues: { body } });
-  const text = useWatch({ control: form.control, name: 'body' });
-  const hasText = text.trim() !== '';
-  useDraftOnDisk(subject, form.subscribe, { hasText, isSending: add.isPending });
-
-  function clear(sent: string): void {
-    // Whatever was typed while it was on its way stays in the box.
-    const typed = form.getValues('body');
-    form.reset({ body: typed.startsWith(sent) ? typed.slice(sent.length) : typed });
-    onSent();
-  }
-  const submit = form.handleSubmit((values) =>
-    add.mutate(values, { onSuccess: () => clear(values.body) }),
-  );
+  const about = { kind: 'comment', departmentId, studentId, studentName } as const;
+  const { draft, change, problem, sending, submit } = useMessageForm(id, about, onSent);
 
   return (
     <View className="gap-2 px-4 py-2">
@@ -62,14 +36,15 @@ export function CommentBox({ thread, studentName, onSent }: CommentBoxProps): Re
           text={t(isAuthor ? 'briefings.onlyMinister' : 'briefings.authorLeft')}
         />
       )}
-      <SendProblem error={add.error} />
+      <SendProblem error={sending.error} />
       <View className="-mr-2 flex-row items-end gap-1">
         <View className="flex-1">
-          <FormField
-            control={form.control}
-            name="body"
+          <TextField
+            value={draft.body}
+            onChangeText={(body) => change({ body })}
+            error={problem}
             label={t('briefings.thread.comment')}
-            limit={text.length > COUNT_FROM ? LIMITS.comment : undefined}
+            limit={draft.body.length > COUNT_FROM ? LIMITS.comment : undefined}
             multiline
             className="max-h-32"
           />
@@ -78,7 +53,7 @@ export function CommentBox({ thread, studentName, onSent }: CommentBoxProps): Re
           icon={Send}
           tone="action"
           label={t('briefings.thread.send')}
-          disabled={!hasText || add.isPending}
+          disabled={!hasText(draft.body) || sending.isPending}
           onPress={submit}
         />
       </View>

@@ -4,34 +4,36 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { useBriefingDrafts } from '@/hooks/records/outbox';
-import { useMembership } from '@/hooks/session/account';
+import { useBriefingDrafts } from '@/hooks/briefings/message-drafts';
+import { openBriefing } from '@/lib/navigation';
+import { chooseDepartment } from '@/stores/preferences';
 import { Byline } from './byline';
-import { openBriefing } from './open-briefing';
 
 /** Briefings and comments that wait on this phone for a tap on Send. */
-export function DraftRows(): ReactElement {
+export function DraftRows(): ReactElement | null {
   const { t } = useTranslation();
-  const { departmentId } = useMembership();
+
   const drafts = useBriefingDrafts();
+  if (drafts.length === 0) return null;
   return (
     <Section title={t('briefings.drafts.title')}>
-      {drafts.map(({ subjectId, kind, studentName, body, priority, unconfirmedId }) => (
+      {drafts.map(({ subjectId, kind, studentName, body, priority, departmentId }) => (
         <ListRow
           key={subjectId}
           icon={PencilLine}
+          tone="danger"
           title={studentName}
           detail={body.trim()}
-          onPress={() =>
-            kind === 'comment'
-              ? openBriefing(subjectId, departmentId)
-              : router.navigate({ pathname: '/briefing/new', params: { studentId: subjectId } })
-          }
+          onPress={() => {
+            if (kind === 'comment') return openBriefing(subjectId);
+            chooseDepartment(departmentId);
+            router.navigate({ pathname: '/briefing/new', params: { studentId: subjectId } });
+          }}
         >
           <Byline
             parts={[
               t(kind === 'comment' ? 'briefings.thread.comment' : 'briefings.thread.title'),
-              t(unconfirmedId ? 'briefings.drafts.unconfirmed' : 'briefings.drafts.unsent'),
+              t('briefings.drafts.unsent'),
             ]}
             isUrgent={priority === 'urgent'}
           />

@@ -7,10 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
 import { useOtherDepartmentName, useReadNotification } from '@/hooks/briefings/notifications';
 import { useDateWords, useWeekWords } from '@/hooks/ui/dates';
-import { openRoster } from '@/lib/navigation';
+import { openBriefing, openRoster } from '@/lib/navigation';
 import { chooseDepartment } from '@/stores/preferences';
 import { Byline } from './byline';
-import { openBriefing } from './open-briefing';
 
 export const NEWS_ICONS = { reply: Reply, newBriefing: MessageSquare, reminder: Bell };
 
@@ -24,7 +23,7 @@ export function NotificationRow({ notification }: { notification: AppNotificatio
 
   function open(): void {
     if (!read) markRead.mutate(id);
-    if (!weekKey) return openBriefing(refId, departmentId);
+    if (!weekKey) return openBriefing(refId);
     chooseDepartment(departmentId);
     openRoster(refId, weekKey);
   }

@@ -12,7 +12,8 @@ import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useSetBriefingStatus, type Thread } from '@/hooks/briefings/briefings';
-import { useMembership } from '@/hooks/session/account';
+import { useOtherDepartmentName } from '@/hooks/briefings/notifications';
+import { useMe, useMembership } from '@/hooks/session/account';
 import { useDateWords } from '@/hooks/ui/dates';
 import { toastFailure } from '@/hooks/ui/error-text';
 import { openStudent } from '@/lib/navigation';
@@ -58,7 +59,8 @@ interface ThreadPageProps {
 export function ThreadPage({ thread, error, onRefresh }: ThreadPageProps): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
-  const { role } = useMembership();
+  const role = useMe().memberships.find((held) => held.departmentId === thread.departmentId)?.role;
+  const department = useOtherDepartmentName(thread.departmentId);
   const studentName = shownName({ name: thread.studentName, nameTag: thread.nameTag });
   const isClosed = thread.status === 'closed';
   const scroll = useRef<ScrollView>(null);
@@ -71,7 +73,7 @@ export function ThreadPage({ thread, error, onRefresh }: ThreadPageProps): React
   return (
     <Screen
       title={studentName}
-      subtitle={`${t('briefings.thread.title')} · ${t(`briefings.status.${thread.status}`)}`}
+      subtitle={`${department ?? t('briefings.thread.title')} · ${t(`briefings.status.${thread.status}`)}`}
       action={
         <IconButton
           icon={NotebookText}

@@ -4,18 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
 import { useUnreadBriefings } from '@/hooks/briefings/briefings';
-import { useNotifications, useOtherDepartmentName } from '@/hooks/briefings/notifications';
+import { useNotifications } from '@/hooks/briefings/notifications';
 import { useTally } from '@/hooks/records/records';
 import { useRoster } from '@/hooks/records/rosters';
 import { useCurrentWeek } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
-import { useDateWords } from '@/hooks/ui/dates';
 import { failureMessage } from '@/hooks/ui/error-text';
-import { Byline } from './byline';
+import { BriefingRow } from './briefing-row';
 import { NEWS_ICONS, NotificationRow } from './notification-row';
-import { openBriefing } from './open-briefing';
 
 const SHOWN_OF_EACH = 3;
 
@@ -23,26 +20,16 @@ const isUrgent = ({ priority, status }: Briefing): boolean =>
   priority === 'urgent' && status === 'open';
 
 function UnreadBriefing({ briefing }: { briefing: Briefing }): ReactElement {
-  const { id, departmentId, studentName, nameTag, hasUnreadReply, lastCommentAt } = briefing;
+  const { studentName, nameTag, hasUnreadReply, neverRead, lastCommentBody } = briefing;
   const { t } = useTranslation();
-  const { ago } = useDateWords();
-  const department = useOtherDepartmentName(departmentId);
-  const type = hasUnreadReply ? 'reply' : 'newBriefing';
+  const type = hasUnreadReply && !neverRead ? 'reply' : 'newBriefing';
   return (
-    <ListRow
+    <BriefingRow
+      briefing={briefing}
       icon={NEWS_ICONS[type]}
       title={t(`notifications.types.${type}`, { name: shownName({ name: studentName, nameTag }) })}
-      unread
-      onPress={() => openBriefing(id, departmentId)}
-    >
-      <Text variant="small" numberOfLines={2}>
-        {(hasUnreadReply ? briefing.lastCommentBody : briefing.body)?.trim()}
-      </Text>
-      <Byline
-        parts={[department, ago(lastCommentAt ?? briefing.createdAt)]}
-        isUrgent={isUrgent(briefing)}
-      />
-    </ListRow>
+      text={type === 'reply' ? lastCommentBody : null}
+    />
   );
 }
 

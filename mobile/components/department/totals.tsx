@@ -1,10 +1,31 @@
-import { progress, type Tally } from '@ministry-records/core';
-import type { ReactElement } from 'react';
+import { progress, shownName, type Tally } from '@ministry-records/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { rateText } from '@/components/roster/attendance-look';
+import { Pressable, View } from 'react-native';
+import { ATTENDANCE_LOOK, rateText } from '@/components/roster/attendance-look';
 import { TallyBar } from '@/components/roster/tally-bar';
+import { Button } from '@/components/ui/button';
 import { Text, type Tone } from '@/components/ui/text';
+import { useRecords } from '@/hooks/records/records';
+import { useIsShown } from '@/hooks/ui/shown';
+import { openStudent } from '@/lib/navigation';
+import type { ShownRoster } from '@/services/records/read/rosters';
+
+type Listed = 'absent' | 'unrecorded';
+
+/** The classes that have children with this mark, each with only those children. */
+export function useChildrenMarked(rosters: ShownRoster[], mark: Listed | undefined): ShownRoster[] {
+  return useRecords(
+    (records) =>
+      rosters
+        .map((roster) => {
+          const marks = records.marks(roster);
+          return { ...roster, students: roster.students.filter((_, at) => marks[at] === mark) };
+        })
+        .filter(({ students }) => students.length > 0),
+    useIsShown(),
+  );
+}
 
 function Figure({
   value,
@@ -16,7 +37,7 @@ function Figure({
   tone: Tone;
 }): ReactElement {
   return (
-    <View accessible className="grow items-center">
+    <View accessible className="grow items-center p-1">
       <Text capped variant="title" tone={tone}>
         {value}
       </Text>
@@ -27,24 +48,57 @@ function Figure({
   );
 }
 
-export function Totals({ counts }: { counts: Tally }): ReactElement {
+/** A Sunday's counts. A tap on the absent or the unrecorded names them. */
+export function Totals({
+  counts,
+  rosters,
+}: {
+  counts: Tally;
+  rosters: ShownRoster[];
+}): ReactElement {
   const { t } = useTranslation();
+  const [listed, setListed] = useState<Listed>();
   return (
-    <View testID="department-totals" className="gap-3">
-      <View className="flex-row flex-wrap gap-2">
+    <View testID="department-totals" className="gap-2">
+      <View className="flex-row flex-wrap">
         <Figure value={progress(counts).total} label={t('department.enrolled')} tone="ink" />
         <Figure value={counts.present} label={t('records.attendance.present')} tone="present" />
-        <Figure value={counts.absent} label={t('records.attendance.absent')} tone="absent" />
-        <Figure value={counts.unrecorded} label={t('records.attendance.unrecorded')} tone="quiet" />
+        {(['absent', 'unrecorded'] as const).map((mark) => (
+          <Pressable
+            key={mark}
+            role="button"
+            aria-expanded={listed === mark}
+            onPress={() => setListed(listed === mark ? undefined : mark)}
+            className={`grow rounded-input active:opacity-60 ${listed === mark ? 'bg-ground' : 'bg-card'}`}
+          >
+            <Figure
+              value={counts[mark]}
+              label={`${t(`records.attendance.${mark}`)} ${listed === mark ? '▴' : '▾'}`}
+              tone={ATTENDANCE_LOOK[mark].tone}
+            />
+          </Pressable>
+        ))}
       </View>
-      <View className="flex-row items-center gap-3">
-        <Text capped variant="strong">
-          {t('department.rate', { rate: rateText(counts) })}
-        </Text>
-        <View className="flex-1">
-          <TallyBar counts={counts} look="attendance" />
+      {useChildrenMarked(rosters, listed).map((roster) => (
+        <View key={roster.classId} className="flex-row flex-wrap items-center">
+          <Text variant="small" tone="quiet">
+            {roster.className}
+          </Text>
+          {roster.students.map((student) => (
+            <Button
+              key={student.id}
+              variant="plain"
+              label={shownName(student)}
+              onPress={() => openStudent(student.id, roster)}
+              className="max-w-full"
+            />
+          ))}
         </View>
-      </View>
+      ))}
+      <Text capped variant="strong">
+        {t('department.rate', { rate: rateText(counts), ...progress(counts) })}
+      </Text>
+      <TallyBar counts={counts} look="attendance" />
     </View>
   );
 }

@@ -1,11 +1,11 @@
-import { progress, type Tally, type WeekKey } from '@ministry-records/core';
-import { setStringAsync } from 'expo-clipboard';
+import { progress, shownName, sumTallies, type Tally, type WeekKey } from '@ministry-records/core';
+import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
-import Copy from 'lucide-react-native/icons/copy';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { rateText } from '@/components/roster/attendance-look';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -17,16 +17,20 @@ import { useTallies } from '@/hooks/records/records';
 import { useCurrentWeek } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
 import { useWeekWords } from '@/hooks/ui/dates';
+import { copyText } from '@/lib/clipboard';
 import { openRoster } from '@/lib/navigation';
 import { personName } from '@/lib/person-name';
-import { flashMessage } from '@/lib/toast';
-import { sumTallies } from '@/services/records/read/leading-week';
 import type { ShownRoster } from '@/services/records/read/rosters';
-import { Totals } from './totals';
+import { useConnection } from '@/stores/connection';
+import { Totals, useChildrenMarked } from './totals';
 
 function countsText(t: TFunction, counts: Tally): string {
-  const enrolled = progress(counts).total;
-  return t('department.counts', { ...counts, enrolled, rate: rateText(counts) });
+  const { total: enrolled, recorded } = progress(counts);
+  const rate =
+    counts.unrecorded > 0 && recorded > 0
+      ? t('department.rateOf', { rate: rateText(counts), recorded })
+      : rateText(counts);
+  return t('department.counts', { ...counts, enrolled, rate });
 }
 
 function ClassRow({ roster, counts }: { roster: ShownRoster; counts: Tally }): ReactElement {
@@ -62,15 +66,28 @@ export function WeekReport({
   const classes = rosters.map((roster, at) => ({ roster, counts: tallies[at] ?? sumTallies([]) }));
   const total = sumTallies(tallies);
 
-  async function copy(): Promise<void> {
-    const message = [
-      `${departmentName} · ${sunday(weekKey)}`,
-      countsText(t, total),
-      '',
-      ...classes.map(({ roster, counts }) => `${roster.className}: ${countsText(t, counts)}`),
+  const absent = useChildrenMarked(rosters, 'absent');
+  const online = useConnection((connection) => connection.online);
+  const isPartial = !online || rosters.some(({ derivedFrom }) => derivedFrom);
+
+  function copy(): void {
+    const unfinished = classes
+      .filter(({ counts }) => counts.unrecorded > 0)
+      .map(({ roster }) => roster.className);
+    const paragraphs = [
+      [
+        `${departmentName} · ${sunday(weekKey)}`,
+        countsText(t, total),
+        unfinished.length > 0 && t('department.unfinished', { names: unfinished.join(', ') }),
+        isPartial && t('department.onlyThisPhone'),
+      ],
+      classes.map(({ roster, counts }) => `${roster.className}: ${countsText(t, counts)}`),
+      absent.map(({ className, students }) =>
+        t('department.absentIn', { className, names: students.map(shownName).join(', ') }),
+      ),
     ];
-    if (await setStringAsync(message.join('\n'))) flashMessage('success', t('department.copied'));
-    else flashMessage('error', t('department.notCopied'));
+    const text = paragraphs.map((lines) => lines.filter(Boolean).join('\n')).join('\n\n');
+    void copyText(text.trim(), t('department.copied'));
   }
 
   if (rosters.length === 0) {
@@ -86,12 +103,23 @@ export function WeekReport({
   }
   return (
     <>
-      {rosters.some(({ derivedFrom }) => derivedFrom) && (
-        <Notice icon={WifiOff} text={t('department.onlyThisPhone')} />
-      )}
+      {isPartial && <Notice icon={WifiOff} text={t('department.onlyThisPhone')} />}
       <Card className="gap-3 p-4">
-        <Totals counts={total} />
-        <Button variant="outline" icon={Copy} label={t('department.copy')} onPress={copy} />
+        <Totals counts={total} rosters={rosters} />
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            variant="outline"
+            className="max-w-full grow"
+            label={t('department.copy')}
+            onPress={copy}
+          />
+          <Button
+            variant="outline"
+            className="max-w-full grow"
+            label={t('department.period.title')}
+            onPress={() => router.navigate(`/period?week=${weekKey}`)}
+          />
+        </View>
       </Card>
       <Card>
         {classes.map((row) => (

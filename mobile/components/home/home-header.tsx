@@ -27,7 +27,8 @@ function Progress({ main }: { main: ClassFigures }): ReactElement {
       date: day(main.lastWeek.weekKey),
     }),
   };
-  const [first, second] = main.leadsWithLast ? [last, current] : [current, last];
+  const isMinister = useMembership().role === 'minister';
+  const [first, second] = isMinister && main.leadsWithLast ? [last, current] : [current, last];
   return (
     <View
       testID="home-progress"
@@ -68,7 +69,7 @@ export function HomeHeader({ main }: { main: ClassFigures }): ReactElement {
   const { week, daysToSunday: days } = useToday();
   const isShown = useIsShown();
   const when = days === 0 ? 'today' : days === 1 ? 'tomorrow' : 'inDays';
-  const place = [
+  const facts = [
     churchName,
     main.classId && departmentName,
     main.duty === 'substitute' && t('home.substitute'),
@@ -87,7 +88,7 @@ export function HomeHeader({ main }: { main: ClassFigures }): ReactElement {
           {main.name}
         </Text>
         <Text capped variant="small" tone="mist">
-          {place.filter(Boolean).join(' · ')}
+          {facts.filter(Boolean).join(' · ')}
         </Text>
         {(main.classId || role === 'minister') && <Progress main={main} />}
       </View>

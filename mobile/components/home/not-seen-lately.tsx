@@ -1,5 +1,5 @@
 import { addWeeks, byShownName, shownName } from '@ministry-records/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton, hasPhoneNumber } from '@/components/student/guardian-note';
@@ -7,7 +7,6 @@ import { Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useAwayStudents } from '@/hooks/records/records';
 import { useCurrentWeek } from '@/hooks/records/week';
-import { useMembership } from '@/hooks/session/account';
 import { useWeekWords } from '@/hooks/ui/dates';
 import { openStudent } from '@/lib/navigation';
 import type { ShownRoster } from '@/services/records/read/rosters';
@@ -15,16 +14,13 @@ import type { ShownRoster } from '@/services/records/read/rosters';
 const SHOWN_AT_FIRST = 5;
 
 /** Her children who are away, or for a minister the department's. Today's marks count. */
-export function NotSeenLately({ rosters }: { rosters?: ShownRoster[] }): ReactElement | null {
+export function NotSeenLately({ rosters = [] }: { rosters?: ShownRoster[] }): ReactElement | null {
   const { t } = useTranslation();
-  const { lastPresent } = useWeekWords();
-  const { role } = useMembership();
+  const words = useWeekWords();
+
   const [showsAll, setShowsAll] = useState(false);
-  const hers = useMemo(
-    () => rosters?.filter(({ duty }) => role === 'minister' || duty) ?? [],
-    [rosters, role],
-  );
-  const away = [...useAwayStudents(hers, addWeeks(useCurrentWeek(), 1))].sort((a, b) =>
+
+  const away = [...useAwayStudents(rosters, addWeeks(useCurrentWeek(), 1))].sort((a, b) =>
     byShownName(a.student, b.student),
   );
   if (away.length === 0) return null;
@@ -33,12 +29,12 @@ export function NotSeenLately({ rosters }: { rosters?: ShownRoster[] }): ReactEl
     <Section title={t('home.notSeen')}>
       {shown.map(({ roster, student, lastPresentWeek }) => {
         const name = shownName(student);
-        const seen = lastPresent({ lastPresentWeek });
+        const seen = words.away({ lastPresentWeek });
         return (
           <View key={student.id} testID="not-seen">
             <ListRow
               title={name}
-              detail={hers.length > 1 ? `${roster.className} · ${seen}` : seen}
+              detail={rosters.length > 1 ? `${roster.className} · ${seen}` : seen}
               trailing={
                 hasPhoneNumber(student.guardianNote) ? <View className="w-12" /> : undefined
               }

@@ -8,8 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { NothingHere } from '@/components/ui/nothing-here';
+import { Notice } from '@/components/ui/notice';
 import { useOwnClassChoices } from '@/hooks/admin/members';
-import type { ClassFigures } from '@/hooks/records/home';
+import { hasStudents, type ClassFigures } from '@/hooks/records/home';
 import { useToday } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
 import { useDateWords } from '@/hooks/ui/dates';
@@ -19,46 +20,47 @@ function openDepartment(week?: WeekKey): void {
   router.navigate({ pathname: '/department', params: weekParams(week) });
 }
 
-const hasStudents = (counts: Tally | undefined): boolean => !counts || progress(counts).total > 0;
-
 function workLeft(counts: Tally | undefined): 'record' | 'finish' | 'addMemos' {
   if (!counts || progress(counts).recorded === 0) return 'record';
   return counts.unrecorded > 0 ? 'finish' : 'addMemos';
 }
 
-function ClassLinks({ main, classId }: { main: ClassFigures; classId: string }): ReactElement {
+function ClassLinks({
+  main: { thisWeek, lastWeek, leadsWithLast },
+}: {
+  main: ClassFigures;
+}): ReactElement[] {
   const { t } = useTranslation();
   const { day } = useDateWords();
-  const { thisWeek, lastWeek, leadsWithLast } = main;
   const isWeekday = useToday().daysToSunday > 0;
-  const toThisWeek = (): void => openRoster(classId, thisWeek.weekKey);
-  const toLastWeek = {
-    label: t(`home.${workLeft(lastWeek.counts)}`, { date: day(lastWeek.weekKey) }),
-    onPress: () => openRoster(classId, lastWeek.weekKey),
+  const current = {
+    ...thisWeek,
+    label: t('home.continue') + (isWeekday ? ` · ${day(thisWeek.weekKey)}` : ''),
   };
-  return leadsWithLast ? (
-    <>
-      <Button icon={PencilLine} {...toLastWeek} />
+  const last = {
+    ...lastWeek,
+    label: t(`home.${workLeft(lastWeek.counts)}`, { date: day(lastWeek.weekKey) }),
+  };
+  const links = leadsWithLast ? [last, current] : isWeekday ? [current, last] : [current];
+  return links
+    .filter((link) => link.classId && hasStudents(link))
+    .map(({ classId, weekKey, label }, index) => (
       <Button
-        variant="outline"
-        label={`${t('home.continue')} · ${day(thisWeek.weekKey)}`}
-        onPress={toThisWeek}
+        key={weekKey}
+        {...(index === 0 ? { icon: PencilLine } : { variant: 'outline' })}
+        label={label}
+        onPress={() => classId && openRoster(classId, weekKey)}
       />
-    </>
-  ) : (
-    <>
-      <Button icon={PencilLine} label={t('home.continue')} onPress={toThisWeek} />
-      {isWeekday && hasStudents(lastWeek.counts) && <Button variant="outline" {...toLastWeek} />}
-    </>
-  );
+    ));
 }
 
 function DepartmentLinks({ main }: { main: ClassFigures }): ReactElement | null {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const { thisWeek, lastWeek, leadsWithLast } = main;
-  const { weekKey, counts } = leadsWithLast ? lastWeek : thisWeek;
-  if (!hasStudents(counts)) return null;
+  const leading = leadsWithLast ? lastWeek : thisWeek;
+  const { weekKey } = leading;
+  if (!hasStudents(leading)) return null;
   return (
     <>
       <Button
@@ -99,7 +101,16 @@ function NoClass(): ReactElement {
 }
 
 export function RecordingLinks({ main }: { main: ClassFigures }): ReactElement {
-  const { role } = useMembership();
-  if (main.classId) return <ClassLinks main={main} classId={main.classId} />;
-  return role === 'minister' ? <DepartmentLinks main={main} /> : <NoClass />;
+  const { t } = useTranslation();
+  const isMinister = useMembership().role === 'minister';
+  if (isMinister && !main.classId) return <DepartmentLinks main={main} />;
+  return (
+    <>
+      <ClassLinks main={main} />
+      {!main.classId && <NoClass />}
+      {main.classId && !isMinister && !hasStudents(main.thisWeek) && (
+        <Notice text={t('records.roster.empty')} />
+      )}
+    </>
+  );
 }

@@ -30,7 +30,7 @@ export function ComingSunday({ weekKey, onChooseWeek }: ComingSundayProps): Reac
         {t('records.early.notice')}
       </Text>
       <Text capped variant="label" tone="action" className="max-w-[45%] text-right">
-        {t('records.early.goTo', { date: day(lastWeek) })}
+        {t('records.early.goToLast', { date: day(lastWeek) })}
       </Text>
     </Pressable>
   );

@@ -68,7 +68,9 @@ export function MarkRest({ roster, onChooseWeek }: MarkRestProps): ReactElement 
         <Button
           capped
           variant={isToCome ? 'outline' : 'solid'}
-          label={t('records.roster.markRest', { number: unrecorded })}
+          label={t(unrecorded === 1 ? 'records.roster.markLast' : 'records.roster.markRest', {
+            number: unrecorded,
+          })}
           disabled={isResting}
           onPress={isToCome ? askFirst : () => act(markRest)}
           className="!min-h-14 flex-1"

@@ -2,6 +2,7 @@ import type { WeekKey } from '@ministry-records/core';
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Lock from 'lucide-react-native/icons/lock';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,7 @@ import { StatusStrip } from './status-strip';
 import { StudentRow } from './student-row';
 
 /** The least height of a row, and of all that stands above and below the rows. */
-const LEAST_HEIGHT = { row: 90, frame: 280 };
+const LEAST_HEIGHT = { row: 90, frame: 240 };
 const ROWS_AT_A_TIME = 30;
 
 interface RosterListProps {
@@ -33,12 +34,30 @@ interface RosterListProps {
   onChooseWeek: (week: WeekKey) => void;
 }
 
+/** For a minister: a visitor, from the Sunday that is open. */
+function AddStudent({
+  roster: { classId, weekKey },
+}: {
+  roster: ShownRoster;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (useMembership().role !== 'minister') return null;
+  return (
+    <Button
+      variant="plain"
+      icon={UserPlus}
+      label={t('records.roster.addStudents')}
+      onPress={() => router.navigate(`/admin/class/${classId}/add-students?week=${weekKey}`)}
+    />
+  );
+}
+
 function NoStudents({ roster, onChooseWeek }: RosterListProps): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
   const { role } = useMembership();
   const currentWeek = useCurrentWeek();
-  const { beginsOn, classId } = roster;
+  const { beginsOn } = roster;
   if (beginsOn) {
     const date = day(beginsOn);
     return (
@@ -57,13 +76,12 @@ function NoStudents({ roster, onChooseWeek }: RosterListProps): ReactElement {
       </NothingHere>
     );
   }
-  if (role === 'teacher') return <NothingHere icon={Users} title={t('records.roster.empty')} />;
   return (
-    <NothingHere icon={Users} title={t('records.roster.emptyForMinister')}>
-      <Button
-        label={t('records.roster.addStudents')}
-        onPress={() => router.navigate(`/admin/class/${classId}`)}
-      />
+    <NothingHere
+      icon={Users}
+      title={t(role === 'teacher' ? 'records.roster.empty' : 'records.roster.emptyForMinister')}
+    >
+      <AddStudent roster={roster} />
     </NothingHere>
   );
 }
@@ -111,6 +129,7 @@ export function RosterList(props: RosterListProps): ReactElement {
         />
       ))}
       {drawn >= students.length && <RosterNotes derivedFrom={roster.derivedFrom} query={query} />}
+      {drawn >= students.length && <AddStudent roster={roster} />}
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import { progress, shownName, tally, type Attendance, type Tally } from '@ministry-records/core';
+import { progress, shownName, tally, type Tally } from '@ministry-records/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useState, type ReactElement } from 'react';
@@ -8,40 +8,34 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable, Text, View } from '@/components/ui/plain';
 import { useMarks } from '@/hooks/records/records';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
-import { ATTENDANCE_LOOK, rateText } from './attendance-look';
-import { TallyBar } from './tally-bar';
-
-const COUNTED: Attendance[] = ['present', 'absent', 'unrecorded'];
+import { rateText } from './attendance-look';
 
 interface FiguresProps {
   counts: Tally;
   unrecorded: StudentOnRoster[];
   isOpen: boolean;
-  /** Missing where the figures only reserve room. */
-  bar?: ReactElement;
 }
 
-function Figures({ counts, unrecorded, isOpen, bar }: FiguresProps): ReactElement {
+function Figures({ counts, unrecorded, isOpen }: FiguresProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
         <Text capped variant="strong">
           {t('records.roster.rate', { rate: rateText(counts) })}
         </Text>
-        <Text capped>{t('records.roster.recorded', progress(counts))}</Text>
-      </View>
-      <View className="my-1.5 h-2">{bar}</View>
-      <View className="flex-row flex-wrap gap-x-3">
-        {COUNTED.map((state) => (
-          <Text key={state} capped variant="label" tone={ATTENDANCE_LOOK[state].tone}>
+        {(['present', 'absent'] as const).map((state) => (
+          <Text key={state} capped variant="label" tone={state}>
             {t(`records.roster.counts.${state}`, { number: counts[state] })}
           </Text>
         ))}
+        <Text capped variant="small" tone="quiet" className="grow text-right">
+          {t('records.roster.recorded', progress(counts))}
+        </Text>
       </View>
       <Text capped variant="small" tone="quiet" numberOfLines={isOpen ? 0 : 1} className="pr-5">
         {unrecorded.length > 0
-          ? t('records.roster.unrecordedNames', { names: unrecorded.map(shownName).join(', ') })
+          ? `${t('records.roster.counts.unrecorded', { number: unrecorded.length })}: ${unrecorded.map(shownName).join(', ')}`
           : t('records.roster.allRecorded')}
       </Text>
     </>
@@ -71,7 +65,7 @@ export function StatusStrip({ roster }: { roster: ShownRoster }): ReactElement {
       role="button"
       aria-expanded={isOpen}
       onPress={() => setOpen(!isOpen)}
-      className="relative rounded-card bg-card px-4 py-2 active:opacity-70"
+      className="relative rounded-card bg-card px-3 py-2 active:opacity-70"
     >
       <FixedHeight largest={<Widest students={students} isOpen={isOpen} />}>
         <View testID="status-strip">
@@ -79,7 +73,6 @@ export function StatusStrip({ roster }: { roster: ShownRoster }): ReactElement {
             counts={counts}
             unrecorded={students.filter((_, index) => marks[index] === 'unrecorded')}
             isOpen={isOpen}
-            bar={<TallyBar counts={counts} look="attendance" />}
           />
         </View>
       </FixedHeight>

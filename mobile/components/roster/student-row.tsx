@@ -38,24 +38,22 @@ export const StudentRow = memo(function StudentRow({
     const now = records.view(student.id, weekKey);
     const before = records.view(student.id, lastWeek);
     const carried = records.carriedMemo(student.id, weekKey);
+    const away = records.away(student.id, weekKey);
     return {
       memo: now.memo,
       carriedMemo: carried?.memo,
       carriedWeek: carried?.weekKey,
       wasAbsent: before.attendance === 'absent',
-      lastPresentWeek: records.away(student.id, weekKey)?.lastPresentWeek,
+      absence: away && words.away(away, now.attendance),
       collidedNow: now.replacedMemos.length > 0,
       collidedBefore: [before, carried].some((record) => record?.replacedMemos.length),
     };
   });
-  const { carriedWeek, lastPresentWeek } = shown;
+  const { carriedWeek } = shown;
   const thisMemo = preview(shown.memo);
   const marksSecondLine = shown.collidedNow || (shown.collidedBefore && !carriedWeek);
   const hasSecondLine = thisMemo !== '' || marksSecondLine;
-  const absence =
-    lastPresentWeek !== undefined
-      ? words.lastPresent({ lastPresentWeek })
-      : shown.wasAbsent && words.absentBefore(weekKey);
+  const absence = shown.absence ?? (shown.wasAbsent && words.absentBefore(weekKey));
   // It shares the memos' lines, because it can arrive at any moment.
   const collision = (
     <Text capped variant="strong" tone="action">{`${t('records.roster.collision')} `}</Text>

@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RecordSummary } from '@/components/student/record-summary';
 import { Button } from '@/components/ui/button';
+import { SectionTitle } from '@/components/ui/card';
 import type { Loadable } from '@/components/ui/load-state';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { cardSlice, LIST_PROPS } from '@/components/ui/paged-list';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
-import { Text } from '@/components/ui/text';
 import { useRecords } from '@/hooks/records/records';
-import { useIsToCome } from '@/hooks/records/week';
+import { useRosters } from '@/hooks/records/rosters';
+import { useIsToCome, useToday } from '@/hooks/records/week';
 import { useDateWords } from '@/hooks/ui/dates';
 import { openStudent } from '@/lib/navigation';
 import type { ShownRoster } from '@/services/records/read/rosters';
@@ -48,15 +49,31 @@ function NoMemos({ weekKey, onChooseWeek }: WeekMemosProps): ReactElement {
 /** Every memo of one week in full, class by class. */
 export function WeekMemos(props: WeekMemosProps): ReactElement {
   const { rosters, weekKey, namesClasses, query } = props;
+  const { t } = useTranslation();
   const refreshControl = usePullToRefresh(query.refetch);
+  const { day } = useDateWords();
+  const today = useToday();
+  // On a weekday, what she writes about last Sunday may well be filed under the coming one.
+  const showsComing = today.daysToSunday > 0 && weekKey === addWeeks(today.week, -1);
+  const coming = useRosters(today.week, 'all', showsComing).data ?? [];
+  const shown = [...rosters, ...(showsComing ? coming : [])].filter(
+    ({ classId }) => namesClasses || classId === rosters[0]?.classId,
+  );
   const rows = useRecords((records) =>
-    rosters.flatMap((roster) =>
+    shown.flatMap((roster) =>
       roster.students
-        .map((student) => ({ roster, student, record: records.view(student.id, weekKey) }))
+        .map((student) => ({ roster, student, record: records.view(student.id, roster.weekKey) }))
         .filter(({ record }) => hasText(record.memo) || record.replacedMemos.length > 0)
         .map((row, index, { length }) => ({ ...row, index, count: length })),
     ),
   );
+  const headingOf = (roster: ShownRoster): string =>
+    [
+      namesClasses && roster.className,
+      roster.weekKey !== weekKey && t('records.memos.forComing', { date: day(roster.weekKey) }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
 
   return (
     <FlashList
@@ -64,17 +81,10 @@ export function WeekMemos(props: WeekMemosProps): ReactElement {
       data={rows}
       keyExtractor={({ student }) => student.id}
       refreshControl={refreshControl}
-      renderItem={({ item: { roster, student, record, index, count }, index: place }) => (
+      renderItem={({ item: { roster, student, record, index, count } }) => (
         <View>
-          {namesClasses && index === 0 && (
-            <Text
-              role="heading"
-              variant="label"
-              tone="quiet"
-              className={`px-1 pb-2 ${place > 0 ? 'pt-5' : 'pt-0'}`}
-            >
-              {roster.className}
-            </Text>
+          {index === 0 && headingOf(roster) !== '' && (
+            <SectionTitle>{headingOf(roster)}</SectionTitle>
           )}
           <View testID="week-memo" className={cardSlice(index, count)}>
             <RecordSummary

@@ -30,7 +30,7 @@ export function WeekPager({ weekKey, onChange, children }: WeekPagerProps): Reac
   };
 
   return (
-    <View {...useSwipe(step)} className="flex-1 overflow-hidden web:[&_*]:[touch-action:pan-y]">
+    <View {...useSwipe(step)} className="flex-1 overflow-hidden ">
       <View className={`flex-row items-center px-1 ${isPast ? 'bg-recall-soft' : 'bg-ground'}`}>
         <IconButton
           icon={ChevronLeft}

@@ -1,11 +1,24 @@
 import { router } from 'expo-router';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
+import User from 'lucide-react-native/icons/user';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
 import { useMe } from '@/hooks/session/account';
+
+export function NameRow(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={User}
+      title={useMe().displayName}
+      detail={t('settings.name.title')}
+      onPress={() => router.navigate('/account/name')}
+    />
+  );
+}
 
 export function CredentialRows(): ReactElement {
   const { t } = useTranslation();

@@ -5,16 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
 import { useLeaveDepartment } from '@/hooks/admin/members';
 import { useUnsentCount } from '@/hooks/records/outbox';
-import { useMembership } from '@/hooks/session/account';
+import { useMe } from '@/hooks/session/account';
 import { useSignOut } from '@/hooks/session/sign-out';
 import { toastFailure } from '@/hooks/ui/error-text';
 import { confirmDestructive } from '@/stores/dialog';
 
-export function LeaveRow(): ReactElement {
+interface LeaveRowProps {
+  membership: { id: string; departmentId: string; departmentName: string };
+  title?: string;
+}
+
+export function LeaveRow({ membership, title }: LeaveRowProps): ReactElement {
   const { t } = useTranslation();
-  const { departmentId, departmentName } = useMembership();
+  const { departmentId, departmentName } = membership;
   const count = useUnsentCount(departmentId);
-  const leaving = useLeaveDepartment();
+  const leaving = useLeaveDepartment(membership.id, departmentId);
 
   async function leave(): Promise<void> {
     const warning = count > 0 ? `\n\n${t('settings.unsentLost', { count })}` : '';
@@ -27,8 +32,25 @@ export function LeaveRow(): ReactElement {
   }
 
   return (
-    <ListRow icon={DoorOpen} tone="danger" title={t('settings.leave.action')} onPress={leave} />
+    <ListRow
+      icon={DoorOpen}
+      tone="danger"
+      title={title ?? t('settings.leave.action')}
+      onPress={leave}
+    />
   );
+}
+
+/** She still belongs to a department that is archived, or whose church is switched off. */
+export function ClosedDepartmentRows(): ReactElement[] {
+  const { t } = useTranslation();
+  return useMe().closedMemberships.map((held) => (
+    <LeaveRow
+      key={held.id}
+      membership={held}
+      title={t('settings.leave.closed', { name: held.departmentName })}
+    />
+  ));
 }
 
 export function SignOutRow(): ReactElement {

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { FailureOrCountdown } from '@/components/sign-up/main-action';
-import { Button } from '@/components/ui/button';
 import { Screen, ScrollBody } from '@/components/ui/screen';
+import { SubmitBar } from '@/components/ui/submit-bar';
 import type { Submission } from '@/hooks/sign-up/submission';
 
 interface PasswordFormProps {
@@ -17,16 +16,9 @@ interface PasswordFormProps {
 export function PasswordForm(props: PasswordFormProps): ReactElement {
   const { title, action, tone, submission, children } = props;
   const footer = (
-    <View className="gap-2 px-4 py-3">
+    <SubmitBar label={action} tone={tone} busy={submission.busy} onPress={submission.submit}>
       <FailureOrCountdown error={submission.error} />
-      <Button
-        capped
-        label={action}
-        tone={tone}
-        busy={submission.busy}
-        onPress={submission.submit}
-      />
-    </View>
+    </SubmitBar>
   );
   return (
     <Screen title={title} footer={footer}>

@@ -1,8 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { useSignOut } from '@/hooks/session/sign-out';
+import { useLinkedChurch } from '@/hooks/sign-up/churches';
+import { joinPath } from '@/lib/links';
+import { usePinMemory } from '@/stores/sign-up';
 import { CornerLink } from './heading';
 
 export function SignOutLink(): ReactElement {
@@ -29,6 +33,21 @@ export function InviteCodeLink(): ReactElement {
       tone="brand"
       label={t('signUp.pin.haveInvite')}
       onPress={() => router.navigate('/invite')}
+    />
+  );
+}
+
+/** In a browser, hands her link to the phone app, where the operator says that there is one. */
+export function PhoneAppLink(): ReactElement | null {
+  const { t } = useTranslation();
+  const link = usePinMemory((memory) => memory.link);
+  if (!useLinkedChurch().data?.hasPhoneApp || !link || Platform.OS !== 'web') return null;
+  return (
+    <Button
+      variant="plain"
+      tone="brand"
+      label={t('install.openInApp')}
+      onPress={() => Linking.openURL(`ministry-records:/${joinPath(link)}`)}
     />
   );
 }

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useSignUpSteps } from '@/stores/sign-up';
 import { WelcomeFrame } from './welcome-frame';
 
 const STEPS = ['account', 'pin', 'class'] as const;
 
 /** It has no fields, since a newcomer would fill them in and be told that her password is wrong. */
-export function FirstVisit({ onSignIn }: { onSignIn: () => void }): ReactElement {
+export function FirstVisit(): ReactElement {
   const { t } = useTranslation();
   return (
     <WelcomeFrame
@@ -30,7 +31,7 @@ export function FirstVisit({ onSignIn }: { onSignIn: () => void }): ReactElement
             variant="plain"
             tone="brand"
             label={t('signUp.welcome.signIn')}
-            onPress={onSignIn}
+            onPress={() => useSignUpSteps.setState({ wantsToSignIn: true })}
           />
         </View>
       }

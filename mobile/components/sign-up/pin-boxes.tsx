@@ -8,7 +8,7 @@ import { useLostMemberships } from '@/hooks/session/profile';
 import type { PinEntry } from '@/hooks/sign-up/pin-entry';
 import { catchStrayKeys } from '@/lib/stray-keys';
 
-const PLACES = Array.from({ length: LIMITS.pinDigits }, (_, place) => place);
+const BOXES = Array.from({ length: LIMITS.pinDigits }, (_, index) => index);
 const SWINGS = [-10, 10, -6, 6, 0];
 
 function useShake(refusals: number): Animated.Value {
@@ -41,22 +41,22 @@ export function PinBoxes({ entry }: { entry: PinEntry }): ReactElement {
     }, [hasNotice]),
   );
 
-  function borderAt(place: number): string {
+  function borderAt(index: number): string {
     if (lockedFor) return 'border border-line';
     if (problem && !digits) return 'border border-danger';
-    return place === digits.length ? 'border-2 border-brand' : 'border border-outline';
+    return index === digits.length ? 'border-2 border-brand' : 'border border-outline';
   }
 
   return (
     <View className="self-center">
       <Animated.View aria-hidden testID="pin-boxes" style={{ transform: [{ translateX }] }}>
         <View className="flex-row gap-2.5">
-          {PLACES.map((place) => (
+          {BOXES.map((index) => (
             <View
-              key={place}
-              className={`min-h-15 w-14 items-center justify-center rounded-card ${borderAt(place)}`}
+              key={index}
+              className={`min-h-15 w-14 items-center justify-center rounded-card ${borderAt(index)}`}
             >
-              <Text variant="title">{digits[place] ?? ' '}</Text>
+              <Text variant="title">{digits[index] ?? ' '}</Text>
             </View>
           ))}
         </View>

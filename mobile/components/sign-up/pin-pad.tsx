@@ -62,11 +62,13 @@ function Verdict({
   ) : null;
 }
 
-export function PinPad({ place }: { place: PinChurch }): ReactElement {
-  const entry = usePinEntry(place);
+export function PinPad({ lookup }: { lookup: PinChurch }): ReactElement {
+  const entry = usePinEntry(lookup);
   return (
     <>
-      {place.church && <ChurchLine name={shownName(place.church)} canChange={place.canChange} />}
+      {!!lookup.church?.name && (
+        <ChurchLine name={shownName(lookup.church)} canChange={lookup.canChange} />
+      )}
       <View>
         <PinBoxes entry={entry} />
         <View className="min-h-10 justify-center py-2">

@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useLocale } from '@/hooks/session/language';
@@ -18,10 +19,12 @@ import { WelcomeFrame } from './welcome-frame';
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation();
+  const { endedBy } = useStore(session.state);
+  const email = useSignUpSteps((steps) => steps.email);
   const locale = useLocale();
   const form = useForm({
     resolver: zodResolver(endpoints.signIn.body),
-    defaultValues: { email: useSignUpSteps.getState().email, password: '' },
+    values: { email, password: '' },
   });
   const submission = useFormSubmission(form, signIn, { wrong_credentials: 'password' });
   // A field's error is already in words, and so in the language before.
@@ -54,7 +57,7 @@ export function SignInForm(): ReactElement {
         </View>
       }
     >
-      {session.expired && <Notice text={t('signUp.welcome.expired')} />}
+      {endedBy && <Notice text={t(`signUp.welcome.${endedBy}`)} />}
       <AccountField form={form} name="email" kind="email" next="password" />
       <AccountField form={form} name="password" kind="password" next={submission.submit} />
     </WelcomeFrame>

@@ -2,10 +2,13 @@ import { shownName } from '@ministry-records/core';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/notice';
 import { chooseLocale, useLocale } from '@/hooks/session/language';
 import { useLinkedChurch } from '@/hooks/sign-up/churches';
-import { joinLink } from '@/lib/links';
+import { joinPath, webLink } from '@/lib/links';
+import { isRefusal } from '@/services/api/api-error';
 import { usePinMemory } from '@/stores/sign-up';
+import { PhoneAppLink } from './account-links';
 import { Frame } from './frame';
 import { CornerLink } from './heading';
 import { OpenInBrowser } from './open-in-browser';
@@ -16,18 +19,15 @@ type WelcomeFrameProps = Pick<ComponentProps<typeof Frame>, 'children' | 'action
 export function WelcomeFrame({ children, ...foot }: WelcomeFrameProps): ReactElement {
   const { t } = useTranslation();
   const otherLocale = useLocale() === 'ko' ? 'en' : 'ko';
-  const church = useLinkedChurch().data;
-  const churchId = usePinMemory((memory) => memory.linkedChurchId);
+  const { data: church, error } = useLinkedChurch();
+  const link = usePinMemory((memory) => memory.link);
+  const name = church && `${shownName(church)} ${church.department?.name ?? ''}`.trim();
   return (
     <Frame
       {...foot}
       emblem={NotebookPen}
       title={t('common.appName')}
-      subtitle={
-        church
-          ? t('signUp.welcome.invited', { name: shownName(church) })
-          : t('signUp.welcome.tagline')
-      }
+      subtitle={name ? t('signUp.welcome.invited', { name }) : t('signUp.welcome.tagline')}
       corner={
         <CornerLink
           label={t('signUp.welcome.otherLanguage')}
@@ -35,7 +35,9 @@ export function WelcomeFrame({ children, ...foot }: WelcomeFrameProps): ReactEle
         />
       }
     >
-      <OpenInBrowser link={churchId ? joinLink(churchId) : undefined} />
+      <OpenInBrowser link={link ? webLink(joinPath(link)) : undefined} />
+      <PhoneAppLink />
+      {isRefusal(error) && <Notice tone="absent" text={t('signUp.church.closed')} />}
       {children}
     </Frame>
   );

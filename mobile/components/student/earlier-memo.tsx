@@ -1,45 +1,81 @@
 import { addWeeks } from '@ministry-records/core';
-import { memo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useCarriedMemo, useRecord, useRecords } from '@/hooks/records/records';
+import { toastDiskFailure, useCarriedMemo, useRecord } from '@/hooks/records/records';
+import { useAccount } from '@/hooks/session/account';
 import { useWeekWords } from '@/hooks/ui/dates';
-import { personName } from '@/lib/person-name';
+import { writerNames } from '@/lib/person-name';
 import type { ShownRoster } from '@/services/records/read/rosters';
-import { ReplacedMemoCard } from './replaced-memo-card';
+import { MemoSession } from '@/services/records/write/memo-session';
+import type { RecordTarget } from '@/services/records/write/record-write';
+import { OtherTexts } from './other-texts';
+
+/** As many whole lines as the keyboard leaves room for. Hiding the keyboard shows the rest. */
+function FirstLines({ text, lines }: { text: string; lines: number }): ReactElement {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(0);
+  const [whole, setWhole] = useState(0);
+  return (
+    <View className="overflow-hidden">
+      <Text
+        capped
+        numberOfLines={lines}
+        onLayout={({ nativeEvent }) => setShown(nativeEvent.layout.height)}
+      >
+        {text}
+      </Text>
+      <View aria-hidden pointerEvents="none" className="absolute inset-x-0 opacity-0 web:invisible">
+        <Text capped onLayout={({ nativeEvent }) => setWhole(nativeEvent.layout.height)}>
+          {text}
+        </Text>
+      </View>
+      {whole > shown + 1 && (
+        <Button
+          capped
+          variant="plain"
+          label={t('common.showMore')}
+          onPress={Keyboard.dismiss}
+          className="-my-2 self-end"
+        />
+      )}
+    </View>
+  );
+}
 
 interface EarlierMemoProps {
   roster: ShownRoster;
-  studentId: string;
-  isCramped: boolean;
+  target: RecordTarget;
+  /** Set while the keyboard leaves room for only so many lines. */
+  lines: number | undefined;
 }
 
-/** What stands above the field: how last week went, the latest memo, and any displaced texts. */
+/** What stands above the field: how last week went, the latest memo, and the texts beside those. */
 export const EarlierMemo = memo(function EarlierMemo({
   roster,
-  studentId,
-  isCramped,
+  target,
+  lines,
 }: EarlierMemoProps): ReactElement {
   const { t, dated } = useWeekWords();
-  const { weekKey } = roster;
+  const { editor } = useAccount();
+  const { studentId, weekKey } = target;
   const lastWeek = useRecord(studentId, addWeeks(weekKey, -1));
   const carried = useCarriedMemo(studentId, weekKey);
-  const replacedNow = useRecords((records) => records.view(studentId, weekKey).replacedMemos);
   const isFromLastWeek = carried?.weekKey === lastWeek.weekKey;
   const isKnown =
     (roster.derivedFrom ?? lastWeek.weekKey) === lastWeek.weekKey ||
     lastWeek.attendance !== 'unrecorded';
   const when = dated(lastWeek.weekKey, weekKey);
   const mark = t(`records.attendance.${lastWeek.attendance}`);
-  const collisions = [
-    { weekKey, replacedMemos: replacedNow },
-    lastWeek,
-    ...(carried && !isFromLastWeek ? [carried] : []),
-  ].flatMap((record) => record.replacedMemos.map((replaced) => ({ ...record, replaced })));
+  const withOtherTexts = [...new Set([lastWeek, carried ?? lastWeek])]
+    .filter(({ replacedMemos }) => !lines && replacedMemos.length > 0)
+    .map((record) => ({ ...target, weekKey: record.weekKey }));
 
   return (
-    <View className={`gap-2 wide:max-h-[720px] wide:flex-1 ${isCramped ? 'max-h-[38%]' : ''}`}>
-      {!isFromLastWeek && !(isCramped && carried) && (
+    <View className="gap-2 wide:flex-1">
+      {!isFromLastWeek && !(lines && carried) && (
         <Text capped testID="no-memo-last-week" variant="small" tone="quiet">
           {isKnown
             ? t('student.noLastMemo', { when, mark })
@@ -47,37 +83,34 @@ export const EarlierMemo = memo(function EarlierMemo({
         </Text>
       )}
       {carried && (
-        <View
-          testID="last-week"
-          className={`shrink overflow-hidden rounded-input bg-recall-soft wide:max-h-[720px] ${collisions.length > 0 ? 'max-h-24' : 'max-h-44'}`}
-        >
-          <ScrollView
-            nestedScrollEnabled
-            tabIndex={0}
-            keyboardShouldPersistTaps="always"
-            contentContainerClassName="gap-0.5 px-3 py-2.5"
-          >
-            <View className="flex-row flex-wrap justify-between gap-x-2">
-              <Text capped variant="label" tone="recall" className="max-w-full">
-                {isFromLastWeek ? `${when} · ${mark}` : dated(carried.weekKey, weekKey)}
-              </Text>
+        <View testID="last-week" className="gap-0.5 rounded-input bg-recall-soft px-3 py-2">
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <Text capped variant="label" tone="recall" className="max-w-full">
+              {isFromLastWeek ? `${when} · ${mark}` : dated(carried.weekKey, weekKey)}
+            </Text>
+            {!lines && (
               <Text capped variant="small" tone="recall" className="max-w-full">
-                {personName(t, carried.memoAuthorName)}
+                {writerNames(t, carried)}
               </Text>
-            </View>
+            )}
+          </View>
+          {lines ? (
+            <FirstLines text={carried.memo.trim()} lines={lines} />
+          ) : (
             <Text selectable>{carried.memo.trim()}</Text>
-          </ScrollView>
+          )}
         </View>
       )}
-      {!isCramped &&
-        collisions.map((collision) => (
-          <ReplacedMemoCard
-            key={collision.replaced.id}
-            replaced={collision.replaced}
-            weekKey={collision.weekKey}
-            canEdit={roster.canEdit}
-          />
-        ))}
+      {withOtherTexts.map((earlier) => (
+        <OtherTexts
+          key={earlier.weekKey}
+          target={earlier}
+          date={dated(earlier.weekKey, weekKey)}
+          onAdd={
+            roster.canEdit ? new MemoSession(editor, earlier, toastDiskFailure).append : undefined
+          }
+        />
+      ))}
     </View>
   );
 });

@@ -1,6 +1,6 @@
 import { hasText } from '@ministry-records/core';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { Notice } from '@/components/ui/notice';
@@ -9,28 +9,29 @@ import { Text } from '@/components/ui/text';
 import { TextFrame } from '@/components/ui/text-box';
 import { useMemoSession, useMemoStatus } from '@/hooks/records/memo-editor';
 import { useRecord } from '@/hooks/records/records';
-import type { RecordPlace } from '@/services/records/write/record-write';
+import type { RecordTarget } from '@/services/records/write/record-write';
 import { MemoByline } from './memo-byline';
 import { MemoCounter, MemoInput } from './memo-input';
 import { FieldStatus } from './memo-status';
-import { MemoVersions } from './memo-versions';
+import { OtherTexts } from './other-texts';
 
 interface MemoProps {
-  place: RecordPlace;
+  target: RecordTarget;
   label: string;
 }
 
 interface MemoFieldProps extends MemoProps {
   /** The keyboard has left little room: take what there is, and no more. */
   isCramped: boolean;
+  autoFocus: boolean;
   onFocusChange: (focused: boolean) => void;
 }
 
 export function MemoField(props: MemoFieldProps): ReactElement {
-  const { place, label, isCramped, onFocusChange } = props;
-  const field = useMemoSession(place);
+  const { target, label, isCramped, autoFocus, onFocusChange } = props;
+  const field = useMemoSession(target);
   const status = useMemoStatus(field);
-  const [showsVersions, setShowsVersions] = useState(false);
+  const { t } = useTranslation();
   useEffect(() => () => onFocusChange(false), [onFocusChange]);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -54,47 +55,41 @@ export function MemoField(props: MemoFieldProps): ReactElement {
         isInvalid={status === 'unsendable'}
         className={isCramped ? 'h-13 grow' : 'h-28 grow'}
       >
-        <MemoInput field={field} label={label} onFocusChange={onFocusChange} />
+        <MemoInput
+          field={field}
+          label={label}
+          autoFocus={autoFocus}
+          onFocusChange={onFocusChange}
+        />
       </TextFrame>
       <View className="flex-row flex-wrap items-center gap-x-2">
         {!isCramped && (
-          <MemoByline
-            place={place}
-            showsVersions={showsVersions}
-            onShowVersions={setShowsVersions}
-          />
+          <Text capped variant="small" tone="quiet" className="max-w-full">
+            {t('student.audience')}
+          </Text>
         )}
         <View className="max-w-full grow py-1">
           <MemoCounter field={field} />
         </View>
       </View>
-      {showsVersions && !isCramped && (
-        <View className="pb-3">
-          <MemoVersions
-            place={place}
-            onPutBack={(text) => {
-              field.putBack(text);
-              setShowsVersions(false);
-            }}
-          />
-        </View>
-      )}
+      {!isCramped && <MemoByline target={target} onPutBack={field.putBack} />}
+      {!isCramped && <OtherTexts target={target} onAdd={field.append} />}
     </View>
   );
 }
 
-export function ReadOnlyMemo({ place, label }: MemoProps): ReactElement {
+export function ReadOnlyMemo({ target, label }: MemoProps): ReactElement {
   const { t } = useTranslation();
-  const { memo } = useRecord(place.studentId, place.weekKey);
-  const [showsVersions, setShowsVersions] = useState(false);
+  const { memo } = useRecord(target.studentId, target.weekKey);
+
   return (
     <View className="gap-1.5 pb-3 wide:flex-1">
       <Text variant="strong">{label}</Text>
       <Text selectable tone={hasText(memo) ? 'ink' : 'quiet'}>
         {hasText(memo) ? memo : t('student.noMemo')}
       </Text>
-      <MemoByline place={place} showsVersions={showsVersions} onShowVersions={setShowsVersions} />
-      {showsVersions && <MemoVersions place={place} />}
+      <MemoByline target={target} />
+      <OtherTexts target={target} />
       <Notice icon={Lock} text={t('records.roster.readOnly')} />
     </View>
   );

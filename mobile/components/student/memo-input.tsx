@@ -12,19 +12,26 @@ import type { MemoSession } from '@/services/records/write/memo-session';
 interface MemoInputProps {
   field: MemoSession;
   label: string;
+  autoFocus: boolean;
   onFocusChange: (focused: boolean) => void;
 }
 
-export function MemoInput({ field, label, onFocusChange }: MemoInputProps): ReactElement {
+export function MemoInput({
+  field,
+  label,
+  autoFocus,
+  onFocusChange,
+}: MemoInputProps): ReactElement {
   const { t } = useTranslation();
   return (
     <TextFrame.Input
       multiline
+      autoFocus={autoFocus}
       aria-label={label}
       placeholder={t('student.memoPlaceholder')}
       autoComplete="off"
       value={useMemoText(field)}
-      onChangeText={field.type}
+      onChangeText={(text) => field.type(text)}
       onFocus={() => {
         field.focus();
         onFocusChange(true);

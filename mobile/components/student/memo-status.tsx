@@ -8,9 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text, type Tone } from '@/components/ui/text';
-import { useLastMemo, type MemoStatus } from '@/hooks/records/memo-editor';
+import { useLastMemo } from '@/hooks/records/memo-editor';
 import { useAnnouncement } from '@/hooks/ui/announce';
 import { flashMessage } from '@/lib/toast';
+import type { MemoStatus } from '@/services/records/write/record-editor';
 import { device } from '@/stores/device';
 
 const STATUS_LOOK: Record<MemoStatus, { icon: LucideIcon; tone: Tone }> = {
@@ -79,12 +80,12 @@ const JUST_NOW_MS = 5000;
 export function LeftMemoStatus({ studentId }: { studentId: string }): ReactElement {
   const [openedAt] = useState(device.now);
   const last = useLastMemo();
-  const isNews = last && last.place.studentId !== studentId && last.at > openedAt - JUST_NOW_MS;
+  const isNews = last && last.target.studentId !== studentId && last.at > openedAt - JUST_NOW_MS;
   return (
     <StatusLine
       testID="left-memo-status"
       status={isNews ? last.status : undefined}
-      name={last?.place.studentName}
+      name={last?.target.studentName}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { MemoVersion } from '@ministry-records/core';
+import type { MemoText } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -6,33 +6,34 @@ import { CopyButton } from '@/components/sync/copy-button';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useMemoVersions } from '@/hooks/records/memo-editor';
+import { useMayTakeDown, useMemoVersions } from '@/hooks/records/memo-versions';
 import { useDateWords } from '@/hooks/ui/dates';
 import { personName } from '@/lib/person-name';
-import type { RecordPlace } from '@/services/records/write/record-write';
+import type { RecordTarget } from '@/services/records/write/record-write';
 import { confirmDestructive } from '@/stores/dialog';
 
 interface MemoVersionsProps {
-  place: RecordPlace;
+  target: RecordTarget;
   /** Missing for someone who may only read. */
   onPutBack?: (text: string) => void;
 }
 
-/** The texts that this memo had before, which only their authors and the ministers can see. */
-export function MemoVersions({ place, onPutBack }: MemoVersionsProps): ReactElement {
+/** The texts that this memo had before, which she wrote or replaced. A minister sees them all. */
+export function MemoVersions({ target, onPutBack }: MemoVersionsProps): ReactElement {
   const { t } = useTranslation();
   const { moment } = useDateWords();
-  const { versions, error, refetch, remove } = useMemoVersions(place);
+  const { versions, query, remove } = useMemoVersions(target);
+  const mayDelete = useMayTakeDown();
   const deleteLabel = t('student.versions.delete');
 
-  async function askToDelete({ id, memo }: MemoVersion): Promise<void> {
-    if (await confirmDestructive(t('student.versions.deleteTitle'), memo, deleteLabel))
-      remove.mutate(id);
+  async function askToDelete(text: MemoText): Promise<void> {
+    if (await confirmDestructive(t('student.versions.deleteTitle'), text.memo, deleteLabel))
+      remove.mutate(text);
   }
 
   return (
-    <View className="gap-2">
-      {versions?.map((version) => (
+    <View className="gap-2 pb-3">
+      {versions.map((version) => (
         <View key={version.id} testID="memo-version" className="rounded-input bg-ground pt-2.5">
           <Text capped variant="small" tone="quiet" className="px-3">
             {`${personName(t, version.authorName)} · ${moment(version.writtenAt)}`}
@@ -40,14 +41,16 @@ export function MemoVersions({ place, onPutBack }: MemoVersionsProps): ReactElem
           <Text selectable className="px-3">
             {version.memo}
           </Text>
-          <View className="flex-row flex-wrap justify-between">
-            <Button
-              capped
-              variant="plain"
-              tone="danger"
-              label={deleteLabel}
-              onPress={() => askToDelete(version)}
-            />
+          <View className="flex-row flex-wrap justify-end">
+            {mayDelete(version) && (
+              <Button
+                capped
+                variant="plain"
+                tone="danger"
+                label={deleteLabel}
+                onPress={() => askToDelete(version)}
+              />
+            )}
             {onPutBack ? (
               <Button
                 capped
@@ -61,12 +64,12 @@ export function MemoVersions({ place, onPutBack }: MemoVersionsProps): ReactElem
           </View>
         </View>
       ))}
-      {error ? (
+      {query.error ? (
         <>
-          <FailureNotice error={error} />
-          <Button variant="plain" label={t('common.retry')} onPress={refetch} />
+          <FailureNotice error={query.error} />
+          <Button variant="plain" label={t('common.retry')} onPress={query.refetch} />
         </>
-      ) : versions ? (
+      ) : query.data ? (
         <Text variant="small" tone="quiet">
           {t(versions.length > 0 ? 'student.versions.hint' : 'student.versions.none')}
         </Text>

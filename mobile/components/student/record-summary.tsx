@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
 import { Text } from '@/components/ui/text';
-import { personName } from '@/lib/person-name';
+import { personName, writerNames } from '@/lib/person-name';
 import type { RecordView } from '@/services/records/read/record-book';
 
 interface RecordSummaryProps {
@@ -13,10 +13,10 @@ interface RecordSummaryProps {
   onPress: () => void;
 }
 
-/** One week of one child in full: the mark, the memo, its author, and any text that it displaced. */
+/** One week of one child in full: the mark, the memo, its writers, and any text beside it. */
 export function RecordSummary({ title, record, onPress }: RecordSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { attendance, memo, memoAuthorName, replacedMemos } = record;
+  const { attendance, memo, replacedMemos } = record;
   return (
     <Pressable role="link" onPress={onPress} className="min-h-12 gap-1 px-4 py-3 active:opacity-60">
       <View className="flex-row flex-wrap items-baseline gap-x-2">
@@ -28,7 +28,7 @@ export function RecordSummary({ title, record, onPress }: RecordSummaryProps): R
         </Text>
         {hasText(memo) && (
           <Text variant="small" tone="quiet" className="max-w-full">
-            {personName(t, memoAuthorName)}
+            {writerNames(t, record)}
           </Text>
         )}
       </View>

@@ -1,23 +1,27 @@
 import { shownName, type WeekKey } from '@ministry-records/core';
 import { useNavigation } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Screen } from '@/components/ui/screen';
+import { SecondTapGuard } from '@/components/ui/second-tap-guard';
 import { Segments } from '@/components/ui/segments';
 import type { StudentInWeek } from '@/hooks/records/students';
 import { useCurrentWeek } from '@/hooks/records/week';
 import { useDateWords } from '@/hooks/ui/dates';
 import { pushStudentWeek } from '@/lib/navigation';
-import { StudentPager } from './student-pager';
+import { Neighbour, StudentPager } from './student-pager';
 import { TimelineTab } from './timeline-tab';
 import { WeekTab } from './week-tab';
 
 /** The height that the tabs, the toggle, both memos and the pager need together. */
 const ROOMY_HEIGHT = 640;
+
+/** With less, the field and the labels take this much, and each line of the earlier memo the next. */
+const CRAMPED_HEIGHT = { rest: 210, line: 44 };
 
 interface StudentPageProps extends StudentInWeek {
   opensOnTimeline: boolean;
@@ -32,11 +36,23 @@ export const StudentPage = memo(function StudentPage(props: StudentPageProps): R
   const { fontScale } = useWindowDimensions();
   const [chosenTab, setTab] = useState<'week' | 'cumulative'>();
   const tab = chosenTab ?? (rosterStudent && !opensOnTimeline ? 'week' : 'cumulative');
-  const [isTyping, setTyping] = useState(false);
-  const [isShort, setShort] = useState(false);
-  const isCramped = isTyping && isShort;
+  // By student, so that the field which she leaves cannot undo the focus of the next.
+  const [typingFor, setTypingFor] = useState<string>();
+  const setTyping = useCallback(
+    (focused: boolean) =>
+      setTypingFor((id) => (focused ? student.id : id === student.id ? undefined : id)),
+    [student.id],
+  );
+  const [linesThatFit, setLinesThatFit] = useState<number>();
+  const isTyping = typingFor === student.id;
+  const isCramped = isTyping && linesThatFit !== undefined;
   const isCurrent = roster.weekKey === useCurrentWeek();
   const born = student.birthYear && t('student.born', { year: student.birthYear });
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const lines = Math.floor((layout.height - CRAMPED_HEIGHT.rest) / CRAMPED_HEIGHT.line);
+    setLinesThatFit(layout.height < ROOMY_HEIGHT * fontScale ? Math.max(lines, 1) : undefined);
+  }
 
   function openWeek(weekKey: WeekKey): void {
     if (weekKey === roster.weekKey) setTab('week');
@@ -47,19 +63,19 @@ export const StudentPage = memo(function StudentPage(props: StudentPageProps): R
   return (
     <Screen
       title={shownName(student)}
-      subtitle={[born, roster.className].filter(Boolean).join(' · ')}
+      subtitle={isCramped ? undefined : [born, roster.className].filter(Boolean).join(' · ')}
       action={
         isTyping && (
-          <Button capped variant="plain" label={t('student.done')} onPress={Keyboard.dismiss} />
+          <>
+            <Button capped variant="plain" label={t('student.done')} onPress={Keyboard.dismiss} />
+            <View className="max-w-[35%]">
+              <Neighbour roster={roster} studentId={student.id} side="next" onOpen={setTypingFor} />
+            </View>
+          </>
         )
       }
     >
-      <View
-        className="flex-1"
-        onLayout={({ nativeEvent }) =>
-          setShort(nativeEvent.layout.height < ROOMY_HEIGHT * fontScale)
-        }
-      >
+      <View className="flex-1" onLayout={measure}>
         {!isCramped && (
           <View className="px-4 pt-2.5">
             <Segments
@@ -77,19 +93,21 @@ export const StudentPage = memo(function StudentPage(props: StudentPageProps): R
         )}
         <View key={`${student.id} ${roster.weekKey}`} className="flex-1">
           {tab === 'cumulative' ? (
-            <TimelineTab studentId={student.id} onOpenWeek={openWeek} />
+            <TimelineTab student={student} onOpenWeek={openWeek} />
           ) : rosterStudent ? (
             <WeekTab
               roster={roster}
               student={rosterStudent}
-              isCramped={isCramped}
+              lines={isTyping ? linesThatFit : undefined}
+              autoFocus={isTyping}
               onFocusChange={setTyping}
             />
           ) : (
             <NothingHere icon={CalendarOff} title={t('errors.not_on_roster')} />
           )}
         </View>
-        {rosterStudent && !isCramped && <StudentPager roster={roster} studentId={student.id} />}
+        {rosterStudent && !isTyping && <StudentPager roster={roster} studentId={student.id} />}
+        <SecondTapGuard />
       </View>
     </Screen>
   );

@@ -4,8 +4,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/plain';
 import { Text } from '@/components/ui/text';
 import { weekParams } from '@/lib/navigation';
 import type { ShownRoster } from '@/services/records/read/rosters';
@@ -16,48 +17,68 @@ const SIDES = {
   next: { step: 1, icon: ChevronRight, layout: 'flex-row-reverse' },
 } as const;
 
-/** Steps through the class in place, so that Back still leads to the roster. */
-export function StudentPager({
-  roster,
-  studentId,
-}: {
+interface PagerProps {
   roster: ShownRoster;
   studentId: string;
-}): ReactElement {
+}
+
+interface NeighbourProps extends PagerProps {
+  side: keyof typeof SIDES;
+  onOpen?: (studentId: string) => void;
+}
+
+/** Steps through the class in place, so that Back still leads to the roster. It takes no focus. */
+export function Neighbour({
+  roster,
+  studentId,
+  side,
+  onOpen,
+}: NeighbourProps): ReactElement | null {
   const { t } = useTranslation();
   const { students, classId, weekKey } = roster;
-  const index = students.findIndex(({ id }) => id === studentId);
+  const { step, icon, layout } = SIDES[side];
+  const student = students[students.findIndex(({ id }) => id === studentId) + step];
+  if (!student) return null;
+  const name = shownName(student);
+  return (
+    <Pressable
+      role="button"
+      aria-label={t(`student.${side}`, { name })}
+      onPress={() => {
+        onOpen?.(student.id);
+        router.setParams({ id: student.id, classId, ...weekParams(weekKey) });
+      }}
+      className={`min-h-12 items-center gap-0.5 active:opacity-60 ${layout}`}
+    >
+      <Icon as={icon} tone="action" />
+      <Text capped variant="strong" tone="action" numberOfLines={1} className="shrink">
+        {name}
+      </Text>
+    </Pressable>
+  );
+}
 
-  function neighbour(side: keyof typeof SIDES): ReactElement {
-    const { step, icon, layout } = SIDES[side];
-    const student = students[index + step];
-    if (!student) return <View className="flex-1 px-2" />;
-    const name = shownName(student);
-    return (
-      <Pressable
-        role="button"
-        aria-label={t(`student.${side}`, { name })}
-        onPress={() => router.setParams({ id: student.id, classId, ...weekParams(weekKey) })}
-        className={`min-h-14 flex-1 items-center gap-0.5 px-2 active:opacity-60 ${layout}`}
-      >
-        <Icon as={icon} tone="action" />
-        <Text capped variant="strong" tone="action" numberOfLines={1} className="shrink">
-          {name}
-        </Text>
-      </Pressable>
-    );
-  }
-
+export function StudentPager(props: PagerProps): ReactElement {
+  const { t } = useTranslation();
+  const {
+    roster: { students },
+    studentId,
+  } = props;
+  const number = students.findIndex(({ id }) => id === studentId) + 1;
   return (
     <View className="min-h-14 flex-row items-center border-t border-line bg-card wide:mx-4 wide:mb-4 wide:rounded-card wide:border-t-0">
-      {neighbour('previous')}
+      <View className="flex-1 px-2">
+        <Neighbour {...props} side="previous" />
+      </View>
       <View className="max-w-[46%] items-center">
         <Text capped variant="small" tone="quiet">
-          {t('student.position', { number: index + 1, total: students.length })}
+          {t('student.position', { number, total: students.length })}
         </Text>
         <LeftMemoStatus key={studentId} studentId={studentId} />
       </View>
-      {neighbour('next')}
+      <View className="flex-1 px-2">
+        <Neighbour {...props} side="next" />
+      </View>
     </View>
   );
 }

@@ -1,29 +1,68 @@
-import type { WeekKey } from '@ministry-records/core';
+import { hasText, type WeekKey } from '@ministry-records/core';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BriefingRow } from '@/components/briefings/briefing-row';
 import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
-import { Card } from '@/components/ui/card';
+import { Card, Section } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
+import { useBriefings } from '@/hooks/briefings/briefings';
 import { useTimeline } from '@/hooks/records/students';
 import { useDateWords } from '@/hooks/ui/dates';
+import type { StudentOnRoster } from '@/services/records/read/rosters';
+import { GuardianNote } from './guardian-note';
 import { RecordSummary } from './record-summary';
 
+const BRIEFINGS_AT_FIRST = 3;
+
 interface TimelineTabProps {
-  studentId: string;
+  student: StudentOnRoster;
   onOpenWeek: (week: WeekKey) => void;
 }
 
-export function TimelineTab({ studentId, onOpenWeek }: TimelineTabProps): ReactElement {
+/** All that she may know of a child, so that one screen prepares a visit. */
+export function TimelineTab({ student, onOpenWeek }: TimelineTabProps): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
-  const { query, entries } = useTimeline(studentId);
+  const { query, entries } = useTimeline(student.id);
+  const briefings = useBriefings({ studentId: student.id });
+  const [showsAll, setShowsAll] = useState(false);
+  const all = briefings.items ?? [];
+  const shown = showsAll ? all : all.slice(0, BRIEFINGS_AT_FIRST);
+  const header = (
+    <>
+      {hasText(student.guardianNote) && (
+        <Card className="p-4">
+          <GuardianNote note={student.guardianNote} />
+        </Card>
+      )}
+      {all.length > 0 && (
+        <Section title={t('common.tabs.briefings')}>
+          {shown.map((briefing) => (
+            <BriefingRow
+              key={briefing.id}
+              briefing={briefing}
+              title={`${day(briefing.createdAt)} · ${t(`briefings.status.${briefing.status}`)}`}
+            />
+          ))}
+          {(shown.length < all.length || briefings.query.hasNextPage) && (
+            <ListRow
+              title={t('common.showMore')}
+              onPress={showsAll ? briefings.query.fetchNextPage : () => setShowsAll(true)}
+            />
+          )}
+        </Section>
+      )}
+    </>
+  );
   return (
     <PagedList
       grouped={false}
+      header={header}
       query={query}
       items={entries}
       keyOf={(entry) => entry.weekKey}

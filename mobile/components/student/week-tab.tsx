@@ -8,10 +8,11 @@ import { AttendanceToggle } from '@/components/roster/attendance-toggle';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { placeOf, useAway } from '@/hooks/records/records';
+import { useAway, useRecord } from '@/hooks/records/records';
 import { useCurrentWeek, useIsToCome } from '@/hooks/records/week';
 import { useDateWords, useWeekWords } from '@/hooks/ui/dates';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
+import { targetOf } from '@/services/records/write/record-editor';
 import { EarlierMemo } from './earlier-memo';
 import { GuardianNote } from './guardian-note';
 import { MemoField, ReadOnlyMemo } from './memo-field';
@@ -24,8 +25,9 @@ interface StudentInRoster {
 function SundayCard({ roster, student }: StudentInRoster): ReactElement {
   const { weekKey } = roster;
   const words = useWeekWords();
-  const { t, sunday, fromToday, lastPresent } = words;
+  const { t, sunday, fromToday } = words;
   const away = useAway(student.id, weekKey);
+  const { attendance } = useRecord(student.id, weekKey);
   const isToCome = useIsToCome(weekKey);
   const isPast = weekKey !== useCurrentWeek();
   return (
@@ -41,7 +43,7 @@ function SundayCard({ roster, student }: StudentInRoster): ReactElement {
           </Text>
           {away && (
             <Text capped variant="small" tone="absent">
-              {lastPresent(away)}
+              {words.away(away, attendance)}
             </Text>
           )}
         </View>
@@ -53,15 +55,17 @@ function SundayCard({ roster, student }: StudentInRoster): ReactElement {
 }
 
 interface WeekTabProps extends StudentInRoster {
-  /** The keyboard is up on a small screen: show only last week's memo and the field. */
-  isCramped: boolean;
+  /** Set while the keyboard leaves room only for the field, and so many lines of the earlier memo. */
+  lines: number | undefined;
+  autoFocus: boolean;
   onFocusChange: (focused: boolean) => void;
 }
 
-export function WeekTab({ roster, student, isCramped, onFocusChange }: WeekTabProps): ReactElement {
+export function WeekTab({ roster, student, lines, ...focus }: WeekTabProps): ReactElement {
+  const isCramped = lines !== undefined;
   const { t } = useTranslation();
   const { day } = useDateWords();
-  const place = useMemo(() => placeOf(roster, student), [roster, student]);
+  const target = useMemo(() => targetOf(roster, student), [roster, student]);
   const label =
     roster.weekKey === useCurrentWeek()
       ? t('student.memo')
@@ -75,16 +79,11 @@ export function WeekTab({ roster, student, isCramped, onFocusChange }: WeekTabPr
       <Card
         className={`grow wide:flex-row ${isCramped ? 'shrink gap-2 px-3 pt-2' : 'shrink-0 gap-3 px-4 pt-3.5'}`}
       >
-        <EarlierMemo roster={roster} studentId={student.id} isCramped={isCramped} />
+        <EarlierMemo roster={roster} target={target} lines={lines} />
         {roster.canEdit ? (
-          <MemoField
-            place={place}
-            label={label}
-            isCramped={isCramped}
-            onFocusChange={onFocusChange}
-          />
+          <MemoField target={target} label={label} isCramped={isCramped} {...focus} />
         ) : (
-          <ReadOnlyMemo place={place} label={label} />
+          <ReadOnlyMemo target={target} label={label} />
         )}
       </Card>
       {!isCramped && (

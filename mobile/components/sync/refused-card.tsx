@@ -24,7 +24,7 @@ export function RefusedCard({ refused }: { refused: QueuedWrite }): ReactElement
 
   return (
     <UnsavedCard
-      place={write}
+      target={write}
       text={write.field === 'memo' ? write.value : t(`records.attendance.${write.value}`)}
       reason={reasonFor(refusal)}
     >

@@ -10,12 +10,12 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import {
   useHasWaitingWrites,
-  useLostMemos,
   useRefusedWrites,
   useSyncTrouble,
   useUnsendableDrafts,
 } from '@/hooks/records/outbox';
 import { useAccount } from '@/hooks/session/account';
+import { useWatched } from '@/hooks/session/watched';
 import { useAnnouncement } from '@/hooks/ui/announce';
 import { useIsShown } from '@/hooks/ui/shown';
 import { useConnection } from '@/stores/connection';
@@ -54,17 +54,18 @@ export function SyncBanner({ linksToNotSaved }: { linksToNotSaved: boolean }): R
   const online = useConnection((connection) => connection.online);
   const trouble = useSyncTrouble();
   const notSaved = useRefusedWrites().length + useUnsendableDrafts().length;
-  const lost = useLostMemos().lost.length;
+
   // A briefing is never sent by itself, so beside one the banner promises only what is queued.
-  const isBesideBriefings = usePathname().startsWith('/briefing');
+  const hasDrafts = useWatched(
+    ['messageDrafts'],
+    ({ messageDrafts }) => messageDrafts.all().length > 0,
+  );
+  const isBesideBriefings = usePathname().startsWith('/briefing') || hasDrafts;
   const willSync = useHasWaitingWrites(isBesideBriefings) || !isBesideBriefings;
 
   const strips: Strip[] = [];
-  if (linksToNotSaved && notSaved + lost > 0) {
-    const text =
-      notSaved > 0
-        ? t('sync.notSaved.banner', { count: notSaved + lost })
-        : t('sync.lost.banner', { count: lost });
+  if (linksToNotSaved && notSaved > 0) {
+    const text = t('sync.notSaved.banner', { count: notSaved });
     strips.push({ icon: CircleAlert, text, onPress: openNotSaved });
   }
   if (!online) {

@@ -5,24 +5,24 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useDateWords } from '@/hooks/ui/dates';
-import type { RecordPlace } from '@/services/records/write/record-write';
+import type { RecordTarget } from '@/services/records/write/record-write';
 import { confirmDestructive } from '@/stores/dialog';
 import { CopyButton } from './copy-button';
 
 interface UnsavedCardProps {
-  place: Pick<RecordPlace, 'studentName' | 'weekKey'>;
+  target: Pick<RecordTarget, 'studentName' | 'weekKey'>;
   text: string;
   reason: string;
   /** The buttons. */
   children: ReactNode;
 }
 
-export function UnsavedCard({ place, text, reason, children }: UnsavedCardProps): ReactElement {
+export function UnsavedCard({ target, text, reason, children }: UnsavedCardProps): ReactElement {
   const { t } = useTranslation();
   const { day } = useDateWords();
   return (
     <Card className="gap-1 px-4 pb-1 pt-4">
-      <Text variant="strong">{`${place.studentName} · ${day(place.weekKey)}`}</Text>
+      <Text variant="strong">{`${target.studentName} · ${day(target.weekKey)}`}</Text>
       <Text variant="small" tone="danger">
         {reason}
       </Text>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { nameField } from '@ministry-records/core';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -25,6 +25,7 @@ interface NameFormProps<Input, Reply> {
   problem?: (name: string) => string | undefined;
   /** Where to go once saved, if not back. */
   next?: (reply: Reply) => void;
+  children?: ReactNode;
 }
 
 /** A screen that names or renames one thing. */
@@ -60,6 +61,7 @@ export function NameForm<Input, Reply>(props: NameFormProps<Input, Reply>): Reac
           returnKeyType="done"
           onSubmitEditing={() => submit()}
         />
+        {props.children}
       </ScrollBody>
     </Screen>
   );

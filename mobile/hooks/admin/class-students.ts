@@ -1,13 +1,24 @@
-import { LIMITS, type ReplyOf, type RequestOf, type Student } from '@ministry-records/core';
+import {
+  addWeeks,
+  laterOf,
+  LIMITS,
+  nameKey,
+  type FoundStudent,
+  type Membership,
+  type ReplyOf,
+  type RequestOf,
+  type Student,
+  type WeekKey,
+} from '@ministry-records/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useReread } from '@/hooks/records/department-refresh';
-import { useAccount, useMembership } from '@/hooks/session/account';
+import { useCurrentWeek } from '@/hooks/records/week';
+import { useAccount, useMe, useMembership } from '@/hooks/session/account';
 import { useChange, type Change } from '@/hooks/session/mutations';
 import { usePages, type Pages } from '@/hooks/session/pages';
 import { departmentKey } from '@/services/cache/cache-keys';
-
-export type FoundStudent = ReplyOf<'findStudents'>['students'][number];
+import { isOpenTo } from '@/services/session/account';
 
 const TYPING_PAUSE_MS = 200;
 const meta = { topic: 'rosters' } as const;
@@ -29,7 +40,7 @@ export function useClassStudents(id: string): Pages<Student> {
   return usePages(
     'students',
     () => everyPage((query) => api.call('listStudents', { params: { id }, query })),
-    { queryKey: departmentKey(departmentId, 'classStudents', id), meta },
+    { queryKey: departmentKey(departmentId, 'classStudents', id), meta, staleTime: 0 },
   );
 }
 
@@ -45,16 +56,49 @@ export function useDepartmentStudents(): UseQueryResult<FoundStudent[]> {
   });
 }
 
-export function useDepartmentHasRecords(): boolean | undefined {
+/** A teacher's mark changes these, and no topic says so, so each form asks afresh. */
+export function useDepartmentDates(): Omit<ReplyOf<'findStudents'>, 'students'> | undefined {
   const { api } = useAccount();
   const { departmentId: id } = useMembership();
   return useQuery({
-    queryKey: departmentKey(id, 'hasRecords'),
-    queryFn: async () =>
-      (await api.call('findStudents', { params: { id }, query: { limit: 1 } }))
-        .departmentHasRecords,
+    queryKey: departmentKey(id, 'dates'),
+    queryFn: () => api.call('findStudents', { params: { id }, query: { limit: 1 } }),
     staleTime: 0,
   }).data;
+}
+
+/** The Sunday from which a change holds: the one that she chooses, or else the usual one. */
+export function useFromWeek(students: Student[] = []): [WeekKey, (week: WeekKey) => void] {
+  const thisWeek = useCurrentWeek();
+  const usual = useDepartmentDates()?.usualFromWeek ?? thisWeek;
+  const [chosen, choose] = useState<WeekKey>();
+  return [
+    chosen ?? (students.some((one) => one.markedThisWeek) ? addWeeks(thisWeek, 1) : usual),
+    choose,
+  ];
+}
+
+/** The marks that these students have from a Sunday on, which archiving them would drop. */
+export function useMarksFrom(
+  students: Student[],
+  from: WeekKey,
+): { count: number; lastWeek: WeekKey; isKnown: boolean } {
+  const { api } = useAccount();
+  const { departmentId: id } = useMembership();
+  const { data } = useQuery({
+    queryKey: departmentKey(id, 'marks', from),
+    queryFn: () => api.call('countMarks', { params: { id }, query: { from } }),
+    enabled: students.length > 0,
+    gcTime: 0,
+    meta,
+  });
+  const ids = new Set(students.map((student) => student.id));
+  const marks = data?.marks.filter(({ studentId }) => ids.has(studentId)) ?? [];
+  return {
+    count: marks.reduce((sum, { count }) => sum + count, 0),
+    lastWeek: marks.reduce((latest, { lastWeek }) => laterOf(latest, lastWeek), from),
+    isKnown: data !== undefined || students.length === 0,
+  };
 }
 
 /** Asks once the typing pauses. */
@@ -104,12 +148,46 @@ export function useMoveStudents(): Change<RequestOf<'moveStudents'>['body']> {
   return useChange((body) => api.call('moveStudents', { body }), useReread('rosters'));
 }
 
-export function useEraseStudent(id: string): Change<void> {
+/** Those with her name and birth year in the other departments that the caller ministers. */
+export function useSameChildElsewhere({
+  id,
+  departmentId,
+  name,
+  birthYear,
+}: Student): UseQueryResult<(FoundStudent & { departmentName: string })[]> {
+  const { api } = useAccount();
+  const { churchId } = useMembership();
+  const others = useMe().memberships.filter(
+    (held) =>
+      isOpenTo(held) &&
+      held.role === 'minister' &&
+      held.churchId === churchId &&
+      held.departmentId !== departmentId,
+  );
+  const findIn = async (
+    held: Membership,
+  ): Promise<(FoundStudent & { departmentName: string })[]> => {
+    const params = { id: held.departmentId };
+    const { students } = await everyPage((page) =>
+      api.call('findStudents', { params, query: { ...page, q: name } }),
+    );
+    return students
+      .filter((other) => nameKey(other.name) === nameKey(name) && other.birthYear === birthYear)
+      .map((other) => ({ ...other, departmentName: held.departmentName }));
+  };
+  return useQuery({
+    queryKey: departmentKey(departmentId, 'elsewhere', id),
+    queryFn: async () => (await Promise.all(others.map(findIn))).flat(),
+    gcTime: 0,
+  });
+}
+
+export function useEraseStudents(): Change<string[]> {
   const account = useAccount();
   return useChange(
-    async () => {
-      await account.api.call('eraseStudent', { params: { id } });
-      await account.forgetStudents([id]);
+    async (ids) => {
+      for (const id of ids) await account.api.call('eraseStudent', { params: { id } });
+      await account.forgetStudents(ids);
     },
     useReread('rosters', 'briefings'),
   );

@@ -18,11 +18,23 @@ export function useClasses(): UseQueryResult<DepartmentClass[]> {
   });
 }
 
+/** One item of a list, which is not found once the list has come without it. */
+export function findById<Item extends { id: string }>(
+  items: Item[] | undefined,
+  id: string,
+  {
+    error,
+    isFetching,
+    refetch,
+  }: Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch: () => unknown },
+): Loadable<Item> {
+  const data = items?.find((candidate) => candidate.id === id);
+  return { data, error: error ?? (data || isFetching ? null : new ApiError('not_found')), refetch };
+}
+
 export function useClass(id: string): Loadable<DepartmentClass> {
-  const { data: classes, error, isFetching, refetch } = useClasses();
-  const data = classes?.find((candidate) => candidate.id === id);
-  const isMissing = !data && !isFetching;
-  return { data, error: error ?? (isMissing ? new ApiError('not_found') : null), refetch };
+  const classes = useClasses();
+  return findById(classes.data, id, classes);
 }
 
 export function useCreateClass(): Change<{ name: string }, DepartmentClass> {

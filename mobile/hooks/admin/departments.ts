@@ -1,4 +1,4 @@
-import type { Department, NewJoin, RequestOf } from '@ministry-records/core';
+import type { Department, NewJoin, ReplyOf, RequestOf } from '@ministry-records/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDepartmentRefresh, useReread } from '@/hooks/records/department-refresh';
 import { useAccount, useMembership } from '@/hooks/session/account';
@@ -53,7 +53,7 @@ export function useUpdateDepartment<Changes extends DepartmentChanges>(): Change
   }, useDepartmentRefresh());
 }
 
-export function useIssuePin(): Change<undefined, { pin: string }> {
+export function useIssuePin(): Change<undefined, ReplyOf<'regeneratePin'>> {
   const { api } = useAccount();
   const { departmentId: id } = useMembership();
   return useChange(() => api.call('regeneratePin', { params: { id } }), useReread('members'));

@@ -1,4 +1,4 @@
-import type { ClassDuties, FormerMember, Member, ReplyOf } from '@ministry-records/core';
+import type { ClassDuties, FormerMember, Member, ReplyOf, RequestOf } from '@ministry-records/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useReread } from '@/hooks/records/department-refresh';
@@ -37,26 +37,26 @@ export function useDutyWords(): (classes: ClassDuties) => string {
       .join(' · ');
 }
 
-export function useApproveMembership(): Change<string> {
+/** Approves her request, or changes her class. */
+export function useUpdateMember(id: string): Change<RequestOf<'approveMembership'>['body']> {
   const { api } = useAccount();
   return useChange(
-    (id) => api.call('approveMembership', { params: { id }, body: { status: 'active' } }),
+    (body) => api.call('approveMembership', { params: { id }, body }),
     useReread('members', 'rosters'),
   );
 }
 
-/** Removes a member, or declines a request. */
-export function useEndMembership(): Change<string> {
+/** Removes a member, or with `only` declines a request. */
+export function useEndMembership(id: string): Change<RequestOf<'endMembership'>['query']> {
   const { api } = useAccount();
   return useChange(
-    (id) => api.call('endMembership', { params: { id } }),
+    (query) => api.call('endMembership', { params: { id }, query }),
     useReread('members', 'rosters'),
   );
 }
 
-export function useLeaveDepartment(): Change<undefined> {
+export function useLeaveDepartment(id: string, departmentId: string): Change<undefined> {
   const account = useAccount();
-  const { id, departmentId } = useMembership();
   return useChange(async () => {
     await account.api.call('endMembership', { params: { id } });
     await account.forgetDepartment(departmentId);
@@ -80,6 +80,8 @@ export function useChangeOwnClass(): Change<string | null> {
   const { id } = useMembership();
   return useChange(
     async (classId) => {
+      // She has no right to write in the old class once she has left it.
+      await account.sender.sendEverything();
       const body = { classId };
       const changed = await account.api.call('approveMembership', { params: { id }, body });
       await amendMe(account, (me) => ({

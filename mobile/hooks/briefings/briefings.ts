@@ -1,33 +1,28 @@
-import type { Briefing, ReplyOf } from '@ministry-records/core';
+import type { Briefing, ReplyOf, RequestOf } from '@ministry-records/core';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useReread } from '@/hooks/records/department-refresh';
-import { requireDepartment } from '@/hooks/records/rosters';
 import { useAccount, useMembership } from '@/hooks/session/account';
 import { useChange, type Change } from '@/hooks/session/mutations';
 import { usePages, type Pages } from '@/hooks/session/pages';
-import { useDraftSending, type DraftSubject } from './message-drafts';
-import { useAllNewsOptions, useNewsOptions } from './notifications';
+import { useNewsOptions } from './notifications';
 
 export type Thread = ReplyOf<'getBriefing'>;
 
 export const BOX_FILTERS = ['open', 'closed', 'unread'] as const;
 export type BoxFilter = (typeof BOX_FILTERS)[number];
 
-/** Open and closed are the shown department's. What is unread comes from all of hers. */
-export function useBriefings(filter: BoxFilter): Pages<Briefing> {
+export function useBriefings(query: RequestOf<'listBriefings'>['query']): Pages<Briefing> {
   const { api } = useAccount();
-  const { departmentId } = useMembership();
-  const query = filter === 'unread' ? { only: filter } : { status: filter, departmentId };
   return usePages(
     'briefings',
     (cursor) => api.call('listBriefings', { query: { ...query, cursor } }),
-    useAllNewsOptions('box', filter),
+    useNewsOptions('box', query),
   );
 }
 
-export const useUnreadBriefings = (): Pages<Briefing> => useBriefings('unread');
+export const useUnreadBriefings = (): Pages<Briefing> => useBriefings({ only: 'unread' });
 
 /** A teacher always has a minister, since the last one cannot go. */
 export function useIsOnlyMinister(): boolean {
@@ -45,11 +40,9 @@ export function useIsOnlyMinister(): boolean {
 /** Marks the thread read whenever something new in it comes on screen. */
 export function useThread(id: string): UseQueryResult<Thread> {
   const { api } = useAccount();
-  const { departmentId } = useMembership();
   const thread = useQuery({
     ...useNewsOptions('thread', id),
-    queryFn: async () =>
-      requireDepartment(departmentId, await api.call('getBriefing', { params: { id } })),
+    queryFn: () => api.call('getBriefing', { params: { id } }),
     staleTime: 0,
   });
   // Refreshing after a failure too would find the thread unread, and try again without end.
@@ -66,26 +59,10 @@ export function useThread(id: string): UseQueryResult<Thread> {
   return thread;
 }
 
-export function useSendBriefing(
-  student: DraftSubject,
-): Change<Pick<Briefing, 'priority' | 'body'>> {
-  const { api } = useAccount();
-  return useDraftSending(student, (body) =>
-    api.call('createBriefing', { body: { ...body, studentId: student.id } }),
-  );
-}
-
-export function useAddComment(briefing: DraftSubject): Change<{ body: string }> {
-  const { api } = useAccount();
-  return useDraftSending(briefing, (body) =>
-    api.call('addComment', { params: { id: briefing.id }, body }),
-  );
-}
-
 export function useSetBriefingStatus(id: string): Change<Briefing['status']> {
   const { api } = useAccount();
   return useChange(
     (status) => api.call('updateBriefing', { params: { id }, body: { status } }),
-    useReread('briefings'),
+    useReread('briefings', 'members'),
   );
 }

@@ -1,102 +1,89 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
-import type { UseFormSubscribe } from 'react-hook-form';
+import { briefingField, commentField, hasText } from '@ministry-records/core';
+import { useNavigation } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReread } from '@/hooks/records/department-refresh';
-import { toastDiskFailure, useWatched } from '@/hooks/records/records';
-import { useAccount } from '@/hooks/session/account';
-import { useCreation, type Change } from '@/hooks/session/mutations';
+import { toastDiskFailure } from '@/hooks/records/records';
+import { useAccount, useMe } from '@/hooks/session/account';
+import { useChange } from '@/hooks/session/mutations';
+import { useWatched } from '@/hooks/session/watched';
+import { problemMessage } from '@/hooks/ui/error-text';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import { flashMessage } from '@/lib/toast';
+import { isRefusal } from '@/services/api/api-error';
 import type { MessageDraft } from '@/services/briefings/message-drafts';
+import { isOpenTo } from '@/services/session/account';
+import { device } from '@/stores/device';
 
-/** What a draft is about: a student for a briefing, or a briefing for a comment. */
-export interface DraftSubject {
-  id: string;
-  about: NonNullable<MessageDraft['about']>;
-}
+type About = NonNullable<MessageDraft['about']>;
 
-export function useStoredDraft({ id }: DraftSubject): MessageDraft {
-  const { messageDrafts } = useAccount();
-  return useWatched(messageDrafts, () => messageDrafts.for(id));
-}
-
-/**
- * Copies a form to the phone's disk as it is typed, and on leaving asks whether to keep it.
- * What is on its way cannot be called back, so then she just leaves, and is told how it ended.
- */
-export function useDraftOnDisk<Values extends MessageDraft>(
-  subject: DraftSubject,
-  subscribe: UseFormSubscribe<Values>,
-  { hasText, isSending }: { hasText: boolean; isSending: boolean },
-): ReturnType<typeof useLeaveGuard> {
-  const { t } = useTranslation();
-  const { messageDrafts } = useAccount();
-  const { id, about } = subject;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: async ({ values }) => {
-          if (!(await messageDrafts.update(id, { ...values, about }))) toastDiskFailure();
-        },
-      }),
-    [messageDrafts, id, about, subscribe],
-  );
-  const mayHaveArrived = {
-    title: t('briefings.drafts.mayHaveArrived'),
-    message: t('briefings.drafts.mayHaveArrivedHint'),
-  };
-  return useLeaveGuard(
-    hasText && !isSending,
-    () => void messageDrafts.discard(id),
-    useStoredDraft(subject).unconfirmedId ? mayHaveArrived : undefined,
+/** The drafts of briefings and of comments, in all the departments that are open to her. */
+export function useBriefingDrafts(): (Omit<MessageDraft, 'about'> &
+  About & { subjectId: string })[] {
+  const open = useMe().memberships.filter(isOpenTo);
+  return useWatched(['messageDrafts'], ({ messageDrafts }) =>
+    messageDrafts
+      .all((about) => open.some(({ departmentId }) => departmentId === about.departmentId))
+      .flatMap(([subjectId, { about, ...draft }]) =>
+        about ? [{ ...about, ...draft, subjectId }] : [],
+      ),
   );
 }
 
-/**
- * The id is kept with the draft, so sending again makes no duplicate even after a restart. The form
- * holds it too, since a try that she walked away from may arrive, and clear the draft, while it is open.
- */
-function useKeptId(subject: DraftSubject): RefObject<string | undefined> {
-  const { messageDrafts } = useAccount();
-  const [keptId] = useState(() => {
-    let id = messageDrafts.for(subject.id).unconfirmedId;
-    return {
-      get current(): string | undefined {
-        return id;
-      },
-      set current(unconfirmedId) {
-        id = unconfirmedId;
-        void messageDrafts.update(subject.id, { unconfirmedId, about: subject.about });
-      },
-    };
-  });
-  return keptId;
+interface MessageForm {
+  draft: MessageDraft;
+  change: (change: Partial<MessageDraft>) => void;
+  /** Why the text cannot be sent as it is, once she has tried. */
+  problem: string | undefined;
+  sending: { error: unknown; isPending: boolean };
+  submit: () => void;
 }
 
-export function useDraftSending<Input extends MessageDraft>(
-  subject: DraftSubject,
-  send: (input: Input & { id: string }) => Promise<unknown>,
-): Change<Input> {
+/**
+ * A briefing about a student, or a comment on a briefing. The draft on the phone's disk is the form's
+ * only state, so the form empties whenever the message is seen to have arrived.
+ */
+export function useMessageForm(subjectId: string, about: About, onSent: () => void): MessageForm {
   const { t } = useTranslation();
-  const { messageDrafts } = useAccount();
-  const hasLeft = useRef(false);
+  const { api, messageDrafts } = useAccount();
+  const navigation = useNavigation();
+  const draft = useWatched(['messageDrafts'], () => messageDrafts.for(subjectId));
+  const [wasTried, setTried] = useState(false);
+  const { kind } = about;
+  const problem = (kind === 'briefing' ? briefingField : commentField).safeParse(draft.body).error
+    ?.issues[0]?.message;
+
+  // What is on its way cannot be called back, so she may leave, and is told how it ended.
+  const { mutate, error, isPending } = useChange(async () => {
+    await messageDrafts.send(subjectId, about, api, device.newId).catch((failure: unknown) => {
+      if (!navigation.isFocused()) flashMessage('error', t('briefings.drafts.keptAfterFailure'));
+      throw failure;
+    });
+    if (!navigation.isFocused()) flashMessage('success', t(`briefings.sent.${kind}`));
+  }, useReread('briefings'));
+  const leave = useLeaveGuard(
+    hasText(draft.body) && !isPending,
+    () => void messageDrafts.discard(subjectId),
+  );
+
+  const arrivedId = useRef(draft.arrivedId);
   useEffect(() => {
-    hasLeft.current = false;
-    return () => void (hasLeft.current = true);
-  }, []);
+    if (!draft.arrivedId || draft.arrivedId === arrivedId.current) return;
+    arrivedId.current = draft.arrivedId;
+    if (kind === 'comment') onSent();
+    else if (!hasText(draft.body)) leave(onSent);
+  });
 
-  async function sendAndTell(input: Input & { id: string }): Promise<void> {
-    try {
-      await send(input);
-    } catch (error) {
-      if (hasLeft.current) flashMessage('error', t('briefings.drafts.keptAfterFailure'));
-      throw error;
-    }
-    if (messageDrafts.for(subject.id).body === input.body) await messageDrafts.discard(subject.id);
-    const { kind } = subject.about;
-    if (kind === 'briefing' || hasLeft.current)
-      flashMessage('success', t(`briefings.sent.${kind}`));
-  }
-  return useCreation(sendAndTell, useReread('briefings'), useKeptId(subject));
+  return {
+    draft,
+    change: async (change) => {
+      if (!(await messageDrafts.update(subjectId, { ...change, about }))) toastDiskFailure();
+    },
+    problem: wasTried && problem ? problemMessage(problem) : undefined,
+    sending: { isPending, error: draft.unconfirmedId || isRefusal(error) ? error : null },
+    submit: () => {
+      setTried(problem !== undefined);
+      if (!problem) mutate(undefined);
+    },
+  };
 }

@@ -24,15 +24,13 @@ interface NewsOptions {
   refetchOnWindowFocus: false;
 }
 
+/** News comes from all her departments. Its key names them, so one that she loses drops out at once. */
 export function useNewsOptions(...rest: unknown[]): NewsOptions {
-  const queryKey = departmentKey(useMembership().departmentId, 'news', ...rest);
+  const open = useMe()
+    .memberships.filter(isOpenTo)
+    .map(({ departmentId }) => departmentId);
+  const queryKey = departmentKey(useMembership().departmentId, 'news', ...rest, ...open);
   return { queryKey, meta: { topic: 'briefings' }, refetchOnWindowFocus: false };
-}
-
-/** For a list from all her departments. Its key names them, so one that she loses drops out at once. */
-export function useAllNewsOptions(...rest: unknown[]): NewsOptions {
-  const open = useMe().memberships.filter(isOpenTo);
-  return useNewsOptions(...rest, ...open.map(({ departmentId }) => departmentId));
 }
 
 /** Names a department of hers, unless it is the one being shown. */
@@ -50,7 +48,7 @@ export function useNotifications(): Pages<AppNotification> {
   return usePages(
     'notifications',
     (cursor) => api.call('listNotifications', { query: { cursor } }),
-    useAllNewsOptions('notifications'),
+    useNewsOptions('notifications'),
   );
 }
 

@@ -5,39 +5,18 @@ import {
   type Tally,
   type WeekKey,
 } from '@ministry-records/core';
-import { replaceEqualDeep, useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useRef, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { useAccount } from '@/hooks/session/account';
+import { useWatched } from '@/hooks/session/watched';
 import { toastFailure } from '@/hooks/ui/error-text';
 import { useIsShown } from '@/hooks/ui/shown';
 import { ApiError } from '@/services/api/api-error';
 import type { RecordBook, RecordView } from '@/services/records/read/record-book';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
-import { placeOf, type RosterHeading } from '@/services/records/write/record-editor';
-import { watchNothing, type Observable } from '@/services/session/observable';
-
-export { placeOf, type RosterHeading };
-
-/** Renders again only when what `select` gives has changed. What has not keeps its identity. */
-export function useWatched<Value>(
-  service: Observable,
-  select: () => Value,
-  watching = true,
-): Value {
-  const last = useRef<{ select: unknown; version: number; value: Value }>(undefined);
-  return useSyncExternalStore(watching ? service.subscribe : watchNothing, () => {
-    const version = service.version();
-    // React asks several times in one render.
-    if (last.current?.select !== select || last.current.version !== version) {
-      last.current = { select, version, value: replaceEqualDeep(last.current?.value, select()) };
-    }
-    return last.current.value;
-  });
-}
+import { targetOf, type RosterHeading } from '@/services/records/write/record-editor';
 
 export function useRecords<Value>(select: (records: RecordBook) => Value, watching = true): Value {
-  const { records } = useAccount();
-  return useWatched(records, () => select(records), watching);
+  return useWatched(watching ? ['answers', 'outbox'] : [], ({ records }) => select(records));
 }
 
 export const useRecord = (studentId: string, weekKey: WeekKey): RecordView =>
@@ -89,23 +68,28 @@ export function useMark(
   student: StudentOnRoster,
 ): (mark: Attendance) => void {
   const { editor } = useAccount();
-  return (attendance) => tellIfFailed(editor.mark(placeOf(roster, student), attendance));
+  return (attendance) => tellIfFailed(editor.mark(targetOf(roster, student), attendance));
 }
 
+/** Undo takes back the last use, for as long as the caller stays mounted. */
 export function useMarkRest(roster: ShownRoster): {
   markRest: () => void;
   undo: () => void;
   markedCount: number;
 } {
-  const { editor } = useAccount();
+  const { editor, records } = useAccount();
+  const [marked, setMarked] = useState<StudentOnRoster[]>([]);
+  const recordOf = ({ id }: StudentOnRoster): RecordView => records.view(id, roster.weekKey);
+  const stillMarked = useRecords(() => marked.filter((student) => recordOf(student).bulkMarkedBy));
   return {
-    markRest: () => tellIfFailed(editor.markRest(roster)),
-    undo: () => tellIfFailed(editor.undoMarkRest(roster)),
-    markedCount: useRecords(() => editor.ownBulkMarks(roster).length),
+    markRest: () => {
+      const rest = roster.students.filter(
+        (student) => recordOf(student).attendance === 'unrecorded',
+      );
+      setMarked(rest);
+      tellIfFailed(editor.markInBulk(roster, rest, 'present'));
+    },
+    undo: () => tellIfFailed(editor.markInBulk(roster, stillMarked, 'unrecorded')),
+    markedCount: stillMarked.length,
   };
-}
-
-export function useDismissReplacedMemo(): UseMutationResult<void, unknown, string> {
-  const { sync } = useAccount();
-  return useMutation({ mutationFn: (id) => sync.dismissReplacedMemo(id), onError: toastFailure });
 }

@@ -1,14 +1,14 @@
-import { addWeeks, type WeekKey } from '@ministry-records/core';
-import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { addWeeks, type ReplyOf, type WeekKey } from '@ministry-records/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccount, useMembership } from '@/hooks/session/account';
+import { useWatched } from '@/hooks/session/watched';
 import { useIsShown } from '@/hooks/ui/shown';
 import { ApiError, isRefusal } from '@/services/api/api-error';
-import { recordKeys } from '@/services/cache/cache-keys';
+import { departmentKey, recordKeys } from '@/services/cache/cache-keys';
 import { rosterInWeek, type ShownRoster } from '@/services/records/read/rosters';
-import { isOpenTo, type Account } from '@/services/session/account';
+import { isOpenTo } from '@/services/session/account';
 import { chooseDepartment } from '@/stores/preferences';
-import { useWatched } from './records';
 import { useCurrentWeek } from './week';
 
 export interface Loadable<Data> {
@@ -27,17 +27,10 @@ export function requireDepartment<Answer extends { departmentId: string }>(
   throw new ApiError('no_access');
 }
 
-// These queries hold no data: they decide when to ask, and the answers go to the record store.
-
-const rostersQuery = ({ sync }: Account, id: string, weekKey: WeekKey): UseQueryOptions<null> => ({
-  queryKey: recordKeys.rosters(id, weekKey),
-  queryFn: () => sync.readRosters(id, weekKey).then(() => null),
-  staleTime: Infinity,
-  meta: { topic: 'rosters' },
-});
+// Screens read rosters from the record store, where one class's answer and the department's meet.
 
 export function useRoster(classId: string | undefined, weekKey: WeekKey): Loadable<ShownRoster> {
-  const { store, sync } = useAccount();
+  const { sync } = useAccount();
   const { departmentId } = useMembership();
   const id = classId ?? '';
   const { error, refetch } = useQuery({
@@ -47,37 +40,78 @@ export function useRoster(classId: string | undefined, weekKey: WeekKey): Loadab
     enabled: classId !== undefined,
     meta: { topic: 'rosters' },
   });
-  const found = useWatched(store, () => store.rosters.find(id, weekKey));
+  const found = useWatched(['answers'], ({ store }) => store.rosters.find(id, weekKey));
   const roster = useMemo(() => found && rosterInWeek(found, weekKey), [found, weekKey]);
   const isShown = !isRefusal(error) && roster?.departmentId === departmentId;
   return { data: isShown ? roster : undefined, error, refetch };
 }
 
-/** Every class of the department. A screen hidden behind another asks again when it is next shown. */
-export function useRosters(weekKey: WeekKey, wanted = true): Loadable<ShownRoster[]> {
-  const account = useAccount();
-  const { store } = account;
+/** Every class of the department, or only those that she has now or had in that week. */
+type Scope = 'all' | 'mine';
+
+/** What Home shows, and so all that a launch has to read. */
+export const useHomeScope = (): Scope => (useMembership().role === 'minister' ? 'all' : 'mine');
+
+function useClassIds(weekKey: WeekKey, scope: Scope, enabled: boolean): UseQueryResult<string[]> {
+  const { sync } = useAccount();
+  const membership = useMembership();
+  const { departmentId } = membership;
+  return useQuery({
+    queryKey: [...recordKeys.rosters(departmentId, weekKey), scope],
+    queryFn: () =>
+      sync.readRosters(departmentId, weekKey, scope === 'mine' ? { mine: 'true' } : {}),
+    enabled: enabled && isOpenTo(membership),
+    staleTime: Infinity,
+    notifyOnChangeProps: ['error'],
+    meta: { topic: 'rosters' },
+  });
+}
+
+/** Undefined unless the phone has them all. */
+function useStoredRosters(weekKey: WeekKey, scope: Scope): ShownRoster[] | undefined {
   const { departmentId } = useMembership();
-  const options = rostersQuery(account, departmentId, weekKey);
-  const { error, refetch } = useQuery({ ...options, enabled: useIsShown() && wanted });
-  const found = useWatched(store, () =>
-    store.classLists
-      .find(departmentId, weekKey)
-      ?.classIds.flatMap((id) => store.rosters.find(id, weekKey) ?? []),
-  );
+  return useWatched(['answers'], ({ store }) => {
+    const classIds = store.classLists.find(departmentId, weekKey)?.classIds;
+    const held = classIds?.flatMap((id) => store.rosters.find(id, weekKey) ?? []);
+    if (scope === 'mine') return held?.filter(({ duty, dutyThen }) => duty ?? dutyThen);
+    return held?.length === classIds?.length ? held : undefined;
+  });
+}
+
+/** A screen hidden behind another asks again when it is next shown. */
+export function useRosters(
+  weekKey: WeekKey,
+  scope: Scope = 'all',
+  wanted = true,
+): Loadable<ShownRoster[]> {
+  const { error, refetch } = useClassIds(weekKey, scope, useIsShown() && wanted);
+  const found = useStoredRosters(weekKey, scope);
   const rosters = useMemo(() => found?.map((one) => rosterInWeek(one, weekKey)), [found, weekKey]);
   return { data: isRefusal(error) ? undefined : rosters, error, refetch };
 }
 
-/** Keeps this week and last, for the whole department, ready for a basement. */
+/** Keeps her two latest weeks ready for a basement. The other classes are fetched once a week. */
 export function useRostersKeptOnPhone(): void {
-  const account = useAccount();
-  const membership = useMembership();
   const thisWeek = useCurrentWeek();
-  useQueries({
-    queries: (isOpenTo(membership) ? [thisWeek, addWeeks(thisWeek, -1)] : []).map((week) => ({
-      ...rostersQuery(account, membership.departmentId, week),
-      notifyOnChangeProps: [],
-    })),
+  const scope = useHomeScope();
+  useClassIds(thisWeek, scope, true);
+  useClassIds(addWeeks(thisWeek, -1), scope, true);
+  useClassIds(
+    thisWeek,
+    'all',
+    !useStoredRosters(thisWeek, 'all')?.every(({ weekKey }) => weekKey === thisWeek),
+  );
+}
+
+export function useAttendance(
+  from: WeekKey,
+  to: WeekKey,
+): UseQueryResult<ReplyOf<'getAttendance'>> {
+  const { api } = useAccount();
+  const { departmentId: id } = useMembership();
+  return useQuery({
+    queryKey: departmentKey(id, 'attendance', from, to),
+    queryFn: () => api.call('getAttendance', { params: { id }, query: { from, to } }),
+    gcTime: 0,
   });
 }

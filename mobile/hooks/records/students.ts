@@ -26,7 +26,7 @@ export function useStudent(id: string, enabled = true): UseQueryResult<Student> 
 }
 
 export interface StudentInWeek {
-  student: Omit<StudentOnRoster, 'guardianNote'>;
+  student: StudentOnRoster;
   roster: ShownRoster;
   /** Missing when the student was in no class, or another, that week. */
   rosterStudent: StudentOnRoster | undefined;
@@ -45,7 +45,7 @@ export function useStudentInWeek(
   const isElsewhere = linkedClassId === undefined || lacksHer(linked);
   const profile = useStudent(id, isElsewhere);
   const own = useRoster(isElsewhere ? profile.data?.classId : undefined, weekKey);
-  const all = useRosters(weekKey, lacksHer(own));
+  const all = useRosters(weekKey, 'all', lacksHer(own));
   const holding = [linked.data, ...(all.data ?? []), own.data].find((one) =>
     one?.students.some(isHer),
   );
@@ -70,7 +70,7 @@ export function useTimeline(studentId: string): Timeline {
   const { sync } = useAccount();
   const { departmentId } = useMembership();
   const query = useInfiniteQuery({
-    queryKey: recordKeys.timeline(departmentId, studentId),
+    queryKey: recordKeys.timeline(departmentId, '', studentId),
     queryFn: async ({ pageParam }) =>
       (await sync.readTimeline(departmentId, studentId, pageParam)).nextBefore ?? '',
     initialPageParam: '',

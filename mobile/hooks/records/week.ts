@@ -14,6 +14,8 @@ export function useToday(): Today {
 
 export const useCurrentWeek = (): WeekKey => useToday().week;
 
+export const useThisYear = (): number => Number(useToday().date.slice(0, 4));
+
 /** From Monday to Saturday, the current week's Sunday has not happened yet. */
 export const useIsToCome = (week: WeekKey): boolean => week > useToday().date;
 

@@ -1,9 +1,11 @@
 import type { Me, Membership } from '@ministry-records/core';
+import type { Href } from 'expo-router';
 import { createContext, useContext, useSyncExternalStore, type Context } from 'react';
+import { useStore } from 'zustand';
 import { isOpenTo, type Account } from '@/services/session/account';
-import { watchNothing } from '@/services/session/observable';
 import { usePreferences } from '@/stores/preferences';
 import { session } from '@/stores/session';
+import { usePinMemory } from '@/stores/sign-up';
 
 export const AccountContext = createContext<Account | null>(null);
 export const MeContext = createContext<Me | null>(null);
@@ -29,9 +31,20 @@ export interface SignInState {
   membership: Membership | null;
 }
 
+const watchNothing = (): (() => void) => () => undefined;
+
+/** The first screen that the guards of app/_layout leave open. */
+export function useStartScreen(): Href {
+  const { account, me, membership } = useSignInState();
+  const isFollowingLink = usePinMemory((memory) => memory.isFollowingLink);
+  if (!account) return '/welcome';
+  if (!me || isFollowingLink) return '/connecting';
+  return membership ? '/' : me.memberships.length > 0 ? '/waiting' : '/pin';
+}
+
 /** How far this phone has come: signed in, known to the server, in a department. */
 export function useSignInState(): SignInState {
-  const account = useSyncExternalStore(session.subscribe, () => session.account);
+  const account = useStore(session.state, (state) => state.account);
   const me = useSyncExternalStore(
     account?.me.subscribe ?? watchNothing,
     () => account?.me.getCurrentResult().data ?? null,

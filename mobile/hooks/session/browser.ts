@@ -30,7 +30,7 @@ function watchBrowser(): () => void {
     updates.stop,
     onForeground(updates.check),
     onReconnect(updates.check),
-    session.subscribe(askForLastingStorage),
+    session.state.subscribe(askForLastingStorage),
     followVisibleArea(),
     watchInstallOffers(),
   ];

@@ -18,7 +18,7 @@ function watchPhone(): () => void {
     followLanguage(),
     watchConnection(() => void succeeds(device.transport('health', {}))),
     watchSession(),
-    session.subscribe(dismissDialog),
+    session.state.subscribe(dismissDialog),
   ];
   return () => stops.forEach((stop) => stop());
 }

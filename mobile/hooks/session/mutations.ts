@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useRef, type RefObject } from 'react';
+import { useRef } from 'react';
 import { failureCode } from '@/services/api/api-error';
 import { device } from '@/stores/device';
 
@@ -18,17 +18,14 @@ export function useChange<Input, Reply>(
 
 /** Keeps one id until the server is known to hold something under it, so a retry makes no duplicate. */
 export function useCreation<Input, Reply>(
-  send: (input: Input & { id: string }, isRetry: boolean) => Promise<Reply>,
+  send: (input: Input & { id: string }) => Promise<Reply>,
   refresh: () => unknown,
-  keptIdRef?: RefObject<string | undefined>,
 ): Change<Input, Reply> {
-  const ownIdRef = useRef<string>(undefined);
-  const idRef = keptIdRef ?? ownIdRef;
+  const idRef = useRef<string>(undefined);
   return useChange(async (input: Input) => {
-    const isRetry = idRef.current !== undefined;
     const id = (idRef.current ??= device.newId());
     try {
-      const reply = await send({ ...input, id }, isRetry);
+      const reply = await send({ ...input, id });
       idRef.current = undefined;
       return reply;
     } catch (error) {

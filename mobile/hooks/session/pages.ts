@@ -19,7 +19,12 @@ type Page<Field extends string, Item> = Record<Field, Item[]> & { nextCursor: st
 export function usePages<Field extends string, Item>(
   field: Field,
   fetchPage: (cursor: string | undefined) => Promise<Page<NoInfer<Field>, Item>>,
-  options: { queryKey: QueryKey; refetchOnWindowFocus?: boolean; meta?: { topic: Topic } },
+  options: {
+    queryKey: QueryKey;
+    refetchOnWindowFocus?: boolean;
+    staleTime?: number;
+    meta?: { topic: Topic };
+  },
 ): Pages<Item> {
   const query = useInfiniteQuery({
     ...options,

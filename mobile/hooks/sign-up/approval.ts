@@ -24,7 +24,7 @@ export function useApproval({ id, departmentName }: Membership): Approval {
   useFinishJoining();
 
   const { submit, busy } = useSubmission<undefined>(async () => {
-    await account.api.call('endMembership', { params: { id } });
+    await account.api.call('endMembership', { params: { id }, query: { only: 'pending' } });
     await account.rereadMe();
   }, toastFailure);
 

@@ -5,7 +5,7 @@ import { useAccount } from '@/hooks/session/account';
 import { failureMessage } from '@/hooks/ui/error-text';
 import { ApiError, failureCode, type FailureCode } from '@/services/api/api-error';
 import type { Account } from '@/services/session/account';
-import { useSignUpSteps, type PinPrompt, type VerifiedPin } from '@/stores/sign-up';
+import { usePinMemory, useSignUpSteps, type PinPrompt, type VerifiedPin } from '@/stores/sign-up';
 import { useFinishJoining } from './finish-joining';
 import { usePinLock } from './pin-lock';
 import { useSubmission } from './submission';
@@ -14,12 +14,15 @@ const NEEDS_PIN_AGAIN: FailureCode[] = ['pin_changed', 'ticket_invalid', 'no_acc
 
 export function returnToPin(prompt: PinPrompt | null = null): void {
   useSignUpSteps.setState({ prompt });
+  // With her link's key, no other department's PIN would be recognised.
+  if (prompt && 'departmentName' in prompt)
+    usePinMemory.setState(({ link }) => ({ link: link && { churchId: link.churchId } }));
   router.dismissTo('/pin');
 }
 
-async function renewTicket({ api }: Account, { pin, offer }: VerifiedPin): Promise<string> {
+async function renewTicket({ api }: Account, { offer, ...entered }: VerifiedPin): Promise<string> {
   const renewed = await api
-    .call('verifyPin', { body: { pin, churchId: offer.church.id } })
+    .call('verifyPin', { body: { ...entered, churchId: offer.church.id } })
     .catch((error: unknown) => {
       if (failureCode(error) !== 'pin_not_recognised') throw error;
     });
@@ -28,17 +31,20 @@ async function renewTicket({ api }: Account, { pin, offer }: VerifiedPin): Promi
 }
 
 /** Someone who was called away for ten minutes need not type the PIN again. */
-function join(
+async function join(
   account: Account,
   verified: VerifiedPin,
   classId: string | null,
 ): Promise<Membership> {
   const send = (joinTicket: string): Promise<Membership> =>
     account.api.call('join', { body: { joinTicket, classId } });
-  return send(verified.offer.joinTicket).catch(async (error: unknown) => {
+  const joined = await send(verified.offer.joinTicket).catch(async (error: unknown) => {
     if (failureCode(error) !== 'ticket_expired') throw error;
     return send(await renewTicket(account, verified));
   });
+  if (joined.classId === classId) return joined;
+  // An earlier try, whose reply was lost, has joined her to the class that she chose then.
+  return account.api.call('approveMembership', { params: { id: joined.id }, body: { classId } });
 }
 
 interface ClassPick {

@@ -1,8 +1,10 @@
 import type { Me, Membership } from '@ministry-records/core';
 import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import i18next from 'i18next';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAccount, useMe } from '@/hooks/session/account';
 import { feelSuccess } from '@/lib/haptics';
+import { flashMessage } from '@/lib/toast';
 import { ME_KEY } from '@/services/cache/cache-keys';
 import { chooseDepartment } from '@/stores/preferences';
 import { usePinMemory } from '@/stores/sign-up';
@@ -20,9 +22,11 @@ export function useFinishJoining(): (membership: Membership) => void {
   const navigation = useNavigation();
   const [joined, setJoined] = useState<Membership | null>(null);
 
+  const isTold = useRef(false);
+
   const enter = useCallback((membership: Membership) => {
     if (membership.status === 'active') chooseDepartment(membership.departmentId);
-    usePinMemory.setState({ linkedChurchId: null });
+    usePinMemory.setState({ link: null });
     setJoined(membership);
   }, []);
 
@@ -31,7 +35,11 @@ export function useFinishJoining(): (membership: Membership) => void {
       const before = account.me.getCurrentResult().data?.memberships ?? [];
       return account.me.subscribe(({ data }) => {
         const gained = data?.memberships.find((membership) => !isAmong(before, membership));
-        if (gained) enter(gained);
+        if (!gained) return;
+        const name = gained.className ?? gained.departmentName;
+        if (gained.status === 'active' && !isTold.current)
+          flashMessage('success', i18next.t('signUp.pick.joined', { name }));
+        enter(gained);
       });
     }, [account, enter]),
   );
@@ -52,6 +60,7 @@ export function useFinishJoining(): (membership: Membership) => void {
   }, [joined, memberships, navigation]);
 
   return (membership) => {
+    isTold.current = true;
     feelSuccess();
     enter(membership);
     // The reply is proof enough, so a signal lost just now strands nobody.

@@ -1,8 +1,10 @@
 import type { InviteOffer, RequestOf } from '@ministry-records/core';
+import i18next from 'i18next';
 import { useState } from 'react';
-import { confirmDepartmentName } from '@/components/admin/confirm-department-name';
-import { useAccount } from '@/hooks/session/account';
+import { useAccount, useMe } from '@/hooks/session/account';
+import { flashMessage } from '@/lib/toast';
 import { failureCode } from '@/services/api/api-error';
+import { confirmDepartmentName } from '@/stores/confirm-department-name';
 import { useFinishJoining } from './finish-joining';
 import { usePinLock } from './pin-lock';
 
@@ -16,6 +18,7 @@ interface InviteSteps {
 
 export function useInviteSteps(): InviteSteps {
   const { api } = useAccount();
+  const { memberships } = useMe();
   const finishJoining = useFinishJoining();
   const { timeLeft, noteLock } = usePinLock();
   const [offer, setOffer] = useState<InviteOffer | null>(null);
@@ -26,7 +29,10 @@ export function useInviteSteps(): InviteSteps {
   }: RequestOf<'redeemInvite'>['body']): Promise<void> {
     if (!(await confirmDepartmentName(departmentName, offer?.departmentNames))) return;
     try {
-      finishJoining(await api.call('redeemInvite', { body: { code, departmentName } }));
+      const held = await api.call('redeemInvite', { body: { code, departmentName } });
+      if (memberships.some(({ id, role }) => id === held.id && role === 'minister'))
+        flashMessage('success', i18next.t('signUp.invite.alreadyMinister'));
+      finishJoining(held);
     } catch (error) {
       if (failureCode(error) === 'invite_not_recognised') setOffer(null);
       if (failureCode(error) !== 'department_name_required') noteLock(error);

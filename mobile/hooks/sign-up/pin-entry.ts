@@ -43,7 +43,7 @@ function digitsMeant(text: string, before: string): string {
   return startsAnew ? added : digits;
 }
 
-export function usePinEntry({ church, reread }: PinChurch): PinEntry {
+export function usePinEntry({ church, invitationKey, reread }: PinChurch): PinEntry {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useNavigation();
@@ -75,14 +75,14 @@ export function usePinEntry({ church, reread }: PinChurch): PinEntry {
       return finishJoining(held);
     }
     feelSuccess();
-    useSignUpSteps.setState({ verified: { pin, offer }, prompt: null });
+    useSignUpSteps.setState({ verified: { pin, invitationKey, offer }, prompt: null });
     router.push('/pick');
   }
 
   const { submit, busy } = useSubmission(
     async (pin: string) => {
       setProblem(null);
-      const body = { pin, churchId: church?.id };
+      const body = { pin, churchId: church?.id, invitationKey };
       await showOffer(pin, await account.api.call('verifyPin', { body }).catch(noteLock));
     },
     (error) => {

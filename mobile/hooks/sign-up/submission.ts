@@ -58,7 +58,7 @@ export function useFormSubmission<Values extends FieldValues, Parsed>(
   const submission = useSubmission(send, (error) => {
     const field = blame[failureCode(error)];
     const message = reword[failureCode(error)]?.() ?? failureMessage(error);
-    if (field) form.setError(field, { message }, { shouldFocus: true });
+    if (field) form.setError(field, { type: failureCode(error), message }, { shouldFocus: true });
   });
   return {
     ...submission,

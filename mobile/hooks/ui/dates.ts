@@ -1,6 +1,7 @@
 import {
   addWeeks,
   weeksBetween,
+  type Attendance,
   type Away,
   type Locale,
   type WeekKey,
@@ -79,8 +80,8 @@ export interface WeekWords {
   dated: (week: WeekKey, seenFrom: WeekKey) => string;
   /** "Absent last week", or "Absent Jan 3" */
   absentBefore: (week: WeekKey) => string;
-  /** "Last present Nov 15" */
-  lastPresent: (away: Away) => string;
+  /** "Last present Nov 15", or once she is marked present, that she is back. */
+  away: (away: Away, mark?: Attendance) => string;
 }
 
 function weekWords(t: TFunction, language: string, today: Today): WeekWords {
@@ -107,10 +108,13 @@ function weekWords(t: TFunction, language: string, today: Today): WeekWords {
       week === today.week
         ? t('records.roster.absentLastWeek')
         : t('records.roster.absentOn', { date: day(addWeeks(week, -1)) }),
-    lastPresent: ({ lastPresentWeek }) =>
-      lastPresentWeek
-        ? t('records.roster.lastPresent', { date: day(lastPresentWeek) })
-        : t('records.roster.neverPresent'),
+    away: ({ lastPresentWeek }, mark) => {
+      if (!lastPresentWeek)
+        return t(mark === 'present' ? 'records.roster.firstTime' : 'records.roster.neverPresent');
+      return mark === 'present'
+        ? t('records.roster.isBack')
+        : t('records.roster.lastPresent', { date: day(lastPresentWeek) });
+    },
   };
 }
 

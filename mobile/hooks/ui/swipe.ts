@@ -1,7 +1,9 @@
 import { useRef } from 'react';
 import type { ViewProps } from 'react-native';
 
-const STARTS_AT = 24;
+const SCROLLS_AT = 24;
+/** More than a curved thumb moves sideways before it scrolls. */
+const STARTS_AT = 40;
 const COUNTS_AT = 64;
 
 /** Props for a view that turns its page on a sideways swipe: 1 for the next, -1 for the one before. */
@@ -18,13 +20,15 @@ export function useSwipe(turn: (direction: -1 | 1) => void): ViewProps {
     },
     // Taking the touch cancels the press of whatever it began on.
     onMoveShouldSetResponderCapture: ({ nativeEvent }) => {
-      if (start.current && Math.abs(nativeEvent.pageY - start.current.y) > STARTS_AT)
+      if (start.current && Math.abs(nativeEvent.pageY - start.current.y) > SCROLLS_AT)
         start.current = null;
       return start.current !== null && Math.abs(nativeEvent.pageX - start.current.x) > STARTS_AT;
     },
     onResponderRelease: ({ nativeEvent }) => {
-      const distance = start.current ? nativeEvent.pageX - start.current.x : 0;
-      if (Math.abs(distance) >= COUNTS_AT) turn(distance > 0 ? -1 : 1);
+      if (!start.current) return;
+      const across = nativeEvent.pageX - start.current.x;
+      const down = nativeEvent.pageY - start.current.y;
+      if (Math.abs(across) >= Math.max(COUNTS_AT, 2 * Math.abs(down))) turn(across > 0 ? -1 : 1);
     },
   };
 }

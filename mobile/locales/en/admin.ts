@@ -40,7 +40,9 @@ export const admin = {
     archiveHint: 'Its earlier records are kept, and you can restore it at any time.',
     restore: 'Restore class',
     twin: 'There is already a class named {{name}}',
-    selected: { move: 'Move', archive: 'Archive', copy: 'Copy' },
+    selected: { move: 'Move', archive: 'Archive', copy: 'Copy', restore: 'Restore' },
+    correct: 'Correct a mistake',
+    correctHint: 'Earlier weeks with this name change too.',
   },
   staff: {
     teacherUserIds: 'Teachers',
@@ -104,15 +106,14 @@ export const admin = {
     archive: {
       title: 'Take off the roster and archive',
       hint: 'Earlier rosters and records are kept, and you can restore a student at any time.',
-      marked_one:
-        '{{count}} student is already marked on {{date}}. The mark will leave that day’s count.',
-      marked_other:
-        '{{count}} students are already marked on {{date}}. The marks will leave that day’s count.',
-      offer: 'Archive from {{date}} instead',
+      marked_one: 'Archiving from {{date}} takes {{count}} mark out of the counts.',
+      marked_other: 'Archiving from {{date}} takes {{count}} marks out of the counts.',
       submit_one: 'Archive {{count}} student',
       submit_other: 'Archive {{count}} students',
       done_one: 'Archived {{count}} student',
       done_other: 'Archived {{count}} students',
+      afterLastMark: 'Archive after the last mark',
+      from: 'Archive from {{date}}',
     },
     restore: {
       title: 'Restore student',
@@ -121,15 +122,15 @@ export const admin = {
       submit: 'Restore',
       done: 'Restored',
     },
+    selectOthers: 'All but those who just arrived',
   },
   copy: {
     title: 'Copy as a list',
-    hint: 'Names, birth years and guardian notes, for another department’s “Add students” or a spreadsheet. Memos stay here. Archive those who move up afterwards.',
+    hint: 'Names, birth years and guardian notes, for another department’s “Paste a list” or a spreadsheet. Memos stay here. Archive those who move up afterwards.',
     submit_one: 'Copy {{count}} student',
     submit_other: 'Copy {{count}} students',
     done_one: 'Copied {{count}} student',
     done_other: 'Copied {{count}} students',
-    failed: 'Could not copy. Please try again.',
   },
   find: {
     title: 'Find a student',
@@ -148,6 +149,9 @@ export const admin = {
     typeName: 'Type “{{name}}” to confirm',
     submit: 'Erase',
     done: 'Erased',
+    alsoIn: 'Erase in {{name}} too',
+    askOthers:
+      'Another department keeps its own records. If this child was ever in one of these, ask its minister to erase there too: {{names}}.',
   },
 };
 

@@ -7,11 +7,7 @@ export const briefings = {
   drafts: {
     title: 'Drafts',
     unsent: 'Not sent',
-    unconfirmed: 'May not have arrived',
-    mayHaveArrived: 'This may already have arrived',
-    mayHaveArrivedHint:
-      'Discarding the draft does not take it back. Keep it and send again to be sure; it will not be doubled.',
-    keptAfterFailure: 'That may not have arrived. Its draft is in the briefing box.',
+    keptAfterFailure: 'Not sent. Its draft is on Home.',
   },
   compose: {
     title: 'Send briefing',
@@ -29,6 +25,8 @@ export const briefings = {
     closedHint: 'Briefings that a minister has closed appear here.',
     unreadHint: 'You have read every briefing and reply.',
     unreadCount: '{{number}} unread',
+    openCount_one: '{{count}} open briefing',
+    openCount_other: '{{count}} open briefings',
   },
   thread: {
     title: 'Briefing',

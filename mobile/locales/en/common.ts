@@ -18,7 +18,8 @@ export const common = {
   offlineBanner: 'Offline – changes will sync',
   offlineHint: 'This will load when the server can be reached.',
   restOffline: 'Needs connection for the rest. This is what is on this phone.',
-  noAccessHint: 'Only members of that department can open this.',
+  noAccessHint:
+    'It has been erased, or it is not yours to see. Records are for their own department, and a briefing is for its writer and the ministers.',
   pageMissing: 'This page does not exist',
   goHome: 'Go to Home',
   crashed: 'Something went wrong',
@@ -46,4 +47,5 @@ export const problems = {
   code: 'A code has 8 letters and digits',
   year: 'Enter a year, like 2018',
   weekKey: 'Choose a Sunday',
+  emailDomain: 'Check the part after @. It should look like naver.com',
 } satisfies Record<keyof typeof FIELD_PROBLEMS, string>;

@@ -6,7 +6,7 @@ export const forms = {
   unsentHint: 'A draft waits here until you come back and send it.',
   keepDraft: 'Keep the draft',
   notQueued: 'Needs connection. This is not sent by itself, so try again once connected.',
-  unconfirmed: 'This may not have arrived. Please try again; it will not be doubled.',
+  unconfirmed: 'Not sent. Please try again; it will not be doubled.',
   earlierArrived:
     'Your earlier try arrived after all, without these edits. Try again only if you want this one as well.',
 };

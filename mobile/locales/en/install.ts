@@ -12,5 +12,5 @@ export const install = {
   },
   add: 'Add to home screen',
   gotIt: 'Got it',
-  notDownloaded: 'The app has not finished downloading',
+  openInApp: 'Open in the phone app',
 };

@@ -9,6 +9,8 @@ export const members = {
         'Many wrong PINs were tried in your church, so anyone who joins with this PIN waits for your approval. A new PIN ends that.',
       memberRemoved:
         'Someone removed or declined still knows this PIN, so anyone who joins with it waits for your approval. A new PIN ends that.',
+      withoutLink:
+        'Many wrong PINs were tried in your church, so anyone who joins without your link waits for your approval. With the link, teachers still join at once.',
     },
     explanation:
       'Teachers join with a link and a 4-digit PIN. The PIN is shown only when it is issued, with an invitation to send.',
@@ -24,6 +26,8 @@ export const members = {
     qrHint: 'A phone’s camera opens sign-up. The PIN is still needed.',
     message:
       'You are invited to Ministry Records for {{church}} {{department}}.\n1. Open the link and create an account.\n{{link}}\n2. Enter the PIN {{pin}}.\n3. Choose your class.',
+    copyLink: 'Copy the link',
+    guardedWithoutLink: 'Joins without the link need your approval',
   },
   share: {
     shownOnce: 'Shown only now, so send it or note it.',
@@ -54,7 +58,7 @@ export const members = {
     confirm: 'Make the invite',
     label: 'Invite code',
     message:
-      'You are invited to be a minister of {{church}} {{department}} in Ministry Records.\n1. Open the link and create an account.\n{{link}}\n2. Tap “I have a minister invite code”.\n3. Enter {{code}} within 7 days.',
+      'You are invited to be a minister of {{church}} {{department}} in Ministry Records.\n1. Open the link, and sign in or create an account.\n{{link}}\n2. Enter {{code}} within 7 days.',
   },
   sameName: {
     title: 'This church already has {{name}}',

@@ -1,6 +1,6 @@
 export const paste = {
   open: 'Paste a list',
-  summary: 'Paste a list, with its classes',
+  summary: 'Add students, or move everyone at New Year',
   label: 'List',
   hint: 'From a spreadsheet, a table or a chat message. A first line such as “Name, Class, Birth year” says what each column is. You see the result before anything is saved.',
   paste: 'Paste',
@@ -8,22 +8,9 @@ export const paste = {
   chooseClass: 'Class, where the list gives none',
   classless: 'No class chosen yet',
   newClass: '{{name}} · new class',
-  alreadyThere: 'Already in this class',
-  namesake: 'Same name as a student in {{className}}',
-  archivedNamesake: 'Same name as an archived student of {{className}}',
-  namesakeInList: 'This name is in the list more than once',
-  namesakes_one:
-    '{{count}} ticked student has a name that the department already has. If it is the same child, untick the row, and move or restore the student instead.',
-  namesakes_other:
-    '{{count}} ticked students have names that the department already has. Untick any who are the same child, and move or restore them instead.',
-  leftOutColumns: 'Columns left out: {{names}}',
   leftOutLines: 'Lines left out: {{lines}}',
   twinClass: 'Two classes are named {{name}}. Rename one of them first.',
   classFull: 'A class holds at most {{limit}} students, and {{name}} would have more.',
-  submit_one: 'Add {{count}} student',
-  submit_other: 'Add {{count}} students',
-  done_one: 'Added {{count}} student',
-  done_other: 'Added {{count}} students',
   problems: {
     birth_year_unclear:
       'Line {{lines}}: the birthday gives no sure year, so the year is left empty.',
@@ -31,7 +18,7 @@ export const paste = {
       'Line {{lines}}: the class name is over {{limit}} characters, so it is left out.',
     note_too_long: 'Line {{lines}}: the note is over {{limit}} characters, so it is left out.',
     columns_unclear:
-      'Line {{lines}}: read as one student with a note. If that is wrong, add a header such as “Name, Class”.',
+      'Line {{lines}} is unclear, and starts unticked. Put one student on each line, or add a header such as “Name, Class”.',
     quote_unmatched:
       'Line {{lines}}: a quotation mark is not closed. Please check the students below.',
     name_missing: 'Line {{lines}}: there is no name, so it is left out.',
@@ -40,4 +27,34 @@ export const paste = {
       'A list holds at most {{limit}} students. Paste those from line {{lines}} on separately.',
     text_too_long: 'That is too long. Paste at most {{limit}} students at a time.',
   },
+  add_one: 'Add {{count}} student',
+  add_other: 'Add {{count}} students',
+  move_one: 'Move {{count}}',
+  move_other: 'Move {{count}}',
+  archive_one: 'Archive {{count}}',
+  archive_other: 'Archive {{count}}',
+  nothingChanges: 'Nothing to change',
+  column: 'Column {{number}}',
+  roles: { name: 'Name', class: 'Class', birth: 'Birth year', note: 'Note', leftOut: 'Leave out' },
+  effects: {
+    add: 'New student',
+    stay: 'Already in {{className}}',
+    move: 'Moves from {{className}}',
+    restore: 'Comes back; was in {{className}}',
+    undecided: 'Same name as a student of {{className}}',
+  },
+  doubts: {
+    notAName: 'This may not be a name',
+    lineUnclear: 'This line can be read another way',
+    classGuessed: 'No class given, so the one above was taken',
+  },
+  differentChild: 'A different child',
+  whichChild: 'Which child?',
+  undecided:
+    'Rows with a name that the department already has: {{number}}. Say who they are, here or one by one.',
+  allSame: 'They are the same children',
+  allDifferent: 'They are different children',
+  unlisted: 'Not on this list: tick to archive',
+  archiveAll: 'Archive the {{number}} not on this list',
+  archiveAllHint: 'They are listed at the end.',
 };

@@ -46,11 +46,13 @@ export const settings = {
     pending: 'Waiting for approval',
     archived: 'Archived',
     join: 'Join another department',
+    switched: 'Now showing {{name}}',
   },
   leave: {
     action: 'Leave this department',
     title: 'Leave {{name}}?',
     hint: 'Its records and your briefing drafts are wiped from this phone. What you recorded stays with the department. To come back you need its PIN, and a minister’s approval if you have written anything.',
     confirm: 'Leave',
+    closed: 'Leave {{name}}, which is closed',
   },
 };

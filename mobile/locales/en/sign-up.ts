@@ -30,6 +30,9 @@ export const signUp = {
     forgot: 'Forgot password?',
     otherLanguage: '한국어',
     expired: 'Please sign in again. Anything not yet sent is kept on this phone.',
+    passwordChanged:
+      'Your password was changed. Sign in with the new one. Anything not yet sent is kept on this phone.',
+    accountErased: 'Your account has been erased.',
   },
   create: {
     title: 'Create account',
@@ -59,6 +62,8 @@ export const signUp = {
     namesakes:
       'Some churches share a name. Your minister’s invitation shows your number, and its link chooses for you.',
     none: 'No church is registered yet. Ask your minister.',
+    closed:
+      'The church in this link has been switched off, or the link is incomplete. Ask your minister.',
   },
   pin: {
     title: 'Enter your PIN',
@@ -86,6 +91,7 @@ export const signUp = {
     chooseFirst: 'Choose a class',
     join: 'Join {{name}}',
     joinWithoutClass: 'Join {{name}} without a class',
+    joined: 'You have joined {{name}}',
   },
   waiting: {
     title: 'Waiting for approval',
@@ -115,6 +121,7 @@ export const signUp = {
     existing:
       'This church already has: {{names}}. To serve in one of those, ask its minister for an invite code instead.',
     nameAction: 'Create department',
+    alreadyMinister: 'You are its minister already. This did not use up the code.',
   },
 };
 
@@ -136,4 +143,5 @@ export const memberErrors = {
   last_minister: 'A department’s last minister cannot leave. Invite another minister first.',
   department_name_required: 'Name your department.',
   pin_locked: 'Too many wrong tries. Please wait.',
+  already_approved: 'A minister has approved this request meanwhile, so nothing was changed.',
 };

@@ -14,14 +14,6 @@ export const sync = {
       'The student has been moved to {{className}}, so only its teachers can record that week.',
     refusedAgain: 'Still not saved. {{reason}}',
   },
-  lost: {
-    banner_one: 'Another memo took the place of yours. Tap to see it.',
-    banner_other: 'Other memos took the place of {{count}} of yours. Tap to see them.',
-    reason:
-      'Another memo was written at the same time and took its place. Your text is kept beside it.',
-    open: 'Open that week',
-    acknowledge: 'Got it',
-  },
 };
 
 export const recordErrors = {

@@ -42,7 +42,9 @@ export const admin: typeof en.admin = {
     archiveHint: '지난 기록은 그대로 남고, 언제든 복원할 수 있어요.',
     restore: '반 복원하기',
     twin: '‘{{name}}’ 반이 이미 있어요',
-    selected: { move: '옮기기', archive: '보관', copy: '복사' },
+    selected: { move: '옮기기', archive: '명단에서 빼기', copy: '복사', restore: '복원' },
+    correct: '잘못 쓴 이름 고치기',
+    correctHint: '이 이름을 쓰던 지난 주일들도 함께 바뀌어요.',
   },
   staff: {
     teacherUserIds: '교사',
@@ -102,17 +104,16 @@ export const admin: typeof en.admin = {
       done_other: '{{count}}명을 옮겼어요',
     },
     archive: {
-      title: '출석부에서 빼고 보관하기',
+      title: '명단에서 빼기',
       hint: '지난 출석부와 기록은 남고, 언제든 복원할 수 있어요.',
-      marked_one:
-        '{{count}}명은 {{date}} 출결이 이미 기록돼 있어요. 그 기록은 그날 집계에서 빠져요.',
-      marked_other:
-        '{{count}}명은 {{date}} 출결이 이미 기록돼 있어요. 그 기록은 그날 집계에서 빠져요.',
-      offer: '{{date}}부터 보관하기',
-      submit_one: '{{count}}명 보관하기',
-      submit_other: '{{count}}명 보관하기',
-      done_one: '{{count}}명을 보관했어요',
-      done_other: '{{count}}명을 보관했어요',
+      marked_one: '{{date}}부터 빼면 출결 기록 {{count}}개가 집계에서 빠져요.',
+      marked_other: '{{date}}부터 빼면 출결 기록 {{count}}개가 집계에서 빠져요.',
+      submit_one: '{{count}}명 명단에서 빼기',
+      submit_other: '{{count}}명 명단에서 빼기',
+      done_one: '{{count}}명을 명단에서 뺐어요',
+      done_other: '{{count}}명을 명단에서 뺐어요',
+      afterLastMark: '마지막 기록 다음 주부터 빼기',
+      from: '{{date}}부터 빼기',
     },
     restore: {
       title: '학생 복원하기',
@@ -121,21 +122,21 @@ export const admin: typeof en.admin = {
       submit: '복원하기',
       done: '복원했어요',
     },
+    selectOthers: '새로 온 학생만 빼고',
   },
   copy: {
     title: '명단 복사하기',
-    hint: '이름, 출생 연도, 보호자 참고사항을 복사해요. 다른 부서의 ‘학생 추가하기’나 엑셀에 붙여넣을 수 있어요. 메모는 이 부서에 남아요. 올라간 학생은 복사한 뒤 보관해 주세요.',
+    hint: '이름, 출생 연도, 보호자 참고사항을 복사해요. 다른 부서의 ‘명단 붙여넣기’나 엑셀에 붙여넣을 수 있어요. 메모는 이 부서에 남아요. 올라간 학생은 복사한 뒤 명단에서 빼 주세요.',
     submit_one: '{{count}}명 복사하기',
     submit_other: '{{count}}명 복사하기',
     done_one: '{{count}}명을 복사했어요',
     done_other: '{{count}}명을 복사했어요',
-    failed: '복사하지 못했어요. 다시 시도해 주세요.',
   },
   find: {
     title: '학생 찾기',
     label: '이름 일부',
     none: '그런 이름의 학생이 없어요',
-    noneHint: '보관된 학생도 함께 찾아요. 글자를 줄여 보세요.',
+    noneHint: '명단에서 뺀 학생도 함께 찾아요. 글자를 줄여 보세요.',
     edit: '{{name}} 정보 고치기',
   },
   erase: {
@@ -144,14 +145,17 @@ export const admin: typeof en.admin = {
     whatGoes:
       '이름, 보호자 참고사항, 출결, 메모와 그 이전 내용, 브리핑, 답글, 알림이 모두 지워져요. 지난 집계에서도 빠져요. 되돌릴 수 없어요.',
     backups:
-      '선생님들의 휴대폰에서는 다음에 연결될 때 지워져요. 백업에는 보관 기간이 끝날 때까지 남아요. 부서를 떠난 것뿐이라면 삭제 대신 보관해 주세요.',
+      '선생님들의 휴대폰에서는 다음에 연결될 때 지워져요. 백업에는 보관 기간이 끝날 때까지 남아요. 부서를 떠난 것뿐이라면 삭제 대신 명단에서 빼 주세요.',
     typeName: '확인을 위해 이름({{name}})을 입력해 주세요',
     submit: '영구 삭제',
     done: '삭제했어요',
+    alsoIn: '{{name}}에서도 삭제',
+    askOthers:
+      '다른 부서의 기록은 따로 남아요. 이 아이가 다음 부서에 있었다면 그 부서 교역자에게도 삭제를 부탁해 주세요: {{names}}',
   },
 };
 
 export const classErrors: typeof en.classErrors = {
   class_archived: '보관된 반이에요. 다른 반을 골라 주세요.',
-  class_has_students: '이 반의 학생을 먼저 옮기거나 보관해 주세요.',
+  class_has_students: '이 반의 학생을 먼저 옮기거나 명단에서 빼 주세요.',
 };

@@ -3,17 +3,13 @@ import type * as en from '../en/briefings';
 export const briefings: typeof en.briefings = {
   priority: { label: '중요도', normal: '보통', urgent: '긴급' },
   status: { open: '진행 중', closed: '완료', unread: '안 읽음' },
-  sent: { briefing: '브리핑을 보냈어요', comment: '댓글을 보냈어요' },
+  sent: { briefing: '브리핑을 보냈어요', comment: '답글을 보냈어요' },
   onlyMinister: '이 부서에 다른 교역자가 없어서, 보내도 받는 사람이 없어요.',
   authorLeft: '쓴 분이 부서를 떠나서 답글을 볼 수 없어요.',
   drafts: {
     title: '쓰던 글',
     unsent: '보내지 않음',
-    unconfirmed: '전달됐는지 확인 안 됨',
-    mayHaveArrived: '이미 전달됐을 수도 있어요',
-    mayHaveArrivedHint:
-      '쓰던 글을 지워도 전달된 글은 취소되지 않아요. 남겨 두었다가 다시 보내도 두 번 가지 않아요.',
-    keptAfterFailure: '전달되지 않았을 수 있어요. 쓰던 글은 브리핑함에 있어요.',
+    keptAfterFailure: '보내지 못했어요. 쓴 글은 홈에 있어요.',
   },
   compose: {
     title: '브리핑 보내기',
@@ -30,16 +26,18 @@ export const briefings: typeof en.briefings = {
     closedHint: '교역자가 완료한 브리핑이 여기에 모여요.',
     unreadHint: '브리핑과 답글을 모두 읽었어요.',
     unreadCount: '안 읽은 글 {{number}}개',
+    openCount_one: '진행 중인 브리핑 {{count}}건',
+    openCount_other: '진행 중인 브리핑 {{count}}건',
   },
   thread: {
     title: '브리핑',
     openStudent: '학생 기록 보기',
-    noComments: '아직 댓글이 없어요',
-    comment: '댓글',
-    send: '댓글 보내기',
+    noComments: '아직 답글이 없어요',
+    comment: '답글',
+    send: '답글 보내기',
     close: '완료로 표시',
     reopen: '다시 열기',
-    closedHint: '완료된 브리핑이에요. 댓글을 쓰면 다시 열려요.',
+    closedHint: '완료된 브리핑이에요. 답글을 쓰면 다시 열려요.',
   },
 };
 

@@ -15,10 +15,11 @@ export const common: typeof en.common = {
   showPassword: '비밀번호 보기',
   hidePassword: '비밀번호 숨기기',
   overLimit: '{{excess}}자 초과',
-  offlineBanner: '오프라인 – 연결되면 동기화돼요',
+  offlineBanner: '오프라인 – 연결되면 보내요',
   offlineHint: '서버에 연결되면 불러올게요.',
   restOffline: '나머지는 인터넷 연결이 필요해요. 휴대폰에 있는 내용만 보여요.',
-  noAccessHint: '그 부서의 교사와 교역자만 볼 수 있어요.',
+  noAccessHint:
+    '삭제됐거나 볼 수 없는 내용이에요. 기록은 그 부서에서만, 브리핑은 쓴 분과 교역자만 볼 수 있어요.',
   pageMissing: '없는 화면이에요',
   goHome: '홈으로',
   crashed: '문제가 생겼어요',
@@ -46,4 +47,5 @@ export const problems: typeof en.problems = {
   code: '코드는 영문과 숫자 8자리예요',
   year: '2018처럼 연도를 입력해 주세요',
   weekKey: '주일을 골라 주세요',
+  emailDomain: '@ 뒷부분을 확인해 주세요. naver.com 같은 모양이어야 해요',
 };

@@ -14,5 +14,5 @@ export const install: typeof en.install = {
   },
   add: '홈 화면에 추가',
   gotIt: '알겠어요',
-  notDownloaded: '앱을 아직 다 받지 못했어요',
+  openInApp: '휴대폰 앱에서 열기',
 };

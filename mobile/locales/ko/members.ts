@@ -11,6 +11,8 @@ export const members: typeof en.members = {
         '우리 교회에 틀린 PIN이 여러 번 입력돼서, 이 PIN으로 가입하면 교역자의 승인을 기다려요. 새로 발급하면 바로 가입할 수 있어요.',
       memberRemoved:
         '제외되거나 거절된 분이 이 PIN을 알고 있어서, 이 PIN으로 가입하면 교역자의 승인을 기다려요. 새로 발급하면 바로 가입할 수 있어요.',
+      withoutLink:
+        '우리 교회에 틀린 PIN이 여러 번 입력돼서, 링크 없이 가입하면 교역자의 승인을 기다려요. 링크로 들어온 선생님은 바로 가입돼요.',
     },
     explanation:
       '선생님들은 링크와 PIN 4자리로 가입해요. PIN은 발급할 때 한 번만, 보낼 초대 글과 함께 보여요.',
@@ -26,6 +28,8 @@ export const members: typeof en.members = {
     qrHint: '카메라로 찍으면 가입 화면이 열려요. PIN은 따로 입력해요.',
     message:
       '{{church}} {{department}} 사역기록에 초대해요.\n1. 링크를 열고 계정을 만들어 주세요.\n{{link}}\n2. PIN {{pin}} 네 자리를 입력해 주세요.\n3. 맡은 반을 골라 주세요.',
+    copyLink: '링크 복사',
+    guardedWithoutLink: '링크 없이 가입하면 승인이 필요해요',
   },
   share: {
     shownOnce: '지금만 볼 수 있어요. 보내거나 적어 두세요.',
@@ -54,7 +58,7 @@ export const members: typeof en.members = {
     confirm: '초대 코드 만들기',
     label: '초대 코드',
     message:
-      '{{church}} {{department}} 사역기록에 교역자로 초대해요.\n1. 링크를 열고 계정을 만들어 주세요.\n{{link}}\n2. ‘교역자 초대 코드가 있어요’를 눌러 주세요.\n3. 7일 안에 코드 {{code}} 여덟 자리를 입력해 주세요.',
+      '{{church}} {{department}} 사역기록에 교역자로 초대해요.\n1. 링크를 열고 로그인하거나 계정을 만들어 주세요.\n{{link}}\n2. 7일 안에 코드 {{code}} 여덟 자리를 입력해 주세요.',
   },
   sameName: {
     title: '이미 {{name}} 부서가 있어요',

@@ -46,11 +46,13 @@ export const settings: typeof en.settings = {
     pending: '승인 대기 중',
     archived: '보관됨',
     join: '다른 부서에 가입하기',
+    switched: '{{name}} 화면으로 바뀌었어요',
   },
   leave: {
     action: '이 부서에서 나가기',
     title: '{{name}}에서 나갈까요?',
     hint: '이 부서의 기록과 쓰다 만 브리핑이 이 휴대폰에서 지워져요. 그동안 쓴 기록은 부서에 남아요. 다시 들어오려면 PIN이 필요하고, 기록을 쓴 적이 있으면 교역자의 승인도 받아야 해요.',
     confirm: '나가기',
+    closed: '닫힌 부서({{name}})에서 나가기',
   },
 };

@@ -32,6 +32,9 @@ export const signUp: typeof en.signUp = {
     forgot: '비밀번호를 잊었어요',
     otherLanguage: 'English',
     expired: '다시 로그인해 주세요. 아직 보내지 못한 기록은 이 휴대폰에 그대로 있어요.',
+    passwordChanged:
+      '비밀번호가 바뀌었어요. 새 비밀번호로 로그인해 주세요. 아직 보내지 못한 기록은 휴대폰에 남아 있어요.',
+    accountErased: '계정이 삭제됐어요.',
   },
   create: {
     title: '계정 만들기',
@@ -61,6 +64,7 @@ export const signUp: typeof en.signUp = {
     namesakes:
       '이름이 같은 교회가 있어요. 교역자의 초대 글에 있는 번호를 확인하거나, 그 링크를 열어 주세요.',
     none: '아직 등록된 교회가 없어요. 교역자에게 물어봐 주세요.',
+    closed: '이 링크의 교회는 사용이 중지됐거나, 링크가 온전하지 않아요. 교역자에게 문의해 주세요.',
   },
   pin: {
     title: 'PIN을 입력해 주세요',
@@ -88,6 +92,7 @@ export const signUp: typeof en.signUp = {
     chooseFirst: '반을 골라 주세요',
     join: '{{name}} 교사로 시작하기',
     joinWithoutClass: '반 없이 {{name}} 교사로 시작하기',
+    joined: '{{name}}에 가입됐어요',
   },
   waiting: {
     title: '승인을 기다리고 있어요',
@@ -116,6 +121,7 @@ export const signUp: typeof en.signUp = {
     existing:
       '이미 있는 부서: {{names}}. 이 중 한 곳을 맡으셨다면 그 부서의 교역자에게 초대 코드를 받아 주세요.',
     nameAction: '부서 만들기',
+    alreadyMinister: '이미 이 부서의 교역자예요. 코드는 쓰이지 않았어요.',
   },
 };
 
@@ -137,4 +143,5 @@ export const memberErrors: typeof en.memberErrors = {
   last_minister: '부서의 마지막 교역자는 나갈 수 없어요. 먼저 다른 교역자를 초대해 주세요.',
   department_name_required: '부서 이름을 정해 주세요.',
   pin_locked: '여러 번 틀렸어요. 잠시 기다려 주세요.',
+  already_approved: '그사이 교역자가 승인한 요청이라 그대로 두었어요.',
 };

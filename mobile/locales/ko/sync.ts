@@ -15,13 +15,6 @@ export const sync: typeof en.sync = {
     moved: '학생이 {{className}} 소속으로 바뀌어서, 그 주는 그 반 선생님만 기록할 수 있어요.',
     refusedAgain: '여전히 저장하지 못했어요. {{reason}}',
   },
-  lost: {
-    banner_one: '내 메모가 다른 메모로 바뀌었어요. 눌러서 확인해 주세요.',
-    banner_other: '내 메모 {{count}}개가 다른 메모로 바뀌었어요. 눌러서 확인해 주세요.',
-    reason: '같은 때에 쓰인 다른 메모가 대신 저장됐어요. 내가 쓴 글도 그 옆에 남아 있어요.',
-    open: '그 주 열기',
-    acknowledge: '확인',
-  },
 };
 
 export const recordErrors: typeof en.recordErrors = {

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@ministry-records/core';
+import type { ErrorBody, ErrorCode } from '@ministry-records/core';
 
 export type FailureCode = ErrorCode | 'offline' | 'timeout' | 'session_ended' | 'storage_failed';
 
@@ -8,6 +8,7 @@ export class ApiError extends Error {
     /** Present only when our server answered. */
     readonly status?: number,
     readonly lockedUntil?: string,
+    readonly reason?: ErrorBody['reason'],
   ) {
     super(code);
   }

@@ -16,7 +16,7 @@ interface SignedInOptions {
   now: () => number;
   /** Runs the work while no other tab runs any. */
   alone: (work: () => Promise<void>) => Promise<void>;
-  onRefreshRefused: () => void;
+  onRefreshRefused: (reason: ApiError['reason']) => void;
   onForbidden: () => void;
 }
 
@@ -109,7 +109,8 @@ export class SignedInApi {
         if (failureCode(error) !== 'refresh_refused') throw error;
         // She may have signed in again in another tab meanwhile.
         const latest = await vault.read().catch(() => stored);
-        if (!this.isOurs(latest) || latest.refreshToken === stored.refreshToken) this.giveUp();
+        if (!this.isOurs(latest) || latest.refreshToken === stored.refreshToken)
+          this.giveUp((error as ApiError).reason);
         return latest;
       });
     // Another tab may have signed out meanwhile, and must not find tokens put back.
@@ -127,9 +128,9 @@ export class SignedInApi {
     await succeeds(this.options.vault.write(tokens));
   }
 
-  private giveUp(): never {
+  private giveUp(reason?: ApiError['reason']): never {
     this.end();
-    this.options.onRefreshRefused();
+    this.options.onRefreshRefused(reason);
     throw new ApiError('session_ended');
   }
 

@@ -74,7 +74,7 @@ export function createTransport(options: TransportOptions): Transport {
     onReachability(true);
 
     if (response.status < 300) return response.data;
-    const { code, lockedUntil }: ErrorBody = response.data;
-    throw new ApiError(code, response.status, lockedUntil);
+    const { code, lockedUntil, reason }: ErrorBody = response.data;
+    throw new ApiError(code, response.status, lockedUntil, reason);
   };
 }

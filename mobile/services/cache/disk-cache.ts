@@ -17,7 +17,13 @@ const MOST_BYTES_A_VALUE = 1_500_000;
 // Evicting well below the bound spares a sort on every later write.
 const SHARE_LEFT_BY_EVICTING = 0.9;
 
-const cached = z.object({ queryKey: z.array(z.unknown()), data: z.unknown() });
+const cached = z.object({
+  queryKey: z.array(z.unknown()).readonly(),
+  data: z.unknown(),
+  /** When it was asked for and when it came, by which answers that disagree are put in order. */
+  askedAt: z.number().default(0),
+  heardAt: z.number().default(0),
+});
 export type Cached = z.infer<typeof cached>;
 
 /** Wipes every cache on this phone, or every one but this user's. */
@@ -41,36 +47,31 @@ export class DiskCache {
     private readonly bytesOfWrites: () => number,
   ) {}
 
+  /** In the order in which they came. */
   async open(): Promise<Cached[]> {
     const stored = await readUnder(this.storage, this.prefix, cached);
     for (const { key, text, value } of stored) this.count(key, value.queryKey, text);
-    return stored.map(({ value }) => value);
+    return stored.map(({ value }) => value).sort((a, b) => a.heardAt - b.heardAt);
   }
 
   /** Takes note of what another tab has stored, and returns it. */
-  hear(key: string, text: string | null): Cached | undefined {
+  followOtherTab(key: string, text: string | null): Cached | undefined {
     const value = key.startsWith(this.prefix) ? parseStored(text, cached) : undefined;
     this.count(key, value?.queryKey, text ?? '');
     return value;
   }
 
-  has(queryKey: QueryKey): boolean {
-    return this.kept.has(this.prefix + hashKey(queryKey));
+  keep(answer: z.input<typeof cached>): void {
+    void this.inTurn(() => this.write(answer.queryKey, JSON.stringify(answer)));
   }
 
-  /** `read` is called when the disk is free, so that many changes make one write. */
-  keep(queryKey: QueryKey, read: () => unknown): void {
-    const key = this.prefix + hashKey(queryKey);
-    if (this.due.has(key)) return;
-    this.due.add(key);
-    void this.inTurn(async () => {
-      const data = this.due.delete(key) ? read() : undefined;
-      const text = JSON.stringify({ queryKey, data });
-      if (!data || bytesOnDisk(key, text) > MOST_BYTES_A_VALUE) return this.remove([key]);
-      this.count(key, queryKey, text);
-      await this.evict(this.mostBytes());
-      // An older copy left in its place could bring back what has since been erased.
-      if (this.kept.has(key)) await this.storage.setItem(key, text).catch(() => this.remove([key]));
+  /** Takes what has been erased out of every copy. `clean` is handed each value, however deep. */
+  scrub(clean: (value: unknown) => unknown): Promise<boolean> {
+    return this.inTurn(async () => {
+      for (const { text, value } of await readUnder(this.storage, this.prefix, cached)) {
+        const cleaned = JSON.stringify(JSON.parse(text, (_, part: unknown) => clean(part)));
+        if (cleaned !== text) await this.write(value.queryKey, cleaned);
+      }
     });
   }
 
@@ -94,6 +95,15 @@ export class DiskCache {
 
   private inTurn(work: () => Promise<void>): Promise<boolean> {
     return (this.settled = succeeds(this.settled.then(work)));
+  }
+
+  private async write(queryKey: QueryKey, text: string): Promise<void> {
+    const key = this.prefix + hashKey(queryKey);
+    if (bytesOnDisk(key, text) > MOST_BYTES_A_VALUE) return this.remove([key]);
+    this.count(key, queryKey, text);
+    await this.evict(this.mostBytes());
+    // An older copy left in its place could bring back what has since been erased.
+    if (this.kept.has(key)) await this.storage.setItem(key, text).catch(() => this.remove([key]));
   }
 
   private mostBytes(): number {

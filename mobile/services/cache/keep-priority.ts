@@ -9,6 +9,7 @@ export function keepPriority(key: QueryKey, memberships: Membership[], now: numb
   const { departmentId, kind, weekKey, subjectId } = parseKey(key);
   if (!departmentId) return PRIORITY.account;
   const held = memberships.find((membership) => membership.departmentId === departmentId);
-  if (!held || weekKey < addWeeks(weekKeyAt(now, held.timezone), -1)) return PRIORITY.older;
+  if (!held || kind === 'timeline' || weekKey < addWeeks(weekKeyAt(now, held.timezone), -1))
+    return PRIORITY.older;
   return kind === 'roster' && subjectId !== held.classId ? PRIORITY.department : PRIORITY.ownWork;
 }

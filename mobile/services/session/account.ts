@@ -1,21 +1,27 @@
-import type { Changes, Me, Membership } from '@ministry-records/core';
+import {
+  endpoints,
+  TOPICS,
+  type Changes,
+  type ErrorBody,
+  type Me,
+  type Membership,
+} from '@ministry-records/core';
 import { QueryClient, QueryObserver, type Query, type QueryKey } from '@tanstack/react-query';
 import { SignedInApi } from '../api/signed-in-api';
-import { LOST_MEMOS_KEY, ME_KEY, parseKey, TOLD_MEMOS_KEY } from '../cache/cache-keys';
+import { ME_KEY, parseKey } from '../cache/cache-keys';
 import { DiskCache, wipeCaches } from '../cache/disk-cache';
-import { upgradeCache } from '../cache/first-release';
 import { keepPriority } from '../cache/keep-priority';
 import { RecordBook } from '../records/read/record-book';
 import { RecordStore } from '../records/read/record-store';
 import { ChangePoller } from '../records/sync/change-poller';
-import { inspectAnswer } from '../records/sync/inspect-answer';
 import { RecordSync } from '../records/sync/record-sync';
-import { reread } from '../records/sync/reread';
+import { reread, rereadClasses } from '../records/sync/reread';
 import { Sender } from '../records/sync/sender';
 import { RecordEditor } from '../records/write/record-editor';
 import { inDepartment, type UnsentWork } from '../records/write/unsent-work';
 import type { Device } from './device';
 import { succeeds } from './storage';
+import { announce } from './versions';
 
 const QUERY_DEFAULTS = {
   queries: {
@@ -53,7 +59,7 @@ export class Account {
     accessToken: string,
     private readonly device: Device,
     readonly work: UnsentWork,
-    onRefreshRefused: () => void,
+    onRefreshRefused: (reason: ErrorBody['reason']) => void,
   ) {
     const { queries } = this;
     const { outbox, confirmed } = work;
@@ -77,9 +83,9 @@ export class Account {
       (key) => keepPriority(key, this.memberships ?? [], device.now()),
       () => outbox.bytes + confirmed.bytes,
     ));
-    const store = (this.store = new RecordStore(cache, (...heard) =>
-      inspectAnswer(this, ...heard),
-    ));
+    const store = (this.store = new RecordStore((studentId, record) => {
+      if (confirmed.compareRecord(studentId, record)) void reread(queries, TOPICS);
+    }));
     const records = (this.records = new RecordBook(store, outbox, () => ({
       id: userId,
       displayName: this.me.getCurrentResult().data?.displayName ?? '',
@@ -90,6 +96,7 @@ export class Account {
       firstPoll: () => this.poller.firstPoll,
       checkMemberships: () => this.me.refetch({ throwOnError: true }),
       onErased: (studentIds) => this.forgetStudents(studentIds),
+      onOutdated: (classIds) => void rereadClasses(this, ['rosters'], classIds),
     });
     this.sender = new Sender(outbox, this.sync.deliver, device.schedule);
     this.poller = new ChangePoller({
@@ -102,20 +109,24 @@ export class Account {
   async open(): Promise<void> {
     const { cache, queries } = this;
     await succeeds(wipeCaches(this.device.storage, this.api.userId));
-    const values = upgradeCache(await cache.open(), cache);
-    for (const { queryKey, data } of values) {
-      if (!parseKey(queryKey).departmentId) queries.setQueryData(queryKey, data, { updatedAt: 1 });
+    for (const answer of await cache.open()) {
+      const me =
+        answer.queryKey[0] === ME_KEY[0] && endpoints.getMe.reply.safeParse(answer.data).data;
+      if (me) queries.setQueryData(ME_KEY, me, { updatedAt: 1 });
+      else if (!this.store.load(answer)) void cache.forget((key) => key === answer.queryKey);
     }
-    this.store.load(values);
     this.poller.start();
     this.stops.push(
       this.outbox.subscribe(cache.makeRoom),
-      this.store.subscribe(() => this.messageDrafts.fillNames(() => this.store.rosters.all())),
+      this.work.versions.subscribe(
+        ({ answers }) => answers,
+        () => this.messageDrafts.fillNames(() => this.store.rosters.all()),
+      ),
       this.me.subscribe(() => this.followMemberships()),
       queries.getQueryCache().subscribe((event) => {
         if (event.type !== 'updated' || event.action.type !== 'success') return;
-        const key = [ME_KEY, TOLD_MEMOS_KEY].find(([name]) => name === event.query.queryKey[0]);
-        if (key) cache.keep(key, () => queries.getQueryData(key));
+        if (event.query.queryKey[0] === ME_KEY[0])
+          cache.keep({ queryKey: ME_KEY, data: event.action.data });
       }),
     );
     this.followMemberships();
@@ -138,9 +149,12 @@ export class Account {
   }
 
   /** Follows what another tab has done to the disk. */
-  hear(key: string, text: string | null): void {
-    const value = this.cache.hear(key, text);
-    if (value && this.isOpen(parseKey(value.queryKey).departmentId)) this.store.load([value]);
+  followOtherTab(key: string, text: string | null): void {
+    const value = this.cache.followOtherTab(key, text);
+    if (!value || !this.isOpen(parseKey(value.queryKey).departmentId)) return;
+    // It yields to anything that this tab has heard itself, unless its revision is newer.
+    this.store.load({ ...value, askedAt: 0, heardAt: this.store.known.moment(value.heardAt) });
+    announce(this.work.versions, 'answers');
   }
 
   /** For when she has left it herself. Being removed keeps her unsent work. */
@@ -162,7 +176,9 @@ export class Account {
     if (studentIds.length === 0) return;
     const ids = new Set(studentIds);
     const isErased = (key: QueryKey): boolean => key.some((part) => ids.has(String(part)));
+    const isCached = studentIds.some((id) => this.store.known.has(id));
     this.store.forgetStudents(ids);
+    announce(this.work.versions, 'answers');
     void this.queries.resetQueries({ predicate: ({ queryKey }) => isErased(queryKey) });
     const namesOne = ({ state }: Query): boolean => {
       const text = JSON.stringify(state.data ?? null);
@@ -170,9 +186,13 @@ export class Account {
     };
     // The lists on screen are read again by their topics.
     this.queries.removeQueries({ type: 'inactive', predicate: namesOne });
-    void this.queries.invalidateQueries({ queryKey: LOST_MEMOS_KEY });
+
     const discarded = succeeds(this.work.discard(({ studentId }) => ids.has(studentId)));
     await Promise.all([discarded, this.cache.forget(isErased)]);
+    if (!isCached) return;
+    await this.cache.scrub((value) =>
+      Array.isArray(value) ? value.filter((item) => !ids.has(item?.id)) : value,
+    );
   }
 
   /** Wipes the cache. Unsent writes stay, unseen, for this user's next sign-in. */
@@ -183,6 +203,7 @@ export class Account {
     this.me.destroy();
     this.memberships = [];
     this.outbox.setDepartments([]);
+    this.store.forgetDepartments(() => true);
     const wiped = this.cache.forget(() => true);
     await Promise.all([wiped, this.outbox.storeWhatFailed(), this.drafts.queueAll()]);
     this.queries.clear();
@@ -191,9 +212,10 @@ export class Account {
   private readonly isOpen = (departmentId: string): boolean =>
     this.memberships?.some((held) => held.departmentId === departmentId) ?? false;
 
-  private follow({ erasedStudentIds }: Changes): void {
+  private follow({ stale, erasedStudentIds }: Changes): void {
     if (this.memberships) this.work.confirmed.expire(this.device.now(), this.isOpen);
     void this.forgetStudents(erasedStudentIds);
+    if (stale.includes('briefings')) void this.messageDrafts.dropArrived(this.api);
     this.sender.hurry();
   }
 
@@ -214,6 +236,7 @@ export class Account {
     if (before && !before.some(({ departmentId }) => isLost(departmentId))) return;
     this.store.forgetDepartments(isLost);
     this.messageDrafts.forgetNames(isLost);
+    announce(this.work.versions, 'answers');
     // Resetting, unlike removing, also empties the screens that show these queries.
     void this.queries.resetQueries({ predicate: ({ queryKey }) => isLostKey(queryKey) });
   }

@@ -1,31 +1,38 @@
 import type { Tokens } from '@ministry-records/core';
+import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/api-error';
 import { readClaims } from '../api/claims';
 import { wipeCaches } from '../cache/disk-cache';
 import { UnsentWork } from '../records/write/unsent-work';
 import { Account } from './account';
 import type { Device } from './device';
-import { Observable } from './observable';
 import { succeeds, withRoomMade } from './storage';
 
 function failOnStorage(): never {
   throw new ApiError('storage_failed');
 }
 
+interface SessionState {
+  account: Account | null;
+  /** Why the server ended the last sign-in, if the user did not. */
+  endedBy: NonNullable<ApiError['reason']> | 'expired' | null;
+}
+
 /** Who is signed in on this phone. */
-export class Session extends Observable {
-  account: Account | null = null;
-  /** The server ended the last sign-in; the user did not. */
-  expired = false;
-  /** Outlives a sign-out, because a write that the disk would not take exists only here. */
+export class Session {
+  readonly state = createStore<SessionState>(() => ({ account: null, endedBy: null }));
+  /** Outlives a sign-out only while it holds a write that the disk would not take. */
   private readonly unsentByUser = new Map<string, UnsentWork>();
   private readonly workStorage: ReturnType<typeof withRoomMade>;
   private lastChange: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly device: Device) {
-    super();
     const makeRoom = async (): Promise<boolean> => this.account?.cache.giveWay() ?? false;
     this.workStorage = withRoomMade(device.storage, makeRoom);
+  }
+
+  get account(): Account | null {
+    return this.state.getState().account;
   }
 
   /** Something that a user wrote exists only in memory, and would not survive a reload. */
@@ -44,9 +51,9 @@ export class Session extends Observable {
   }
 
   /** Follows what another tab has done to the disk, which includes signing in and out. */
-  hear(key: string, text: string | null): void {
-    for (const work of this.unsentByUser.values()) work.hear(key, text);
-    this.account?.hear(key, text);
+  followOtherTab(key: string, text: string | null): void {
+    for (const work of this.unsentByUser.values()) work.followOtherTab(key, text);
+    this.account?.followOtherTab(key, text);
     // Every key that has to do with records names its user after a colon.
     if (!key.includes(':')) void succeeds(this.inTurn(() => this.followVault()));
   }
@@ -58,7 +65,7 @@ export class Session extends Observable {
       await this.device.vault.write(tokens);
       const account = await this.openAccount(tokens);
       await Promise.all([account.poller.firstPoll, account.me.refetch({ cancelRefetch: false })]);
-      this.expired = false;
+
       this.show(account);
     }).catch(failOnStorage);
   }
@@ -86,7 +93,7 @@ export class Session extends Observable {
     const { account } = this;
     if (account?.api.userId === (tokens ? readClaims(tokens.accessToken).userId : undefined))
       return;
-    this.expired = false;
+
     this.show(null);
     await account?.close();
     if (tokens) this.show(await this.openAccount(tokens));
@@ -106,11 +113,12 @@ export class Session extends Observable {
   private async openAccount({ accessToken }: Tokens): Promise<Account> {
     const { userId } = readClaims(accessToken);
     const unsent = this.unsentByUser.get(userId) ?? (await this.loadUnsentWork(userId));
-    const account = new Account(accessToken, this.device, unsent, () => {
+    const account = new Account(accessToken, this.device, unsent, (reason) => {
       void this.inTurn(async () => {
         if (this.account !== account) return;
-        this.expired = true;
-        await this.end(account);
+        await this.end(account, reason ?? 'expired');
+        // Nobody can ever sign in to send them.
+        if (reason === 'accountErased') await succeeds(unsent.discard(() => true));
       });
     });
     await account.open().catch((error: unknown) => {
@@ -121,11 +129,12 @@ export class Session extends Observable {
     return account;
   }
 
-  private async end(account: Account): Promise<void> {
+  private async end(account: Account, endedBy?: SessionState['endedBy']): Promise<void> {
     // Closing stops any refresh first, so that none can put tokens back afterwards.
     const ended = Promise.all([account.close(), succeeds(this.dropTokens(account))]);
-    this.show(null);
+    this.show(null, endedBy);
     await ended;
+    if (!this.hasUnstoredWork) this.unsentByUser.delete(account.api.userId);
   }
 
   private async dropTokens(account: Account): Promise<void> {
@@ -137,8 +146,7 @@ export class Session extends Observable {
     void succeeds(transport('signOut', { body: { refreshToken: tokens.refreshToken } }));
   }
 
-  private show(account: Account | null): void {
-    this.account = account;
-    this.announce();
+  private show(account: Account | null, endedBy: SessionState['endedBy'] = null): void {
+    this.state.setState({ account, endedBy });
   }
 }

@@ -17,7 +17,7 @@ async function openCache(disk = new MemoryDisk()) {
   const cache = new DiskCache(disk.storage(), 'cache:hana:', priorityOf, () => outbox.bytes);
   await cache.open();
   async function answer(key: QueryKey, kilobytes: number, label = '') {
-    cache.keep(key, () => ({ label, text: '가'.repeat((kilobytes * 1000) / 3) }));
+    cache.keep({ queryKey: key, data: { label, text: '가'.repeat((kilobytes * 1000) / 3) } });
     await cache.settled;
   }
   const labels = () => [...disk.values.values()].map((text) => JSON.parse(text).data.label);
@@ -45,7 +45,7 @@ test('older weeks go first, then other classes, then her own, and the account ne
   await answer(rosterKey(1), 400, 'own class');
   await answer(rosterKey(0, 'doves'), 400, 'other class');
   await answer(rosterKey(9), 400, 'old week');
-  await answer(recordKeys.timeline('primary', 'minjun'), 400, 'timeline, read later');
+  await answer(recordKeys.timeline('primary', '', 'minjun'), 400, 'timeline, read later');
 
   const evicted: string[] = [];
   for (outbox.bytes = 2_000_000; outbox.bytes <= 5_000_000; outbox.bytes += 100_000) {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { launchWork, memo, place } from './support/fixtures';
+import { launchWork, memo, target } from './support/fixtures';
 import { MemoryDisk, type Gate } from './support/memory-storage';
 
 test.each(['할머니 병문안', '', '😀'.repeat(2000)])(
@@ -18,7 +18,7 @@ test.each(['가'.repeat(2001), 'half \ud83d'])(
     const disk = new MemoryDisk();
     const first = await launchWork(disk);
     await first.drafts.keep(memo('a', text));
-    expect(await first.drafts.queue(place('a'))).toBe('nothingToSend');
+    expect(await first.drafts.queue(target('a'))).toBe('nothingToSend');
     const { drafts, outbox } = await launchWork(disk);
     expect([outbox.size, drafts.unsendable()]).toEqual([0, [memo('a', text)]]);
   },
@@ -29,17 +29,17 @@ test('a failed keystroke is reported until one is written', async () => {
   const { drafts } = await launchWork(disk);
   disk.failing.add('write');
   expect(await drafts.keep(memo('a', '할'))).toBe(false);
-  expect(drafts.for(place('a'))?.diskFailed).toBe(true);
+  expect(drafts.for(target('a'))?.diskFailed).toBe(true);
   disk.failing.clear();
   await drafts.keep(memo('a', '할머', 1));
-  expect(drafts.for(place('a'))?.diskFailed).toBe(false);
+  expect(drafts.for(target('a'))?.diskFailed).toBe(false);
 });
 
 test('typing on while the outbox stores keeps the newer text on disk', async () => {
   const disk = new MemoryDisk();
   const { drafts } = await launchWork(disk);
   await drafts.keep(memo('a', '할머'));
-  await Promise.all([drafts.queue(place('a')), drafts.keep(memo('a', '할머니', 1))]);
+  await Promise.all([drafts.queue(target('a')), drafts.keep(memo('a', '할머니', 1))]);
   expect((await launchWork(disk)).waiting().at(-1)).toBe('할머니');
 });
 
@@ -53,7 +53,7 @@ test('a draft stays on disk when the outbox cannot store it, whatever was queued
   const { drafts } = await launchWork(disk, failFourthWrite);
   const typeAndLeave = (text: string, second: number) => {
     void drafts.keep(memo('a', text, second));
-    return drafts.queue(place('a'));
+    return drafts.queue(target('a'));
   };
   const outcomes = await Promise.all([typeAndLeave('할머', 0), typeAndLeave('할머니', 1)]);
   expect(outcomes).toEqual(['stored', 'diskFailed']);
@@ -65,7 +65,7 @@ test('a draft left behind after it was queued is not queued again', async () => 
   const { drafts } = await launchWork(disk);
   await drafts.keep(memo('a', 'once'));
   disk.failing.add('remove');
-  await drafts.queue(place('a'));
+  await drafts.queue(target('a'));
   expect((await launchWork(disk)).waiting()).toEqual(['once']);
 });
 
@@ -74,7 +74,7 @@ test('discarding all also removes copies that are only on disk', async () => {
   const { drafts } = await launchWork(disk);
   await drafts.keep(memo('a', 'private'));
   disk.failing.add('write');
-  await drafts.queue(place('a'));
+  await drafts.queue(target('a'));
   await drafts.discardAll(() => true);
   expect(disk.keys()).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { at, launchWork, memo, place } from './support/fixtures';
+import { at, launchWork, memo, target } from './support/fixtures';
 import { MemoryDisk } from './support/memory-storage';
 
 async function withRefused(disk: MemoryDisk, write = memo('a', 'refused', 1)) {
@@ -74,7 +74,7 @@ test('retrying an old refusal sends it without hiding or dropping a newer edit',
   await outbox.add(memo('a', 'newer', 2));
   for (const entry of outbox.refusals()) await outbox.retry(entry.id);
   expect(waiting()).toEqual(['newer', 'refused']);
-  expect(outbox.waiting.ofField(place('a'), 'memo').at(-1)?.write.value).toBe('newer');
+  expect(outbox.waiting.ofField(target('a'), 'memo').at(-1)?.write.value).toBe('newer');
 });
 
 test('the writes of a lost department are hidden and held', async () => {

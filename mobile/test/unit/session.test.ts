@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { ME_KEY } from '@/services/cache/cache-keys';
-import { ME, memo, place, roster, tokensOf, WEEK } from './support/fixtures';
+import { ME, memo, roster, target, tokensOf, WEEK } from './support/fixtures';
 import { settle } from './support/memory-storage';
 import { accountOf, launchSession, offlinePhone } from './support/offline-phone';
 
@@ -8,7 +8,7 @@ const HANA = tokensOf('hana', 'first');
 
 async function signedIn() {
   const phone = await offlinePhone();
-  await phone.account.editor.mark(place('minjun'), 'present');
+  await phone.account.editor.mark(target('minjun'), 'present');
   await phone.account.drafts.keep(memo('minjun', 'typing'));
   await settle();
   return phone;
@@ -28,7 +28,7 @@ test('signing out wipes the cache and the tokens, and keeps or discards the writ
 test('a write that the disk would not take outlives a sign-out', async () => {
   const { disk, session, account } = await signedIn();
   disk.failing.add('write');
-  await account.editor.mark(place('seoyeon'), 'absent');
+  await account.editor.mark(target('seoyeon'), 'absent');
   expect(session.hasUnstoredWork).toBe(true);
   await session.signOut('keep');
   disk.failing.clear();
@@ -48,7 +48,7 @@ test('launching twice opens one account, even when nothing can be removed from t
   disk.failing.add('remove');
   const session = launchSession(disk);
   const opened = new Set();
-  session.subscribe(() => opened.add(session.account));
+  session.state.subscribe(() => opened.add(session.account));
   await Promise.all([session.resume(), session.resume()]);
   expect([...opened]).toEqual([accountOf(session)]);
 });
@@ -94,10 +94,10 @@ test('leaving a department wipes it and its drafts with no signal, and spares an
 });
 
 test('the cache gives way to a draft and to a queued write on a disk that is full', async () => {
-  const { disk, account, hearRoster } = await signedIn();
+  const { disk, account, receiveRoster } = await signedIn();
   const fill = async () => {
     disk.mostBytes = undefined;
-    await hearRoster(
+    await receiveRoster(
       roster('2026-12-06', { memo: `${crypto.randomUUID()}`.repeat(100), revision: 1 }),
     );
     disk.mostBytes = disk.bytes();
@@ -105,12 +105,12 @@ test('the cache gives way to a draft and to a queued write on a disk that is ful
   await fill();
   expect(await account.drafts.keep(memo('minjun', '길게 쓴 메모'.repeat(50), 1))).toBe(true);
   await fill();
-  expect(await account.drafts.queue(place('minjun'))).toBe('stored');
+  expect(await account.drafts.queue(target('minjun'))).toBe('stored');
   expect(disk.keys('cache:').join()).toMatch(/"me".*2027-01-10|2027-01-10.*"me"/);
 });
 
 test('a removed member’s draft keeps her words but not the child’s name, until she is back', async () => {
-  const { disk, account, hearRoster } = await offlinePhone();
+  const { disk, account, receiveRoster } = await offlinePhone();
   const about = {
     kind: 'comment',
     departmentId: 'primary',
@@ -122,6 +122,6 @@ test('a removed member’s draft keeps her words but not the child’s name, unt
   await settle();
   expect([...disk.values.values()].join()).not.toContain('민준');
   account.queries.setQueryData(ME_KEY, ME);
-  await hearRoster(roster(WEEK));
+  await receiveRoster(roster(WEEK));
   expect(account.messageDrafts.for('a briefing')).toEqual({ body: '댓글', about });
 });

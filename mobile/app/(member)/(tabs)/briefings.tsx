@@ -7,16 +7,15 @@ import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { BOX_FILTERS } from '@/hooks/briefings/briefings';
 import { useRefreshOnFocus } from '@/hooks/records/department-refresh';
-import { useMembership } from '@/hooks/session/account';
 
 export default function BriefingBoxScreen(): ReactElement {
   const { t } = useTranslation();
-  const { departmentId, departmentName } = useMembership();
+
   const { show } = useLocalSearchParams<{ show?: string }>();
   const filter = BOX_FILTERS.find((value) => value === show) ?? 'open';
   useRefreshOnFocus();
   return (
-    <Screen isTab title={t('briefings.box.title')} subtitle={departmentName}>
+    <Screen isTab title={t('briefings.box.title')}>
       <View className="px-4 pt-3">
         <Segments
           options={BOX_FILTERS.map((value) => ({ value, label: t(`briefings.status.${value}`) }))}
@@ -24,7 +23,7 @@ export default function BriefingBoxScreen(): ReactElement {
           onChange={(value) => router.setParams({ show: value })}
         />
       </View>
-      <BriefingList key={`${departmentId} ${filter}`} filter={filter} />
+      <BriefingList key={filter} filter={filter} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MinisterPrompts } from '@/components/admin/minister-prompts';
+import { DraftRows } from '@/components/briefings/draft-rows';
 import { UnreadNews } from '@/components/briefings/unread-news';
 import { ClassBars } from '@/components/home/class-bars';
 import { HomeHeader } from '@/components/home/home-header';
@@ -22,8 +23,7 @@ export default function HomeScreen(): ReactElement {
   const { top } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(useDepartmentRefresh());
   useRefreshOnFocus();
-  const classBars = <ClassBars classes={listed} />;
-  const notSeen = <NotSeenLately rosters={rosters.data} />;
+
   return (
     <View className="flex-1 bg-ground">
       <View className="bg-night-start" style={{ height: top }} />
@@ -36,21 +36,12 @@ export default function HomeScreen(): ReactElement {
           ) : (
             <LoadState query={rosters} />
           )}
+          <DraftRows />
+          <UnreadNews />
+          {isMinister ? <MinisterPrompts /> : <ClassBars classes={listed} />}
           <HomeScreenCard />
-          {isMinister ? (
-            <>
-              <UnreadNews />
-              <MinisterPrompts />
-              {notSeen}
-              {classBars}
-            </>
-          ) : (
-            <>
-              {classBars}
-              {notSeen}
-              <UnreadNews />
-            </>
-          )}
+          <NotSeenLately rosters={rosters.data} />
+          {isMinister && <ClassBars classes={listed} />}
         </View>
       </ScrollView>
     </View>

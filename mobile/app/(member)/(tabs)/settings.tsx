@@ -1,23 +1,22 @@
 import { router, useFocusEffect } from 'expo-router';
 import School from 'lucide-react-native/icons/school';
-import User from 'lucide-react-native/icons/user';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdminRow } from '@/components/admin/admin-row';
-import { CredentialRows, EraseRow } from '@/components/settings/account-rows';
+import { CredentialRows, EraseRow, NameRow } from '@/components/settings/account-rows';
 import { DepartmentChoices } from '@/components/settings/department-choices';
-import { LeaveRow, SignOutRow } from '@/components/settings/exit-rows';
+import { ClosedDepartmentRows, LeaveRow, SignOutRow } from '@/components/settings/exit-rows';
 import { LanguageChoices } from '@/components/settings/language-choices';
 import { ReminderToggle } from '@/components/settings/reminder-toggle';
 import { Card, Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useAccount, useMe, useMembership } from '@/hooks/session/account';
+import { useAccount, useMembership } from '@/hooks/session/account';
 
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
-  const { displayName } = useMe();
+
   const { role, className } = useMembership();
   // A pending join may have been approved meanwhile.
   useFocusEffect(useCallback(() => void account.rereadMe(), [account]));
@@ -25,12 +24,7 @@ export default function SettingsScreen(): ReactElement {
     <Screen isTab title={t('settings.title')}>
       <ScrollBody onRefresh={() => account.rereadMe()}>
         <Card>
-          <ListRow
-            icon={User}
-            title={displayName}
-            detail={t('settings.name.title')}
-            onPress={() => router.navigate('/your-name')}
-          />
+          <NameRow />
           {role === 'minister' ? (
             <AdminRow />
           ) : (
@@ -50,7 +44,8 @@ export default function SettingsScreen(): ReactElement {
           <SignOutRow />
         </Section>
         <Card>
-          <LeaveRow />
+          <LeaveRow membership={useMembership()} />
+          <ClosedDepartmentRows />
           <EraseRow />
         </Card>
       </ScrollBody>

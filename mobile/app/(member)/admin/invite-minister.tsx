@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { CodeScreen } from '@/components/admin/members/code-screen';
 import { useInviteMinister } from '@/hooks/admin/members';
 import { useMembership } from '@/hooks/session/account';
-import { joinLink } from '@/lib/links';
+import { joinPath, webLink } from '@/lib/links';
 
 export default function InviteMinisterScreen(): ReactElement {
   const { t } = useTranslation();
   const { churchId, churchName: church, departmentName: department } = useMembership();
-  const link = joinLink(churchId);
+  const link = webLink(joinPath({ churchId, as: 'minister' }));
   return (
     <CodeScreen
       kind="ministerInvite"

@@ -32,7 +32,9 @@ function PresentMembers(): ReactElement {
         </Card>
       }
       keyOf={({ id }) => id}
-      renderItem={(member) => <MemberRow member={member} />}
+      renderItem={(member) => (
+        <MemberRow member={member} onPress={() => router.navigate(`/admin/member/${member.id}`)} />
+      )}
       empty={<NothingHere icon={Users} title={t('members.list.empty')} />}
     />
   );

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ComposeForm } from '@/components/briefings/compose-form';
 import { LoadingScreen } from '@/components/ui/loading-screen';
-import { useBriefingDrafts } from '@/hooks/records/outbox';
+import { useBriefingDrafts } from '@/hooks/briefings/message-drafts';
 import { useStudentInWeek } from '@/hooks/records/students';
 import { useLinkedWeek } from '@/hooks/records/week';
 import { isRefusal } from '@/services/api/api-error';

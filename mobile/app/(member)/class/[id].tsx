@@ -7,6 +7,7 @@ import { WeekMemosLink } from '@/components/roster/week-memos-link';
 import { WeekPager } from '@/components/roster/week-pager';
 import { LoadState } from '@/components/ui/load-state';
 import { Screen, ScrollBody } from '@/components/ui/screen';
+import { SecondTapGuard } from '@/components/ui/second-tap-guard';
 import { useRoster } from '@/hooks/records/rosters';
 import { useShownWeek } from '@/hooks/records/week';
 import { useLastKnown } from '@/hooks/ui/last-known';
@@ -24,7 +25,9 @@ export default function ClassRosterScreen(): ReactElement {
       action={title && <WeekMemosLink weekKey={weekKey} classId={id} />}
       footer={
         roster?.canEdit &&
-        roster.students.length > 0 && <MarkRest roster={roster} onChooseWeek={chooseWeek} />
+        roster.students.length > 0 && (
+          <MarkRest key={weekKey} roster={roster} onChooseWeek={chooseWeek} />
+        )
       }
     >
       <WeekPager weekKey={weekKey} onChange={chooseWeek}>
@@ -36,6 +39,7 @@ export default function ClassRosterScreen(): ReactElement {
           </ScrollBody>
         )}
       </WeekPager>
+      <SecondTapGuard />
     </Screen>
   );
 }

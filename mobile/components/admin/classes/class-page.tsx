@@ -1,5 +1,7 @@
+import type { DepartmentClass, StaffChange, Student } from '@ministry-records/core';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -12,19 +14,20 @@ import { View } from 'react-native';
 import { ArchiveRow } from '@/components/admin/archive-row';
 import { useStudentFacts } from '@/components/admin/students/student-facts';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { Card, SectionTitle } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { useClassStudents } from '@/hooks/admin/class-students';
 import { useTwinClassProblem, useUpdateClass } from '@/hooks/admin/classes';
 import { useDepartmentPeople } from '@/hooks/admin/members';
-import type { ClassPageProps } from './linked-class';
-import type { Duty } from './staff-picker';
 
-function StaffRow({ linked, duty }: ClassPageProps & { duty: Duty }): ReactElement {
+export interface ClassPageProps {
+  linked: DepartmentClass;
+}
+
+function StaffRow({ linked, duty }: ClassPageProps & { duty: StaffChange['duty'] }): ReactElement {
   const { t } = useTranslation();
   const { items: members = [] } = useDepartmentPeople();
   const userIds = linked[`${duty}UserIds`];
@@ -44,18 +47,26 @@ function StaffRow({ linked, duty }: ClassPageProps & { duty: Duty }): ReactEleme
   );
 }
 
-const BULK_ICONS = { move: ArrowRightLeft, archive: Archive, copy: Copy };
+const BULK_ICONS = { move: ArrowRightLeft, archive: Archive, restore: ArchiveRestore, copy: Copy };
 
 function ClassActions({
   linked,
-  hasStudents,
-}: ClassPageProps & { hasStudents: boolean }): ReactElement {
+  students,
+}: ClassPageProps & { students: Student[] }): ReactElement {
   const { t } = useTranslation();
   const { id, name, archived, studentCount } = linked;
   const update = useUpdateClass(id);
   const twinProblem = useTwinClassProblem(id);
   const notEmpty = studentCount > 0 ? t('errors.class_has_students') : undefined;
-  const actions = studentCount > 0 ? (['move', 'archive', 'copy'] as const) : (['copy'] as const);
+  const canDo = {
+    move: studentCount > 0,
+    archive: studentCount > 0,
+    restore: students.some((one) => one.archived),
+    copy: true,
+  };
+  const actions = (['move', 'archive', 'restore', 'copy'] as const).filter(
+    (action) => canDo[action],
+  );
   return (
     <>
       <Card>
@@ -77,9 +88,7 @@ function ClassActions({
           obstacle={archived ? twinProblem(name) : notEmpty}
         />
       </Card>
-      <Text role="heading" variant="label" tone="quiet" className="px-1 pt-2">
-        {t('admin.students.title')}
-      </Text>
+      <SectionTitle>{t('admin.students.title')}</SectionTitle>
       {!archived && (
         <Button
           icon={UserPlus}
@@ -87,7 +96,7 @@ function ClassActions({
           onPress={() => router.navigate(`/admin/class/${id}/add-students`)}
         />
       )}
-      {hasStudents && (
+      {students.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {actions.map((action) => (
             <Button
@@ -117,7 +126,7 @@ export function ClassPage({ linked }: ClassPageProps): ReactElement {
     >
       <PagedList
         {...students}
-        header={<ClassActions linked={linked} hasStudents={Boolean(students.items?.length)} />}
+        header={<ClassActions linked={linked} students={students.items ?? []} />}
         keyOf={(student) => student.id}
         renderItem={(student) => (
           <ListRow

@@ -29,7 +29,7 @@ export function ClassSections(): ReactElement {
       <Section title={t('admin.students.title')}>
         <ListRow
           icon={UserPlus}
-          title={t('admin.students.add')}
+          title={t('paste.open')}
           detail={t('paste.summary')}
           onPress={() => router.navigate('/admin/add-students')}
         />

@@ -2,25 +2,29 @@ import type { Member, StaffChange } from '@ministry-records/core';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SundayField } from '@/components/admin/sunday-field';
 import { Choice } from '@/components/ui/choice';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
+import { useFromWeek } from '@/hooks/admin/class-students';
 import { useUpdateClass } from '@/hooks/admin/classes';
 import { useDepartmentPeople, useDutyWords } from '@/hooks/admin/members';
 import { useTicks } from '@/hooks/admin/ticks';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
-import type { ClassPageProps } from './linked-class';
+import type { ClassPageProps } from './class-page';
 
-export type Duty = StaffChange['duty'];
-
-function StaffPicker({ linked, duty }: ClassPageProps & { duty: Duty }): ReactElement {
+export function StaffPicker({
+  linked,
+  duty,
+}: ClassPageProps & { duty: StaffChange['duty'] }): ReactElement {
   const { t } = useTranslation();
   const { query, items } = useDepartmentPeople();
   const dutyWords = useDutyWords();
   const update = useUpdateClass(linked.id);
+  const [fromWeek, setFromWeek] = useFromWeek();
   const isAssigned = ({ userId }: Member): boolean => linked[`${duty}UserIds`].includes(userId);
   const ticks = useTicks(({ userId }) => userId, isAssigned);
   const members = items?.filter(({ status }) => status === 'active');
@@ -29,7 +33,7 @@ function StaffPicker({ linked, duty }: ClassPageProps & { duty: Duty }): ReactEl
     .filter((member) => ticks.isTicked(member) !== isAssigned(member))
     .map((member) => ({ userId: member.userId, duty, assigned: ticks.isTicked(member) }));
   const leave = useLeaveGuard(staffChanges.length > 0);
-  const save = (): void => update.mutate({ staffChanges }, { onSuccess: () => leave() });
+  const save = (): void => update.mutate({ staffChanges, fromWeek }, { onSuccess: () => leave() });
 
   function detailOf({ classes, email }: Member): string {
     const others = classes.filter((post) => post.id !== linked.id || post.duty !== duty);
@@ -46,7 +50,12 @@ function StaffPicker({ linked, duty }: ClassPageProps & { duty: Duty }): ReactEl
         query={query}
         items={members}
         grouped={false}
-        header={<Text tone="quiet">{t('admin.staff.hint')}</Text>}
+        header={
+          <>
+            {duty === 'teacher' && <SundayField week={fromWeek} onChange={setFromWeek} />}
+            <Text tone="quiet">{t('admin.staff.hint')}</Text>
+          </>
+        }
         keyOf={({ id }) => id}
         renderItem={(member) => (
           <Choice
@@ -61,12 +70,4 @@ function StaffPicker({ linked, duty }: ClassPageProps & { duty: Duty }): ReactEl
       />
     </Screen>
   );
-}
-
-export function TeacherPicker({ linked }: ClassPageProps): ReactElement {
-  return <StaffPicker linked={linked} duty="teacher" />;
-}
-
-export function SubstitutePicker({ linked }: ClassPageProps): ReactElement {
-  return <StaffPicker linked={linked} duty="substitute" />;
 }

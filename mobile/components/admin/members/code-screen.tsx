@@ -1,11 +1,10 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { FailureNotice, Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollBody } from '@/components/ui/screen';
+import { SubmitBar } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
 import type { Change } from '@/hooks/session/mutations';
 import { SecretCard } from './secret-card';
@@ -26,15 +25,11 @@ export function CodeScreen({ kind, name, make, messageFor }: CodeScreenProps): R
   const footer = code ? (
     <ShareBar label={t('members.share.code')} message={messageFor(code)} />
   ) : (
-    <View className="gap-2 px-4 py-3">
-      <FailureNotice error={make.error} />
-      <Button
-        capped
-        label={t(`members.${kind}.confirm`)}
-        busy={make.isPending}
-        onPress={() => make.mutate(undefined)}
-      />
-    </View>
+    <SubmitBar
+      label={t(`members.${kind}.confirm`)}
+      change={make}
+      onPress={() => make.mutate(undefined)}
+    />
   );
   return (
     <Screen title={t(`members.${kind}.title`)} subtitle={name} footer={footer}>

@@ -16,8 +16,8 @@ export function NewJoins(): ReactElement | null {
   const { joins, markSeen } = useNewJoins();
   if (joins.length === 0) return null;
   const names = joins.map(({ displayName, role, className, hasLeft }) => {
-    const place = role === 'minister' ? t('settings.roles.minister') : className;
-    const note = hasLeft ? t('members.joins.hasLeft') : place;
+    const post = role === 'minister' ? t('settings.roles.minister') : className;
+    const note = hasLeft ? t('members.joins.hasLeft') : post;
     return `${personName(t, displayName)}${note ? ` (${note})` : ''}`;
   });
   return (

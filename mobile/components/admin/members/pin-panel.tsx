@@ -1,18 +1,18 @@
-import { shownName, type Department } from '@ministry-records/core';
+import { shownName, type Department, type ReplyOf } from '@ministry-records/core';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
+import { CopyButton } from '@/components/sync/copy-button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollBody } from '@/components/ui/screen';
+import { SubmitBar } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
 import { useIssuePin } from '@/hooks/admin/departments';
 import { useMembership } from '@/hooks/session/account';
-import { useChurchById } from '@/hooks/sign-up/churches';
+import { useChurchOfLink } from '@/hooks/sign-up/churches';
 import { failureMessage } from '@/hooks/ui/error-text';
-import { joinLink } from '@/lib/links';
+import { joinPath, webLink } from '@/lib/links';
 import { isRefusal } from '@/services/api/api-error';
 import { confirmDestructive } from '@/stores/dialog';
 import { JoinQrCode } from './join-qr-code';
@@ -20,11 +20,11 @@ import { PinState } from './pin-state';
 import { SecretCard } from './secret-card';
 import { ShareBar, TextToShare } from './shared-message';
 
-function Invitation({ pin }: { pin: string }): ReactElement {
+function Invitation({ pin, invitationKey: key }: ReplyOf<'regeneratePin'>): ReactElement {
   const { t } = useTranslation();
   const { churchId, churchName, departmentName } = useMembership();
-  const church = useChurchById(churchId).data;
-  const link = joinLink(churchId);
+  const church = useChurchOfLink({ churchId }).data;
+  const link = webLink(joinPath({ churchId, key }));
   const message = t('members.pin.message', {
     church: church ? shownName(church) : churchName,
     ...{ department: departmentName, link, pin },
@@ -48,8 +48,9 @@ function Invitation({ pin }: { pin: string }): ReactElement {
 export function PinPanel({ department }: { department: Department }): ReactElement {
   const { t } = useTranslation();
   const issue = useIssuePin();
-  const { name, churchId, pinUpdatedAt, pinGuard } = department;
-  if (issue.data) return <Invitation pin={issue.data.pin} />;
+  const { name, churchId, pinUpdatedAt, pinGuard, invitationGuarded } = department;
+  const link = webLink(joinPath({ churchId, key: department.invitationKey }));
+  if (issue.data) return <Invitation {...issue.data} />;
 
   async function askAndIssue(): Promise<void> {
     const isSure =
@@ -63,7 +64,11 @@ export function PinPanel({ department }: { department: Department }): ReactEleme
   }
 
   const footer = (
-    <View className="gap-2 px-4 py-3">
+    <SubmitBar
+      label={t(pinUpdatedAt ? 'members.pin.regenerate' : 'members.pin.issue')}
+      busy={issue.isPending}
+      onPress={askAndIssue}
+    >
       {issue.error && (
         <Notice
           capped
@@ -71,13 +76,7 @@ export function PinPanel({ department }: { department: Department }): ReactEleme
           text={isRefusal(issue.error) ? failureMessage(issue.error) : t('members.pin.unconfirmed')}
         />
       )}
-      <Button
-        capped
-        label={t(pinUpdatedAt ? 'members.pin.regenerate' : 'members.pin.issue')}
-        busy={issue.isPending}
-        onPress={askAndIssue}
-      />
-    </View>
+    </SubmitBar>
   );
   return (
     <Screen title={t('members.pin.invite')} subtitle={name} footer={footer}>
@@ -88,11 +87,16 @@ export function PinPanel({ department }: { department: Department }): ReactEleme
           <PinState department={department} />
         </Card>
         {pinGuard && (
-          <Notice tone="absent" icon={ShieldAlert} text={t(`members.pin.guards.${pinGuard}`)} />
+          <Notice
+            tone="absent"
+            icon={ShieldAlert}
+            text={t(`members.pin.guards.${invitationGuarded ? pinGuard : 'withoutLink'}`)}
+          />
         )}
         {pinUpdatedAt && (
           <Card className="items-center gap-3 p-4">
-            <JoinQrCode link={joinLink(churchId)} />
+            <JoinQrCode link={link} />
+            <CopyButton text={link} label={t('members.pin.copyLink')} />
           </Card>
         )}
       </ScrollBody>

@@ -1,14 +1,13 @@
-import { setStringAsync } from 'expo-clipboard';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share, View } from 'react-native';
+import { Share } from 'react-native';
 import { CopyButton } from '@/components/sync/copy-button';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
+import { SubmitBar } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
-import { flashMessage } from '@/lib/toast';
+import { copyText } from '@/lib/clipboard';
 
 /** The message exactly as it will be sent. */
 export function TextToShare({ message }: { message: string }): ReactElement {
@@ -32,18 +31,14 @@ export function ShareBar({ label, message }: { label: string; message: string })
 
   // Most desktop browsers have no share sheet. Closing one is no failure.
   async function copyInstead({ name }: Error): Promise<void> {
-    if (name === 'AbortError') return;
-    if (await setStringAsync(message)) flashMessage('success', t('members.share.copied'));
+    if (name !== 'AbortError') await copyText(message, t('members.share.copied'));
   }
 
   return (
-    <View className="px-4 py-3">
-      <Button
-        capped
-        icon={Share2}
-        label={label}
-        onPress={() => Share.share({ message }).catch(copyInstead)}
-      />
-    </View>
+    <SubmitBar
+      icon={Share2}
+      label={label}
+      onPress={() => Share.share({ message }).catch(copyInstead)}
+    />
   );
 }

@@ -1,11 +1,12 @@
-import { readStudentList, type RequestOf, type WeekKey } from '@ministry-records/core';
+import { isWeekKey, readStudentList, type RequestOf } from '@ministry-records/core';
+import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ClassPageProps } from '@/components/admin/classes/linked-class';
+import type { ClassPageProps } from '@/components/admin/classes/class-page';
 import { StudentFields, useDetailsResolver } from '@/components/admin/students/student-fields';
 import { FirstSundayField } from '@/components/admin/sunday-field';
 import { Button } from '@/components/ui/button';
@@ -16,6 +17,7 @@ import { SendProblem } from '@/components/ui/send-problem';
 import { SubmitBar } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
 import { useCreateStudent } from '@/hooks/admin/class-students';
+import { useCurrentWeek } from '@/hooks/records/week';
 import { useAnnouncement } from '@/hooks/ui/announce';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import { device } from '@/stores/device';
@@ -33,9 +35,11 @@ interface Unconfirmed {
 /** Stays open, with the same first week, and is empty at once for the next name. */
 export function AddStudentsForm({ linked }: ClassPageProps): ReactElement {
   const { t } = useTranslation();
+  const { week } = useLocalSearchParams<{ week?: string }>();
+  const thisWeek = useCurrentWeek();
   const create = useCreateStudent();
   const form = useForm({ resolver: useDetailsResolver(), defaultValues: BLANK });
-  const [firstWeek, setFirstWeek] = useState<WeekKey>();
+  const [firstWeek, setFirstWeek] = useState(week && isWeekKey(week) ? week : undefined);
   const [list, setList] = useState<string>();
   const [added, setAdded] = useState<string[]>([]);
   const [unconfirmed, setUnconfirmed] = useState<Unconfirmed[]>([]);
@@ -118,7 +122,7 @@ export function AddStudentsForm({ linked }: ClassPageProps): ReactElement {
           </Card>
         ))}
         <StudentFields control={form.control} onSubmit={submit} takeList={takeList} />
-        <FirstSundayField week={firstWeek} onChange={setFirstWeek} />
+        <FirstSundayField week={firstWeek} onChange={setFirstWeek} latest={thisWeek} />
       </ScrollBody>
     </Screen>
   );

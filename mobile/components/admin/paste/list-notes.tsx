@@ -24,11 +24,7 @@ function firstFew(items: unknown[]): string {
 /** What could not be read, and what was left out. */
 export function ListNotes({ list }: { list: StudentList }): ReactElement {
   const { t } = useTranslation();
-  const { problems, leftOutColumns, leftOutLines } = list;
-  const leftOut = [
-    leftOutColumns.length > 0 && t('paste.leftOutColumns', { names: firstFew(leftOutColumns) }),
-    leftOutLines.length > 0 && t('paste.leftOutLines', { lines: firstFew(leftOutLines) }),
-  ].filter(Boolean);
+  const { problems, leftOutLines } = list;
   return (
     <>
       {[...new Set(problems.map(({ code }) => code))].map((code) => {
@@ -39,7 +35,9 @@ export function ListNotes({ list }: { list: StudentList }): ReactElement {
         };
         return <Notice key={code} tone="absent" text={t(`paste.problems.${code}`, facts)} />;
       })}
-      {leftOut.length > 0 && <Notice text={leftOut.join('\n')} />}
+      {leftOutLines.length > 0 && (
+        <Notice text={t('paste.leftOutLines', { lines: firstFew(leftOutLines) })} />
+      )}
     </>
   );
 }

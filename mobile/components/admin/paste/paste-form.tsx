@@ -1,13 +1,18 @@
-import { readStudentList, type DepartmentClass, type WeekKey } from '@ministry-records/core';
+import {
+  laterOf,
+  obstacleTo,
+  type DepartmentClass,
+  type ListOptions,
+  type WeekKey,
+} from '@ministry-records/core';
 import { FlashList } from '@shopify/flash-list';
 import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClassChoice } from '@/components/admin/classes/class-choice';
-import { useThisYear } from '@/components/admin/students/student-fields';
-import { FirstSundayField } from '@/components/admin/sunday-field';
+import { FirstSundayField, SundayField } from '@/components/admin/sunday-field';
 import { Button } from '@/components/ui/button';
 import { LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
@@ -15,16 +20,15 @@ import { LIST_PROPS } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
 import { TextField } from '@/components/ui/text-field';
-import { useCreateStudents, useDepartmentStudents } from '@/hooks/admin/class-students';
-import { useClasses } from '@/hooks/admin/classes';
-import { useTicks } from '@/hooks/admin/ticks';
+import { useCreateStudents, useFromWeek, useMarksFrom } from '@/hooks/admin/class-students';
+import { usePastePlan } from '@/hooks/admin/paste-plan';
 import { useMembership } from '@/hooks/session/account';
+import { useDateWords } from '@/hooks/ui/dates';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import { flashMessage } from '@/lib/toast';
-import { device } from '@/stores/device';
+import { ColumnRoles } from './column-roles';
 import { ListNotes } from './list-notes';
-import { obstacleTo, previewOf, type PreviewRow } from './list-preview';
-import { PreviewItem } from './preview-row';
+import { PlanChoices, PreviewRow, UnlistedRow } from './preview-row';
 
 interface PasteFormProps {
   /** Takes those for whom the list names no class. */
@@ -37,37 +41,30 @@ interface PasteFormProps {
 export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormProps): ReactElement {
   const { t } = useTranslation();
   const { departmentName } = useMembership();
-  const thisYear = useThisYear();
-  const [allClasses, department] = [useClasses(), useDepartmentStudents()];
+  const { day } = useDateWords();
   const create = useCreateStudents();
   const [text, setText] = useState(initialText);
   const [firstWeek, setFirstWeek] = useState(initialWeek);
   const [fallback, setFallback] = useState<Partial<DepartmentClass>>(linked ?? {});
-  // Each student keeps one id, so that saving again after a lost reply adds nobody twice.
-  const [ids] = useState(() => new Map<string, string>());
-
-  const classes = useMemo(
-    () => allClasses.data?.filter(({ archived }) => !archived),
-    [allClasses.data],
-  );
-  const students = department.data;
-  const settledText = useDeferredValue(text);
-  const list = useMemo(
-    () => readStudentList(settledText, { thisYear, classNames: classes?.map(({ name }) => name) }),
-    [settledText, thisYear, classes],
-  );
-  const rows = useMemo(
-    () => (classes && students ? previewOf(list.students, { classes, students }, fallback) : []),
-    [list, classes, students, fallback],
-  );
-  const ticks = useTicks<PreviewRow>(
-    ({ key }) => key,
-    (row) => !row.isAlreadyThere,
-  );
-  const chosen = rows.filter(ticks.isTicked);
-  const count = chosen.length;
-  const obstacle = obstacleTo(chosen);
-  const leave = useLeaveGuard(count > 0 || (rows.length === 0 && text.trim() !== ''));
+  const [roles, setRoles] = useState<ListOptions['roles']>({});
+  const plan = usePastePlan(useDeferredValue(text), roles, fallback);
+  const { list, classes, rows, chosen, unlisted, archived } = plan;
+  const moved = chosen.flatMap(({ child }) => child ?? []);
+  const [usualWeek] = useFromWeek([...moved, ...archived]);
+  const movesAnyone = moved.length + archived.length > 0;
+  const earliest = [...moved, ...archived]
+    .map((one) => one.earliestFromWeek ?? '')
+    .reduce(laterOf, '');
+  const fromWeek = laterOf(firstWeek ?? usualWeek, earliest);
+  const dropped = useMarksFrom(archived, fromWeek);
+  const obstacle = obstacleTo(chosen, archived);
+  const counts = {
+    move: moved.length,
+    add: chosen.length - moved.length,
+    archive: archived.length,
+  };
+  const steps = (['move', 'add', 'archive'] as const).filter((step) => counts[step] > 0);
+  const leave = useLeaveGuard(steps.length > 0 || (rows.length === 0 && text.trim() !== ''));
 
   async function paste(): Promise<void> {
     const pasted = await getStringAsync().catch(() => '');
@@ -76,19 +73,16 @@ export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormPr
   }
 
   function submit(): void {
-    const batch = chosen.map(({ key, name, birthYear, guardianNote, target }) => {
-      if (!ids.has(key)) ids.set(key, device.newId());
-      const place = target?.id ? { classId: target.id } : { className: target?.name };
-      return { id: ids.get(key), name, birthYear, guardianNote: guardianNote ?? '', ...place };
-    });
     const onSuccess = (): void => {
-      flashMessage('success', t('paste.done', { count }));
+      flashMessage('success', t('common.saved'));
       leave();
     };
-    create.mutate({ students: batch, firstWeek }, { onSuccess });
+    create.mutate(
+      { ...plan.toRequest(), firstWeek: movesAnyone ? fromWeek : firstWeek },
+      { onSuccess },
+    );
   }
 
-  const namesakes = chosen.filter(({ namesake }) => namesake).length;
   const needsClass = !linked && list.students.some(({ className }) => !className);
   const header = (
     <View className="gap-3 pb-1">
@@ -105,9 +99,11 @@ export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormPr
         <Button variant="outline" icon={ClipboardPaste} label={t('paste.paste')} onPress={paste} />
       )}
       <ListNotes list={list} />
-      {text !== '' && (!classes || !students) && (
-        <LoadState query={classes ? department : allClasses} />
-      )}
+      <ColumnRoles
+        columns={list.columns}
+        onChange={(index, role) => setRoles({ ...roles, [index]: role })}
+      />
+      {text !== '' && plan.awaited && <LoadState query={plan.awaited} />}
       {needsClass && classes?.length === 0 && (
         <TextField
           label={t('admin.classes.name')}
@@ -123,47 +119,68 @@ export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormPr
           onChange={(id) => setFallback(classes.find((option) => option.id === id) ?? {})}
         />
       )}
-      {obstacle && obstacle.code !== 'noClass' && (
+      {(obstacle?.code === 'twinClass' || obstacle?.code === 'classFull') && (
         <Notice
           tone="danger"
           text={t(`paste.${obstacle.code}`, { name: obstacle.name, limit: obstacle.limit })}
         />
       )}
-      {namesakes > 0 && <Notice tone="absent" text={t('paste.namesakes', { count: namesakes })} />}
-      {rows.length > 0 && <FirstSundayField week={firstWeek} onChange={setFirstWeek} />}
+      {movesAnyone ? (
+        <SundayField week={fromWeek} onChange={setFirstWeek} earliest={earliest} />
+      ) : (
+        rows.length > 0 && <FirstSundayField week={firstWeek} onChange={setFirstWeek} />
+      )}
+      <PlanChoices plan={plan} />
     </View>
   );
 
   return (
     <Screen
-      title={t('admin.students.add')}
+      title={t('paste.open')}
       subtitle={linked?.name ?? departmentName}
       footer={
         rows.length > 0 && (
           <SubmitBar
-            label={t('paste.submit', { count })}
+            label={
+              steps.map((step) => t(`paste.${step}`, { count: counts[step] })).join(' · ') ||
+              t('paste.nothingChanges')
+            }
             change={create}
-            disabled={count === 0 || obstacle !== undefined}
+            disabled={steps.length === 0 || obstacle !== undefined || !dropped.isKnown}
             onPress={submit}
-          />
+          >
+            {dropped.count > 0 && (
+              <Notice
+                capped
+                tone="absent"
+                text={t('admin.place.archive.marked', {
+                  count: dropped.count,
+                  date: day(fromWeek),
+                })}
+              />
+            )}
+          </SubmitBar>
         )
       }
     >
       <FlashList
         {...LIST_PROPS}
         tabIndex={0}
-        data={rows}
-        extraData={ticks}
-        keyExtractor={({ key }) => key}
+        data={[...rows, ...unlisted]}
+        extraData={plan}
+        keyExtractor={(item) => ('key' in item ? item.key : item.id)}
         ListHeaderComponent={header}
-        renderItem={({ item, index }) => (
-          <PreviewItem
-            row={item}
-            beginsClass={index === 0 || rows[index - 1]?.target !== item.target}
-            checked={ticks.isTicked(item)}
-            onPress={() => ticks.toggle(item)}
-          />
-        )}
+        renderItem={({ item, index }) =>
+          'key' in item ? (
+            <PreviewRow
+              row={item}
+              plan={plan}
+              isFirst={index === 0 || rows[index - 1]?.target !== item.target}
+            />
+          ) : (
+            <UnlistedRow student={item} plan={plan} isFirst={index === rows.length} />
+          )
+        }
       />
     </Screen>
   );

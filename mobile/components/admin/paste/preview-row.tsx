@@ -1,39 +1,138 @@
+import {
+  asKnownChildren,
+  effectOf,
+  type FoundStudent,
+  type PlannedRow,
+} from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStudentFacts } from '@/components/admin/students/student-facts';
+import { Button } from '@/components/ui/button';
+import { SectionTitle } from '@/components/ui/card';
 import { Choice } from '@/components/ui/choice';
-import { Text } from '@/components/ui/text';
-import type { PreviewRow } from './list-preview';
+import { Notice } from '@/components/ui/notice';
+import type { PastePlan } from '@/hooks/admin/paste-plan';
+import { ask } from '@/stores/dialog';
 
-interface PreviewItemProps {
-  row: PreviewRow;
-  beginsClass: boolean;
-  checked: boolean;
-  onPress: () => void;
+interface PreviewProps {
+  plan: PastePlan;
+  /** The first of its group has the heading. */
+  isFirst: boolean;
 }
 
-export function PreviewItem({ row, beginsClass, ...tick }: PreviewItemProps): ReactElement {
+/** A row of the list, with what saving does to her. */
+export function PreviewRow({
+  row,
+  plan,
+  isFirst,
+}: PreviewProps & { row: PlannedRow }): ReactElement {
   const { t } = useTranslation();
-  const { name, birthYear: year, guardianNote, target, namesake } = row;
-  const heading = target?.id
-    ? target.name
-    : t(target ? 'paste.newClass' : 'paste.classless', { name: target?.name });
-  const warning = row.isAlreadyThere
-    ? t('paste.alreadyThere')
-    : namesake
-      ? t(namesake.archived ? 'paste.archivedNamesake' : 'paste.namesake', {
-          className: namesake.className,
-        })
-      : row.isNamesakeInList && t('paste.namesakeInList');
-  const facts = [warning, year && t('student.born', { year }), guardianNote];
+  const factsOf = useStudentFacts();
+  const { key, name, birthYear: year, guardianNote, target, child, namesakes, doubt } = row;
+  const effect = effectOf(row);
+  const facts = [
+    t(`paste.effects.${effect}`, { className: (child ?? namesakes[0])?.className }),
+    doubt && t(`paste.doubts.${doubt}`),
+    year && t('student.born', { year }),
+    !child && guardianNote,
+  ];
+
+  async function askWho(): Promise<void> {
+    const known = namesakes.map((one) => ({
+      answer: one.id,
+      label: Object.values(factsOf(one)).join(' · '),
+    }));
+    const choices = [
+      ...known,
+      { answer: 'new', label: t('paste.differentChild'), secondary: true },
+    ];
+    const answer = await ask({ title: t('paste.whichChild'), message: name, choices });
+    if (answer) plan.answer([[key, answer === 'new' ? null : answer]]);
+  }
+
   return (
-    <View className="gap-2 pb-2">
-      {beginsClass && (
-        <Text role="heading" variant="label" tone="quiet" className="px-1 pt-2">
-          {heading}
-        </Text>
+    <View className="pb-2">
+      {isFirst && (
+        <SectionTitle>
+          {target?.id
+            ? target.name
+            : t(target ? 'paste.newClass' : 'paste.classless', { name: target?.name })}
+        </SectionTitle>
       )}
-      <Choice role="checkbox" title={name} detail={facts.filter(Boolean).join(' · ')} {...tick} />
+      <Choice
+        role="checkbox"
+        title={name}
+        detail={facts.filter(Boolean).join(' · ')}
+        disabled={effect === 'stay'}
+        checked={plan.chosen.includes(row)}
+        onPress={() => plan.ticks.toggle(row)}
+      />
+      {namesakes.length > 0 && (
+        <Button
+          variant="plain"
+          className="self-end"
+          label={t(child ? 'paste.differentChild' : 'paste.whichChild')}
+          onPress={child ? () => plan.answer([[key, null]]) : askWho}
+        />
+      )}
     </View>
+  );
+}
+
+/** A child who is not on the list, and can be archived. */
+export function UnlistedRow({
+  student,
+  plan,
+  isFirst,
+}: PreviewProps & { student: FoundStudent }): ReactElement {
+  const { t } = useTranslation();
+  const { isTicked, toggle } = plan.archiveTicks;
+  return (
+    <View className="pb-2">
+      {isFirst && <SectionTitle>{t('paste.unlisted')}</SectionTitle>}
+      <Choice
+        role="checkbox"
+        {...useStudentFacts()(student)}
+        checked={isTicked(student)}
+        onPress={() => toggle(student)}
+      />
+    </View>
+  );
+}
+
+/** The choices that cover many rows at once. */
+export function PlanChoices({ plan }: { plan: PastePlan }): ReactElement {
+  const { t } = useTranslation();
+  const { rows, chosen, unlisted, archived, archiveTicks, answer } = plan;
+  const undecided = chosen.filter((row) => effectOf(row) === 'undecided');
+  const archivesAll = archived.length === unlisted.length;
+  return (
+    <>
+      {undecided.length > 0 && (
+        <>
+          <Notice tone="absent" text={t('paste.undecided', { number: undecided.length })} />
+          <Button
+            variant="outline"
+            label={t('paste.allSame')}
+            onPress={() => answer(asKnownChildren(rows))}
+          />
+          <Button
+            variant="outline"
+            label={t('paste.allDifferent')}
+            onPress={() => answer(undecided.map(({ key }) => [key, null]))}
+          />
+        </>
+      )}
+      {unlisted.length > 0 && (
+        <Choice
+          role="checkbox"
+          title={t('paste.archiveAll', { number: unlisted.length })}
+          detail={t('paste.archiveAllHint')}
+          checked={archivesAll}
+          onPress={() => archiveTicks.set(unlisted, () => !archivesAll)}
+        />
+      )}
+    </>
   );
 }

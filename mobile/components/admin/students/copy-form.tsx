@@ -1,30 +1,36 @@
 import { writeStudentList, type Student } from '@ministry-records/core';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { ClassPageProps } from '@/components/admin/classes/linked-class';
-import { Button } from '@/components/ui/button';
+import type { ClassPageProps } from '@/components/admin/classes/class-page';
+import { LoadingScreen } from '@/components/ui/loading-screen';
 import { Screen, ScrollBody } from '@/components/ui/screen';
+import { SubmitBar } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
+import { useClassStudents } from '@/hooks/admin/class-students';
+import { useTicks } from '@/hooks/admin/ticks';
+import { useCurrentWeek } from '@/hooks/records/week';
 import { useLocale } from '@/hooks/session/language';
+import { copyText } from '@/lib/clipboard';
 import { leaveScreen } from '@/lib/navigation';
-import { flashMessage } from '@/lib/toast';
-import { StudentTicks, useStudentTicks, WithStudents } from './student-ticks';
+import { hasJustArrived } from './student-facts';
+import { StudentTicks } from './student-ticks';
 
-function CopyForm({ linked, students }: ClassPageProps & { students: Student[] }): ReactElement {
+export function CopyForm({ linked }: ClassPageProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const ticks = useStudentTicks();
+  const thisWeek = useCurrentWeek();
+  const { query, items: students } = useClassStudents(linked.id);
+  const ticks = useTicks<Student>(
+    ({ id }) => id,
+    (one) => !one.archived && !hasJustArrived(one, thisWeek),
+  );
+  if (!students) return <LoadingScreen title={linked.name} query={query} />;
   const chosen = students.filter(ticks.isTicked);
   const count = chosen.length;
 
   async function copy(): Promise<void> {
-    if (!(await setStringAsync(writeStudentList(chosen, locale)))) {
-      return flashMessage('error', t('admin.copy.failed'));
-    }
-    flashMessage('success', t('admin.copy.done', { count }));
-    leaveScreen();
+    if (await copyText(writeStudentList(chosen, locale), t('admin.copy.done', { count })))
+      leaveScreen();
   }
 
   return (
@@ -32,14 +38,11 @@ function CopyForm({ linked, students }: ClassPageProps & { students: Student[] }
       title={t('admin.copy.title')}
       subtitle={linked.name}
       footer={
-        <View className="px-4 py-3">
-          <Button
-            capped
-            label={t('admin.copy.submit', { count })}
-            disabled={count === 0}
-            onPress={copy}
-          />
-        </View>
+        <SubmitBar
+          label={t('admin.copy.submit', { count })}
+          disabled={count === 0}
+          onPress={copy}
+        />
       }
     >
       <ScrollBody>
@@ -47,13 +50,5 @@ function CopyForm({ linked, students }: ClassPageProps & { students: Student[] }
         <StudentTicks students={students} ticks={ticks} />
       </ScrollBody>
     </Screen>
-  );
-}
-
-export function ClassCopy({ linked }: ClassPageProps): ReactElement {
-  return (
-    <WithStudents linked={linked}>
-      {(students) => <CopyForm linked={linked} students={students} />}
-    </WithStudents>
   );
 }

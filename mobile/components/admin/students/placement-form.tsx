@@ -1,85 +1,149 @@
-import { shownName, type Student, type WeekKey } from '@ministry-records/core';
-import { router } from 'expo-router';
+import { addWeeks, laterOf, shownName, type Student, type WeekKey } from '@ministry-records/core';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClassChoice } from '@/components/admin/classes/class-choice';
-import type { ClassPageProps } from '@/components/admin/classes/linked-class';
+import type { ClassPageProps } from '@/components/admin/classes/class-page';
+import { SundayField } from '@/components/admin/sunday-field';
+import { Button } from '@/components/ui/button';
 import { LoadState } from '@/components/ui/load-state';
+import { LoadingScreen } from '@/components/ui/loading-screen';
+import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
-import { useMoveStudents } from '@/hooks/admin/class-students';
+import {
+  useClassStudents,
+  useFromWeek,
+  useMarksFrom,
+  useMoveStudents,
+} from '@/hooks/admin/class-students';
 import { useClasses } from '@/hooks/admin/classes';
+import { useTicks } from '@/hooks/admin/ticks';
 import { useCurrentWeek } from '@/hooks/records/week';
+import { useDateWords } from '@/hooks/ui/dates';
 import { leaveScreen } from '@/lib/navigation';
 import { flashMessage } from '@/lib/toast';
-import { PlacementSunday, sundayOf, type PlacementAction } from './placement-sunday';
 import { hasJustArrived } from './student-facts';
-import { StudentTicks, useStudentTicks, WithStudents } from './student-ticks';
+import { StudentTicks } from './student-ticks';
 
-interface PlacementFormProps {
-  action: PlacementAction;
-  subtitle: string;
-  fromClassId: string;
-  students: Student[];
-  /** For a class. Otherwise the form is about its one student. */
-  hasTicks?: boolean;
+type Action = 'move' | 'archive' | 'restore';
+
+/** The Sunday from which they would all be back where they were, if that is where they are going. */
+function undoingSunday(students: Student[], classId: string | undefined): WeekKey | undefined {
+  const [week, other] = new Set(
+    students.map((one) =>
+      one.archived ? one.archivedFrom : one.previousClassId === classId && one.classSince,
+    ),
+  );
+  return (other === undefined && week) || undefined;
 }
 
-/** Moves, archives or restores students from a Sunday. */
-function PlacementForm(props: PlacementFormProps): ReactElement {
-  const { action, subtitle, fromClassId, students, hasTicks } = props;
+/** Who starts ticked: those who left or came together, or else all but those who have just come. */
+function usualGroup(
+  students: Student[],
+  classId: string | undefined,
+  isArrival: (student: Student) => boolean,
+): Student[] {
+  const lastArchived = students.map((one) => one.archivedFrom ?? '').reduce(laterOf, '');
+  if (students.some((one) => one.archived))
+    return students.filter((one) => (one.archivedFrom ?? '') === lastArchived);
+  const returning = students.filter((one) => isArrival(one) && one.previousClassId === classId);
+  return returning.length > 0 ? returning : students.filter((one) => !isArrival(one));
+}
+
+/** Moves, archives or restores a class's students from a Sunday, or the one whom the link names. */
+export function PlacementForm({
+  linked,
+  action,
+}: ClassPageProps & { action: Action }): ReactElement {
   const { t } = useTranslation();
+  const { day } = useDateWords();
+  const { student: onlyId } = useLocalSearchParams<{ student?: string }>();
   const thisWeek = useCurrentWeek();
   const classes = useClasses();
+  const { query, items } = useClassStudents(linked.id);
   const move = useMoveStudents();
-  const [classId, setClassId] = useState(action === 'restore' ? fromClassId : undefined);
+  const [classId, setClassId] = useState(action === 'restore' ? linked.id : undefined);
   const [chosenWeek, setChosenWeek] = useState<WeekKey>();
-  const ticks = useStudentTicks(chosenWeek);
 
-  const options = classes.data?.filter(
-    ({ id, archived }) => !archived && (action === 'restore' || id !== fromClassId),
+  const students = (items ?? []).filter(
+    ({ id, archived }) => archived === (action === 'restore') && id === (onlyId ?? id),
   );
-  const target = options?.find(({ id }) => id === classId);
-  const isPlaceKnown = action === 'archive' || target !== undefined;
-  const chosen = hasTicks ? students.filter(ticks.isTicked) : students;
-  const plan = { action, students: chosen, classId, chosenWeek };
+  const isArrival = (student: Student): boolean => hasJustArrived(student, thisWeek, chosenWeek);
+  const usual = onlyId ? students : usualGroup(students, classId, isArrival);
+  const ticks = useTicks<Student>(
+    ({ id }) => id,
+    (student) => usual.includes(student),
+  );
+  const chosen = students.filter(ticks.isTicked);
   const count = chosen.length;
+
+  const [usualWeek] = useFromWeek(chosen);
+  const earliest = chosen
+    .map((one) => one.archivedFrom ?? one.earliestFromWeek ?? '')
+    .reduce(laterOf, '');
+  const week = laterOf(chosenWeek ?? (action === 'move' ? usualWeek : thisWeek), earliest);
+  const dropped = useMarksFrom(action === 'archive' ? chosen : [], week);
+  if (!items) return <LoadingScreen title={linked.name} query={query} />;
 
   function finish(): void {
     flashMessage('success', t(`admin.place.${action}.done`, { count }));
-    const staying = students.filter((student) => !chosen.includes(student));
-    const isClassDone = staying.every((student) => hasJustArrived(student, thisWeek, chosenWeek));
+    const isClassDone = students.every((student) => chosen.includes(student) || isArrival(student));
     // At New Year, the next class is next.
-    if (hasTicks && isClassDone) router.dismissTo('/admin');
+    if (!onlyId && action !== 'restore' && isClassDone) router.dismissTo('/admin');
     else leaveScreen();
   }
 
-  function submit(): void {
-    const week = sundayOf(plan, thisWeek);
-    move.mutate(
-      {
-        studentIds: chosen.map(({ id }) => id),
-        ...(action === 'archive' ? { archived: true } : { classId }),
-        // The server knows of marks made in the last moments, which this form may not.
-        fromWeek: chosenWeek || week !== thisWeek ? week : undefined,
-      },
-      { onSuccess: finish },
-    );
+  function submit(fromWeek: WeekKey): void {
+    const to = action === 'archive' ? { archived: true as const } : { classId };
+    move.mutate({ studentIds: chosen.map(({ id }) => id), ...to, fromWeek }, { onSuccess: finish });
   }
 
-  const label = t(`admin.place.${action}.submit`, { count });
+  const options = classes.data?.filter(
+    ({ id, archived }) => !archived && (action === 'restore' || id !== linked.id),
+  );
+  const target = options?.find(({ id }) => id === classId);
+  const isClassKnown = action === 'archive' || target !== undefined;
+  const undoing = undoingSunday(chosen, classId);
+  const offer =
+    undoing && action !== 'archive'
+      ? { week: undoing, label: t(`admin.place.${action}.offer`, { date: day(undoing) }) }
+      : undefined;
+  const footer =
+    dropped.count > 0 ? (
+      <SubmitBar
+        label={t('admin.place.archive.afterLastMark')}
+        change={move}
+        onPress={() => submit(addWeeks(dropped.lastWeek, 1))}
+      >
+        <Notice
+          capped
+          tone="absent"
+          text={t('admin.place.archive.marked', { count: dropped.count, date: day(week) })}
+        />
+        <Button
+          capped
+          variant="outline"
+          tone="danger"
+          label={t('admin.place.archive.from', { date: day(week) })}
+          onPress={() => submit(week)}
+        />
+      </SubmitBar>
+    ) : (
+      <SubmitBar
+        label={t(`admin.place.${action}.submit`, { count })}
+        change={move}
+        disabled={!isClassKnown || count === 0 || !dropped.isKnown}
+        onPress={() => submit(week)}
+      />
+    );
+  const marked =
+    action === 'move' && week <= thisWeek ? chosen.filter((one) => one.markedThisWeek).length : 0;
   return (
     <Screen
       title={t(`admin.place.${action}.title`)}
-      subtitle={subtitle}
-      footer={
-        <SubmitBar
-          label={label}
-          change={move}
-          disabled={!isPlaceKnown || count === 0}
-          onPress={submit}
-        />
-      }
+      subtitle={onlyId ? students.map(shownName).join() : linked.name}
+      footer={footer}
     >
       <ScrollBody>
         {action !== 'archive' &&
@@ -93,47 +157,22 @@ function PlacementForm(props: PlacementFormProps): ReactElement {
           ) : (
             <LoadState query={classes} />
           ))}
-        {isPlaceKnown && <PlacementSunday plan={plan} onChange={setChosenWeek} />}
-        {isPlaceKnown && hasTicks && (
+        {isClassKnown && (
+          <SundayField week={week} onChange={setChosenWeek} earliest={earliest} offer={offer}>
+            {marked > 0 ? (
+              <Notice
+                tone="absent"
+                text={t('admin.place.move.marked', { count: marked, date: day(thisWeek) })}
+              />
+            ) : (
+              <Notice text={t(`admin.place.${action}.hint`)} />
+            )}
+          </SundayField>
+        )}
+        {isClassKnown && !onlyId && (
           <StudentTicks students={students} ticks={ticks} chosenWeek={chosenWeek} />
         )}
       </ScrollBody>
     </Screen>
-  );
-}
-
-export function ClassPlacement({
-  linked,
-  action,
-}: ClassPageProps & { action: 'move' | 'archive' }): ReactElement {
-  return (
-    <WithStudents linked={linked}>
-      {(students) => (
-        <PlacementForm
-          hasTicks
-          action={action}
-          subtitle={linked.name}
-          fromClassId={linked.id}
-          students={students.filter(({ archived }) => !archived)}
-        />
-      )}
-    </WithStudents>
-  );
-}
-
-export function StudentPlacement({
-  student,
-  action,
-}: {
-  student: Student;
-  action: PlacementAction;
-}): ReactElement {
-  return (
-    <PlacementForm
-      action={action}
-      subtitle={shownName(student)}
-      fromClassId={student.classId}
-      students={[student]}
-    />
   );
 }

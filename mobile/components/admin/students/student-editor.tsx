@@ -47,7 +47,9 @@ function StudentActions({
           key={action}
           icon={ICONS[action]}
           title={t(`admin.place.${action}.title`)}
-          onPress={() => router.navigate(`/admin/student/${student.id}/${action}`)}
+          onPress={() =>
+            router.navigate(`/admin/class/${student.classId}/${action}?student=${student.id}`)
+          }
         />
       ))}
       <ListRow icon={Trash} tone="danger" title={t('admin.erase.row')} onPress={onErase} />
@@ -103,7 +105,7 @@ export function StudentEditor({ student }: { student: Student }): ReactElement {
       footer={
         <SubmitBar
           label={t('common.save')}
-          change={isWeekRefused ? { error: null, isPending: false } : update}
+          change={isWeekRefused ? undefined : update}
           onPress={submit}
         />
       }

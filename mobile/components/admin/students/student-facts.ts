@@ -5,12 +5,16 @@ import { useDateWords } from '@/hooks/ui/dates';
 
 /**
  * At New Year, a class may be moved after another has been moved into it. Those who came then,
- * or after the Sunday being chosen, should stay.
+ * or after the Sunday being chosen, should stay. A visitor goes with her class.
  */
 export function hasJustArrived(student: Student, thisWeek: WeekKey, chosen?: WeekKey): boolean {
   const { archived, classSince, previousClassId } = student;
-  const recently = previousClassId ? addWeeks(thisWeek, -1) : thisWeek;
-  const since = chosen && chosen < recently ? chosen : recently;
+  const lastWeek = addWeeks(thisWeek, -1);
+  const since = previousClassId
+    ? chosen && chosen < lastWeek
+      ? chosen
+      : lastWeek
+    : addWeeks(thisWeek, 1);
   return !archived && classSince !== null && classSince >= since;
 }
 

@@ -15,7 +15,7 @@ import * as z from 'zod';
 import { Notice } from '@/components/ui/notice';
 import { FormField, TextField } from '@/components/ui/text-field';
 import { useStudentSearch } from '@/hooks/admin/class-students';
-import { useToday } from '@/hooks/records/week';
+import { useThisYear } from '@/hooks/records/week';
 import { problemMessage } from '@/hooks/ui/error-text';
 
 export type TypedDetails = Record<'name' | 'birthYear' | 'guardianNote', string>;
@@ -27,8 +27,6 @@ export interface Details {
 }
 
 type DetailsControl = Control<TypedDetails, unknown, Details>;
-
-export const useThisYear = (): number => Number(useToday().date.slice(0, 4));
 
 export function useDetailsResolver(): Resolver<TypedDetails, unknown, Details> {
   const { t } = useTranslation();

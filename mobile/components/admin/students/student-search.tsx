@@ -1,3 +1,4 @@
+import type { FoundStudent } from '@ministry-records/core';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
@@ -10,7 +11,7 @@ import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
-import { useStudentSearch, type FoundStudent } from '@/hooks/admin/class-students';
+import { useStudentSearch } from '@/hooks/admin/class-students';
 import { useMembership } from '@/hooks/session/account';
 import { openTimeline } from '@/lib/navigation';
 import { useStudentFacts } from './student-facts';

@@ -7,24 +7,28 @@ interface Known {
   heardAt: number;
 }
 
-/** Where an answer came from. `askedAt` is a `moment()` from before its request, or 0 for the disk. */
+/** Where an answer came from. Both times are from `moment()`. */
 export interface Source {
   departmentId: string;
   askedAt: number;
+  heardAt: number;
 }
 
 /** The server's newest word on each record. One of which only the mark is known has revision 0. */
 export class KnownRecords {
-  /** For each student whose records have changed, the earliest such week. */
-  readonly changed = new Map<string, WeekKey>();
   private readonly students = new Map<
     string,
     { departmentId: string; weeks: Map<WeekKey, Known> }
   >();
-  private moments = 0;
+  private lastMoment = 0;
 
-  moment(): number {
-    return (this.moments += 1);
+  /** The time, but always later than every moment before, so that it orders answers across launches. */
+  moment(now: number): number {
+    return (this.lastMoment = Math.max(this.lastMoment + 1, now));
+  }
+
+  has(studentId: string): boolean {
+    return this.students.has(studentId);
   }
 
   get(studentId: string, weekKey: WeekKey): DatedRecord | undefined {
@@ -43,7 +47,7 @@ export class KnownRecords {
   }
 
   /** Of two answers that crossed on the way, the revision tells the newer. */
-  hear(studentId: string, record: DatedRecord, source: Source): void {
+  put(studentId: string, record: DatedRecord, source: Source): void {
     const { weekKey } = record;
     const before = this.get(studentId, weekKey);
     const isNewer = record.revision > (before?.revision ?? -1);
@@ -51,8 +55,7 @@ export class KnownRecords {
     if (replaceEqualDeep(before, record) === before) return;
     const student = this.students.get(studentId) ?? { ...source, weeks: new Map() };
     this.students.set(studentId, student);
-    student.weeks.set(weekKey, { record, heardAt: this.moment() });
-    if (weekKey < (this.changed.get(studentId) ?? '~')) this.changed.set(studentId, weekKey);
+    student.weeks.set(weekKey, { record, heardAt: source.heardAt });
   }
 
   forget(matches: Matcher): void {

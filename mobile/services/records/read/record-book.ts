@@ -9,7 +9,6 @@ import {
   type WeekKey,
 } from '@ministry-records/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { Observable } from '@/services/session/observable';
 import type { Outbox } from '../write/outbox';
 import { idOf } from '../write/record-write';
 import type { OutboxEntry } from '../write/write-queue';
@@ -22,24 +21,22 @@ export interface RecordView extends DatedRecord {
 }
 
 /** The one way to read a record: the server's newest word, under this user's unsent edits. */
-export class RecordBook extends Observable {
+export class RecordBook {
   private readonly views = new Map<string, RecordView>();
 
   constructor(
     private readonly store: RecordStore,
     private readonly outbox: Outbox,
     private readonly user: () => { id: string; displayName: string },
-  ) {
-    super();
-    for (const part of [store, outbox]) part.subscribe(() => this.announce());
-  }
+  ) {}
 
   /** The same object for as long as nothing in it changes. */
   view(studentId: string, weekKey: WeekKey): RecordView {
     const known = this.store.known.get(studentId, weekKey);
     const address = { studentId, weekKey };
     const marks = this.outbox.waiting.ofField(address, 'attendance');
-    const memo = this.outbox.waiting.ofField(address, 'memo').at(-1);
+    const memos = this.outbox.waiting.ofField(address, 'memo');
+    const memo = memos.at(-1);
     if (known && !memo && marks.length === 0) return known;
 
     const { id, displayName } = this.user();
@@ -54,7 +51,17 @@ export class RecordBook extends Observable {
     }
     if (memo) {
       const { value, updatedAt } = memo.write;
+      const added = memos.flatMap(
+        ({ write }) => (write.field === 'memo' && write.addedMemoIds) || [],
+      );
+      const isHeld = (text: string): boolean => value.includes(text.trim());
+      // The server has the last word on both of these.
+      const earlierWriters = isHeld(view.memo) ? view.memoWriterNames : [];
       Object.assign(view, {
+        memoWriterNames: [...new Set([...earlierWriters, displayName])],
+        replacedMemos: view.replacedMemos.filter(
+          (text) => !added.includes(text.id) && !isHeld(text.memo),
+        ),
         memo: value,
         memoUpdatedAt: updatedAt,
         memoAuthorName: displayName,
@@ -82,14 +89,14 @@ export class RecordBook extends Observable {
   timeline(studentId: string): RecordView[] {
     const isWhole = (view: RecordView): boolean =>
       view.revision > 0 || view !== this.store.known.get(studentId, view.weekKey);
-    return this.weeksBefore(studentId, '~').filter((view) => !isBlank(view) && isWhole(view));
+    return this.weeksBefore(studentId).filter((view) => !isBlank(view) && isWhole(view));
   }
 
-  /** Newest first. */
-  private weeksBefore(studentId: string, before: WeekKey): RecordView[] {
+  /** Newest first, and with no week given, all of them. */
+  private weeksBefore(studentId: string, before?: WeekKey): RecordView[] {
     const unsent = this.outbox.waiting.ofStudent(studentId).map(({ write }) => write);
     const weeks = new Set([...this.store.known.of(studentId), ...unsent].map((r) => r.weekKey));
-    const earlier = [...weeks].filter((week) => week < before).sort();
+    const earlier = [...weeks].filter((week) => !before || week < before).sort();
     return earlier.reverse().map((week) => this.view(studentId, week));
   }
 }

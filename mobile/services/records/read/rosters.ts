@@ -17,14 +17,12 @@ export interface ShownRoster extends Omit<Roster, 'students'> {
 export class WeeklyAnswers<Answer extends { departmentId: string; weekKey: WeekKey }> {
   private readonly byId = new Map<string, Map<WeekKey, { answer: Answer; askedAt: number }>>();
 
-  /** Returns whether anything has changed. */
-  hear(id: string, heard: Answer, askedAt: number): boolean {
+  put(id: string, heard: Answer, askedAt: number): void {
     const weeks = this.byId.get(id) ?? new Map();
     const before = weeks.get(heard.weekKey);
-    if (before && before.askedAt > askedAt) return false;
+    if (before && before.askedAt > askedAt) return;
     const answer = replaceEqualDeep(before?.answer, heard);
     this.byId.set(id, weeks.set(heard.weekKey, { answer, askedAt }));
-    return answer !== before?.answer;
   }
 
   /** A week later than all that we have starts from the latest. An earlier one has records we lack. */

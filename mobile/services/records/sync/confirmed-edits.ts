@@ -10,6 +10,7 @@ import {
   stampOf,
   type Matcher,
   type QueuedWrite,
+  type RecordAddress,
 } from '../write/record-write';
 import type { WriteDisk } from '../write/write-disk';
 
@@ -63,8 +64,8 @@ export class ConfirmedEdits {
   }
 
   /** Follows what another tab has done to the disk. */
-  hear(key: string, text: string | null): void {
-    const change = this.disk.hear(key, text);
+  followOtherTab(key: string, text: string | null): void {
+    const change = this.disk.followOtherTab(key, text);
     if (change?.kept) this.remember(change.kept);
     else if (change) this.drop(change.id);
   }
@@ -106,6 +107,21 @@ export class ConfirmedEdits {
 
   discard(matches: Matcher): Promise<void> {
     return this.remove(({ write }) => matches(write));
+  }
+
+  memosOf(address: RecordAddress): ConfirmedEdit[] {
+    return [...this.edits.values()].filter(
+      ({ write }) => write.field === 'memo' && idOf(write) === idOf(address),
+    );
+  }
+
+  /** The edit stays without its words, since after a restore it must still replace what it did. */
+  async eraseText(address: RecordAddress, text: string): Promise<void> {
+    for (const edit of this.memosOf(address)) {
+      if (edit.write.field !== 'memo' || edit.write.value !== text) continue;
+      edit.write = { ...edit.write, value: '' };
+      await this.disk.put(edit);
+    }
   }
 
   private queueAgain(isLost: (edit: ConfirmedEdit) => boolean): void {

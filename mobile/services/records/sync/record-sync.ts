@@ -2,16 +2,22 @@ import {
   datedRecord,
   ERRORS,
   type Changes,
+  type DatedRecord,
+  type MemoText,
   type ReplyOf,
+  type RequestOf,
   type Roster,
   type WeekKey,
   type WeekRecord,
 } from '@ministry-records/core';
+import type { QueryKey } from '@tanstack/react-query';
 import { ApiError, isRefusal } from '@/services/api/api-error';
 import type { SignedInApi } from '@/services/api/signed-in-api';
+import { parseKey, recordKeys } from '@/services/cache/cache-keys';
 import type { DiskCache } from '@/services/cache/disk-cache';
+import { announce } from '@/services/session/versions';
 import type { RecordStore } from '../read/record-store';
-import { toRequest } from '../write/record-write';
+import { toRequest, type RecordAddress } from '../write/record-write';
 import type { UnsentWork } from '../write/unsent-work';
 import type { OutboxEntry } from '../write/write-queue';
 
@@ -26,7 +32,14 @@ interface SyncOptions {
   /** Rejects if the memberships cannot be read. */
   checkMemberships: () => Promise<unknown>;
   onErased: (studentIds: string[]) => Promise<void>;
+  onOutdated: (classIds: string[]) => void;
 }
+
+/** Puts one answer, or one part of a reply, in the store and on the disk. */
+type Keep = (queryKey: QueryKey, data: unknown) => void;
+
+const keyOfRoster = ({ departmentId, weekKey, classId }: Roster): QueryKey =>
+  recordKeys.roster(departmentId, weekKey, classId);
 
 /** Every request that brings records. Each notes when it asked, and puts its answer in the store. */
 export class RecordSync {
@@ -34,23 +47,23 @@ export class RecordSync {
 
   async readRoster(id: string, weekKey: WeekKey): Promise<Roster> {
     await this.options.firstPoll();
-    return this.ask(
-      this.options.api.call('getRoster', { params: { id, weekKey } }),
-      (roster, at) => {
-        if (this.options.isOpen(roster.departmentId)) this.options.store.hearRoster(roster, at);
-      },
-    );
+    const reply = this.options.api.call('getRoster', { params: { id, weekKey } });
+    return this.ask(reply, (roster, keep) => keep(keyOfRoster(roster), roster));
   }
 
-  async readRosters(departmentId: string, weekKey: WeekKey, only?: string[]): Promise<void> {
-    const { api, store, isOpen } = this.options;
-    const request = { params: { id: departmentId, weekKey }, query: { only: only?.join() } };
+  /** Resolves to the ids of all that week's classes. */
+  async readRosters(
+    id: string,
+    weekKey: WeekKey,
+    query?: RequestOf<'listRosters'>['query'],
+  ): Promise<string[]> {
     await this.options.firstPoll();
-    await this.ask(api.call('listRosters', request), ({ rosters, classIds }, askedAt) => {
-      if (!isOpen(departmentId)) return;
-      for (const roster of rosters) store.hearRoster(roster, askedAt);
-      store.hearClassList({ departmentId, weekKey, classIds }, askedAt);
+    const reply = this.options.api.call('listRosters', { params: { id, weekKey }, query });
+    const answer = await this.ask(reply, ({ rosters, classIds }, keep) => {
+      for (const roster of rosters) keep(keyOfRoster(roster), roster);
+      keep(recordKeys.rosters(id, weekKey), { classIds });
     });
+    return answer.classIds;
   }
 
   async readTimeline(
@@ -58,40 +71,50 @@ export class RecordSync {
     id: string,
     before: WeekKey,
   ): Promise<ReplyOf<'getTimeline'>> {
-    const { api, store, isOpen } = this.options;
-    const query = { before: before || undefined };
     await this.options.firstPoll();
-    return this.ask(api.call('getTimeline', { params: { id }, query }), (page, askedAt) => {
-      if (isOpen(departmentId)) store.hearTimeline(id, before, page, { departmentId, askedAt });
-    });
+    const query = { before: before || undefined };
+    const reply = this.options.api.call('getTimeline', { params: { id }, query });
+    return this.ask(reply, (page, keep) =>
+      keep(recordKeys.timeline(departmentId, before, id), page),
+    );
   }
 
   readChanges(cursor: string | undefined): Promise<Changes> {
     const { api, work } = this.options;
-    return this.ask(api.call('getChanges', { query: { cursor } }), (changes, askedAt) => {
+    return this.ask(api.call('getChanges', { query: { cursor } }), (changes, keep) => {
       work.confirmed.compareDatabase(changes.databaseId);
-      for (const record of changes.records) this.hear(record, askedAt);
+      this.keepRecords(changes.records, keep);
     });
   }
 
-  async dismissReplacedMemo(id: string): Promise<void> {
+  async hideText(id: string): Promise<void> {
     const reply = this.options.api.call('dismissReplacedMemo', { params: { id } });
-    await this.ask(reply, (record, askedAt) => this.hear(record, askedAt));
+    await this.ask(reply, (record, keep) => this.keepRecords([record], keep));
+  }
+
+  /** Also takes it out of the edits kept for resending, and out of answers from when it was shown. */
+  async deleteText(address: RecordAddress, { id, memo, writtenAt }: MemoText): Promise<void> {
+    const { api, cache, work } = this.options;
+    await api.call('deleteMemoVersion', { params: { id } });
+    await work.confirmed.eraseText(address, memo);
+    await cache.scrub((value) => {
+      const part = value as Partial<MemoText & DatedRecord> | null;
+      const isIt = part?.memo === memo && (part.writtenAt ?? part.memoUpdatedAt) === writtenAt;
+      return isIt ? { ...part, memo: '' } : value;
+    });
   }
 
   /** A write leaves the outbox only once its answer is on disk, so it is always in one or the other. */
   readonly deliver = async (batch: OutboxEntry[]): Promise<void> => {
-    const { api, store, cache, work, now } = this.options;
+    const { api, cache, work, now } = this.options;
     const writes = batch.map(({ write }) => toRequest(write));
     const reply = api.call('putRecords', { body: { writes } });
-    const { results, databaseId } = await this.ask(reply, (answer, askedAt) => {
+    const { results, databaseId } = await this.ask(reply, (answer, keep) => {
       work.confirmed.compareDatabase(answer.databaseId);
-      for (const result of answer.results) {
-        if (!('record' in result) || !this.hear(result.record, askedAt)) continue;
-        const { studentId, departmentId, classId, weekKey } = result.record;
-        const hasRoster = store.rosters.find(classId, weekKey)?.weekKey === weekKey;
-        if (!hasRoster) store.keepTimeline(studentId, departmentId);
-      }
+      this.keepRecords(
+        answer.results.flatMap((result) => ('record' in result ? result.record : [])),
+        keep,
+      );
     });
     await cache.settled;
     api.requireLive();
@@ -124,24 +147,32 @@ export class RecordSync {
     }
   }
 
-  private hear(record: Changes['records'][number], askedAt: number): boolean {
-    const { studentId, departmentId } = record;
-    const { store, isOpen } = this.options;
-    if (isOpen(departmentId))
-      store.hearRecord(studentId, datedRecord.parse(record), { departmentId, askedAt });
-    return isOpen(departmentId);
+  private keepRecords(records: Changes['records'], keep: Keep): void {
+    const { store, onOutdated } = this.options;
+    const outdated = records.flatMap((record) => store.rostersOutdatedBy(record.studentId, record));
+    for (const record of records) {
+      keep(
+        recordKeys.record(record.departmentId, record.weekKey, record.studentId),
+        datedRecord.parse(record),
+      );
+    }
+    if (outdated.length > 0) onOutdated([...new Set(outdated)]);
   }
 
   /** Call it in the same tick as the request. */
   private async ask<Reply>(
     request: Promise<Reply>,
-    hear: (reply: Reply, askedAt: number) => void,
+    split: (reply: Reply, keep: Keep) => void,
   ): Promise<Reply> {
-    const { store } = this.options;
-    const askedAt = store.known.moment();
+    const { store, cache, work, isOpen, now } = this.options;
+    const askedAt = store.known.moment(now());
     const reply = await request;
-    hear(reply, askedAt);
-    store.commit();
+    split(reply, (queryKey, data) => {
+      if (!isOpen(parseKey(queryKey).departmentId)) return;
+      const answer = { queryKey, data, askedAt, heardAt: store.known.moment(now()) };
+      if (store.receive(answer)) cache.keep(answer);
+    });
+    announce(work.versions, 'answers');
     return reply;
   }
 }

@@ -1,8 +1,8 @@
 import type { Topic } from '@ministry-records/core';
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { parseKey } from '@/services/cache/cache-keys';
-import type { Account } from '@/services/session/account';
 import { succeeds } from '@/services/session/storage';
+import { RecordSync } from './record-sync';
 
 /** Rereads the queries on screen that have one of the topics, and the others when next shown. */
 export async function reread(
@@ -22,7 +22,7 @@ export async function reread(
 
 /** The same, when only these classes' rosters have changed. */
 export async function rereadClasses(
-  { queries, sync }: Pick<Account, 'queries' | 'sync'>,
+  { queries, sync }: { queries: QueryClient; sync: RecordSync },
   topics: readonly Topic[],
   classIds: string[],
 ): Promise<void> {
@@ -32,7 +32,7 @@ export async function rereadClasses(
   const patched = weeks.map(({ queryKey }) => {
     const { departmentId, weekKey } = parseKey(queryKey);
     const rereadWhole = (): Promise<void> => queries.invalidateQueries({ queryKey });
-    return sync.readRosters(departmentId, weekKey, classIds).catch(rereadWhole);
+    return sync.readRosters(departmentId, weekKey, { only: classIds.join() }).catch(rereadWhole);
   });
   const isSpared = (query: Query): boolean => {
     const { kind, subjectId } = parseKey(query.queryKey);

@@ -1,6 +1,6 @@
 import { LIMITS } from '@ministry-records/core';
-import { failureCode, isRefusal, type FailureCode } from '@/services/api/api-error';
-import { Observable } from '@/services/session/observable';
+import { ApiError, failureCode, isRefusal, type FailureCode } from '@/services/api/api-error';
+import { announce } from '@/services/session/versions';
 import type { Outbox } from '../write/outbox';
 import type { OutboxEntry } from '../write/write-queue';
 
@@ -16,7 +16,7 @@ export type Schedule = (task: () => void, pauseMs: number) => () => void;
 export type Deliver = (batch: OutboxEntry[]) => Promise<void>;
 
 /** Carries the outbox to the server, one batch at a time, and never gives up on a write. */
-export class Sender extends Observable {
+export class Sender {
   /** Why the first writes in line have not gone through, while that lasts. */
   trouble: FailureCode | undefined;
   private sending = false;
@@ -25,13 +25,14 @@ export class Sender extends Observable {
   private mostWrites: number = LIMITS.writesPerBatch;
   private cancelPause: (() => void) | undefined;
 
+  private readonly stopWatching: () => void;
+
   constructor(
     private readonly outbox: Outbox,
     private readonly deliver: Deliver,
     private readonly schedule: Schedule,
   ) {
-    super();
-    outbox.subscribe(() => void this.sendAll());
+    this.stopWatching = outbox.subscribe(() => void this.sendAll());
   }
 
   /** Cuts a pause short, and takes over the writes of other tabs, which may have been closed. */
@@ -44,8 +45,25 @@ export class Sender extends Observable {
     void this.sendAll();
   };
 
+  /** Resolves once nothing is left to send, and rejects as soon as something cannot be. */
+  sendEverything(): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const check = (): void => {
+        if (this.trouble) reject(new ApiError(this.trouble));
+        else if (this.outbox.sendable().next().done) resolve();
+        else return;
+        stop();
+      };
+      this.setTrouble(undefined);
+      const stop = this.outbox.versions.subscribe(check);
+      this.hurry();
+      check();
+    });
+  }
+
   stop(): void {
     this.stopped = true;
+    this.stopWatching();
     this.endPause();
   }
 
@@ -101,6 +119,6 @@ export class Sender extends Observable {
   private setTrouble(trouble: FailureCode | undefined): void {
     if (trouble === this.trouble) return;
     this.trouble = trouble;
-    this.announce();
+    announce(this.outbox.versions, 'sender');
   }
 }

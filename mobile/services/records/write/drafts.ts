@@ -1,6 +1,6 @@
 import { memoField } from '@ministry-records/core';
-import { Observable } from '@/services/session/observable';
 import { readUnder, succeeds, type Storage } from '@/services/session/storage';
+import { announce, type Versions } from '@/services/session/versions';
 import type { Outbox } from './outbox';
 import {
   byStamp,
@@ -22,16 +22,15 @@ export interface Draft {
 const isSendable = (write: MemoWrite): boolean => memoField.safeParse(write.value).success;
 
 /** Memos still being typed. Each keystroke goes to disk, in case the app never gets another. */
-export class Drafts extends Observable {
+export class Drafts {
   private readonly drafts = new Map<string, Draft>();
 
   constructor(
     private readonly storage: Storage,
     private readonly prefix: string,
     private readonly outbox: Outbox,
-  ) {
-    super();
-  }
+    readonly versions: Versions,
+  ) {}
 
   async load(): Promise<void> {
     const stored = await readUnder(this.storage, this.prefix, memoWrite);
@@ -69,11 +68,11 @@ export class Drafts extends Observable {
     const diskFailed = before?.diskFailed ?? false;
     const draft: Draft = { write, isSendable: isSendable(write), diskFailed, origin: 'here' };
     this.drafts.set(idOf(write), draft);
-    this.announce();
+    announce(this.versions, 'drafts');
     const written = await succeeds(this.storage.setItem(this.keyOf(write), JSON.stringify(write)));
     if (draft.diskFailed === written) {
       draft.diskFailed = !written;
-      this.announce();
+      announce(this.versions, 'drafts');
     }
     if (written && before && before.write.writerId !== write.writerId)
       await this.removeFromDisk(before.write);
@@ -85,7 +84,7 @@ export class Drafts extends Observable {
     if (!draft?.isSendable) return 'nothingToSend';
     const stored = this.handOver(draft.write, draft.origin);
     this.drafts.delete(idOf(address));
-    this.announce();
+    announce(this.versions, 'drafts');
     return (await stored) ? 'stored' : 'diskFailed';
   }
 
@@ -97,14 +96,14 @@ export class Drafts extends Observable {
     const draft = this.for(address);
     if (!draft) return;
     this.drafts.delete(idOf(address));
-    this.announce();
+    announce(this.versions, 'drafts');
     await this.removeFromDisk(draft.write);
   }
 
   /** Also removes the copies that are only on disk. */
   async discardAll(matches: Matcher): Promise<void> {
     for (const write of this.all(matches)) this.drafts.delete(idOf(write));
-    this.announce();
+    announce(this.versions, 'drafts');
     const stored = await readUnder(this.storage, this.prefix, memoWrite);
     await this.storage.multiRemove(stored.flatMap(({ key, value }) => (matches(value) ? key : [])));
   }

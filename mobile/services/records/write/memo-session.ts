@@ -1,64 +1,56 @@
-import { Observable } from '@/services/session/observable';
+import { hasText, type MemoText } from '@ministry-records/core';
 import type { MemoBase, MemoStatus, RecordEditor } from './record-editor';
-import type { RecordPlace } from './record-write';
+import type { RecordTarget } from './record-write';
 
 /** The state of one open memo field. */
-export class MemoSession extends Observable {
-  /** While the field has the focus it shows only this, so no answer can move text or break Hangul. */
+export class MemoSession {
+  private isFocused = false;
+  /** From her first key until she leaves, so that no answer can move her text or break Hangul. */
   private held: { text: string; base: MemoBase } | undefined;
 
   constructor(
     private readonly editor: RecordEditor,
-    readonly place: RecordPlace,
+    readonly target: RecordTarget,
     private readonly onDiskFailure: () => void,
-  ) {
-    super();
-  }
+  ) {}
 
   get text(): string {
-    return this.held?.text ?? this.editor.memoText(this.place);
+    return this.held?.text ?? this.editor.memoText(this.target);
   }
 
   get status(): MemoStatus | undefined {
-    return this.editor.memoStatus(this.place, this.text);
+    return this.editor.memoStatus(this.target, this.text);
   }
 
-  /** The text and the status follow the editor as well as this field. */
-  readonly watch = (listener: () => void): (() => void) => {
-    const stops = [this.subscribe(listener), this.editor.subscribe(listener)];
-    return () => stops.forEach((stop) => stop());
-  };
-
   readonly focus = (): void => {
-    this.held ??= { text: this.text, base: this.editor.memoBase(this.place) };
+    this.isFocused = true;
   };
 
   /** Resolves to whether the text reached the phone's disk. */
-  readonly type = (text: string): Promise<boolean> => {
-    const { editor, place } = this;
-    const began = this.held?.base ?? editor.memoBase(place);
+  readonly type = (text: string, addedId?: string): Promise<boolean> => {
+    const { editor, target } = this;
+    const base = { ...(this.held?.base ?? editor.memoBase(target)) };
     // With no draft, whatever the field showed has been queued already.
-    const base = editor.hasDraft(place) ? began : { ...began, memo: this.text };
-    if (this.held) this.held = { text, base };
-    const kept = editor.type(place, base, text);
+    if (!editor.hasDraft(target)) base.memo = this.text;
+    if (addedId) base.addedMemoIds = [...(base.addedMemoIds ?? []), addedId];
+    if (this.isFocused) this.held = { text, base };
+    const kept = editor.type(target, base, text);
     // A keyboard may commit its last syllable after the blur.
-    if (!this.held) void this.queue();
-    this.announce();
+    if (!this.isFocused) void this.queue();
     return kept;
   };
 
   /** Sends what has been typed so far. The field may keep its focus. */
   readonly queue = async (): Promise<boolean> => {
-    const stored = await this.editor.queueMemo(this.place);
+    const stored = await this.editor.queueMemo(this.target);
     if (!stored) this.onDiskFailure();
     return stored;
   };
 
   readonly blur = (): Promise<boolean> => {
-    const stored = this.queue();
+    this.isFocused = false;
     this.held = undefined;
-    this.announce();
-    return stored;
+    return this.queue();
   };
 
   /** What was being typed is sent first, so that it too can be had back. */
@@ -66,5 +58,12 @@ export class MemoSession extends Observable {
     void this.queue();
     void this.type(text);
     void this.queue();
+  };
+
+  /** "Add to the memo". Over the limit, the whole stays a draft. */
+  readonly append = ({ id, memo }: MemoText): Promise<boolean> => {
+    if (this.text.includes(memo.trim())) return this.queue();
+    void this.type([this.text.trimEnd(), memo.trim()].filter(hasText).join('\n'), id);
+    return this.queue();
   };
 }

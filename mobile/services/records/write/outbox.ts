@@ -1,4 +1,4 @@
-import { Observable } from '@/services/session/observable';
+import { announce, type Versions } from '@/services/session/versions';
 import {
   byStamp,
   noLaterThan,
@@ -29,7 +29,7 @@ const entryOf = (queued: QueuedWrite, origin: OutboxEntry['origin']): OutboxEntr
  * One user's unsent writes, in order. It sends nothing. A newer edit never takes an older one's
  * place: a copy of that may yet arrive, and is harmless only if the server knows it for a replay.
  */
-export class Outbox extends Observable {
+export class Outbox {
   readonly waiting = new WriteQueue();
   private readonly refused = new WriteQueue();
   private departmentIds = new Set<string>();
@@ -37,21 +37,25 @@ export class Outbox extends Observable {
   constructor(
     private readonly disk: WriteDisk<QueuedWrite>,
     private readonly newId: () => string,
-  ) {
-    super();
-  }
+    readonly versions: Versions,
+  ) {}
 
   async load(): Promise<void> {
-    for (const queued of await this.disk.readAll()) this.place(entryOf(queued, 'disk'));
+    for (const queued of await this.disk.readAll()) this.put(entryOf(queued, 'disk'));
+  }
+
+  /** Returns a way to stop. */
+  subscribe(listener: () => void): () => void {
+    return this.versions.subscribe(({ outbox }) => outbox, listener);
   }
 
   /** Follows what another tab has done to the disk. */
-  hear(key: string, text: string | null): void {
-    const change = this.disk.hear(key, text);
+  followOtherTab(key: string, text: string | null): void {
+    const change = this.disk.followOtherTab(key, text);
     if (!change) return;
-    if (change.kept) this.place(entryOf(change.kept, 'otherTab'));
+    if (change.kept) this.put(entryOf(change.kept, 'otherTab'));
     else this.drop(change.id);
-    this.announce();
+    announce(this.versions, 'outbox');
   }
 
   /** Shows at once, and resolves to whether the write reached the phone's disk. */
@@ -99,14 +103,14 @@ export class Outbox extends Observable {
   /** Writes to any other department wait, unseen, for access to return. */
   setDepartments(departmentIds: string[]): void {
     this.departmentIds = new Set(departmentIds);
-    this.announce();
+    announce(this.versions, 'outbox');
   }
 
   /** Forgets writes that the server has, or that the user has discarded. */
   async remove(writes: QueuedWrite[]): Promise<void> {
     const ids = writes.map(({ id }) => id).filter((id) => this.drop(id));
     if (ids.length === 0) return;
-    this.announce();
+    announce(this.versions, 'outbox');
     await this.disk.remove(ids);
   }
 
@@ -154,12 +158,12 @@ export class Outbox extends Observable {
 
   private enqueue(entry: OutboxEntry): Promise<boolean> {
     entry.disk = 'writing';
-    this.place(entry);
-    this.announce();
+    this.put(entry);
+    announce(this.versions, 'outbox');
     return this.store(entry);
   }
 
-  private place(entry: OutboxEntry): void {
+  private put(entry: OutboxEntry): void {
     this.drop(entry.id);
     (entry.refusal ? this.refused : this.waiting).add(entry);
   }
@@ -172,7 +176,7 @@ export class Outbox extends Observable {
     const { id, order, write, refusal } = entry;
     const written = await this.disk.put({ id, order, write, refusal });
     if (entry.disk !== 'written') entry.disk = written ? 'written' : 'failed';
-    this.announce();
+    announce(this.versions, 'outbox');
     return entry.disk === 'written';
   }
 }

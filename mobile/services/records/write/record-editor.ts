@@ -1,5 +1,5 @@
 import { shownName, type Attendance } from '@ministry-records/core';
-import { Observable } from '@/services/session/observable';
+import { announce } from '@/services/session/versions';
 import type { KnownRecords } from '../read/known-records';
 import type { RecordBook } from '../read/record-book';
 import type { ShownRoster, StudentOnRoster } from '../read/rosters';
@@ -8,7 +8,7 @@ import {
   stampOf,
   type MemoWrite,
   type RecordField,
-  type RecordPlace,
+  type RecordTarget,
 } from './record-write';
 import type { UnsentWork } from './unsent-work';
 
@@ -18,13 +18,16 @@ export type MemoStatus =
 const QUEUED_STATUS = { writing: 'saving', written: 'willSync', failed: 'diskFailed' } as const;
 
 /** What an edit starts from. */
-export interface MemoBase extends Pick<MemoWrite, 'seenMemoUpdatedAt' | 'writerId'> {
+export interface MemoBase extends Pick<
+  MemoWrite,
+  'seenMemoUpdatedAt' | 'writerId' | 'addedMemoIds'
+> {
   memo: string;
 }
 
 export type RosterHeading = Pick<ShownRoster, 'departmentId' | 'classId' | 'weekKey'>;
 
-export function placeOf(roster: RosterHeading, student: StudentOnRoster): RecordPlace {
+export function targetOf(roster: RosterHeading, student: StudentOnRoster): RecordTarget {
   const { departmentId, classId, weekKey } = roster;
   return { departmentId, classId, weekKey, studentId: student.id, studentName: shownName(student) };
 }
@@ -39,83 +42,84 @@ interface EditorOptions {
 }
 
 /** Turns taps and typing into stamped writes. Each resolves to whether the phone's disk took it. */
-export class RecordEditor extends Observable {
+export class RecordEditor {
   /** The memo most recently queued from a field. */
-  lastMemo: { place: RecordPlace; text: string; at: number } | undefined;
+  lastMemo: { target: RecordTarget; text: string; at: number } | undefined;
 
-  constructor(private readonly options: EditorOptions) {
-    super();
-    for (const part of [options.records, options.work.drafts])
-      part.subscribe(() => this.announce());
+  constructor(private readonly options: EditorOptions) {}
+
+  mark(target: RecordTarget, value: Attendance, bulk?: true): Promise<boolean> {
+    const updatedAt = this.nextStamp(target, 'attendance');
+    return this.options.work.outbox.add({ ...target, field: 'attendance', value, bulk, updatedAt });
   }
 
-  mark(place: RecordPlace, value: Attendance, bulk?: true): Promise<boolean> {
-    const updatedAt = this.nextStamp(place, 'attendance');
-    return this.options.work.outbox.add({ ...place, field: 'attendance', value, bulk, updatedAt });
+  /** Marks those who are unrecorded present, or with 'unrecorded' takes that back. */
+  async markInBulk(
+    roster: ShownRoster,
+    students: StudentOnRoster[],
+    value: 'present' | 'unrecorded',
+  ): Promise<boolean> {
+    const stored = students.map((student) => this.mark(targetOf(roster, student), value, true));
+    return (await Promise.all(stored)).every(Boolean);
   }
 
-  markRest(roster: ShownRoster): Promise<boolean> {
-    const marks = this.options.records.marks(roster);
-    const rest = roster.students.filter((_, index) => marks[index] === 'unrecorded');
-    return this.markInBulk(roster, rest, 'present');
-  }
-
-  undoMarkRest(roster: ShownRoster): Promise<boolean> {
-    return this.markInBulk(roster, this.ownBulkMarks(roster), 'unrecorded');
-  }
-
-  ownBulkMarks({ students, weekKey }: ShownRoster): StudentOnRoster[] {
-    const { records, userId } = this.options;
-    return students.filter(({ id }) => records.view(id, weekKey).bulkMarkedBy === userId);
-  }
-
-  memoText(place: RecordPlace): string {
+  memoText(target: RecordTarget): string {
     const { records, work } = this.options;
-    return work.drafts.for(place)?.write.value ?? records.view(place.studentId, place.weekKey).memo;
+    return (
+      work.drafts.for(target)?.write.value ?? records.view(target.studentId, target.weekKey).memo
+    );
   }
 
   /** Only this tab's own unsent text is carried on by the same writer: another tab may be typing. */
-  memoBase(place: RecordPlace): MemoBase {
+  memoBase(target: RecordTarget): MemoBase {
     const { records, work, newId } = this.options;
-    const { memo, memoUpdatedAt } = records.view(place.studentId, place.weekKey);
-    const queued = work.outbox.waiting.ofField(place, 'memo').at(-1);
-    const from = work.drafts.for(place) ?? (queued?.origin === 'here' ? queued : undefined);
+    const { memo, memoUpdatedAt } = records.view(target.studentId, target.weekKey);
+    const queued = work.outbox.waiting.ofField(target, 'memo').at(-1);
+    const from = work.drafts.for(target) ?? (queued?.origin === 'here' ? queued : undefined);
     if (from?.write.field !== 'memo')
       return { memo, seenMemoUpdatedAt: memoUpdatedAt, writerId: newId() };
-    const { seenMemoUpdatedAt, writerId } = from.write;
-    return { memo, seenMemoUpdatedAt, writerId: from.origin === 'here' ? writerId : newId() };
+    const { seenMemoUpdatedAt, addedMemoIds, writerId } = from.write;
+    return {
+      memo,
+      seenMemoUpdatedAt,
+      addedMemoIds,
+      writerId: from.origin === 'here' ? writerId : newId(),
+    };
   }
 
   /** Keeps the text as a draft, or drops the draft when the text is back to where it began. */
-  type(place: RecordPlace, { memo, ...base }: MemoBase, value: string): Promise<boolean> {
+  type(target: RecordTarget, { memo, ...base }: MemoBase, value: string): Promise<boolean> {
     const { drafts } = this.options.work;
-    if (value === memo) return drafts.discard(place).then(() => true);
-    const updatedAt = this.nextStamp(place, 'memo');
-    return drafts.keep({ ...place, ...base, field: 'memo', value, updatedAt });
+    if (value === memo) return drafts.discard(target).then(() => true);
+    const updatedAt = this.nextStamp(target, 'memo');
+    return drafts.keep({ ...target, ...base, field: 'memo', value, updatedAt });
   }
 
-  hasDraft(place: RecordPlace): boolean {
-    return this.options.work.drafts.for(place) !== undefined;
+  hasDraft(target: RecordTarget): boolean {
+    return this.options.work.drafts.for(target) !== undefined;
   }
 
-  async queueMemo(place: RecordPlace): Promise<boolean> {
+  async queueMemo(target: RecordTarget): Promise<boolean> {
     const { work, now } = this.options;
-    const draft = work.drafts.for(place);
-    if (draft?.isSendable) this.lastMemo = { place, text: draft.write.value, at: now() };
-    return (await work.drafts.queue(place)) !== 'diskFailed';
+    const draft = work.drafts.for(target);
+    if (draft?.isSendable) this.lastMemo = { target, text: draft.write.value, at: now() };
+    const queued = work.drafts.queue(target);
+    // A field that she has left follows the record again, even if nothing was queued.
+    announce(work.versions, 'drafts');
+    return (await queued) !== 'diskFailed';
   }
 
   /** Never "saved" unless `text` is the memo that the server has. */
-  memoStatus(place: RecordPlace, text: string): MemoStatus | undefined {
+  memoStatus(target: RecordTarget, text: string): MemoStatus | undefined {
     const { records, work, userId } = this.options;
-    const draft = work.drafts.for(place);
+    const draft = work.drafts.for(target);
     if (draft?.diskFailed) return 'diskFailed';
     if (draft) return draft.isSendable ? 'typing' : 'unsendable';
-    const view = records.view(place.studentId, place.weekKey);
+    const view = records.view(target.studentId, target.weekKey);
     const { memo, memoDisk, memoUpdatedAt } = view;
     if (memoDisk) return QUEUED_STATUS[memoDisk];
     const isRefused = work.outbox
-      .writesTo(place, 'memo')
+      .writesTo(target, 'memo')
       .some(
         ({ write }) =>
           stampOf(write) > (memoUpdatedAt ?? '') || (write.value === text && text !== memo),
@@ -128,20 +132,11 @@ export class RecordEditor extends Observable {
     return memoUpdatedAt && memo === text && !hasLost ? 'saved' : undefined;
   }
 
-  private async markInBulk(
-    roster: ShownRoster,
-    students: StudentOnRoster[],
-    value: Attendance,
-  ): Promise<boolean> {
-    const stored = students.map((student) => this.mark(placeOf(roster, student), value, true));
-    return (await Promise.all(stored)).every(Boolean);
-  }
-
-  private nextStamp(place: RecordPlace, field: RecordField): string {
+  private nextStamp(target: RecordTarget, field: RecordField): string {
     const { known, work, now } = this.options;
-    const drafted = field === 'memo' ? work.drafts.for(place)?.write.updatedAt : undefined;
-    const unsent = work.outbox.writesTo(place, field).map(({ write }) => stampOf(write));
-    const stored = known.get(place.studentId, place.weekKey)?.[`${field}UpdatedAt`];
+    const drafted = field === 'memo' ? work.drafts.for(target)?.write.updatedAt : undefined;
+    const unsent = work.outbox.writesTo(target, field).map(({ write }) => stampOf(write));
+    const stored = known.get(target.studentId, target.weekKey)?.[`${field}UpdatedAt`];
     return stampAfter([stored, drafted, ...unsent], now());
   }
 }

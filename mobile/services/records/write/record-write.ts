@@ -8,7 +8,7 @@ import * as z from 'zod';
 
 // These schemas are the format on the phone's disk. Every later release must still read it.
 
-const recordPlace = z.object({
+const recordTarget = z.object({
   departmentId: z.string(),
   classId: z.string(),
   studentId: z.string(),
@@ -17,9 +17,9 @@ const recordPlace = z.object({
 });
 
 /** Which record an edit is for, with enough to name it when the cache is gone. */
-export type RecordPlace = z.infer<typeof recordPlace>;
+export type RecordTarget = z.infer<typeof recordTarget>;
 
-const stampedWrite = recordPlace.extend({
+const stampedWrite = recordTarget.extend({
   updatedAt: z.string(),
   /** An earlier stamp, from the server's answer, because the phone's clock was fast. */
   correctedAt: z.string().optional(),
@@ -37,6 +37,7 @@ export const memoWrite = stampedWrite.extend({
   seenMemoUpdatedAt: z.string().nullable(),
   /** Shared by memos of which each was written in sight of the one before. */
   writerId: z.string().optional(),
+  addedMemoIds: z.array(z.string()).optional(),
 });
 
 const recordWrite = z.discriminatedUnion('field', [attendanceWrite, memoWrite]);
@@ -72,7 +73,12 @@ export const fieldIdOf = (write: RecordWrite): string => `${idOf(write)}/${write
 export function toRequest(write: RecordWrite): BatchedWrite {
   const change =
     write.field === 'memo'
-      ? { memo: write.value, seenMemoUpdatedAt: write.seenMemoUpdatedAt, writerId: write.writerId }
+      ? {
+          memo: write.value,
+          seenMemoUpdatedAt: write.seenMemoUpdatedAt,
+          writerId: write.writerId,
+          addedMemoIds: write.addedMemoIds,
+        }
       : { attendance: write.value, bulk: write.bulk };
   return { id: idOf(write), ...change, updatedAt: write.updatedAt, correctedAt: write.correctedAt };
 }

@@ -1,5 +1,6 @@
 import { MessageDrafts } from '@/services/briefings/message-drafts';
 import type { Storage } from '@/services/session/storage';
+import { createVersions } from '@/services/session/versions';
 import { confirmedEdit, ConfirmedEdits } from '../sync/confirmed-edits';
 import { Drafts } from './drafts';
 import { Outbox } from './outbox';
@@ -14,15 +15,20 @@ export const inDepartment =
 
 /** What one user has written on this phone that the server lacks, or may yet lose. */
 export class UnsentWork {
+  readonly versions = createVersions();
   readonly outbox: Outbox;
   readonly drafts: Drafts;
   readonly messageDrafts: MessageDrafts;
   readonly confirmed: ConfirmedEdits;
 
   constructor(storage: Storage, userId: string, newId: () => string) {
-    this.outbox = new Outbox(new WriteDisk(storage, `outbox:${userId}:`, queuedWrite), newId);
-    this.drafts = new Drafts(storage, `draft:${userId}:`, this.outbox);
-    this.messageDrafts = new MessageDrafts(storage, `message:${userId}:`);
+    this.outbox = new Outbox(
+      new WriteDisk(storage, `outbox:${userId}:`, queuedWrite),
+      newId,
+      this.versions,
+    );
+    this.drafts = new Drafts(storage, `draft:${userId}:`, this.outbox, this.versions);
+    this.messageDrafts = new MessageDrafts(storage, `message:${userId}:`, this.versions);
     const confirmedDisk = new WriteDisk(storage, `confirmed:${userId}:`, confirmedEdit);
     this.confirmed = new ConfirmedEdits(confirmedDisk, this.outbox);
   }
@@ -34,8 +40,9 @@ export class UnsentWork {
   }
 
   /** Follows what another tab has done to the disk. */
-  hear(key: string, text: string | null): void {
-    for (const part of [this.outbox, this.messageDrafts, this.confirmed]) part.hear(key, text);
+  followOtherTab(key: string, text: string | null): void {
+    for (const part of [this.outbox, this.messageDrafts, this.confirmed])
+      part.followOtherTab(key, text);
   }
 
   /** Several edits of one mark or memo count as one. */

@@ -27,7 +27,10 @@ export class WriteDisk<Kept extends QueuedWrite> {
   }
 
   /** What another tab has done to a write, if the key is one of ours. */
-  hear(key: string, text: string | null): { id: string; kept: Kept | undefined } | undefined {
+  followOtherTab(
+    key: string,
+    text: string | null,
+  ): { id: string; kept: Kept | undefined } | undefined {
     if (!key.startsWith(this.prefix)) return undefined;
     this.count(key, text);
     return { id: key.slice(this.prefix.length), kept: parseStored(text, this.schema) };

@@ -6,7 +6,7 @@ import {
   type Tokens,
 } from '@ministry-records/core';
 import type { Schedule } from '@/services/records/sync/sender';
-import type { MemoWrite, RecordPlace } from '@/services/records/write/record-write';
+import type { MemoWrite, RecordTarget } from '@/services/records/write/record-write';
 import { UnsentWork } from '@/services/records/write/unsent-work';
 import type { Gate, MemoryDisk } from './memory-storage';
 
@@ -15,7 +15,7 @@ export const NOW = Date.parse('2027-01-10T01:00:00Z');
 
 export const at = (second: number) => new Date(NOW + second * 1000).toISOString();
 
-export const place = (studentId: string): RecordPlace => ({
+export const target = (studentId: string): RecordTarget => ({
   departmentId: 'primary',
   classId: 'lambs',
   studentId,
@@ -24,7 +24,7 @@ export const place = (studentId: string): RecordPlace => ({
 });
 
 export const memo = (studentId: string, value: string, second = 0): MemoWrite => ({
-  ...place(studentId),
+  ...target(studentId),
   field: 'memo',
   value,
   updatedAt: at(second),
@@ -36,7 +36,7 @@ export const roster = (weekKey: string, record: Partial<RecordState> = {}): Rost
   className: 'Lambs',
   departmentId: 'primary',
   weekKey,
-  ...{ canEdit: true, duty: 'teacher', teachers: [], beginsOn: null },
+  ...{ canEdit: true, duty: 'teacher', dutyThen: 'teacher', teachers: [], beginsOn: null },
   students: [
     {
       ...{ id: 'minjun', name: '민준', nameTag: '', birthYear: 2019, guardianNote: '' },
@@ -49,7 +49,13 @@ export const roster = (weekKey: string, record: Partial<RecordState> = {}): Rost
 
 export const ME: Me = {
   ...{ id: 'hana', email: 'hana@example.com', displayName: 'Hana' },
-  ...{ locale: 'ko', remindersOn: true, localeChosen: true, lostMemberships: [] },
+  ...{
+    locale: 'ko',
+    remindersOn: true,
+    localeChosen: true,
+    lostMemberships: [],
+    closedMemberships: [],
+  },
   memberships: [
     {
       ...{ id: 'seat', userId: 'hana', role: 'teacher', status: 'active', joinedAt: at(0) },

@@ -28,17 +28,23 @@ export function accountOf({ account }: Session) {
 
 /** Hana, signed in and with no signal, holding this week's roster. */
 export async function offlinePhone(disk = new MemoryDisk()) {
-  const session = launchSession(disk);
+  const replies = new Map<string, unknown>();
+  const session = launchSession(
+    disk,
+    async (name, request) => (replies.get(name) as never) ?? noSignal(name, request),
+  );
   await session.signIn(tokensOf('hana', 'first'));
   const account = accountOf(session);
-  const hearRoster = (heard: Roster, askedAt = account.store.known.moment()) => {
-    account.store.hearRoster(heard, askedAt);
-    account.store.commit();
-    return settle();
-  };
+  async function answer(name: string, reply: unknown, ask: () => Promise<unknown>) {
+    replies.set(name, reply);
+    await ask();
+    await settle();
+  }
+  const receiveRoster = (given: Roster | Promise<Roster>) =>
+    answer('getRoster', given, () => account.sync.readRoster('lambs', WEEK));
   account.queries.setQueryData(ME_KEY, ME);
-  await hearRoster(roster(WEEK));
-  return { disk, session, account, hearRoster };
+  await receiveRoster(roster(WEEK));
+  return { disk, session, account, answer, receiveRoster };
 }
 
 export async function relaunch(disk: MemoryDisk) {

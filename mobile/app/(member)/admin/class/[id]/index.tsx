@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { ClassPage } from '@/components/admin/classes/class-page';
-import { LinkedClass } from '@/components/admin/classes/linked-class';
-
-export default function AdminClassScreen(): ReactElement {
-  return <LinkedClass page={ClassPage} />;
-}
+export { default } from './[page]';

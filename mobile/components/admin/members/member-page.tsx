@@ -1,0 +1,114 @@
+import type { Member, RequestOf } from '@ministry-records/core';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ClassChoices } from '@/components/sign-up/class-choices';
+import { Card } from '@/components/ui/card';
+import { FieldGroup } from '@/components/ui/field-group';
+import { ListRow } from '@/components/ui/list-row';
+import { LoadState } from '@/components/ui/load-state';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useClasses } from '@/hooks/admin/classes';
+import { useEndMembership, useMakeResetCode, useUpdateMember } from '@/hooks/admin/members';
+import { useMembership } from '@/hooks/session/account';
+import { toastFailure } from '@/hooks/ui/error-text';
+import { webLink } from '@/lib/links';
+import { leaveScreen } from '@/lib/navigation';
+import { flashMessage } from '@/lib/toast';
+import { confirmDestructive } from '@/stores/dialog';
+import { CodeScreen } from './code-screen';
+import { MemberRow } from './member-row';
+
+/** One person: her request or her class, her reset code, and her removal. */
+export function MemberPage({ member }: { member: Member }): ReactElement {
+  const { id, displayName: name, email, classId, canResetPassword } = member;
+  const { t } = useTranslation();
+  const classes = useClasses();
+  const [update, end, makeCode] = [useUpdateMember(id), useEndMembership(id), useMakeResetCode(id)];
+  const [isResetting, setResetting] = useState(false);
+  const isOwn = id === useMembership().id;
+  const isPending = member.status === 'pending';
+  const ending = isPending ? 'decline' : 'remove';
+
+  function save(body: RequestOf<'approveMembership'>['body'], done: string): void {
+    const onSuccess = (): void => {
+      flashMessage('success', done);
+      leaveScreen();
+    };
+    update.mutate(body, { onSuccess, onError: toastFailure });
+  }
+
+  async function askAndEnd(): Promise<void> {
+    const isSure = await confirmDestructive(
+      t(`members.list.${ending}Title`, { name }),
+      t(`members.list.${ending}Hint`),
+      t(`members.list.${ending}`),
+    );
+    if (isSure)
+      end.mutate(isPending ? { only: 'pending' } : {}, {
+        onSuccess: leaveScreen,
+        onError: toastFailure,
+      });
+  }
+
+  if (isResetting) {
+    // The message names her email, since a mistyped one may be why she cannot sign in.
+    const link = webLink('/reset-password');
+    return (
+      <CodeScreen
+        kind="resetCode"
+        name={name}
+        make={makeCode}
+        messageFor={(code) => t('members.resetCode.message', { name, email, link, code })}
+      />
+    );
+  }
+  const open = classes.data?.filter(({ archived }) => !archived);
+  return (
+    <Screen title={name}>
+      <ScrollBody>
+        <Card>
+          <MemberRow member={member} />
+          {isPending && (
+            <ListRow
+              icon={UserCheck}
+              title={t('members.list.approve')}
+              onPress={() => save({ status: 'active' }, t('members.list.approved'))}
+            />
+          )}
+          {!isPending && !isOwn && (
+            <ListRow
+              icon={KeyRound}
+              title={t('members.list.resetCode')}
+              {...(canResetPassword
+                ? { onPress: () => setResetting(true) }
+                : { children: <Text variant="small">{t('errors.operator_only')}</Text> })}
+            />
+          )}
+          {!isOwn && (
+            <ListRow
+              icon={UserX}
+              tone="danger"
+              title={t(`members.list.${ending}`)}
+              onPress={askAndEnd}
+            />
+          )}
+        </Card>
+        {open ? (
+          <FieldGroup title={t('signUp.pick.class')}>
+            <ClassChoices
+              classes={open.map((one) => ({ ...one, hasTeacher: one.teacherUserIds.length > 0 }))}
+              classId={classId}
+              choose={(chosen) => save({ classId: chosen }, t('common.saved'))}
+            />
+          </FieldGroup>
+        ) : (
+          <LoadState query={classes} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

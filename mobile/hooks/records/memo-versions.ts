@@ -1,0 +1,82 @@
+import { BLANK_RECORD, hasText, type MemoText } from '@ministry-records/core';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useAccount, useMe, useMembership } from '@/hooks/session/account';
+import { useChange, type Change } from '@/hooks/session/mutations';
+import { useWatched } from '@/hooks/session/watched';
+import { toastFailure } from '@/hooks/ui/error-text';
+import { departmentKey } from '@/services/cache/cache-keys';
+import { idOf, stampOf, type RecordTarget } from '@/services/records/write/record-write';
+import { Account } from '@/services/session/account';
+import { useRecord, useRecords } from './records';
+
+/** One that only this phone has told of has no `authorId`, and cannot be deleted from here. */
+function textsOnPhone(
+  { store, outbox, work }: Account,
+  target: RecordTarget,
+  ownName: string,
+  withSent: boolean,
+): MemoText[] {
+  const unsent = outbox.writesTo(target, 'memo');
+  const hers = [...(withSent ? work.confirmed.memosOf(target) : []), ...unsent].map(
+    ({ id, write }) => ({
+      id,
+      memo: write.value,
+      authorId: '',
+      authorName: ownName,
+      writtenAt: stampOf(write),
+    }),
+  );
+  const { memo, memoAuthorName, memoUpdatedAt } =
+    store.known.get(target.studentId, target.weekKey) ?? BLANK_RECORD;
+  if (unsent.length === 0 || !memoUpdatedAt) return hers;
+  // The server does not know yet that she has replaced its memo.
+  return [
+    ...hers,
+    {
+      id: memoUpdatedAt,
+      memo,
+      authorId: '',
+      authorName: memoAuthorName ?? '',
+      writtenAt: memoUpdatedAt,
+    },
+  ];
+}
+
+/** The earlier texts that she may have back, newest first: the server's and this phone's. */
+export function useMemoVersions(target: RecordTarget): {
+  versions: MemoText[];
+  query: UseQueryResult;
+  remove: Change<MemoText>;
+} {
+  const { api, store, sync } = useAccount();
+  const { displayName } = useMe();
+  const { departmentId, studentId, weekKey } = target;
+  const { memo, replacedMemos } = useRecord(studentId, weekKey);
+  const revision = useRecords(() => store.known.get(studentId, weekKey)?.revision);
+  const query = useQuery({
+    queryKey: departmentKey(departmentId, 'versions', weekKey, studentId, revision),
+    queryFn: async () =>
+      (await api.call('listMemoVersions', { params: { recordId: idOf(target) } })).versions,
+    staleTime: 0,
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+  });
+  const onPhone = useWatched(['answers', 'outbox'], (account) =>
+    textsOnPhone(account, target, displayName, query.isError),
+  );
+  const listed = new Set([memo, ...replacedMemos.map((text) => text.memo)]);
+  const versions = [...(query.data ?? []), ...onPhone]
+    .filter((text) => hasText(text.memo) && !listed.has(text.memo) && listed.add(text.memo))
+    .sort((a, b) => (a.writtenAt < b.writtenAt ? 1 : -1));
+  const remove = useChange(
+    (text: MemoText) => sync.deleteText(target, text).catch(toastFailure),
+    query.refetch,
+  );
+  return { versions, query, remove };
+}
+
+/** Only its author or a minister hides or deletes a text. */
+export function useMayTakeDown(): (text: MemoText) => boolean {
+  const { role, userId } = useMembership();
+  return ({ authorId }) => authorId === userId || (role === 'minister' && authorId !== '');
+}
