@@ -1,4 +1,6 @@
 import { router, type Href } from 'expo-router';
+import i18next from 'i18next';
+import { flashMessage } from './toast';
 
 /** A screen opened by a link has nothing behind it. */
 export function leaveScreen(): void {
@@ -42,15 +44,11 @@ export function pushStudentWeek(id: string, from: ClassInWeek): void {
   router.push(studentLink(id, from));
 }
 
-/** One class's memos, or without a class the whole department's. */
-export function openWeekMemos(week: string, classId?: string): void {
-  router.navigate({ pathname: '/memos', params: classId ? { week, classId } : { week } });
-}
-
-export function openTimeline(id: string): void {
-  router.navigate({ pathname: '/student/[id]', params: { id, tab: 'timeline' } });
-}
-
 export function openBriefing(id: string): void {
   router.navigate({ pathname: '/briefing/[id]', params: { id } });
+}
+
+export function leaveAsSaved(message: string = i18next.t('common.saved')): void {
+  flashMessage('success', message);
+  leaveScreen();
 }

@@ -18,13 +18,8 @@ export const useInstallOffer = create<{ offer: (Event & { prompt?: () => unknown
 
 export const finishHomeScreenTip = (): void => void useHomeScreenTip.setState({ isDone: true });
 
-export function watchInstallOffers(): () => void {
-  const keep = (offer: Event): void => useInstallOffer.setState({ offer });
+export function watchInstallOffers(): void {
   void useHomeScreenTip.persist.rehydrate();
-  addEventListener('beforeinstallprompt', keep);
+  addEventListener('beforeinstallprompt', (offer) => useInstallOffer.setState({ offer }));
   addEventListener('appinstalled', finishHomeScreenTip);
-  return () => {
-    removeEventListener('beforeinstallprompt', keep);
-    removeEventListener('appinstalled', finishHomeScreenTip);
-  };
 }

@@ -1,4 +1,5 @@
 import type { Membership } from '@ministry-records/core';
+import { useQuery } from '@tanstack/react-query';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,14 +10,31 @@ import { LostMemberships } from '@/components/sign-up/lost-memberships';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { MembershipContext, useMe } from '@/hooks/session/account';
-import { useApproval } from '@/hooks/sign-up/approval';
+import { MembershipContext, useAccount, useMe } from '@/hooks/session/account';
+import { useFinishJoining } from '@/hooks/sign-up/finish-joining';
+import { toastFailure } from '@/hooks/ui/error-text';
 import { leaveScreen } from '@/lib/navigation';
+import { confirmDestructive } from '@/stores/dialog';
 
+const ASK_EVERY_MS = 4000;
+
+/** Follows a request to its end: approved, declined or withdrawn. */
 function PendingJoin({ membership }: { membership: Membership }): ReactElement {
   const { t } = useTranslation();
-  const { churchName, departmentName, className } = membership;
-  const { withdraw, busy, error } = useApproval(membership);
+  const { id, churchName, departmentName, className } = membership;
+  const account = useAccount();
+  const { error } = useQuery({ ...account.me.options, refetchInterval: ASK_EVERY_MS });
+  const label = t('signUp.waiting.withdraw');
+  useFinishJoining();
+
+  async function withdraw(): Promise<void> {
+    const title = t('signUp.waiting.withdrawTitle', { name: departmentName });
+    if (!(await confirmDestructive(title, t('signUp.waiting.withdrawHint'), label))) return;
+    const request = { params: { id }, query: { only: 'pending' } } as const;
+    await account.api.call('endMembership', request).catch(toastFailure);
+    await account.rereadMe();
+  }
+
   return (
     <>
       <View className="rounded-input bg-brand-soft p-4">
@@ -25,13 +43,7 @@ function PendingJoin({ membership }: { membership: Membership }): ReactElement {
       </View>
       <Text>{t('signUp.waiting.hint')}</Text>
       <FailureNotice error={error} />
-      <Button
-        variant="plain"
-        tone="brand"
-        label={t('signUp.waiting.withdraw')}
-        busy={busy}
-        onPress={withdraw}
-      />
+      <Button variant="plain" tone="brand" label={label} onPress={withdraw} />
     </>
   );
 }

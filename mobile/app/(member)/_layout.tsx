@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MemberFrame } from '@/components/navigation/member-frame';
+import { View } from 'react-native';
+import { SyncBanner } from '@/components/sync/sync-banner';
+import { AboveHomeBar } from '@/components/ui/screen';
 import { useRostersKeptOnPhone } from '@/hooks/records/rosters';
 import { useSwitchNotice } from '@/hooks/session/switch-notice';
 
@@ -15,7 +17,10 @@ export default function MemberLayout(): ReactElement {
       // From iOS 26 a right swipe anywhere is Back, which would take the swipe between weeks.
       screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ route, children }) => (
-        <MemberFrame routeName={route.name}>{children}</MemberFrame>
+        <AboveHomeBar>
+          <View className="flex-1">{children}</View>
+          <SyncBanner linksToNotSaved={route.name !== 'not-saved'} />
+        </AboveHomeBar>
       )}
     />
   );

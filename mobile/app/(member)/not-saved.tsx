@@ -6,7 +6,7 @@ import { RefusedCard } from '@/components/sync/refused-card';
 import { DiscardButton, UnsavedCard } from '@/components/sync/unsaved-card';
 import { Button } from '@/components/ui/button';
 import { NothingHere } from '@/components/ui/nothing-here';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { ScrollScreen } from '@/components/ui/screen';
 import { useRefusedWrites, useUnsendableDrafts } from '@/hooks/records/outbox';
 import { useAccount } from '@/hooks/session/account';
 import { problemMessage } from '@/hooks/ui/error-text';
@@ -26,33 +26,25 @@ export default function NotSavedScreen(): ReactElement {
   const unsendable = useUnsendableDrafts();
 
   return (
-    <Screen title={t('sync.notSaved.title')}>
-      <ScrollBody>
-        {unsendable.map((write) => (
-          <UnsavedCard
-            key={idOf(write)}
-            target={write}
-            text={write.value}
-            reason={problemMessage(
-              memoField.safeParse(write.value).error?.issues[0]?.message ?? '',
-            )}
-          >
-            <Button
-              variant="plain"
-              label={t('sync.notSaved.edit')}
-              onPress={() => openWeek(write)}
-            />
-            <DiscardButton onDiscard={() => drafts.discard(write)} />
-          </UnsavedCard>
-        ))}
-        {refused.map((entry) => (
-          <RefusedCard key={entry.id} refused={entry} />
-        ))}
+    <ScrollScreen title={t('sync.notSaved.title')}>
+      {unsendable.map((write) => (
+        <UnsavedCard
+          key={idOf(write)}
+          target={write}
+          text={write.value}
+          reason={problemMessage(memoField.safeParse(write.value).error?.issues[0]?.message ?? '')}
+        >
+          <Button variant="plain" label={t('sync.notSaved.edit')} onPress={() => openWeek(write)} />
+          <DiscardButton onDiscard={() => drafts.discard(write)} />
+        </UnsavedCard>
+      ))}
+      {refused.map((entry) => (
+        <RefusedCard key={entry.id} refused={entry} />
+      ))}
 
-        {refused.length + unsendable.length === 0 && (
-          <NothingHere icon={CircleCheck} title={t('sync.notSaved.empty')} />
-        )}
-      </ScrollBody>
-    </Screen>
+      {refused.length + unsendable.length === 0 && (
+        <NothingHere icon={CircleCheck} title={t('sync.notSaved.empty')} />
+      )}
+    </ScrollScreen>
   );
 }

@@ -5,7 +5,7 @@ import { NotificationRow } from '@/components/briefings/notification-row';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
-import { useNotifications } from '@/hooks/briefings/notifications';
+import { useNotifications } from '@/hooks/briefings/briefings';
 
 export default function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +13,6 @@ export default function NotificationsScreen(): ReactElement {
     <Screen title={t('notifications.title')}>
       <PagedList
         {...useNotifications()}
-        keyOf={({ id }) => id}
         renderItem={(notification) => <NotificationRow notification={notification} />}
         empty={
           <NothingHere

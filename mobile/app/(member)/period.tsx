@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { SundayField } from '@/components/admin/sunday-field';
 import { LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { ScrollScreen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
-import { useAttendance } from '@/hooks/records/rosters';
 import { useCurrentWeek, useLinkedWeek } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
+import { useRead, useThisDepartment } from '@/hooks/session/requests';
 import { copyText } from '@/lib/clipboard';
 
 const WEEKS_IN_A_QUARTER = 13;
@@ -24,7 +24,7 @@ export default function PeriodScreen(): ReactElement {
   const earliest = addWeeks(to, 1 - LIMITS.weeksPerPeriod);
   const from = laterOf(chosenFrom, earliest);
   // Read beforehand, since a browser lets only the tap itself write to the clipboard.
-  const query = useAttendance(from, to);
+  const query = useRead('getAttendance', { ...useThisDepartment(), query: { from, to } });
   const weeks = query.data?.weeks ?? [];
 
   function copy(): void {
@@ -37,7 +37,7 @@ export default function PeriodScreen(): ReactElement {
   }
 
   return (
-    <Screen
+    <ScrollScreen
       title={t('department.period.title')}
       subtitle={department}
       footer={
@@ -48,21 +48,19 @@ export default function PeriodScreen(): ReactElement {
         />
       }
     >
-      <ScrollBody>
-        <SundayField week={from} onChange={setFrom} earliest={earliest} latest={to} />
-        <SundayField
-          label={t('department.period.to')}
-          week={to}
-          onChange={setTo}
-          earliest={from}
-          latest={thisWeek}
-        />
-        {query.data ? (
-          <Notice text={t('department.period.found', { number: weeks.length })} />
-        ) : (
-          <LoadState query={query} />
-        )}
-      </ScrollBody>
-    </Screen>
+      <SundayField week={from} onChange={setFrom} earliest={earliest} latest={to} />
+      <SundayField
+        label={t('department.period.to')}
+        week={to}
+        onChange={setTo}
+        earliest={from}
+        latest={thisWeek}
+      />
+      {query.data ? (
+        <Notice text={t('department.period.found', { number: weeks.length })} />
+      ) : (
+        <LoadState query={query} />
+      )}
+    </ScrollScreen>
   );
 }

@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClassChoices } from '@/components/sign-up/class-choices';
 import { FieldGroup } from '@/components/ui/field-group';
-import { LoadingScreen } from '@/components/ui/loading-screen';
+import { LoadingScreen } from '@/components/ui/load-state';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Notice } from '@/components/ui/notice';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { ScrollScreen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
-import { useChangeOwnClass, useOwnClassChoices } from '@/hooks/admin/members';
 import { useMembership } from '@/hooks/session/account';
+import { useChangeOwnClass, useOwnClassChoices } from '@/hooks/session/profile';
 import { goHome } from '@/lib/navigation';
 
 export default function YourClassScreen(): ReactElement {
@@ -31,23 +31,21 @@ export default function YourClassScreen(): ReactElement {
     />
   );
   return (
-    <Screen title={title} subtitle={departmentName} footer={footer}>
-      <ScrollBody>
-        {canChange ? (
-          <>
-            <Notice text={t('settings.class.hint')} />
-            <FieldGroup title={t('signUp.pick.class')}>
-              <ClassChoices classes={classes} classId={chosen} choose={choose} />
-            </FieldGroup>
-          </>
-        ) : (
-          <NothingHere
-            icon={Lock}
-            title={className ?? t('signUp.pick.noClass')}
-            hint={t('errors.already_recorded')}
-          />
-        )}
-      </ScrollBody>
-    </Screen>
+    <ScrollScreen title={title} subtitle={departmentName} footer={footer}>
+      {canChange ? (
+        <>
+          <Notice text={t('settings.class.hint')} />
+          <FieldGroup title={t('signUp.pick.class')}>
+            <ClassChoices classes={classes} classId={chosen} choose={choose} />
+          </FieldGroup>
+        </>
+      ) : (
+        <NothingHere
+          icon={Lock}
+          title={className ?? t('signUp.pick.noClass')}
+          hint={t('errors.already_recorded')}
+        />
+      )}
+    </ScrollScreen>
   );
 }

@@ -6,14 +6,14 @@ import { useUpdateProfile } from '@/hooks/session/profile';
 
 export default function YourNameScreen(): ReactElement {
   const { t } = useTranslation();
+  const update = useUpdateProfile();
   return (
     <NameForm
       title={t('settings.name.title')}
       label={t('settings.name.label')}
       hint={t('settings.name.hint')}
       name={useMe().displayName}
-      change={useUpdateProfile()}
-      toInput={(displayName) => ({ displayName })}
+      save={(displayName) => update.mutateAsync({ displayName })}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +6,6 @@ import { ListRow } from '@/components/ui/list-row';
 export function AdminRow(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ListRow
-      icon={Wrench}
-      title={t('admin.title')}
-      detail={t('admin.summary')}
-      onPress={() => router.navigate('/admin')}
-    />
+    <ListRow icon={Wrench} title={t('admin.title')} detail={t('admin.summary')} href="/admin" />
   );
 }

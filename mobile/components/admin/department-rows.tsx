@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { useDepartment, useUpdateDepartment } from '@/hooks/admin/departments';
+import { useArchiveDepartment, useDepartment } from '@/hooks/admin/department';
 import { useMembership } from '@/hooks/session/account';
 import { goHome } from '@/lib/navigation';
 import { ArchiveRow } from './archive-row';
@@ -21,11 +20,7 @@ export function AccessRows(): ReactElement {
   const count = department?.pendingCount ?? 0;
   return (
     <Card>
-      <ListRow
-        icon={KeyRound}
-        title={t('members.pin.title')}
-        onPress={() => router.navigate('/admin/pin')}
-      >
+      <ListRow icon={KeyRound} title={t('members.pin.title')} href="/admin/pin">
         {department && <PinState department={department} />}
         {department?.pinGuard && (
           <Text variant="label" tone="absent">
@@ -42,7 +37,7 @@ export function AccessRows(): ReactElement {
         title={t('members.list.title')}
         detail={count > 0 ? t('members.list.waiting', { count }) : undefined}
         unread={count > 0}
-        onPress={() => router.navigate('/admin/members')}
+        href="/admin/members"
       />
     </Card>
   );
@@ -53,20 +48,12 @@ export function DepartmentRows(): ReactElement {
   const { departmentName, departmentArchived } = useMembership();
   return (
     <Section title={t('admin.department.title')}>
-      <ListRow
-        icon={Pencil}
-        title={t('admin.department.rename')}
-        onPress={() => router.navigate('/admin/rename')}
-      />
-      <ListRow
-        icon={Plus}
-        title={t('admin.department.create')}
-        onPress={() => router.navigate('/admin/new-department')}
-      />
+      <ListRow icon={Pencil} title={t('admin.department.rename')} href="/admin/rename" />
+      <ListRow icon={Plus} title={t('admin.department.create')} href="/admin/new-department" />
       <ArchiveRow
         kind="department"
         subject={{ name: departmentName, archived: departmentArchived }}
-        update={useUpdateDepartment().mutateAsync}
+        update={useArchiveDepartment().mutateAsync}
         onArchived={goHome}
       />
     </Section>

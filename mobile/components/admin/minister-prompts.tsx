@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -9,15 +8,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { useClasses } from '@/hooks/admin/classes';
-import { useDepartment } from '@/hooks/admin/departments';
+import { useClasses, useDepartment } from '@/hooks/admin/department';
 import { AdminRow } from './admin-row';
 import { NewJoins } from './members/new-joins';
 
 function SetupSteps(): ReactElement | null {
   const { t } = useTranslation();
   const needsPin = useDepartment().data?.pinUpdatedAt === null;
-  const classes = useClasses().data?.filter(({ archived }) => !archived);
+  const classes = useClasses().items?.filter(({ archived }) => !archived);
   const needsStudents = classes?.every(({ studentCount }) => studentCount === 0);
   const firstClass = classes?.[0];
   if (!needsStudents && !needsPin) return null;
@@ -28,7 +26,7 @@ function SetupSteps(): ReactElement | null {
           icon={ClipboardList}
           title={t('paste.open')}
           detail={t('paste.summary')}
-          onPress={() => router.navigate('/admin/add-students')}
+          href="/admin/add-students"
         />
       )}
       {classes?.length === 0 && (
@@ -36,14 +34,14 @@ function SetupSteps(): ReactElement | null {
           icon={Plus}
           title={t('admin.setup.addClass')}
           detail={t('admin.setup.addClassHint')}
-          onPress={() => router.navigate('/admin/new-class')}
+          href="/admin/new-class"
         />
       )}
       {needsStudents && firstClass && (
         <ListRow
           icon={UserPlus}
           title={t('admin.setup.addStudents', { name: firstClass.name })}
-          onPress={() => router.navigate(`/admin/class/${firstClass.id}/add-students`)}
+          href={`/admin/class/${firstClass.id}/add-students`}
         />
       )}
       {needsPin && (
@@ -51,7 +49,7 @@ function SetupSteps(): ReactElement | null {
           icon={KeyRound}
           title={t('admin.setup.issuePin')}
           detail={t('admin.setup.issuePinHint')}
-          onPress={() => router.navigate('/admin/pin')}
+          href="/admin/pin"
         />
       )}
     </Section>
@@ -70,14 +68,14 @@ export function MinisterPrompts(): ReactElement {
             icon={UserCheck}
             title={t('members.list.waiting', { count })}
             unread
-            onPress={() => router.navigate('/admin/members')}
+            href="/admin/members"
           />
         )}
         {openBriefingCount > 0 && (
           <ListRow
             icon={MessagesSquare}
             title={t('briefings.box.openCount', { count: openBriefingCount })}
-            onPress={() => router.navigate('/briefings?show=open')}
+            href="/briefings?show=open"
           />
         )}
         <AdminRow />

@@ -2,7 +2,6 @@ import { addWeeks, type WeekKey } from '@ministry-records/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -12,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useDepartmentDates } from '@/hooks/admin/class-students';
 import { useToday } from '@/hooks/records/week';
 import { useAnnouncement } from '@/hooks/ui/announce';
-import { useDateWords, useWeekWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 
 interface SundayFieldProps {
   label?: string;
@@ -28,8 +27,7 @@ interface SundayFieldProps {
 }
 
 export function SundayField(props: SundayFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const { sunday, fromToday } = useWeekWords();
+  const { t, sunday, fromToday } = useWords();
   const today = useToday();
   const { week, onChange, earliest = '', offer, children } = props;
   const { label = t('admin.sunday.from'), latest = addWeeks(today.week, 1) } = props;
@@ -78,8 +76,7 @@ interface FirstSundayFieldProps {
 
 /** For students who are being added. */
 export function FirstSundayField({ week, onChange, latest }: FirstSundayFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const today = useToday();
   const isEveryWeek = useDepartmentDates()?.departmentHasRecords === false && !week;
   const last = addWeeks(today.week, -1);

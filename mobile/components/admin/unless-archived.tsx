@@ -6,8 +6,8 @@ import { SignOutRow } from '@/components/settings/exit-rows';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { NothingHere } from '@/components/ui/nothing-here';
-import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useUpdateDepartment } from '@/hooks/admin/departments';
+import { ScrollScreen } from '@/components/ui/screen';
+import { useArchiveDepartment } from '@/hooks/admin/department';
 import { useMembership } from '@/hooks/session/account';
 import { toastFailure } from '@/hooks/ui/error-text';
 
@@ -15,27 +15,25 @@ import { toastFailure } from '@/hooks/ui/error-text';
 export function UnlessArchived({ children }: { children: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const { departmentName, churchName, departmentArchived } = useMembership();
-  const update = useUpdateDepartment();
+  const update = useArchiveDepartment();
   if (!departmentArchived) return children;
   return (
-    <Screen isTab title={departmentName} subtitle={churchName}>
-      <ScrollBody>
-        <NothingHere
-          icon={Archive}
-          title={t('admin.department.isArchived')}
-          hint={t('admin.department.isArchivedHint')}
-        >
-          <Button
-            label={t('admin.department.restore')}
-            busy={update.isPending}
-            onPress={() => update.mutate({ archived: false }, { onError: toastFailure })}
-          />
-        </NothingHere>
-        <DepartmentChoices />
-        <Card>
-          <SignOutRow />
-        </Card>
-      </ScrollBody>
-    </Screen>
+    <ScrollScreen isTab title={departmentName} subtitle={churchName}>
+      <NothingHere
+        icon={Archive}
+        title={t('admin.department.isArchived')}
+        hint={t('admin.department.isArchivedHint')}
+      >
+        <Button
+          label={t('admin.department.restore')}
+          busy={update.isPending}
+          onPress={() => update.mutate({ archived: false }, { onError: toastFailure })}
+        />
+      </NothingHere>
+      <DepartmentChoices />
+      <Card>
+        <SignOutRow />
+      </Card>
+    </ScrollScreen>
   );
 }

@@ -1,11 +1,10 @@
 import { shownName, type Briefing } from '@ministry-records/core';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { useOtherDepartmentName } from '@/hooks/briefings/notifications';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useOtherDepartmentName } from '@/hooks/briefings/briefings';
+import { useWords } from '@/hooks/ui/dates';
 import { openBriefing } from '@/lib/navigation';
 import { personName } from '@/lib/person-name';
 import { Byline } from './byline';
@@ -20,10 +19,10 @@ interface BriefingRowProps {
 
 export function BriefingRow({ briefing, title, text, icon }: BriefingRowProps): ReactElement {
   const { id, departmentId, studentName, nameTag, className, body, unread, priority } = briefing;
-  const { t } = useTranslation();
+  const { t, ago } = useWords();
   const department = useOtherDepartmentName(departmentId);
   const author = personName(t, briefing.authorName);
-  const lastActive = useDateWords().ago(briefing.lastCommentAt ?? briefing.createdAt);
+  const lastActive = ago(briefing.lastCommentAt ?? briefing.createdAt);
   return (
     <ListRow
       icon={icon}

@@ -6,63 +6,58 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Choice } from '@/components/ui/choice';
 import { Notice } from '@/components/ui/notice';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { ScrollScreen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
 import { TextField } from '@/components/ui/text-field';
 import { useIsOnlyMinister } from '@/hooks/briefings/briefings';
 import { useMessageForm } from '@/hooks/briefings/message-drafts';
 import { useMembership } from '@/hooks/session/account';
-import { leaveScreen } from '@/lib/navigation';
-import { flashMessage } from '@/lib/toast';
+import { leaveAsSaved } from '@/lib/navigation';
 
 export function ComposeForm({ student }: { student: Named }): ReactElement {
   const { t } = useTranslation();
   const { departmentId } = useMembership();
   const { id, name: studentName } = student;
   const about = { kind: 'briefing', departmentId, studentId: id, studentName } as const;
-  const { draft, change, problem, sending, submit } = useMessageForm(id, about, () => {
-    flashMessage('success', t('briefings.sent.briefing'));
-    leaveScreen();
-  });
+  const onSent = (): void => leaveAsSaved(t('briefings.sent.briefing'));
+  const { draft, change, problem, sending, submit } = useMessageForm(id, about, onSent);
   const isOnlyMinister = useIsOnlyMinister();
 
   return (
-    <Screen
+    <ScrollScreen
       title={t('briefings.compose.title')}
       subtitle={student.name}
       footer={<SubmitBar label={t('briefings.compose.send')} change={sending} onPress={submit} />}
     >
-      <ScrollBody>
-        {isOnlyMinister && <Notice tone="absent" text={t('briefings.onlyMinister')} />}
-        <View
-          role="radiogroup"
-          aria-label={t('briefings.priority.label')}
-          className="flex-row flex-wrap gap-2"
-        >
-          {endpoints.createBriefing.body.shape.priority.options.map((priority) => (
-            <View key={priority} className="min-w-[8rem] flex-1">
-              <Choice
-                title={t(`briefings.priority.${priority}`)}
-                checked={priority === (draft.priority ?? 'normal')}
-                disabled={sending.isPending}
-                onPress={() => change({ priority })}
-              />
-            </View>
-          ))}
-        </View>
-        <TextField
-          value={draft.body}
-          onChangeText={(body) => change({ body })}
-          error={problem}
-          label={t('briefings.compose.body')}
-          limit={LIMITS.briefing}
-          multiline
-          className="h-44"
-          editable={!sending.isPending}
-        />
-        {!isOnlyMinister && <Notice icon={BellOff} text={t('briefings.compose.noPush')} />}
-        <Notice icon={Lock} text={t('briefings.compose.audience')} />
-      </ScrollBody>
-    </Screen>
+      {isOnlyMinister && <Notice tone="absent" text={t('briefings.onlyMinister')} />}
+      <View
+        role="radiogroup"
+        aria-label={t('briefings.priority.label')}
+        className="flex-row flex-wrap gap-2"
+      >
+        {endpoints.createBriefing.body.shape.priority.options.map((priority) => (
+          <View key={priority} className="min-w-[8rem] flex-1">
+            <Choice
+              title={t(`briefings.priority.${priority}`)}
+              checked={priority === (draft.priority ?? 'normal')}
+              disabled={sending.isPending}
+              onPress={() => change({ priority })}
+            />
+          </View>
+        ))}
+      </View>
+      <TextField
+        value={draft.body}
+        onChangeText={(body) => change({ body })}
+        error={problem}
+        label={t('briefings.compose.body')}
+        limit={LIMITS.briefing}
+        multiline
+        className="h-44"
+        editable={!sending.isPending}
+      />
+      {!isOnlyMinister && <Notice icon={BellOff} text={t('briefings.compose.noPush')} />}
+      <Notice icon={Lock} text={t('briefings.compose.audience')} />
+    </ScrollScreen>
   );
 }

@@ -3,10 +3,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
-import { useOtherDepartmentName, useReadNotification } from '@/hooks/briefings/notifications';
-import { useDateWords, useWeekWords } from '@/hooks/ui/dates';
+import { useOtherDepartmentName } from '@/hooks/briefings/briefings';
+import { useCall } from '@/hooks/session/requests';
+import { useWords } from '@/hooks/ui/dates';
 import { openBriefing, openRoster } from '@/lib/navigation';
 import { chooseDepartment } from '@/stores/preferences';
 import { Byline } from './byline';
@@ -15,14 +15,12 @@ export const NEWS_ICONS = { reply: Reply, newBriefing: MessageSquare, reminder: 
 
 export function NotificationRow({ notification }: { notification: AppNotification }): ReactElement {
   const { id, type, refId, departmentId, subjectName, nameTag, weekKey, read } = notification;
-  const { t } = useTranslation();
-  const { ago } = useDateWords();
-  const { sunday } = useWeekWords();
+  const { t, ago, sunday } = useWords();
   const department = useOtherDepartmentName(departmentId);
-  const markRead = useReadNotification();
+  const markRead = useCall('readNotification');
 
   function open(): void {
-    if (!read) markRead.mutate(id);
+    if (!read) markRead.mutate({ params: { id } });
     if (!weekKey) return openBriefing(refId);
     chooseDepartment(departmentId);
     openRoster(refId, weekKey);

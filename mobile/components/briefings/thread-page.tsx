@@ -11,10 +11,10 @@ import { FailureNotice } from '@/components/ui/notice';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useSetBriefingStatus, type Thread } from '@/hooks/briefings/briefings';
-import { useOtherDepartmentName } from '@/hooks/briefings/notifications';
+import { useOtherDepartmentName, type Thread } from '@/hooks/briefings/briefings';
 import { useMe, useMembership } from '@/hooks/session/account';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useCall } from '@/hooks/session/requests';
+import { useWords } from '@/hooks/ui/dates';
 import { toastFailure } from '@/hooks/ui/error-text';
 import { openStudent } from '@/lib/navigation';
 import { personName } from '@/lib/person-name';
@@ -23,8 +23,7 @@ import { Byline } from './byline';
 import { CommentBox } from './comment-box';
 
 function Comment({ comment }: { comment: BriefingComment }): ReactElement {
-  const { t } = useTranslation();
-  const { ago } = useDateWords();
+  const { t, ago } = useWords();
   const isOwn = comment.authorId === useMembership().userId;
   return (
     <View className={`gap-1 rounded-card p-4 ${isOwn ? 'ml-8 bg-action-soft' : 'mr-8 bg-card'}`}>
@@ -34,17 +33,18 @@ function Comment({ comment }: { comment: BriefingComment }): ReactElement {
   );
 }
 
-function StatusButton({ thread }: { thread: Thread }): ReactElement {
+function StatusButton({ thread: { id, status } }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
-  const setStatus = useSetBriefingStatus(thread.id);
-  const isOpen = thread.status === 'open';
+  const setStatus = useCall('updateBriefing');
+  const isOpen = status === 'open';
+  const body = { status: isOpen ? 'closed' : 'open' } as const;
   return (
     <Button
       variant="outline"
       icon={isOpen ? CircleCheck : RotateCcw}
       label={t(isOpen ? 'briefings.thread.close' : 'briefings.thread.reopen')}
       busy={setStatus.isPending}
-      onPress={() => setStatus.mutate(isOpen ? 'closed' : 'open', { onError: toastFailure })}
+      onPress={() => setStatus.mutate({ params: { id }, body }, { onError: toastFailure })}
     />
   );
 }
@@ -57,8 +57,7 @@ interface ThreadPageProps {
 }
 
 export function ThreadPage({ thread, error, onRefresh }: ThreadPageProps): ReactElement {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const role = useMe().memberships.find((held) => held.departmentId === thread.departmentId)?.role;
   const department = useOtherDepartmentName(thread.departmentId);
   const studentName = shownName({ name: thread.studentName, nameTag: thread.nameTag });

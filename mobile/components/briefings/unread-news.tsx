@@ -1,11 +1,9 @@
 import { shownName, type AppNotification, type Briefing } from '@ministry-records/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { useUnreadBriefings } from '@/hooks/briefings/briefings';
-import { useNotifications } from '@/hooks/briefings/notifications';
+import { useNotifications, useUnreadBriefings } from '@/hooks/briefings/briefings';
 import { useTally } from '@/hooks/records/records';
 import { useRoster } from '@/hooks/records/rosters';
 import { useCurrentWeek } from '@/hooks/records/week';
@@ -60,21 +58,12 @@ export function UnreadNews(): ReactElement | null {
         <UnreadBriefing key={briefing.id} briefing={briefing} />
       ))}
       {(shown.length < briefings.length || unread.query.hasNextPage) && (
-        <ListRow
-          title={t('notifications.moreUnread')}
-          unread
-          onPress={() => router.navigate({ pathname: '/briefings', params: { show: 'unread' } })}
-        />
+        <ListRow title={t('notifications.moreUnread')} unread href="/briefings?show=unread" />
       )}
       {reminders.slice(0, SHOWN_OF_EACH).map((reminder) => (
         <Reminder key={reminder.id} reminder={reminder} />
       ))}
-      {all.length > 0 && (
-        <ListRow
-          title={t('notifications.seeAll')}
-          onPress={() => router.navigate('/notifications')}
-        />
-      )}
+      {all.length > 0 && <ListRow title={t('notifications.seeAll')} href="/notifications" />}
       {failed[0] && (
         <ListRow
           title={failureMessage(failed[0].error)}

@@ -1,5 +1,4 @@
 import { progress, shownName, sumTallies, type Tally, type WeekKey } from '@ministry-records/core';
-import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -16,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { useTallies } from '@/hooks/records/records';
 import { useCurrentWeek } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
-import { useWeekWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import { copyText } from '@/lib/clipboard';
 import { openRoster } from '@/lib/navigation';
 import { personName } from '@/lib/person-name';
@@ -58,8 +57,7 @@ export function WeekReport({
   weekKey: WeekKey;
   rosters: ShownRoster[];
 }): ReactElement {
-  const { t } = useTranslation();
-  const { sunday } = useWeekWords();
+  const { t, sunday } = useWords();
   const { departmentName } = useMembership();
   const isCurrent = useCurrentWeek() === weekKey;
   const tallies = useTallies(rosters);
@@ -117,7 +115,7 @@ export function WeekReport({
             variant="outline"
             className="max-w-full grow"
             label={t('department.period.title')}
-            onPress={() => router.navigate(`/period?week=${weekKey}`)}
+            href={`/period?week=${weekKey}`}
           />
         </View>
       </Card>

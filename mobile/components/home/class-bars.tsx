@@ -7,13 +7,11 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { ClassFigures } from '@/hooks/records/home';
 import { useMembership } from '@/hooks/session/account';
-import { useDateWords, useWeekWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import { openRoster } from '@/lib/navigation';
 
 function ClassBar({ figures }: { figures: ClassFigures }): ReactElement {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
-  const { sunday, fromToday } = useWeekWords();
+  const { t, day, sunday, fromToday } = useWords();
   const { classId, name, duty, leadsWithLast, lastWeek, thisWeek } = figures;
   const { weekKey, counts } = leadsWithLast ? lastWeek : thisWeek;
   const when = leadsWithLast

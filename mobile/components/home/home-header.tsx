@@ -2,7 +2,6 @@ import { progress } from '@ministry-records/core';
 import { StatusBar } from 'expo-status-bar';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { progressText, TallyBar } from '@/components/roster/tally-bar';
 import { Gradient } from '@/components/ui/gradient';
@@ -13,12 +12,11 @@ import type { ClassFigures } from '@/hooks/records/home';
 import { useToday } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
 import { useColors } from '@/hooks/ui/colors';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import { useIsShown } from '@/hooks/ui/shown';
 
 function Progress({ main }: { main: ClassFigures }): ReactElement {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const isWeekday = useToday().daysToSunday > 0;
   const current = { ...main.thisWeek, label: t('home.recorded') };
   const last = {
@@ -62,8 +60,7 @@ function Progress({ main }: { main: ClassFigures }): ReactElement {
 }
 
 export function HomeHeader({ main }: { main: ClassFigures }): ReactElement {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const colors = useColors();
   const { role, departmentName, churchName } = useMembership();
   const { week, daysToSunday: days } = useToday();

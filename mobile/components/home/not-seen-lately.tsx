@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useAwayStudents } from '@/hooks/records/records';
 import { useCurrentWeek } from '@/hooks/records/week';
-import { useWeekWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import { openStudent } from '@/lib/navigation';
 import type { ShownRoster } from '@/services/records/read/rosters';
 
@@ -16,7 +16,7 @@ const SHOWN_AT_FIRST = 5;
 /** Her children who are away, or for a minister the department's. Today's marks count. */
 export function NotSeenLately({ rosters = [] }: { rosters?: ShownRoster[] }): ReactElement | null {
   const { t } = useTranslation();
-  const words = useWeekWords();
+  const words = useWords();
 
   const [showsAll, setShowsAll] = useState(false);
 

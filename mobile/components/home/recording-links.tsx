@@ -9,11 +9,11 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Notice } from '@/components/ui/notice';
-import { useOwnClassChoices } from '@/hooks/admin/members';
 import { hasStudents, type ClassFigures } from '@/hooks/records/home';
 import { useToday } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useOwnClassChoices } from '@/hooks/session/profile';
+import { useWords } from '@/hooks/ui/dates';
 import { openRoster, weekParams } from '@/lib/navigation';
 
 function openDepartment(week?: WeekKey): void {
@@ -30,8 +30,7 @@ function ClassLinks({
 }: {
   main: ClassFigures;
 }): ReactElement[] {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const isWeekday = useToday().daysToSunday > 0;
   const current = {
     ...thisWeek,
@@ -55,8 +54,7 @@ function ClassLinks({
 }
 
 function DepartmentLinks({ main }: { main: ClassFigures }): ReactElement | null {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const { thisWeek, lastWeek, leadsWithLast } = main;
   const leading = leadsWithLast ? lastWeek : thisWeek;
   const { weekKey } = leading;
@@ -91,7 +89,7 @@ function NoClass(): ReactElement {
         hint={t(canChoose ? 'home.chooseClassHint' : 'home.noClassHint')}
       >
         {canChoose ? (
-          <Button label={t('home.chooseClass')} onPress={() => router.navigate('/your-class')} />
+          <Button label={t('home.chooseClass')} href="/your-class" />
         ) : (
           <Button label={t('home.seeClasses')} onPress={() => openDepartment()} />
         )}

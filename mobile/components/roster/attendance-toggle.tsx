@@ -5,7 +5,7 @@ import { cappedSize } from '@/components/ui/capped-size';
 import { Pop } from '@/components/ui/motion';
 import { MarkIcon, Pressable, Text } from '@/components/ui/plain';
 import { useCycleMark } from '@/hooks/records/cycle-mark';
-import type { WeekWords } from '@/hooks/ui/dates';
+import type { Words } from '@/hooks/ui/dates';
 import { feelTap } from '@/lib/haptics';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
 import { ATTENDANCE_LOOK } from './attendance-look';
@@ -16,7 +16,7 @@ const WIDTHS: Record<Locale, number> = { en: 98, ko: 72 };
 interface AttendanceToggleProps {
   roster: ShownRoster;
   student: StudentOnRoster;
-  words: WeekWords;
+  words: Words;
 }
 
 export function AttendanceToggle({ roster, student, words }: AttendanceToggleProps): ReactElement {

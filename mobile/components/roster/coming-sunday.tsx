@@ -1,12 +1,11 @@
 import { addWeeks, type WeekKey } from '@ministry-records/core';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useIsToCome } from '@/hooks/records/week';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 
 interface ComingSundayProps {
   weekKey: WeekKey;
@@ -15,8 +14,7 @@ interface ComingSundayProps {
 
 /** From Monday to Saturday, says that the week's Sunday has not happened, and leads to the last one. */
 export function ComingSunday({ weekKey, onChooseWeek }: ComingSundayProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   if (!useIsToCome(weekKey)) return null;
   const lastWeek = addWeeks(weekKey, -1);
   return (

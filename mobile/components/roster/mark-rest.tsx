@@ -1,7 +1,6 @@
 import { addWeeks, type WeekKey } from '@ministry-records/core';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -9,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useMarkRest, useTally } from '@/hooks/records/records';
 import { useIsToCome } from '@/hooks/records/week';
 import { useAnnouncement } from '@/hooks/ui/announce';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import { feelTap } from '@/lib/haptics';
 import type { ShownRoster } from '@/services/records/read/rosters';
 import { ask } from '@/stores/dialog';
@@ -24,8 +23,7 @@ interface MarkRestProps {
 
 export function MarkRest({ roster, onChooseWeek }: MarkRestProps): ReactElement {
   const unrecorded = useTally(roster)?.unrecorded ?? 0;
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const { markRest, undo, markedCount } = useMarkRest(roster);
   const isToCome = useIsToCome(roster.weekKey);
   const [isResting, setResting] = useState(false);

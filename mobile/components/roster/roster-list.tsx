@@ -1,5 +1,4 @@
 import type { WeekKey } from '@ministry-records/core';
-import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Lock from 'lucide-react-native/icons/lock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -8,7 +7,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import type { Loadable } from '@/components/ui/load-state';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Notice } from '@/components/ui/notice';
 import { cardSlice } from '@/components/ui/paged-list';
@@ -16,8 +14,9 @@ import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { ScrollBody } from '@/components/ui/screen';
 import { useCurrentWeek } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
+import type { Loadable } from '@/hooks/session/requests';
 import { useAfterPaint } from '@/hooks/ui/after-paint';
-import { useDateWords, useWeekWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import type { ShownRoster } from '@/services/records/read/rosters';
 import { ComingSunday } from './coming-sunday';
 import { RosterNotes } from './roster-notes';
@@ -47,14 +46,13 @@ function AddStudent({
       variant="plain"
       icon={UserPlus}
       label={t('records.roster.addStudents')}
-      onPress={() => router.navigate(`/admin/class/${classId}/add-students?week=${weekKey}`)}
+      href={`/admin/class/${classId}/add-students?week=${weekKey}`}
     />
   );
 }
 
 function NoStudents({ roster, onChooseWeek }: RosterListProps): ReactElement {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const { role } = useMembership();
   const currentWeek = useCurrentWeek();
   const { beginsOn } = roster;
@@ -89,7 +87,7 @@ function NoStudents({ roster, onChooseWeek }: RosterListProps): ReactElement {
 export function RosterList(props: RosterListProps): ReactElement {
   const { roster, query, onChooseWeek } = props;
   const { t } = useTranslation();
-  const words = useWeekWords();
+  const words = useWords();
   const refreshControl = usePullToRefresh(query.refetch);
   const { students, weekKey } = roster;
   const isPast = weekKey !== useCurrentWeek();

@@ -1,12 +1,10 @@
 import type { WeekKey } from '@ministry-records/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import type { Loadable } from '@/components/ui/load-state';
-import { FailureNotice } from '@/components/ui/notice';
+import { RetryNotice } from '@/components/ui/load-state';
 import { Text } from '@/components/ui/text';
-import { useDateWords } from '@/hooks/ui/dates';
+import type { Loadable } from '@/hooks/session/requests';
+import { useWords } from '@/hooks/ui/dates';
 import { failureCode } from '@/services/api/api-error';
 
 interface RosterNotesProps {
@@ -17,8 +15,7 @@ interface RosterNotesProps {
 
 /** Under a week's list: why it may not be the whole story. */
 export function RosterNotes({ derivedFrom, query }: RosterNotesProps): ReactElement {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   return (
     <View className="gap-2 pt-3">
       {derivedFrom && (
@@ -27,12 +24,7 @@ export function RosterNotes({ derivedFrom, query }: RosterNotesProps): ReactElem
         </Text>
       )}
       {/* The banner already says when there is no connection. */}
-      {Boolean(query.error) && failureCode(query.error) !== 'offline' && (
-        <>
-          <FailureNotice error={query.error} />
-          <Button variant="plain" label={t('common.retry')} onPress={query.refetch} />
-        </>
-      )}
+      {failureCode(query.error) !== 'offline' && <RetryNotice query={query} />}
     </View>
   );
 }

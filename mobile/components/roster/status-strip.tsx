@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { FixedHeight } from '@/components/ui/fixed-height';
 import { Icon } from '@/components/ui/icon';
 import { Pressable, Text, View } from '@/components/ui/plain';
-import { useMarks } from '@/hooks/records/records';
+import { useRecords } from '@/hooks/records/records';
+import { useIsShown } from '@/hooks/ui/shown';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
 import { rateText } from './attendance-look';
 
@@ -57,7 +58,7 @@ const Widest = memo(function Widest({
 /** The class's figures. A tap shows every unrecorded name. */
 export function StatusStrip({ roster }: { roster: ShownRoster }): ReactElement {
   const { students } = roster;
-  const marks = useMarks(roster);
+  const marks = useRecords((records) => records.marks(roster), useIsShown());
   const [isOpen, setOpen] = useState(false);
   const counts = tally(marks);
   return (

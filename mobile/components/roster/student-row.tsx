@@ -6,7 +6,7 @@ import { cappedSize } from '@/components/ui/capped-size';
 import { Icon } from '@/components/ui/icon';
 import { Pressable, Text, View } from '@/components/ui/plain';
 import { useRecords } from '@/hooks/records/records';
-import type { WeekWords } from '@/hooks/ui/dates';
+import type { Words } from '@/hooks/ui/dates';
 import { openStudent } from '@/lib/navigation';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
 import { AttendanceToggle } from './attendance-toggle';
@@ -20,7 +20,7 @@ const preview = (text = ''): string => text.trim().slice(0, PREVIEW_LENGTH).repl
 interface StudentRowProps {
   roster: ShownRoster;
   student: StudentOnRoster;
-  words: WeekWords;
+  words: Words;
   className: string;
 }
 

@@ -2,7 +2,6 @@ import { progress, type Tally } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Fill } from '@/components/ui/motion';
 
 const LOOKS = {
   attendance: { track: 'bg-well', present: 'bg-present', absent: 'bg-absent' },
@@ -27,10 +26,11 @@ export function TallyBar({
       aria-valuemin={0}
       aria-valuenow={recorded}
       aria-valuemax={total}
-      className={`h-2 overflow-hidden rounded-full ${track}`}
+      className={`h-2 flex-row overflow-hidden rounded-full ${track}`}
     >
-      <Fill share={recorded / (total || 1)} className={absent} />
-      <Fill share={counts.present / (total || 1)} className={present} />
+      <View style={{ flex: counts.present }} className={present} />
+      <View style={{ flex: counts.absent }} className={absent} />
+      <View style={{ flex: counts.unrecorded }} />
     </View>
   );
 }

@@ -2,19 +2,18 @@ import { addWeeks, hasText, shownName, type WeekKey } from '@ministry-records/co
 import { FlashList } from '@shopify/flash-list';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RecordSummary } from '@/components/student/record-summary';
 import { Button } from '@/components/ui/button';
 import { SectionTitle } from '@/components/ui/card';
-import type { Loadable } from '@/components/ui/load-state';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { cardSlice, LIST_PROPS } from '@/components/ui/paged-list';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { useRecords } from '@/hooks/records/records';
 import { useRosters } from '@/hooks/records/rosters';
 import { useIsToCome, useToday } from '@/hooks/records/week';
-import { useDateWords } from '@/hooks/ui/dates';
+import type { Loadable } from '@/hooks/session/requests';
+import { useWords } from '@/hooks/ui/dates';
 import { openStudent } from '@/lib/navigation';
 import type { ShownRoster } from '@/services/records/read/rosters';
 import { RosterNotes } from './roster-notes';
@@ -28,8 +27,7 @@ interface WeekMemosProps {
 }
 
 function NoMemos({ weekKey, onChooseWeek }: WeekMemosProps): ReactElement {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const weekBefore = addWeeks(weekKey, -1);
   return (
     <NothingHere
@@ -49,9 +47,8 @@ function NoMemos({ weekKey, onChooseWeek }: WeekMemosProps): ReactElement {
 /** Every memo of one week in full, class by class. */
 export function WeekMemos(props: WeekMemosProps): ReactElement {
   const { rosters, weekKey, namesClasses, query } = props;
-  const { t } = useTranslation();
+  const { t, day } = useWords();
   const refreshControl = usePullToRefresh(query.refetch);
-  const { day } = useDateWords();
   const today = useToday();
   // On a weekday, what she writes about last Sunday may well be filed under the coming one.
   const showsComing = today.daysToSunday > 0 && weekKey === addWeeks(today.week, -1);
@@ -79,7 +76,7 @@ export function WeekMemos(props: WeekMemosProps): ReactElement {
     <FlashList
       {...LIST_PROPS}
       data={rows}
-      keyExtractor={({ student }) => student.id}
+      keyExtractor={({ student, roster }) => student.id + roster.weekKey}
       refreshControl={refreshControl}
       renderItem={({ item: { roster, student, record, index, count } }) => (
         <View>

@@ -5,22 +5,27 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
+import { LoadState } from '@/components/ui/load-state';
 import { Slide } from '@/components/ui/motion';
+import { ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useCurrentWeek } from '@/hooks/records/week';
+import type { Loadable } from '@/hooks/session/requests';
 import { useAnnouncement } from '@/hooks/ui/announce';
-import { useWeekWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import { useSwipe } from '@/hooks/ui/swipe';
 
 interface WeekPagerProps {
   weekKey: WeekKey;
   onChange: (weekKey: WeekKey) => void;
+  /** Says why there are no children, while the week is not on the phone. */
+  query: Loadable;
   children: ReactNode;
 }
 
 /** Arrows and swipe over a week's content, never past the current week. */
-export function WeekPager({ weekKey, onChange, children }: WeekPagerProps): ReactElement {
-  const { t, sunday, fromToday } = useWeekWords();
+export function WeekPager({ weekKey, onChange, query, children }: WeekPagerProps): ReactElement {
+  const { t, sunday, fromToday } = useWords();
   const currentWeek = useCurrentWeek();
   const weeksAgo = weeksBetween(weekKey, currentWeek);
   const isPast = weeksAgo > 0;
@@ -30,7 +35,7 @@ export function WeekPager({ weekKey, onChange, children }: WeekPagerProps): Reac
   };
 
   return (
-    <View {...useSwipe(step)} className="flex-1 overflow-hidden ">
+    <View {...useSwipe(step)} className="flex-1 overflow-hidden">
       <View className={`flex-row items-center px-1 ${isPast ? 'bg-recall-soft' : 'bg-ground'}`}>
         <IconButton
           icon={ChevronLeft}
@@ -64,7 +69,13 @@ export function WeekPager({ weekKey, onChange, children }: WeekPagerProps): Reac
           onPress={() => step(1)}
         />
       </View>
-      <Slide page={weekKey}>{children}</Slide>
+      <Slide page={weekKey}>
+        {children ?? (
+          <ScrollBody>
+            <LoadState query={query} offlineTitle={t('records.week.notOnPhone')} />
+          </ScrollBody>
+        )}
+      </Slide>
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
 import User from 'lucide-react-native/icons/user';
@@ -15,7 +14,7 @@ export function NameRow(): ReactElement {
       icon={User}
       title={useMe().displayName}
       detail={t('settings.name.title')}
-      onPress={() => router.navigate('/account/name')}
+      href="/account/name"
     />
   );
 }
@@ -28,13 +27,9 @@ export function CredentialRows(): ReactElement {
         icon={Mail}
         title={t('settings.email.title')}
         detail={useMe().email}
-        onPress={() => router.navigate('/account/email')}
+        href="/account/email"
       />
-      <ListRow
-        icon={LockKeyhole}
-        title={t('settings.password.title')}
-        onPress={() => router.navigate('/account/password')}
-      />
+      <ListRow icon={LockKeyhole} title={t('settings.password.title')} href="/account/password" />
     </>
   );
 }
@@ -42,11 +37,6 @@ export function CredentialRows(): ReactElement {
 export function EraseRow(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ListRow
-      icon={UserX}
-      tone="danger"
-      title={t('settings.erase.title')}
-      onPress={() => router.navigate('/account/erase')}
-    />
+    <ListRow icon={UserX} tone="danger" title={t('settings.erase.title')} href="/account/erase" />
   );
 }

@@ -42,12 +42,7 @@ export function DepartmentChoices(): ReactElement {
           <DepartmentChoice key={membership.id} membership={membership} />
         ))}
       </FieldGroup>
-      <Button
-        variant="plain"
-        icon={Plus}
-        label={t('settings.departments.join')}
-        onPress={() => router.navigate('/pin')}
-      />
+      <Button variant="plain" icon={Plus} label={t('settings.departments.join')} href="/pin" />
     </>
   );
 }

@@ -3,9 +3,9 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
-import { useLeaveDepartment } from '@/hooks/admin/members';
 import { useUnsentCount } from '@/hooks/records/outbox';
-import { useMe } from '@/hooks/session/account';
+import { useAccount, useMe } from '@/hooks/session/account';
+import { useChange } from '@/hooks/session/requests';
 import { useSignOut } from '@/hooks/session/sign-out';
 import { toastFailure } from '@/hooks/ui/error-text';
 import { confirmDestructive } from '@/stores/dialog';
@@ -19,7 +19,12 @@ export function LeaveRow({ membership, title }: LeaveRowProps): ReactElement {
   const { t } = useTranslation();
   const { departmentId, departmentName } = membership;
   const count = useUnsentCount(departmentId);
-  const leaving = useLeaveDepartment(membership.id, departmentId);
+  const account = useAccount();
+  const leaving = useChange(async () => {
+    await account.api.call('endMembership', { params: { id: membership.id } });
+    await account.forgetDepartment(departmentId);
+    await account.rereadMe();
+  });
 
   async function leave(): Promise<void> {
     const warning = count > 0 ? `\n\n${t('settings.unsentLost', { count })}` : '';

@@ -27,14 +27,7 @@ export function AccountLinks(): ReactElement {
 
 export function InviteCodeLink(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Button
-      variant="plain"
-      tone="brand"
-      label={t('signUp.pin.haveInvite')}
-      onPress={() => router.navigate('/invite')}
-    />
-  );
+  return <Button variant="plain" tone="brand" label={t('signUp.pin.haveInvite')} href="/invite" />;
 }
 
 /** In a browser, hands her link to the phone app, where the operator says that there is one. */

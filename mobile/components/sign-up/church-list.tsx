@@ -1,10 +1,9 @@
 import { countCodePoints, LIMITS, shownName } from '@ministry-records/core';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Church from 'lucide-react-native/icons/church';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
+import { Keyboard, View } from 'react-native';
+import { ListRow } from '@/components/ui/list-row';
 import { LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
@@ -34,24 +33,18 @@ export function ChurchList(): ReactElement {
         enterKeyHint="search"
       />
       {/* Tall enough that the field holds still while the list narrows. */}
-      <View className="min-h-64 gap-2">
+      <View className="min-h-64">
         {!churches && <LoadState query={query} />}
         {churches?.map((church) => (
-          <Pressable
+          <ListRow
             key={church.id}
-            role="button"
+            icon={Church}
+            title={shownName(church)}
             onPress={() => {
               Keyboard.dismiss();
               rememberChurch(church);
             }}
-            className="min-h-14 flex-row items-center gap-3 rounded-input border border-line px-4 py-2 active:bg-well"
-          >
-            <Icon as={Church} tone="brand" size={20} />
-            <Text variant="strong" className="min-w-0 flex-1">
-              {shownName(church)}
-            </Text>
-            <Icon as={ChevronRight} tone="quiet" size={20} />
-          </Pressable>
+          />
         ))}
         {churches?.some(({ nameTag }) => nameTag) && <Notice text={t('signUp.church.namesakes')} />}
         {remark && (

@@ -1,12 +1,11 @@
 import type { JoinOffer } from '@ministry-records/core';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
+import { FieldGroup } from '@/components/ui/field-group';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
 import { returnToPin, useClassPick } from '@/hooks/sign-up/class-pick';
 import type { VerifiedPin } from '@/stores/sign-up';
 import { ClassChoices } from './class-choices';
@@ -16,23 +15,12 @@ import { MainAction } from './main-action';
 /** More than this many would push the classes off the screen. */
 const OTHER_DEPARTMENTS_SHOWN = 2;
 
-function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  return (
-    <View role="radiogroup" aria-label={title} className="gap-2">
-      <Text variant="label" tone="quiet">
-        {title}
-      </Text>
-      {children}
-    </View>
-  );
-}
-
 function Departments({ offer: { department, departments } }: { offer: JoinOffer }): ReactElement {
   const { t } = useTranslation();
   const others = departments.filter(({ id }) => id !== department.id);
   const [showsOthers, setShowsOthers] = useState(others.length <= OTHER_DEPARTMENTS_SHOWN);
   return (
-    <Group title={t('signUp.pick.department')}>
+    <FieldGroup title={t('signUp.pick.department')}>
       <Choice tone="brand" title={department.name} checked onPress={() => undefined} />
       {showsOthers ? (
         others.map(({ id, name }) => (
@@ -53,7 +41,7 @@ function Departments({ offer: { department, departments } }: { offer: JoinOffer 
           onPress={() => setShowsOthers(true)}
         />
       )}
-    </Group>
+    </FieldGroup>
   );
 }
 
@@ -84,10 +72,10 @@ export function ClassPicker({ verified }: { verified: VerifiedPin }): ReactEleme
       }
     >
       <Departments offer={offer} />
-      <Group title={t('signUp.pick.class')}>
+      <FieldGroup title={t('signUp.pick.class')}>
         {classes.length === 0 && <Notice text={t('signUp.pick.noClasses')} />}
         <ClassChoices tone="brand" classes={classes} classId={classId} choose={choose} />
-      </Group>
+      </FieldGroup>
     </Frame>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,12 +14,7 @@ export function FirstVisit(): ReactElement {
   return (
     <WelcomeFrame
       action={
-        <Button
-          capped
-          tone="brand"
-          label={t('signUp.create.title')}
-          onPress={() => router.navigate('/create-account')}
-        />
+        <Button capped tone="brand" label={t('signUp.create.title')} href="/create-account" />
       }
       links={
         <View className="flex-row flex-wrap items-center justify-center">

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { IconButton } from '@/components/ui/button';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { MembershipContext } from '@/hooks/session/account';
@@ -21,24 +21,8 @@ export interface HeadingProps {
   corner?: ReactNode;
 }
 
-export function CornerLink({
-  label,
-  onPress,
-}: {
-  label: string;
-  onPress: () => void;
-}): ReactElement {
-  return (
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
-      className="min-h-11 justify-center rounded-input px-3 active:bg-glass"
-    >
-      <Text capped variant="label" tone="snow">
-        {label}
-      </Text>
-    </Pressable>
-  );
+export function CornerLink(props: ComponentProps<typeof Button>): ReactElement {
+  return <Button capped variant="plain" tone="snow" {...props} />;
 }
 
 export function Heading(props: HeadingProps & { fit: LayoutFit }): ReactElement {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { toastDiskFailure, useCarriedMemo, useRecord } from '@/hooks/records/records';
+import { toastDiskFailure, useRecord, useRecords } from '@/hooks/records/records';
 import { useAccount } from '@/hooks/session/account';
-import { useWeekWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import { writerNames } from '@/lib/person-name';
 import type { ShownRoster } from '@/services/records/read/rosters';
 import { MemoSession } from '@/services/records/write/memo-session';
@@ -58,11 +58,11 @@ export const EarlierMemo = memo(function EarlierMemo({
   target,
   lines,
 }: EarlierMemoProps): ReactElement {
-  const { t, dated } = useWeekWords();
+  const { t, dated } = useWords();
   const { editor } = useAccount();
   const { studentId, weekKey } = target;
   const lastWeek = useRecord(studentId, addWeeks(weekKey, -1));
-  const carried = useCarriedMemo(studentId, weekKey);
+  const carried = useRecords((records) => records.carriedMemo(studentId, weekKey));
   const isFromLastWeek = carried?.weekKey === lastWeek.weekKey;
   const isKnown =
     (roster.derivedFrom ?? lastWeek.weekKey) === lastWeek.weekKey ||

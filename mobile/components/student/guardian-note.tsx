@@ -1,8 +1,8 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Pressable } from 'react-native';
-import { Icon } from '@/components/ui/icon';
+import { Linking } from 'react-native';
+import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { i18next } from '@/i18n';
 import { splitAtPhoneNumbers } from '@/lib/phone-numbers';
@@ -57,14 +57,5 @@ export function CallButton({ name, note }: { name: string; note: string }): Reac
     if (number) dial(number);
   }
 
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={call}
-      className="h-12 w-12 items-center justify-center rounded-full bg-action-soft active:opacity-60"
-    >
-      <Icon as={Phone} tone="action" size={20} />
-    </Pressable>
-  );
+  return <IconButton icon={Phone} tone="action" label={label} onPress={call} />;
 }

@@ -6,7 +6,7 @@ import { Keyboard, Platform } from 'react-native';
 import { Notice } from '@/components/ui/notice';
 import { View } from '@/components/ui/plain';
 import { Text } from '@/components/ui/text';
-import { TextFrame } from '@/components/ui/text-box';
+import { TextFrame } from '@/components/ui/text-frame';
 import { useMemoSession, useMemoStatus } from '@/hooks/records/memo-editor';
 import { useRecord } from '@/hooks/records/records';
 import type { RecordTarget } from '@/services/records/write/record-write';

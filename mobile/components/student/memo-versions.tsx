@@ -1,13 +1,14 @@
 import type { MemoText } from '@ministry-records/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { CopyButton } from '@/components/sync/copy-button';
 import { Button } from '@/components/ui/button';
-import { FailureNotice } from '@/components/ui/notice';
+import { RetryNotice } from '@/components/ui/load-state';
 import { Text } from '@/components/ui/text';
 import { useMayTakeDown, useMemoVersions } from '@/hooks/records/memo-versions';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useAccount } from '@/hooks/session/account';
+import { useWords } from '@/hooks/ui/dates';
+import { toastFailure } from '@/hooks/ui/error-text';
 import { personName } from '@/lib/person-name';
 import type { RecordTarget } from '@/services/records/write/record-write';
 import { confirmDestructive } from '@/stores/dialog';
@@ -20,15 +21,15 @@ interface MemoVersionsProps {
 
 /** The texts that this memo had before, which she wrote or replaced. A minister sees them all. */
 export function MemoVersions({ target, onPutBack }: MemoVersionsProps): ReactElement {
-  const { t } = useTranslation();
-  const { moment } = useDateWords();
-  const { versions, query, remove } = useMemoVersions(target);
+  const { t, moment } = useWords();
+  const { sync } = useAccount();
+  const { versions, query } = useMemoVersions(target);
   const mayDelete = useMayTakeDown();
   const deleteLabel = t('student.versions.delete');
 
   async function askToDelete(text: MemoText): Promise<void> {
     if (await confirmDestructive(t('student.versions.deleteTitle'), text.memo, deleteLabel))
-      remove.mutate(text);
+      await sync.deleteText(target, text).catch(toastFailure).finally(query.refetch);
   }
 
   return (
@@ -65,10 +66,7 @@ export function MemoVersions({ target, onPutBack }: MemoVersionsProps): ReactEle
         </View>
       ))}
       {query.error ? (
-        <>
-          <FailureNotice error={query.error} />
-          <Button variant="plain" label={t('common.retry')} onPress={query.refetch} />
-        </>
+        <RetryNotice query={query} />
       ) : query.data ? (
         <Text variant="small" tone="quiet">
           {t(versions.length > 0 ? 'student.versions.hint' : 'student.versions.none')}

@@ -2,7 +2,6 @@ import { shownName, type WeekKey } from '@ministry-records/core';
 import { useNavigation } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { memo, useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { NothingHere } from '@/components/ui/nothing-here';
@@ -11,7 +10,7 @@ import { SecondTapGuard } from '@/components/ui/second-tap-guard';
 import { Segments } from '@/components/ui/segments';
 import type { StudentInWeek } from '@/hooks/records/students';
 import { useCurrentWeek } from '@/hooks/records/week';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import { pushStudentWeek } from '@/lib/navigation';
 import { Neighbour, StudentPager } from './student-pager';
 import { TimelineTab } from './timeline-tab';
@@ -31,8 +30,7 @@ interface StudentPageProps extends StudentInWeek {
 export const StudentPage = memo(function StudentPage(props: StudentPageProps): ReactElement {
   const { student, roster, rosterStudent, opensOnTimeline } = props;
   const navigation = useNavigation();
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const { fontScale } = useWindowDimensions();
   const [chosenTab, setTab] = useState<'week' | 'cumulative'>();
   const tab = chosenTab ?? (rosterStudent && !opensOnTimeline ? 'week' : 'cumulative');
@@ -77,19 +75,17 @@ export const StudentPage = memo(function StudentPage(props: StudentPageProps): R
     >
       <View className="flex-1" onLayout={measure}>
         {!isCramped && (
-          <View className="px-4 pt-2.5">
-            <Segments
-              value={tab}
-              onChange={setTab}
-              options={[
-                {
-                  value: 'week',
-                  label: isCurrent ? t('student.thisWeekTab') : day(roster.weekKey),
-                },
-                { value: 'cumulative', label: t('student.cumulativeTab') },
-              ]}
-            />
-          </View>
+          <Segments
+            value={tab}
+            onChange={setTab}
+            options={[
+              {
+                value: 'week',
+                label: isCurrent ? t('student.thisWeekTab') : day(roster.weekKey),
+              },
+              { value: 'cumulative', label: t('student.cumulativeTab') },
+            ]}
+          />
         )}
         <View key={`${student.id} ${roster.weekKey}`} className="flex-1">
           {tab === 'cumulative' ? (

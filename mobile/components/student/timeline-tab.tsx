@@ -1,7 +1,6 @@
 import { hasText, type WeekKey } from '@ministry-records/core';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BriefingRow } from '@/components/briefings/briefing-row';
 import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
@@ -12,7 +11,7 @@ import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { useBriefings } from '@/hooks/briefings/briefings';
 import { useTimeline } from '@/hooks/records/students';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import type { StudentOnRoster } from '@/services/records/read/rosters';
 import { GuardianNote } from './guardian-note';
 import { RecordSummary } from './record-summary';
@@ -26,8 +25,7 @@ interface TimelineTabProps {
 
 /** All that she may know of a child, so that one screen prepares a visit. */
 export function TimelineTab({ student, onOpenWeek }: TimelineTabProps): ReactElement {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const { query, entries } = useTimeline(student.id);
   const briefings = useBriefings({ studentId: student.id });
   const [showsAll, setShowsAll] = useState(false);
@@ -65,7 +63,6 @@ export function TimelineTab({ student, onOpenWeek }: TimelineTabProps): ReactEle
       header={header}
       query={query}
       items={entries}
-      keyOf={(entry) => entry.weekKey}
       renderItem={(entry) => {
         const { icon, tone, frame } = ATTENDANCE_LOOK[entry.attendance];
         return (

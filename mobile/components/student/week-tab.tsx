@@ -1,16 +1,14 @@
 import { hasText } from '@ministry-records/core';
-import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AttendanceToggle } from '@/components/roster/attendance-toggle';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useAway, useRecord } from '@/hooks/records/records';
+import { useRecord, useRecords } from '@/hooks/records/records';
 import { useCurrentWeek, useIsToCome } from '@/hooks/records/week';
-import { useDateWords, useWeekWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
 import { targetOf } from '@/services/records/write/record-editor';
 import { EarlierMemo } from './earlier-memo';
@@ -24,9 +22,9 @@ interface StudentInRoster {
 
 function SundayCard({ roster, student }: StudentInRoster): ReactElement {
   const { weekKey } = roster;
-  const words = useWeekWords();
+  const words = useWords();
   const { t, sunday, fromToday } = words;
-  const away = useAway(student.id, weekKey);
+  const away = useRecords((records) => records.away(student.id, weekKey));
   const { attendance } = useRecord(student.id, weekKey);
   const isToCome = useIsToCome(weekKey);
   const isPast = weekKey !== useCurrentWeek();
@@ -63,8 +61,7 @@ interface WeekTabProps extends StudentInRoster {
 
 export function WeekTab({ roster, student, lines, ...focus }: WeekTabProps): ReactElement {
   const isCramped = lines !== undefined;
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const target = useMemo(() => targetOf(roster, student), [roster, student]);
   const label =
     roster.weekKey === useCurrentWeek()
@@ -91,12 +88,7 @@ export function WeekTab({ roster, student, lines, ...focus }: WeekTabProps): Rea
           variant="outline"
           icon={Send}
           label={t('student.sendBriefing')}
-          onPress={() =>
-            router.navigate({
-              pathname: '/briefing/new',
-              params: { studentId: student.id, classId: roster.classId, week: roster.weekKey },
-            })
-          }
+          href={`/briefing/new?studentId=${student.id}&classId=${roster.classId}&week=${roster.weekKey}`}
         />
       )}
     </ScrollView>

@@ -6,19 +6,20 @@ import { useAccount } from '@/hooks/session/account';
 import { codeMessage } from '@/hooks/ui/error-text';
 import { flashMessage } from '@/lib/toast';
 import type { QueuedWrite } from '@/services/records/write/record-write';
+import { succeeds } from '@/services/session/storage';
 import { DiscardButton, UnsavedCard } from './unsaved-card';
 
 export function RefusedCard({ refused }: { refused: QueuedWrite }): ReactElement {
   const { t } = useTranslation();
-  const { outbox } = useAccount();
+  const { outbox, sender } = useAccount();
   const { id, write, refusal = '' } = refused;
   const className = useClassMovedTo(write);
   const reasonFor = (code: string): string =>
     code === 'read_only' && className ? t('sync.notSaved.moved', { className }) : codeMessage(code);
 
   async function retry(): Promise<void> {
-    void outbox.retry(id);
-    const code = await outbox.outcomeOf(id);
+    await succeeds(outbox.retry(id).then(() => sender.sendEverything()));
+    const code = outbox.refusals().find((entry) => entry.id === id)?.refusal;
     if (code) flashMessage('error', t('sync.notSaved.refusedAgain', { reason: reasonFor(code) }));
   }
 

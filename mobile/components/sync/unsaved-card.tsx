@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import type { RecordTarget } from '@/services/records/write/record-write';
 import { confirmDestructive } from '@/stores/dialog';
 import { CopyButton } from './copy-button';
@@ -18,8 +18,7 @@ interface UnsavedCardProps {
 }
 
 export function UnsavedCard({ target, text, reason, children }: UnsavedCardProps): ReactElement {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   return (
     <Card className="gap-1 px-4 pb-1 pt-4">
       <Text variant="strong">{`${target.studentName} · ${day(target.weekKey)}`}</Text>

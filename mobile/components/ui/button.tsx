@@ -1,4 +1,5 @@
 import { createButton } from '@gluestack-ui/core/button/creator';
+import { router, type Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View, type PressableProps } from 'react-native';
@@ -13,7 +14,7 @@ function Root(props: PressableProps): ReactElement {
 
 const Base = createButton({ Root, Text, Group: View, Spinner: ActivityIndicator, Icon: View });
 
-const FILLS = { action: 'bg-action', brand: 'bg-brand', danger: 'bg-danger' };
+const FILLS = { action: 'bg-action', brand: 'bg-brand', danger: 'bg-danger', snow: '' };
 
 const SHAPES = {
   solid: 'min-h-14 rounded-card px-5 py-2',
@@ -23,7 +24,9 @@ const SHAPES = {
 
 interface ButtonProps {
   label: string;
-  onPress: () => void;
+  onPress?: () => void;
+  /** Where a tap leads, in place of onPress. */
+  href?: Href;
   variant?: keyof typeof SHAPES;
   tone?: keyof typeof FILLS;
   icon?: LucideIcon;
@@ -36,13 +39,13 @@ interface ButtonProps {
 
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'solid', tone = 'action', icon, busy = false } = props;
-  const { disabled = false, capped, className = '' } = props;
+  const { href, disabled = false, capped, className = '' } = props;
   const colors = useColors();
   const isSolid = variant === 'solid';
   const ink = isSolid ? 'on-action' : tone;
   return (
     <Base
-      onPress={() => onPress()}
+      onPress={() => (href ? router.navigate(href) : onPress?.())}
       isDisabled={disabled || busy}
       aria-busy={busy}
       className={`flex-row items-center justify-center gap-2 active:opacity-70 ${SHAPES[variant]} ${isSolid ? FILLS[tone] : ''} ${disabled ? 'opacity-50' : 'opacity-100'} ${className}`}

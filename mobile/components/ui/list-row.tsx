@@ -1,3 +1,4 @@
+import { router, type Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
@@ -17,12 +18,15 @@ interface ListRowProps {
   /** Shown under the title and detail. */
   children?: ReactNode;
   onPress?: () => void;
+  /** Where a tap leads, in place of onPress. */
+  href?: Href;
 }
 
 const ROW = '-mt-[1px] min-h-16 flex-row items-center gap-3 border-t border-line px-4 py-3';
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, detail, icon, tone = 'action', unread, trailing, children, onPress } = props;
+  const { title, detail, icon, tone = 'action', unread, trailing, children, href } = props;
+  const onPress = href ? () => router.navigate(href) : props.onPress;
   const { t } = useTranslation();
   const isDanger = tone === 'danger';
   const content = (

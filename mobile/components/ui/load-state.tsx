@@ -4,16 +4,14 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Loadable } from '@/hooks/session/requests';
 import { failureMessage } from '@/hooks/ui/error-text';
 import { failureCode } from '@/services/api/api-error';
 import { Button } from './button';
 import { Card } from './card';
 import { NothingHere } from './nothing-here';
-
-export interface Loadable {
-  error: unknown;
-  refetch: () => unknown;
-}
+import { FailureNotice, Notice } from './notice';
+import { ScrollScreen } from './screen';
 
 function Skeleton(): ReactElement {
   const { t } = useTranslation();
@@ -51,5 +49,30 @@ export function LoadState({
     <NothingHere {...explanation}>
       <Button variant="outline" label={t('common.retry')} onPress={query.refetch} />
     </NothingHere>
+  );
+}
+
+/** Stands in for a screen whose subject has not come. */
+export function LoadingScreen({ title, query }: { title: string; query: Loadable }): ReactElement {
+  return (
+    <ScrollScreen title={title}>
+      <LoadState query={query} />
+    </ScrollScreen>
+  );
+}
+
+/** For data that is here but could not be read again. */
+export function RetryNotice({ query }: { query: Loadable }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!query.error) return null;
+  return (
+    <>
+      {failureCode(query.error) === 'offline' ? (
+        <Notice icon={WifiOff} text={t('common.restOffline')} />
+      ) : (
+        <FailureNotice error={query.error} />
+      )}
+      <Button variant="plain" label={t('common.retry')} onPress={query.refetch} />
+    </>
   );
 }

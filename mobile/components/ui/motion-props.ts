@@ -15,9 +15,3 @@ export interface PopProps {
   value: string;
   children: ReactNode;
 }
-
-export interface FillProps {
-  /** From 0 to 1. */
-  share: number;
-  className: string;
-}

@@ -1,13 +1,7 @@
-import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, Easing, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
 import { MOTION } from '@/constants/theme';
-import {
-  POP_START_SCALE,
-  SLIDE_START,
-  type FillProps,
-  type PopProps,
-  type SlideProps,
-} from './motion-props';
+import { POP_START_SCALE, SLIDE_START, type PopProps, type SlideProps } from './motion-props';
 
 let isReduced = false;
 void AccessibilityInfo.isReduceMotionEnabled().then((enabled) => (isReduced = enabled));
@@ -48,17 +42,4 @@ export function Slide({ page, children }: SlideProps): ReactElement {
 export function Pop({ value, children }: PopProps): ReactElement {
   const scale = eitherWay(useNudge(value, MOTION.quick), POP_START_SCALE);
   return <Animated.View style={{ transform: [{ scale }] }}>{children}</Animated.View>;
-}
-
-/** Covers a share of its parent, from the left. */
-export function Fill({ share, className }: FillProps): ReactElement {
-  const [scaleX] = useState(() => new Animated.Value(share));
-  useEffect(() => ease(scaleX, share, MOTION.calm), [scaleX, share]);
-  return (
-    <Animated.View
-      style={[StyleSheet.absoluteFill, { transformOrigin: 'left', transform: [{ scaleX }] }]}
-    >
-      <View className={`flex-1 ${className}`} />
-    </Animated.View>
-  );
 }

@@ -1,12 +1,6 @@
 import { useLayoutEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { MOTION } from '@/constants/theme';
-import {
-  POP_START_SCALE,
-  SLIDE_START,
-  type FillProps,
-  type PopProps,
-  type SlideProps,
-} from './motion-props';
+import { POP_START_SCALE, SLIDE_START, type PopProps, type SlideProps } from './motion-props';
 
 // The browser runs these off the main thread, where Animated would draw each frame in JavaScript.
 
@@ -49,15 +43,5 @@ export function Pop({ value, children }: PopProps): ReactElement {
     <div ref={element} className="web:will-change-transform">
       {children}
     </div>
-  );
-}
-
-/** Covers a share of its parent, from the left. */
-export function Fill({ share, className }: FillProps): ReactElement {
-  return (
-    <div
-      className={`absolute inset-0 origin-left web:motion-reduce:!transition-none ${className}`}
-      style={{ transform: `scaleX(${share})`, transition: `transform ${MOTION.calm}ms ease-out` }}
-    />
   );
 }

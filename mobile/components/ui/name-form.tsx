@@ -4,65 +4,73 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import type { Change } from '@/hooks/session/mutations';
+import { useChange } from '@/hooks/session/requests';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import { leaveScreen } from '@/lib/navigation';
-import { Screen, ScrollBody } from './screen';
+import { failureCode } from '@/services/api/api-error';
+import { device } from '@/stores/device';
+import { ScrollScreen } from './screen';
 import { SubmitBar } from './submit-bar';
 import { FormField } from './text-field';
 
 const nameForm = z.object({ name: nameField });
 
-interface NameFormProps<Input, Reply> {
+interface NameFormProps {
   title: string;
   label: string;
   hint?: string;
   submitLabel?: string;
   name?: string;
-  change: Change<Input, Reply>;
-  toInput: (name: string) => NoInfer<Input>;
+  /** `id` is for a new thing, and stays the same, so that a retry makes no duplicate. */
+  save: (name: string, id: string) => Promise<unknown>;
+  confirm?: (name: string) => Promise<boolean>;
   /** Says, in words, why a well-formed name cannot be used. */
   problem?: (name: string) => string | undefined;
   /** Where to go once saved, if not back. */
-  next?: (reply: Reply) => void;
+  next?: (id: string) => void;
   children?: ReactNode;
 }
 
 /** A screen that names or renames one thing. */
-export function NameForm<Input, Reply>(props: NameFormProps<Input, Reply>): ReactElement {
-  const { title, label, hint, submitLabel, name = '', change, toInput, next = leaveScreen } = props;
+export function NameForm(props: NameFormProps): ReactElement {
+  const { title, label, hint, submitLabel, name = '', save, confirm, next = leaveScreen } = props;
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(nameForm), defaultValues: { name } });
   const leave = useLeaveGuard(form.formState.isDirty);
   const [problem, setProblem] = useState<string>();
-  const submit = form.handleSubmit((values) => {
+  const [id, setId] = useState(device.newId);
+  const change = useChange((typed: string) => save(typed, id));
+
+  const submit = form.handleSubmit(async (values) => {
     const found = props.problem?.(values.name);
     setProblem(found);
-    if (found) return;
-    change.mutate(toInput(values.name), { onSuccess: (reply) => leave(() => next(reply)) });
+    if (found || (await confirm?.(values.name)) === false) return;
+    change.mutate(values.name, {
+      onSuccess: () => leave(() => next(id)),
+      // An earlier try arrived, and the name has been edited since.
+      onError: (error) => failureCode(error) === 'id_taken' && setId(device.newId()),
+    });
   });
   return (
-    <Screen
+    <ScrollScreen
       title={title}
       footer={
         <SubmitBar label={submitLabel ?? t('common.save')} change={change} onPress={submit} />
       }
     >
-      <ScrollBody>
-        <FormField
-          control={form.control}
-          name="name"
-          label={label}
-          hint={hint}
-          error={problem}
-          onChange={() => setProblem(undefined)}
-          autoFocus
-          editable={!change.isPending}
-          returnKeyType="done"
-          onSubmitEditing={() => submit()}
-        />
-        {props.children}
-      </ScrollBody>
-    </Screen>
+      <FormField
+        control={form.control}
+        name="name"
+        label={label}
+        hint={hint}
+        error={problem}
+        onChange={() => setProblem(undefined)}
+        autoFocus
+        editable={!change.isPending}
+        returnKeyType="done"
+        onSubmitEditing={() => submit()}
+      />
+      {props.children}
+    </ScrollScreen>
   );
 }

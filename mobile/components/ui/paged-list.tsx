@@ -1,27 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { failureCode } from '@/services/api/api-error';
+import type { Pages } from '@/hooks/session/requests';
 import { Button } from './button';
 import { ListCell } from './list-cell';
-import { LoadState, type Loadable } from './load-state';
-import { FailureNotice, Notice } from './notice';
+import { LoadState, RetryNotice } from './load-state';
 import { usePullToRefresh } from './pull-to-refresh';
 
-/** The part of an infinite query that a list needs. */
-export interface Pageable extends Loadable {
-  hasNextPage: boolean;
-  isFetching: boolean;
-  fetchNextPage: () => unknown;
-}
-
-interface PagedListProps<Item> {
-  query: Pageable;
-  /** Undefined until the first page has come. */
-  items: Item[] | undefined;
-  keyOf: (item: Item) => string;
+interface PagedListProps<Item> extends Pages<Item> {
   renderItem: (item: Item) => ReactElement;
   empty: ReactElement;
   header?: ReactElement;
@@ -41,8 +28,10 @@ export function cardSlice(index: number, count: number): string {
   return `overflow-hidden bg-card ${index === 0 ? 'rounded-t-card' : ''} ${index === count - 1 ? 'rounded-b-card' : ''} ${index > 0 ? 'border-t border-line' : ''}`;
 }
 
-export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
-  const { query, items, keyOf, renderItem, empty, header, grouped = true } = props;
+type Row = { id: string } | { weekKey: string };
+
+export function PagedList<Item extends Row>(props: PagedListProps<Item>): ReactElement {
+  const { query, items, renderItem, empty, header, grouped = true } = props;
   const { t } = useTranslation();
   const refreshControl = usePullToRefresh(query.refetch);
   const canLoadMore = query.hasNextPage && !query.isFetching;
@@ -51,7 +40,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       {...LIST_PROPS}
       tabIndex={0}
       data={items}
-      keyExtractor={keyOf}
+      keyExtractor={(item) => ('id' in item ? item.id : item.weekKey)}
       renderItem={({ item, index }) => (
         <View className={grouped ? cardSlice(index, items?.length ?? 0) : 'pb-3'}>
           {renderItem(item)}
@@ -63,24 +52,14 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       ListEmptyComponent={items ? empty : <LoadState query={query} />}
       ListFooterComponent={
         <View className="gap-2 pt-3">
-          {items &&
-            (failureCode(query.error) === 'offline' ? (
-              <Notice icon={WifiOff} text={t('common.restOffline')} />
-            ) : (
-              <FailureNotice error={query.error} />
-            ))}
-          {query.hasNextPage ? (
+          {items && <RetryNotice query={query} />}
+          {query.hasNextPage && (
             <Button
               variant="plain"
               label={t('common.showMore')}
               busy={query.isFetching}
               onPress={query.fetchNextPage}
             />
-          ) : (
-            items &&
-            Boolean(query.error) && (
-              <Button variant="plain" label={t('common.retry')} onPress={query.refetch} />
-            )
           )}
         </View>
       }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusedFieldInView } from '@/hooks/ui/focused-field';
 import { leaveScreen } from '@/lib/navigation';
 import { IconButton } from './button';
+import type { ViewProps } from './plain-props';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Text } from './text';
 
@@ -86,4 +87,18 @@ export function ScrollBody({ children, onRefresh }: ScrollBodyProps): ReactEleme
       </View>
     </ScrollView>
   );
+}
+
+export function ScrollScreen(props: ScreenProps & ScrollBodyProps): ReactElement {
+  return (
+    <Screen {...props}>
+      <ScrollBody {...props} />
+    </Screen>
+  );
+}
+
+export function AboveHomeBar(props: ViewProps): ReactElement {
+  const { bottom, left, right } = useSafeAreaInsets();
+  const style = { paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  return <View className="flex-1 bg-card" style={style} {...props} />;
 }

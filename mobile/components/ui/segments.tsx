@@ -14,7 +14,7 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   return (
-    <View role="tablist" className="flex-row rounded-card bg-well p-1">
+    <View role="tablist" className="mx-4 mt-3 flex-row rounded-card bg-well p-1">
       {options.map((option) => {
         const selected = option.value === value;
         return (

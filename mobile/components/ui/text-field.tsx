@@ -1,16 +1,16 @@
 import { countCodePoints } from '@ministry-records/core';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '@/hooks/ui/announce';
 import { problemMessage } from '@/hooks/ui/error-text';
 import { useTextKeptOverReload } from '@/hooks/ui/typed-text';
 import { IconButton } from './button';
 import { Text } from './text';
-import { TextBox, type TextBoxProps } from './text-box';
+import { TextFrame } from './text-frame';
 
 export const Counter = memo(function Counter({
   text,
@@ -30,47 +30,44 @@ export const Counter = memo(function Counter({
   );
 });
 
-interface TextFieldProps extends Omit<TextBoxProps, 'invalid' | 'trailing'> {
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  ref?: Ref<TextInput>;
   error?: string;
   hint?: string;
   /** Shows a counter. Text past the limit is never cut: maxLength would break Hangul. */
   limit?: number;
 }
 
-export function TextField({
-  error,
-  hint,
-  limit,
-  secureTextEntry,
-  ...box
-}: TextFieldProps): ReactElement {
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, error, hint, limit, secureTextEntry, className, ref, ...box } = props;
   const { t } = useTranslation();
   const [revealed, setRevealed] = useState(false);
   useAnnouncement(error);
-  const keptAs = secureTextEntry ? null : box.label;
+  const keptAs = secureTextEntry ? null : label;
   const onChangeText = useTextKeptOverReload(keptAs, box.value, box.onChangeText);
   return (
     <View className="gap-1.5">
       <Text variant="label" tone="quiet">
-        {box.label}
+        {label}
       </Text>
-      <TextBox
-        className={box.multiline ? 'min-h-32' : ''}
-        {...box}
-        onChangeText={onChangeText}
-        invalid={Boolean(error)}
-        secureTextEntry={secureTextEntry && !revealed}
-        trailing={
-          secureTextEntry && (
-            <IconButton
-              icon={revealed ? EyeOff : Eye}
-              tone="quiet"
-              label={t(revealed ? 'common.hidePassword' : 'common.showPassword')}
-              onPress={() => setRevealed(!revealed)}
-            />
-          )
-        }
-      />
+      <TextFrame isInvalid={!!error} className={className ?? (box.multiline ? 'min-h-32' : '')}>
+        <TextFrame.Input
+          {...box}
+          aria-label={label}
+          ref={ref as Ref<never>}
+          onChangeText={onChangeText}
+          secureTextEntry={secureTextEntry && !revealed}
+        />
+        {secureTextEntry && (
+          <IconButton
+            icon={revealed ? EyeOff : Eye}
+            tone="quiet"
+            label={t(revealed ? 'common.hidePassword' : 'common.showPassword')}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+      </TextFrame>
       {error ? (
         <Text role="alert" variant="small" tone="danger">
           {error}

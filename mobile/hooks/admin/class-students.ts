@@ -6,66 +6,34 @@ import {
   type FoundStudent,
   type Membership,
   type ReplyOf,
-  type RequestOf,
   type Student,
   type WeekKey,
 } from '@ministry-records/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useReread } from '@/hooks/records/department-refresh';
 import { useCurrentWeek } from '@/hooks/records/week';
-import { useAccount, useMe, useMembership } from '@/hooks/session/account';
-import { useChange, type Change } from '@/hooks/session/mutations';
-import { usePages, type Pages } from '@/hooks/session/pages';
+import { useAccount, useMembership } from '@/hooks/session/account';
+import {
+  usePages,
+  useRead,
+  useThisDepartment,
+  type Loadable,
+  type Pages,
+} from '@/hooks/session/requests';
 import { departmentKey } from '@/services/cache/cache-keys';
-import { isOpenTo } from '@/services/session/account';
 
 const TYPING_PAUSE_MS = 200;
-const meta = { topic: 'rosters' } as const;
+/** Selecting a whole class, or checking a pasted list, needs every page. A mark is in no topic. */
+const WHOLE_AND_FRESH = { topic: 'rosters', atOnce: true, staleTime: 0 } as const;
 
-/** Selecting a whole class, or checking a pasted list, needs every page. */
-async function everyPage<Page extends { students: unknown[]; nextCursor: string | null }>(
-  fetchPage: (query: { cursor?: string; limit: number }) => Promise<Page>,
-  cursor?: string,
-): Promise<Page> {
-  const page = await fetchPage({ cursor, limit: LIMITS.largestPage });
-  if (!page.nextCursor) return page;
-  const rest = await everyPage(fetchPage, page.nextCursor);
-  return { ...rest, students: [...page.students, ...rest.students] };
-}
+export const useClassStudents = (id: string): Pages<Student> =>
+  usePages('listStudents', { params: { id } }, WHOLE_AND_FRESH);
 
-export function useClassStudents(id: string): Pages<Student> {
-  const { api } = useAccount();
-  const { departmentId } = useMembership();
-  return usePages(
-    'students',
-    () => everyPage((query) => api.call('listStudents', { params: { id }, query })),
-    { queryKey: departmentKey(departmentId, 'classStudents', id), meta, staleTime: 0 },
-  );
-}
+export const useDepartmentStudents = (): Pages<FoundStudent> =>
+  usePages('findStudents', useThisDepartment(), WHOLE_AND_FRESH);
 
-export function useDepartmentStudents(): UseQueryResult<FoundStudent[]> {
-  const { api } = useAccount();
-  const { departmentId: id } = useMembership();
-  return useQuery({
-    queryKey: departmentKey(id, 'students'),
-    queryFn: async () =>
-      (await everyPage((query) => api.call('findStudents', { params: { id }, query }))).students,
-    staleTime: 0,
-    meta,
-  });
-}
-
-/** A teacher's mark changes these, and no topic says so, so each form asks afresh. */
-export function useDepartmentDates(): Omit<ReplyOf<'findStudents'>, 'students'> | undefined {
-  const { api } = useAccount();
-  const { departmentId: id } = useMembership();
-  return useQuery({
-    queryKey: departmentKey(id, 'dates'),
-    queryFn: () => api.call('findStudents', { params: { id }, query: { limit: 1 } }),
-    staleTime: 0,
-  }).data;
-}
+export const useDepartmentDates = (): ReplyOf<'findStudents'> | undefined =>
+  useRead('findStudents', { ...useThisDepartment(), query: { limit: 1 } }).data;
 
 /** The Sunday from which a change holds: the one that she chooses, or else the usual one. */
 export function useFromWeek(students: Student[] = []): [WeekKey, (week: WeekKey) => void] {
@@ -83,15 +51,8 @@ export function useMarksFrom(
   students: Student[],
   from: WeekKey,
 ): { count: number; lastWeek: WeekKey; isKnown: boolean } {
-  const { api } = useAccount();
-  const { departmentId: id } = useMembership();
-  const { data } = useQuery({
-    queryKey: departmentKey(id, 'marks', from),
-    queryFn: () => api.call('countMarks', { params: { id }, query: { from } }),
-    enabled: students.length > 0,
-    gcTime: 0,
-    meta,
-  });
+  const request = { ...useThisDepartment(), query: { from } };
+  const { data } = useRead('countMarks', request, { enabled: students.length > 0 });
   const ids = new Set(students.map((student) => student.id));
   const marks = data?.marks.filter(({ studentId }) => ids.has(studentId)) ?? [];
   return {
@@ -103,8 +64,6 @@ export function useMarksFrom(
 
 /** Asks once the typing pauses. */
 export function useStudentSearch(typed: string): Pages<FoundStudent> {
-  const { api } = useAccount();
-  const { departmentId: id } = useMembership();
   // A Korean keyboard shows the next syllable's first letter alone, which is in no name.
   const wanted = [...typed.trim().replace(/[ㄱ-ㅣ]$/, '')].slice(0, LIMITS.name).join('');
   const [q, setQ] = useState(wanted);
@@ -112,83 +71,31 @@ export function useStudentSearch(typed: string): Pages<FoundStudent> {
     const timer = setTimeout(() => setQ(wanted), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [wanted]);
-  return usePages(
-    'students',
-    (cursor) => api.call('findStudents', { params: { id }, query: { q, cursor } }),
-    { queryKey: departmentKey(id, 'studentSearch', q), meta },
-  );
+  return usePages('findStudents', { ...useThisDepartment(), query: { q } }, { topic: 'rosters' });
 }
 
-export function useCreateStudent(): Change<RequestOf<'createStudent'>['body'], Student> {
-  const { api } = useAccount();
-  return useChange((body) => api.call('createStudent', { body }), useReread('rosters'));
-}
-
-export function useCreateStudents(): Change<
-  Omit<RequestOf<'createStudents'>['body'], 'departmentId'>
-> {
-  const { api } = useAccount();
-  const { departmentId } = useMembership();
-  return useChange(
-    (batch) => api.call('createStudents', { body: { ...batch, departmentId } }),
-    useReread('rosters'),
-  );
-}
-
-export function useUpdateStudent(id: string): Change<RequestOf<'updateStudent'>['body']> {
-  const { api } = useAccount();
-  return useChange(
-    (body) => api.call('updateStudent', { params: { id }, body }),
-    useReread('rosters'),
-  );
-}
-
-export function useMoveStudents(): Change<RequestOf<'moveStudents'>['body']> {
-  const { api } = useAccount();
-  return useChange((body) => api.call('moveStudents', { body }), useReread('rosters'));
-}
+type Elsewhere = FoundStudent & { departmentName: string };
 
 /** Those with her name and birth year in the other departments that the caller ministers. */
-export function useSameChildElsewhere({
-  id,
-  departmentId,
-  name,
-  birthYear,
-}: Student): UseQueryResult<(FoundStudent & { departmentName: string })[]> {
+export function useSameChildElsewhere(
+  { id, name, birthYear }: Student,
+  ministered: Membership[],
+): Loadable<Elsewhere[]> {
   const { api } = useAccount();
-  const { churchId } = useMembership();
-  const others = useMe().memberships.filter(
-    (held) =>
-      isOpenTo(held) &&
-      held.role === 'minister' &&
-      held.churchId === churchId &&
-      held.departmentId !== departmentId,
-  );
-  const findIn = async (
-    held: Membership,
-  ): Promise<(FoundStudent & { departmentName: string })[]> => {
-    const params = { id: held.departmentId };
-    const { students } = await everyPage((page) =>
-      api.call('findStudents', { params, query: { ...page, q: name } }),
-    );
+  const { churchId, departmentId: hereId } = useMembership();
+  const others = ministered.filter((it) => it.churchId === churchId && it.departmentId !== hereId);
+
+  async function findIn({ departmentId, departmentName }: Membership): Promise<Elsewhere[]> {
+    const query = { q: name, limit: LIMITS.largestPage };
+    const { students } = await api.call('findStudents', { params: { id: departmentId }, query });
     return students
       .filter((other) => nameKey(other.name) === nameKey(name) && other.birthYear === birthYear)
-      .map((other) => ({ ...other, departmentName: held.departmentName }));
-  };
+      .map((other) => ({ ...other, departmentName }));
+  }
+
   return useQuery({
-    queryKey: departmentKey(departmentId, 'elsewhere', id),
+    queryKey: departmentKey(hereId, 'elsewhere', id),
     queryFn: async () => (await Promise.all(others.map(findIn))).flat(),
     gcTime: 0,
   });
-}
-
-export function useEraseStudents(): Change<string[]> {
-  const account = useAccount();
-  return useChange(
-    async (ids) => {
-      for (const id of ids) await account.api.call('eraseStudent', { params: { id } });
-      await account.forgetStudents(ids);
-    },
-    useReread('rosters', 'briefings'),
-  );
 }

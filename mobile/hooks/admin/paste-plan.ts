@@ -11,18 +11,18 @@ import {
   type Student,
   type StudentList,
 } from '@ministry-records/core';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useThisYear } from '@/hooks/records/week';
+import type { Loadable } from '@/hooks/session/requests';
 import { device } from '@/stores/device';
 import { useDepartmentStudents } from './class-students';
-import { useClasses } from './classes';
+import { useClasses } from './department';
 import { useTicks, type Ticks } from './ticks';
 
 export interface PastePlan {
   list: StudentList;
   /** The query that the plan is still waiting for, if any. */
-  awaited: UseQueryResult | undefined;
+  awaited: Loadable | undefined;
   classes: DepartmentClass[] | undefined;
   rows: PlannedRow[];
   ticks: Ticks<PlannedRow>;
@@ -49,10 +49,10 @@ export function usePastePlan(
   const [ids] = useState(() => new Map<string, string>());
 
   const classes = useMemo(
-    () => allClasses.data?.filter(({ archived }) => !archived),
-    [allClasses.data],
+    () => allClasses.items?.filter(({ archived }) => !archived),
+    [allClasses.items],
   );
-  const students = department.data;
+  const students = department.items;
   const list = useMemo(
     () => readStudentList(text, { thisYear, roles, classNames: classes?.map(({ name }) => name) }),
     [text, thisYear, roles, classes],
@@ -73,28 +73,23 @@ export function usePastePlan(
   const unlisted = unlistedStudents(rows, students ?? []);
   const archived = unlisted.filter(archiveTicks.isTicked);
 
-  const toRequest: PastePlan['toRequest'] = () => {
-    const request: Required<Pick<ReturnType<PastePlan['toRequest']>, 'students' | 'moves'>> = {
-      students: [],
-      moves: archived.map(({ id }) => ({ studentId: id, archived: true })),
-    };
-    for (const { key, name, birthYear, guardianNote, target, child } of chosen) {
-      const to = target?.id ? { classId: target.id } : { className: target?.name };
-      if (!ids.has(key)) ids.set(key, device.newId());
-      if (child) request.moves.push({ studentId: child.id, ...to });
-      else
-        request.students.push({
-          id: ids.get(key),
-          name,
-          birthYear,
-          guardianNote: guardianNote ?? '',
-          ...to,
-        });
-    }
-    return request;
-  };
+  const classOf = ({ target }: PlannedRow): object =>
+    target?.id ? { classId: target.id } : { className: target?.name };
 
-  const awaited = [allClasses, department].find(({ data }) => !data);
+  const toRequest: PastePlan['toRequest'] = () => ({
+    students: chosen.flatMap((row) => {
+      const { key, name, birthYear, guardianNote, child } = row;
+      if (!ids.has(key)) ids.set(key, device.newId());
+      const details = { name, birthYear, guardianNote: guardianNote ?? '' };
+      return child ? [] : { id: ids.get(key), ...details, ...classOf(row) };
+    }),
+    moves: [
+      ...archived.map(({ id }) => ({ studentId: id, archived: true as const })),
+      ...chosen.flatMap((row) => (row.child ? { studentId: row.child.id, ...classOf(row) } : [])),
+    ],
+  });
+
+  const awaited = [allClasses, department].find(({ items }) => !items)?.query;
   const answer: PastePlan['answer'] = (given) => setAnswers(new Map([...answers, ...given]));
   return {
     list,

@@ -2,10 +2,9 @@ import { briefingField, commentField, hasText } from '@ministry-records/core';
 import { useNavigation } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReread } from '@/hooks/records/department-refresh';
 import { toastDiskFailure } from '@/hooks/records/records';
 import { useAccount, useMe } from '@/hooks/session/account';
-import { useChange } from '@/hooks/session/mutations';
+import { useChange } from '@/hooks/session/requests';
 import { useWatched } from '@/hooks/session/watched';
 import { problemMessage } from '@/hooks/ui/error-text';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
@@ -60,7 +59,7 @@ export function useMessageForm(subjectId: string, about: About, onSent: () => vo
       throw failure;
     });
     if (!navigation.isFocused()) flashMessage('success', t(`briefings.sent.${kind}`));
-  }, useReread('briefings'));
+  });
   const leave = useLeaveGuard(
     hasText(draft.body) && !isPending,
     () => void messageDrafts.discard(subjectId),

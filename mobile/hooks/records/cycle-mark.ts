@@ -2,15 +2,15 @@ import { NEXT_ATTENDANCE, type Attendance } from '@ministry-records/core';
 import { useRef, useState } from 'react';
 import { useAccount } from '@/hooks/session/account';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
-import { useMark, useRecords } from './records';
+import { targetOf } from '@/services/records/write/record-editor';
+import { tellIfFailed, useRecords } from './records';
 
 /** A student's attendance, and a way to move it on to the next state. */
 export function useCycleMark(
   roster: ShownRoster,
   student: StudentOnRoster,
 ): [Attendance, () => void] {
-  const { records } = useAccount();
-  const mark = useMark(roster, student);
+  const { records, editor } = useAccount();
   const read = (): Attendance => records.view(student.id, roster.weekKey).attendance;
   const stored = useRecords(read);
   const [tapped, setTapped] = useState<Attendance>();
@@ -23,7 +23,7 @@ export function useCycleMark(
     setTapped(next);
     // The toggle is painted first. Storing, sending and counting take longer than a frame.
     setTimeout(() => {
-      mark(next);
+      tellIfFailed(editor.mark(targetOf(roster, student), next));
       unstored.current.shift();
       setTapped(unstored.current.at(-1));
     });

@@ -1,8 +1,9 @@
 import { addWeeks, progress, sumTallies, type Tally, type WeekKey } from '@ministry-records/core';
 import { useMembership } from '@/hooks/session/account';
+import type { Loadable } from '@/hooks/session/requests';
 import type { ShownRoster } from '@/services/records/read/rosters';
 import { useTallies } from './records';
-import { useHomeScope, useRosters, type Loadable } from './rosters';
+import { useHomeScope, useRosters } from './rosters';
 import { useToday } from './week';
 
 export interface WeekFigures {

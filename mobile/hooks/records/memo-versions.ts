@@ -1,9 +1,8 @@
-import { BLANK_RECORD, hasText, type MemoText } from '@ministry-records/core';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { hasText, type MemoText } from '@ministry-records/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useAccount, useMe, useMembership } from '@/hooks/session/account';
-import { useChange, type Change } from '@/hooks/session/mutations';
+import type { Loadable } from '@/hooks/session/requests';
 import { useWatched } from '@/hooks/session/watched';
-import { toastFailure } from '@/hooks/ui/error-text';
 import { departmentKey } from '@/services/cache/cache-keys';
 import { idOf, stampOf, type RecordTarget } from '@/services/records/write/record-write';
 import { Account } from '@/services/session/account';
@@ -17,38 +16,27 @@ function textsOnPhone(
   withSent: boolean,
 ): MemoText[] {
   const unsent = outbox.writesTo(target, 'memo');
-  const hers = [...(withSent ? work.confirmed.memosOf(target) : []), ...unsent].map(
-    ({ id, write }) => ({
-      id,
-      memo: write.value,
-      authorId: '',
-      authorName: ownName,
-      writtenAt: stampOf(write),
-    }),
-  );
-  const { memo, memoAuthorName, memoUpdatedAt } =
-    store.known.get(target.studentId, target.weekKey) ?? BLANK_RECORD;
-  if (unsent.length === 0 || !memoUpdatedAt) return hers;
+  const text = (memo: string, authorName: string, writtenAt: string): MemoText => ({
+    id: writtenAt + memo,
+    memo,
+    authorId: '',
+    authorName,
+    writtenAt,
+  });
+  const sent = withSent ? work.confirmed.memosOf(target) : [];
+  const hers = [...sent, ...unsent].map(({ write }) => text(write.value, ownName, stampOf(write)));
+  const known = store.known.get(target.studentId, target.weekKey);
+  if (unsent.length === 0 || !known?.memoUpdatedAt) return hers;
   // The server does not know yet that she has replaced its memo.
-  return [
-    ...hers,
-    {
-      id: memoUpdatedAt,
-      memo,
-      authorId: '',
-      authorName: memoAuthorName ?? '',
-      writtenAt: memoUpdatedAt,
-    },
-  ];
+  return [...hers, text(known.memo, known.memoAuthorName ?? '', known.memoUpdatedAt)];
 }
 
 /** The earlier texts that she may have back, newest first: the server's and this phone's. */
 export function useMemoVersions(target: RecordTarget): {
   versions: MemoText[];
-  query: UseQueryResult;
-  remove: Change<MemoText>;
+  query: Loadable;
 } {
-  const { api, store, sync } = useAccount();
+  const { api, store } = useAccount();
   const { displayName } = useMe();
   const { departmentId, studentId, weekKey } = target;
   const { memo, replacedMemos } = useRecord(studentId, weekKey);
@@ -68,11 +56,8 @@ export function useMemoVersions(target: RecordTarget): {
   const versions = [...(query.data ?? []), ...onPhone]
     .filter((text) => hasText(text.memo) && !listed.has(text.memo) && listed.add(text.memo))
     .sort((a, b) => (a.writtenAt < b.writtenAt ? 1 : -1));
-  const remove = useChange(
-    (text: MemoText) => sync.deleteText(target, text).catch(toastFailure),
-    query.refetch,
-  );
-  return { versions, query, remove };
+
+  return { versions, query };
 }
 
 /** Only its author or a minister hides or deletes a text. */

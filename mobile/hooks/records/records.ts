@@ -1,10 +1,4 @@
-import {
-  tally,
-  type Attendance,
-  type Away,
-  type Tally,
-  type WeekKey,
-} from '@ministry-records/core';
+import { tally, type Away, type Tally, type WeekKey } from '@ministry-records/core';
 import { useState } from 'react';
 import { useAccount } from '@/hooks/session/account';
 import { useWatched } from '@/hooks/session/watched';
@@ -13,7 +7,6 @@ import { useIsShown } from '@/hooks/ui/shown';
 import { ApiError } from '@/services/api/api-error';
 import type { RecordBook, RecordView } from '@/services/records/read/record-book';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
-import { targetOf, type RosterHeading } from '@/services/records/write/record-editor';
 
 export function useRecords<Value>(select: (records: RecordBook) => Value, watching = true): Value {
   return useWatched(watching ? ['answers', 'outbox'] : [], ({ records }) => select(records));
@@ -21,14 +14,6 @@ export function useRecords<Value>(select: (records: RecordBook) => Value, watchi
 
 export const useRecord = (studentId: string, weekKey: WeekKey): RecordView =>
   useRecords((records) => records.view(studentId, weekKey));
-
-/** The latest memo from before that week. */
-export const useCarriedMemo = (studentId: string, weekKey: WeekKey): RecordView | undefined =>
-  useRecords((records) => records.carriedMemo(studentId, weekKey));
-
-/** Judged on the weeks before that one. */
-export const useAway = (studentId: string, weekKey: WeekKey): Away | null =>
-  useRecords((records) => records.away(studentId, weekKey));
 
 // A screen hidden behind another does no counting.
 
@@ -46,10 +31,6 @@ export function useAwayStudents(
   return useRecords(select, useIsShown());
 }
 
-/** Each student's attendance, in roster order. */
-export const useMarks = (roster: ShownRoster | undefined): Attendance[] =>
-  useRecords((records) => (roster ? records.marks(roster) : []), useIsShown());
-
 export const useTallies = (rosters: ShownRoster[] = []): Tally[] =>
   useRecords((records) => rosters.map((roster) => tally(records.marks(roster))), useIsShown());
 
@@ -60,16 +41,8 @@ export function toastDiskFailure(): void {
   toastFailure(new ApiError('storage_failed'));
 }
 
-const tellIfFailed = (stored: Promise<boolean>): void =>
+export const tellIfFailed = (stored: Promise<boolean>): void =>
   void stored.then((isStored) => isStored || toastDiskFailure());
-
-export function useMark(
-  roster: RosterHeading,
-  student: StudentOnRoster,
-): (mark: Attendance) => void {
-  const { editor } = useAccount();
-  return (attendance) => tellIfFailed(editor.mark(targetOf(roster, student), attendance));
-}
 
 /** Undo takes back the last use, for as long as the caller stays mounted. */
 export function useMarkRest(roster: ShownRoster): {

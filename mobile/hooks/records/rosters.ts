@@ -1,21 +1,16 @@
-import { addWeeks, type ReplyOf, type WeekKey } from '@ministry-records/core';
+import { addWeeks, type WeekKey } from '@ministry-records/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccount, useMembership } from '@/hooks/session/account';
+import type { Loadable } from '@/hooks/session/requests';
 import { useWatched } from '@/hooks/session/watched';
 import { useIsShown } from '@/hooks/ui/shown';
 import { ApiError, isRefusal } from '@/services/api/api-error';
-import { departmentKey, recordKeys } from '@/services/cache/cache-keys';
+import { recordKeys } from '@/services/cache/cache-keys';
 import { rosterInWeek, type ShownRoster } from '@/services/records/read/rosters';
 import { isOpenTo } from '@/services/session/account';
 import { chooseDepartment } from '@/stores/preferences';
 import { useCurrentWeek } from './week';
-
-export interface Loadable<Data> {
-  data: Data | undefined;
-  error: unknown;
-  refetch: () => unknown;
-}
 
 /** A link into another of the user's departments switches to it, so that it is cached as its own. */
 export function requireDepartment<Answer extends { departmentId: string }>(
@@ -101,17 +96,4 @@ export function useRostersKeptOnPhone(): void {
     'all',
     !useStoredRosters(thisWeek, 'all')?.every(({ weekKey }) => weekKey === thisWeek),
   );
-}
-
-export function useAttendance(
-  from: WeekKey,
-  to: WeekKey,
-): UseQueryResult<ReplyOf<'getAttendance'>> {
-  const { api } = useAccount();
-  const { departmentId: id } = useMembership();
-  return useQuery({
-    queryKey: departmentKey(id, 'attendance', from, to),
-    queryFn: () => api.call('getAttendance', { params: { id }, query: { from, to } }),
-    gcTime: 0,
-  });
 }

@@ -6,12 +6,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAccount, useMembership } from '@/hooks/session/account';
+import type { Loadable } from '@/hooks/session/requests';
 import { isRefusal } from '@/services/api/api-error';
 import { departmentKey, recordKeys } from '@/services/cache/cache-keys';
 import type { RecordView } from '@/services/records/read/record-book';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
 import { useRecords } from './records';
-import { requireDepartment, useRoster, useRosters, type Loadable } from './rosters';
+import { requireDepartment, useRoster, useRosters } from './rosters';
 
 export function useStudent(id: string, enabled = true): UseQueryResult<Student> {
   const { api } = useAccount();

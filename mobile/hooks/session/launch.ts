@@ -1,6 +1,6 @@
-// On the web a module runs on first use, and this one must run before any text is shown.
 import '@/i18n';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { useAppFonts } from '@/lib/fonts';
 import { forgetEarlierInstall } from '@/services/api/token-vault';
 import { succeeds } from '@/services/session/storage';
@@ -10,10 +10,11 @@ import { dismissDialog } from '@/stores/dialog';
 import { loadPreferences } from '@/stores/preferences';
 import { session, watchSession } from '@/stores/session';
 import { usePinMemory } from '@/stores/sign-up';
-import { useBrowser } from './browser';
+import { watchBrowser } from '@/stores/watch-browser';
 import { applyLanguage, followLanguage } from './language';
 
 function watchPhone(): () => void {
+  if (Platform.OS === 'web') watchBrowser();
   const stops = [
     followLanguage(),
     watchConnection(() => void succeeds(device.transport('health', {}))),
@@ -42,7 +43,6 @@ export function useLaunch(): boolean {
     );
   }, []);
   useEffect(() => (launch === 'ready' ? watchPhone() : undefined), [launch]);
-  useBrowser(launch === 'ready');
 
   if (launch instanceof Error) throw launch;
   return launch === 'ready' && hasFonts;

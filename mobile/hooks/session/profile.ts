@@ -1,32 +1,20 @@
-import type { LostMembership, Me, RequestOf } from '@ministry-records/core';
-import { useMutation } from '@tanstack/react-query';
+import type { LostMembership, RequestOf } from '@ministry-records/core';
 import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useUnsentCount } from '@/hooks/records/outbox';
 import { leaveScreen } from '@/lib/navigation';
 import { flashMessage } from '@/lib/toast';
-import { ME_KEY } from '@/services/cache/cache-keys';
-import type { Account } from '@/services/session/account';
 import { succeeds } from '@/services/session/storage';
 import { confirmDestructive } from '@/stores/dialog';
 import { session } from '@/stores/session';
-import { useAccount, useMe } from './account';
-import type { Change } from './mutations';
-
-/** Shows a change to `me` without waiting to read it again. */
-export async function amendMe({ queries }: Account, change: (me: Me) => Me): Promise<void> {
-  // A read that began before the change would put the old values back.
-  await queries.cancelQueries({ queryKey: ME_KEY });
-  queries.setQueryData<Me>(ME_KEY, (me) => me && change(me));
-}
+import { useAccount, useMe, useMembership } from './account';
+import { useChange, useRead, type Change, type Read } from './requests';
 
 export function useUpdateProfile(): Change<RequestOf<'updateMe'>['body']> {
   const account = useAccount();
-  return useMutation({
-    mutationFn: async (body) => {
-      const updated = await account.api.call('updateMe', { body });
-      await amendMe(account, () => updated);
-    },
+  return useChange(async (body) => {
+    const updated = await account.api.call('updateMe', { body });
+    await account.amendMe(() => updated);
   });
 }
 
@@ -38,7 +26,7 @@ export function useChangeCredentials(
   const navigation = useNavigation();
   return async (body) => {
     await account.api.replaceTokens((call) => call('changeCredentials', { body }));
-    await amendMe(account, (me) => ({ ...me, email: body.email ?? me.email }));
+    await account.amendMe((me) => ({ email: body.email ?? me.email }));
     flashMessage('success', doneMessage);
     if (navigation.isFocused()) leaveScreen();
   };
@@ -66,8 +54,7 @@ export function useLostMemberships(): { lost: LostMembership[]; dismiss: (id: st
   const account = useAccount();
   const { lostMemberships: lost } = useMe();
   const hide = (id: string): Promise<void> =>
-    amendMe(account, (me) => ({
-      ...me,
+    account.amendMe((me) => ({
       lostMemberships: me.lostMemberships.filter((each) => each.id !== id),
     }));
   return {
@@ -80,4 +67,24 @@ export function useLostMemberships(): { lost: LostMembership[]; dismiss: (id: st
       );
     },
   };
+}
+
+/** Her first record ends the choice, and no topic says so. */
+export const useOwnClassChoices = (): Read<'listClassChoices'> =>
+  useRead(
+    'listClassChoices',
+    { params: { id: useMembership().id } },
+    { topic: 'rosters', staleTime: 0 },
+  );
+
+export function useChangeOwnClass(): Change<string | null> {
+  const account = useAccount();
+  const params = { id: useMembership().id };
+  return useChange(async (classId) => {
+    // She has no right to write in the old class once she has left it.
+    await account.sender.sendEverything();
+    await account.showMembership(
+      await account.api.call('approveMembership', { params, body: { classId } }),
+    );
+  });
 }

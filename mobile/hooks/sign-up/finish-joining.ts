@@ -1,11 +1,10 @@
-import type { Me, Membership } from '@ministry-records/core';
+import type { Membership } from '@ministry-records/core';
 import { useFocusEffect, useNavigation } from 'expo-router';
 import i18next from 'i18next';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAccount, useMe } from '@/hooks/session/account';
 import { feelSuccess } from '@/lib/haptics';
 import { flashMessage } from '@/lib/toast';
-import { ME_KEY } from '@/services/cache/cache-keys';
 import { chooseDepartment } from '@/stores/preferences';
 import { usePinMemory } from '@/stores/sign-up';
 
@@ -64,14 +63,6 @@ export function useFinishJoining(): (membership: Membership) => void {
     feelSuccess();
     enter(membership);
     // The reply is proof enough, so a signal lost just now strands nobody.
-    account.queries.setQueryData<Me>(
-      ME_KEY,
-      (me) =>
-        me && {
-          ...me,
-          memberships: [...me.memberships.filter(({ id }) => id !== membership.id), membership],
-        },
-    );
-    void account.rereadMe();
+    void account.showMembership(membership).then(() => account.rereadMe());
   };
 }

@@ -24,52 +24,17 @@ const MOST_WEEKS_COUNTED = 8;
 /** In January, "Dec 20" can only be the one just past. */
 const YEAR_GOES_WITHOUT_SAYING_MS = 120 * 24 * 60 * 60 * 1000;
 
-interface DateWords {
+/** "Last week" is always counted from today. Seen from a past week, an earlier one is a date. */
+export interface Words {
+  /** For a list to pass to its rows, since useTranslation is slow to mount. */
+  t: TFunction;
+  locale: Locale;
   /** "Jan 10" for a week key or an instant, with the year where that is not obvious. */
   day: (iso: string) => string;
   /** "Jan 10, 2:05 PM" */
   moment: (instant: string) => string;
   /** "2 hours ago" */
   ago: (instant: string) => string;
-}
-
-function dateWords(t: TFunction, language: string): DateWords {
-  const locale = language === 'ko' ? ko : enUS;
-  const day = (iso: string): string => {
-    // parseISO reads a bare date in the phone's zone, so a week key shows as written anywhere.
-    const date = parseISO(iso);
-    const now = device.now();
-    const isPlain =
-      date.getFullYear() === new Date(now).getFullYear() ||
-      Math.abs(date.getTime() - now) < YEAR_GOES_WITHOUT_SAYING_MS;
-    return format(date, t(isPlain ? 'common.dates.day' : 'common.dates.dayWithYear'), {
-      locale,
-    });
-  };
-  return {
-    day,
-    moment: (instant) =>
-      `${day(instant)} ${format(parseISO(instant), t('records.week.timeFormat'), { locale })}`,
-    ago: (instant) => {
-      const then = Date.parse(instant);
-      return formatDistanceStrict(then, Math.max(device.now(), then + 1000), {
-        addSuffix: true,
-        locale,
-      });
-    },
-  };
-}
-
-export function useDateWords(): DateWords {
-  const { t, i18n } = useTranslation();
-  return dateWords(t, i18n.language);
-}
-
-/** "Last week" is always counted from today. Seen from a past week, an earlier one is a date. */
-export interface WeekWords {
-  /** For a list to pass to its rows, since useTranslation is slow to mount. */
-  t: TFunction;
-  locale: Locale;
   /** "Sunday, Jan 10" */
   sunday: (week: WeekKey) => string;
   /** "In 6 days", "Today", "Last week", "3 weeks ago" */
@@ -84,8 +49,17 @@ export interface WeekWords {
   away: (away: Away, mark?: Attendance) => string;
 }
 
-function weekWords(t: TFunction, language: string, today: Today): WeekWords {
-  const { day } = dateWords(t, language);
+function wordsFor(t: TFunction, language: string, today: Today): Words {
+  const options = { locale: language === 'ko' ? ko : enUS, addSuffix: true };
+  const day = (iso: string): string => {
+    // parseISO reads a bare date in the phone's zone, so a week key shows as written anywhere.
+    const date = parseISO(iso);
+    const now = device.now();
+    const isPlain =
+      date.getFullYear() === new Date(now).getFullYear() ||
+      Math.abs(date.getTime() - now) < YEAR_GOES_WITHOUT_SAYING_MS;
+    return format(date, t(isPlain ? 'common.dates.day' : 'common.dates.dayWithYear'), options);
+  };
   const fromToday = (week: WeekKey): string => {
     const weeks = weeksBetween(week, today.week);
     const days = today.daysToSunday;
@@ -99,6 +73,9 @@ function weekWords(t: TFunction, language: string, today: Today): WeekWords {
   return {
     t,
     locale: language as Locale,
+    day,
+    moment: (at) => `${day(at)} ${format(at, t('records.week.timeFormat'), options)}`,
+    ago: (at) => formatDistanceStrict(at, Math.max(device.now(), Date.parse(at) + 1000), options),
     sunday: (week) => t('records.week.sunday', { date: day(week) }),
     fromToday,
     earlier: (week, seenFrom) => (isCounted(week, seenFrom) ? fromToday(week) : day(week)),
@@ -118,8 +95,8 @@ function weekWords(t: TFunction, language: string, today: Today): WeekWords {
   };
 }
 
-export function useWeekWords(): WeekWords {
+export function useWords(): Words {
   const { t, i18n } = useTranslation();
   const today = useToday();
-  return useMemo(() => weekWords(t, i18n.language, today), [t, i18n.language, today]);
+  return useMemo(() => wordsFor(t, i18n.language, today), [t, i18n.language, today]);
 }

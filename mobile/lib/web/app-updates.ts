@@ -29,12 +29,11 @@ function isAtRest(): boolean {
 /**
  * Keeps the app in the browser for use offline, and reloads it once the server has a newer one and
  * she is doing nothing. Browsers allow a service worker only over HTTPS or on localhost; elsewhere
- * the page needs signal to load, and still updates.
+ * the page needs signal to load, and still updates. Returns a way to check now.
  */
-export function keepAppCurrent(isBusy: () => boolean): { check: () => void; stop: () => void } {
+export function keepAppCurrent(isBusy: () => boolean): () => void {
   const running = buildOf(document);
-  const listening = new AbortController();
-  const { signal } = listening;
+
   let isOutdated = false;
   let lastInput = performance.now();
 
@@ -63,16 +62,11 @@ export function keepAppCurrent(isBusy: () => boolean): { check: () => void; stop
     if (isIdle()) window.location.reload();
   }
 
-  navigator.serviceWorker?.addEventListener('controllerchange', compareBuilds, { signal });
+  navigator.serviceWorker?.addEventListener('controllerchange', compareBuilds);
   for (const type of ['pointerdown', 'keydown', 'scroll']) {
-    addEventListener(type, () => (lastInput = performance.now()), { capture: true, signal });
+    addEventListener(type, () => (lastInput = performance.now()), { capture: true });
   }
-  const timers = [setInterval(check, ASK_EVERY_MS), setInterval(reloadIfIdle, TRY_EVERY_MS)];
-  return {
-    check,
-    stop: () => {
-      timers.forEach(clearInterval);
-      listening.abort();
-    },
-  };
+  setInterval(check, ASK_EVERY_MS);
+  setInterval(reloadIfIdle, TRY_EVERY_MS);
+  return check;
 }

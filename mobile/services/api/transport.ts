@@ -28,7 +28,7 @@ interface TransportOptions {
   adapter?: AxiosAdapter;
 }
 
-interface RequestParts {
+export interface RequestParts {
   params?: Record<string, string>;
   query?: object;
   body?: object;

@@ -136,6 +136,19 @@ export class Account {
     await this.me.refetch();
   }
 
+  /** Shows a change to `me` without waiting to read it again. */
+  async amendMe(change: (me: Me) => Partial<Me>): Promise<void> {
+    // A read that began before the change would put the old values back.
+    await this.queries.cancelQueries({ queryKey: ME_KEY });
+    this.queries.setQueryData<Me>(ME_KEY, (me) => me && { ...me, ...change(me) });
+  }
+
+  showMembership(membership: Membership): Promise<void> {
+    return this.amendMe((me) => ({
+      memberships: [...new Map([...me.memberships, membership].map((it) => [it.id, it])).values()],
+    }));
+  }
+
   /** For when the app comes to the front, or finds the server again. */
   catchUp(): void {
     this.sender.hurry();
@@ -159,12 +172,9 @@ export class Account {
 
   /** For when she has left it herself. Being removed keeps her unsent work. */
   async forgetDepartment(departmentId: string): Promise<void> {
-    await this.queries.cancelQueries({ queryKey: ME_KEY });
-    this.queries.setQueryData<Me>(
-      ME_KEY,
-      (me) =>
-        me && { ...me, memberships: me.memberships.filter((m) => m.departmentId !== departmentId) },
-    );
+    await this.amendMe((me) => ({
+      memberships: me.memberships.filter((held) => held.departmentId !== departmentId),
+    }));
     this.followMemberships();
     await Promise.all([
       succeeds(this.work.discard(inDepartment(departmentId))),

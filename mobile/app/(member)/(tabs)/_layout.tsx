@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { UnlessArchived } from '@/components/admin/unless-archived';
 import { TabBar } from '@/components/navigation/tab-bar';
-import { useNotifier } from '@/hooks/briefings/notifications';
+import { useNotifier } from '@/hooks/briefings/briefings';
 
 export default function TabsLayout(): ReactElement {
   useNotifier();

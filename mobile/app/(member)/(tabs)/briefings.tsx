@@ -1,29 +1,43 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { BriefingList } from '@/components/briefings/briefing-list';
+import { BriefingRow } from '@/components/briefings/briefing-row';
+import { DraftRows } from '@/components/briefings/draft-rows';
+import { NothingHere } from '@/components/ui/nothing-here';
+import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
-import { BOX_FILTERS } from '@/hooks/briefings/briefings';
+import { useBriefings } from '@/hooks/briefings/briefings';
+import { useBriefingDrafts } from '@/hooks/briefings/message-drafts';
 import { useRefreshOnFocus } from '@/hooks/records/department-refresh';
+import { useMembership } from '@/hooks/session/account';
+
+const FILTERS = ['open', 'closed', 'unread'] as const;
 
 export default function BriefingBoxScreen(): ReactElement {
   const { t } = useTranslation();
-
   const { show } = useLocalSearchParams<{ show?: string }>();
-  const filter = BOX_FILTERS.find((value) => value === show) ?? 'open';
+  const filter = FILTERS.find((value) => value === show) ?? 'open';
+  const { role } = useMembership();
+  const hasDrafts = useBriefingDrafts().length > 0;
+  const hint = t(`briefings.box.${filter === 'open' ? role : filter}Hint`);
   useRefreshOnFocus();
+
   return (
     <Screen isTab title={t('briefings.box.title')}>
-      <View className="px-4 pt-3">
-        <Segments
-          options={BOX_FILTERS.map((value) => ({ value, label: t(`briefings.status.${value}`) }))}
-          value={filter}
-          onChange={(value) => router.setParams({ show: value })}
-        />
-      </View>
-      <BriefingList key={filter} filter={filter} />
+      <Segments
+        options={FILTERS.map((value) => ({ value, label: t(`briefings.status.${value}`) }))}
+        value={filter}
+        onChange={(value) => router.setParams({ show: value })}
+      />
+      <PagedList
+        key={filter}
+        {...useBriefings(filter === 'unread' ? { only: filter } : { status: filter })}
+        header={hasDrafts && filter === 'open' ? <DraftRows /> : undefined}
+        renderItem={(briefing) => <BriefingRow briefing={briefing} />}
+        empty={<NothingHere icon={MessagesSquare} title={t('briefings.box.empty')} hint={hint} />}
+      />
     </Screen>
   );
 }

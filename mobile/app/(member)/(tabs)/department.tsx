@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,6 @@ import { WeekMemosLink } from '@/components/roster/week-memos-link';
 import { WeekPager } from '@/components/roster/week-pager';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { LoadState } from '@/components/ui/load-state';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useDepartmentRefresh, useRefreshOnFocus } from '@/hooks/records/department-refresh';
 import { useReportedWeek } from '@/hooks/records/home';
@@ -27,23 +25,17 @@ export default function DepartmentOverviewScreen(): ReactElement {
       isTab
       title={departmentName}
       subtitle={churchName}
-      action={<WeekMemosLink weekKey={weekKey} />}
+      action={<WeekMemosLink week={weekKey} />}
     >
-      <WeekPager weekKey={weekKey} onChange={setWeek}>
-        <ScrollBody onRefresh={refresh}>
-          {rosters.data ? (
+      <WeekPager weekKey={weekKey} onChange={setWeek} query={rosters}>
+        {rosters.data && (
+          <ScrollBody onRefresh={refresh}>
             <WeekReport weekKey={weekKey} rosters={rosters.data} />
-          ) : (
-            <LoadState query={rosters} offlineTitle={t('records.week.notOnPhone')} />
-          )}
-          <Card>
-            <ListRow
-              icon={Search}
-              title={t('admin.find.title')}
-              onPress={() => router.navigate('/find-student')}
-            />
-          </Card>
-        </ScrollBody>
+            <Card>
+              <ListRow icon={Search} title={t('admin.find.title')} href="/find-student" />
+            </Card>
+          </ScrollBody>
+        )}
       </WeekPager>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import School from 'lucide-react-native/icons/school';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { LanguageChoices } from '@/components/settings/language-choices';
 import { ReminderToggle } from '@/components/settings/reminder-toggle';
 import { Card, Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { ScrollScreen } from '@/components/ui/screen';
 import { useAccount, useMembership } from '@/hooks/session/account';
 
 export default function SettingsScreen(): ReactElement {
@@ -21,34 +21,32 @@ export default function SettingsScreen(): ReactElement {
   // A pending join may have been approved meanwhile.
   useFocusEffect(useCallback(() => void account.rereadMe(), [account]));
   return (
-    <Screen isTab title={t('settings.title')}>
-      <ScrollBody onRefresh={() => account.rereadMe()}>
-        <Card>
-          <NameRow />
-          {role === 'minister' ? (
-            <AdminRow />
-          ) : (
-            <ListRow
-              icon={School}
-              title={t('settings.class.title')}
-              detail={className ?? t('signUp.pick.noClass')}
-              onPress={() => router.navigate('/your-class')}
-            />
-          )}
-        </Card>
-        <LanguageChoices />
-        <ReminderToggle />
-        <DepartmentChoices />
-        <Section title={t('settings.account')}>
-          <CredentialRows />
-          <SignOutRow />
-        </Section>
-        <Card>
-          <LeaveRow membership={useMembership()} />
-          <ClosedDepartmentRows />
-          <EraseRow />
-        </Card>
-      </ScrollBody>
-    </Screen>
+    <ScrollScreen isTab title={t('settings.title')} onRefresh={() => account.rereadMe()}>
+      <Card>
+        <NameRow />
+        {role === 'minister' ? (
+          <AdminRow />
+        ) : (
+          <ListRow
+            icon={School}
+            title={t('settings.class.title')}
+            detail={className ?? t('signUp.pick.noClass')}
+            href="/your-class"
+          />
+        )}
+      </Card>
+      <LanguageChoices />
+      <ReminderToggle />
+      <DepartmentChoices />
+      <Section title={t('settings.account')}>
+        <CredentialRows />
+        <SignOutRow />
+      </Section>
+      <Card>
+        <LeaveRow membership={useMembership()} />
+        <ClosedDepartmentRows />
+        <EraseRow />
+      </Card>
+    </ScrollScreen>
   );
 }

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { PasteForm } from '@/components/admin/paste/paste-form';
-
-export default function AddToDepartmentScreen(): ReactElement {
-  return <PasteForm />;
-}
+export { PasteForm as default } from '@/components/admin/paste/paste-form';

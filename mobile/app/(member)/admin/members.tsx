@@ -3,7 +3,6 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FormerMemberRow, MemberRow } from '@/components/admin/members/member-row';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -12,8 +11,9 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
-import { useDepartmentPeople, useFormerMembers } from '@/hooks/admin/members';
+import { useDepartmentPeople } from '@/hooks/admin/department';
 import { useMembership } from '@/hooks/session/account';
+import { usePages, useThisDepartment } from '@/hooks/session/requests';
 
 const LISTS = ['present', 'former'] as const;
 
@@ -27,11 +27,10 @@ function PresentMembers(): ReactElement {
           <ListRow
             icon={UserPlus}
             title={t('members.ministerInvite.title')}
-            onPress={() => router.navigate('/admin/invite-minister')}
+            href="/admin/invite-minister"
           />
         </Card>
       }
-      keyOf={({ id }) => id}
       renderItem={(member) => (
         <MemberRow member={member} onPress={() => router.navigate(`/admin/member/${member.id}`)} />
       )}
@@ -44,13 +43,12 @@ function FormerMembers(): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedList
-      {...useFormerMembers()}
+      {...usePages('listFormerMembers', useThisDepartment(), { topic: 'members' })}
       header={
         <Text variant="small" tone="quiet" className="px-1">
           {t('members.former.hint')}
         </Text>
       }
-      keyOf={({ id }) => id}
       renderItem={(member) => <FormerMemberRow member={member} />}
       empty={<NothingHere icon={Users} title={t('members.former.empty')} />}
     />
@@ -62,13 +60,11 @@ export default function MembersScreen(): ReactElement {
   const [list, setList] = useState<(typeof LISTS)[number]>('present');
   return (
     <Screen title={t('members.list.title')} subtitle={useMembership().departmentName}>
-      <View className="px-4 pt-3">
-        <Segments
-          options={LISTS.map((value) => ({ value, label: t(`members.list.${value}`) }))}
-          value={list}
-          onChange={setList}
-        />
-      </View>
+      <Segments
+        options={LISTS.map((value) => ({ value, label: t(`members.list.${value}`) }))}
+        value={list}
+        onChange={setList}
+      />
       {list === 'present' ? <PresentMembers /> : <FormerMembers />}
     </Screen>
   );

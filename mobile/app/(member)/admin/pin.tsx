@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PinPanel } from '@/components/admin/members/pin-panel';
-import { LoadingScreen } from '@/components/ui/loading-screen';
-import { useDepartment } from '@/hooks/admin/departments';
+import { LoadingScreen } from '@/components/ui/load-state';
+import { useDepartment } from '@/hooks/admin/department';
 
 export default function DepartmentPinScreen(): ReactElement {
   const { t } = useTranslation();

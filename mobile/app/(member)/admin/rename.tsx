@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DepartmentNameForm } from '@/components/admin/department-name-form';
-import { useDepartment, useUpdateDepartment } from '@/hooks/admin/departments';
-import { useMembership } from '@/hooks/session/account';
+import { NameForm } from '@/components/ui/name-form';
+import { useDepartment } from '@/hooks/admin/department';
+import { useAccount, useMembership } from '@/hooks/session/account';
+import { confirmDepartmentName } from '@/stores/confirm-department-name';
 
 export default function RenameDepartmentScreen(): ReactElement {
   const { t } = useTranslation();
+  const { api } = useAccount();
+  const { departmentId: id, departmentName } = useMembership();
+  const others = useDepartment().data?.otherDepartmentNames;
   return (
-    <DepartmentNameForm
+    <NameForm
       title={t('admin.department.rename')}
-      name={useMembership().departmentName}
-      change={useUpdateDepartment()}
-      takenNames={useDepartment().data?.otherDepartmentNames ?? []}
+      label={t('admin.department.name')}
+      name={departmentName}
+      confirm={(name) => confirmDepartmentName(name, others)}
+      save={(name) => api.call('updateDepartment', { params: { id }, body: { name } })}
     />
   );
 }

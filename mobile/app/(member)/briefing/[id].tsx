@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThreadPage } from '@/components/briefings/thread-page';
-import { LoadingScreen } from '@/components/ui/loading-screen';
+import { LoadingScreen } from '@/components/ui/load-state';
 import { useThread } from '@/hooks/briefings/briefings';
 import { isRefusal } from '@/services/api/api-error';
 

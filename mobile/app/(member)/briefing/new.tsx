@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ComposeForm } from '@/components/briefings/compose-form';
-import { LoadingScreen } from '@/components/ui/loading-screen';
+import { LoadingScreen } from '@/components/ui/load-state';
 import { useBriefingDrafts } from '@/hooks/briefings/message-drafts';
 import { useStudentInWeek } from '@/hooks/records/students';
 import { useLinkedWeek } from '@/hooks/records/week';

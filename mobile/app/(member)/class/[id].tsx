@@ -5,8 +5,7 @@ import { MarkRest } from '@/components/roster/mark-rest';
 import { RosterList } from '@/components/roster/roster-list';
 import { WeekMemosLink } from '@/components/roster/week-memos-link';
 import { WeekPager } from '@/components/roster/week-pager';
-import { LoadState } from '@/components/ui/load-state';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { SecondTapGuard } from '@/components/ui/second-tap-guard';
 import { useRoster } from '@/hooks/records/rosters';
 import { useShownWeek } from '@/hooks/records/week';
@@ -22,7 +21,7 @@ export default function ClassRosterScreen(): ReactElement {
   return (
     <Screen
       title={title ?? t('records.roster.title')}
-      action={title && <WeekMemosLink weekKey={weekKey} classId={id} />}
+      action={title && <WeekMemosLink week={weekKey} classId={id} />}
       footer={
         roster?.canEdit &&
         roster.students.length > 0 && (
@@ -30,13 +29,9 @@ export default function ClassRosterScreen(): ReactElement {
         )
       }
     >
-      <WeekPager weekKey={weekKey} onChange={chooseWeek}>
-        {roster ? (
+      <WeekPager weekKey={weekKey} onChange={chooseWeek} query={query}>
+        {roster && (
           <RosterList key={weekKey} roster={roster} query={query} onChooseWeek={chooseWeek} />
-        ) : (
-          <ScrollBody>
-            <LoadState query={query} offlineTitle={t('records.week.notOnPhone')} />
-          </ScrollBody>
         )}
       </WeekPager>
       <SecondTapGuard />

@@ -1,5 +1,4 @@
 import type { DepartmentClass, StaffChange, Student } from '@ministry-records/core';
-import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
@@ -20,8 +19,8 @@ import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { useClassStudents } from '@/hooks/admin/class-students';
-import { useTwinClassProblem, useUpdateClass } from '@/hooks/admin/classes';
-import { useDepartmentPeople } from '@/hooks/admin/members';
+import { useDepartmentPeople, useTwinClassProblem } from '@/hooks/admin/department';
+import { useCall } from '@/hooks/session/requests';
 
 export interface ClassPageProps {
   linked: DepartmentClass;
@@ -29,25 +28,25 @@ export interface ClassPageProps {
 
 function StaffRow({ linked, duty }: ClassPageProps & { duty: StaffChange['duty'] }): ReactElement {
   const { t } = useTranslation();
-  const { items: members = [] } = useDepartmentPeople();
   const userIds = linked[`${duty}UserIds`];
-  const count = userIds.length;
-  const names = members
-    .filter(({ userId }) => userIds.includes(userId))
-    .map(({ displayName }) => displayName);
-  // Some of them may be on a page of members that has not been read.
-  const staff = names.length === count ? names.join(', ') : t('admin.staff.people', { count });
+  const staff = useDepartmentPeople().items?.filter(({ userId }) => userIds.includes(userId));
+  const names = staff?.map(({ displayName }) => displayName).join(', ');
   return (
     <ListRow
       icon={duty === 'teacher' ? UserRound : Users}
       title={t(`admin.staff.${duty}UserIds`)}
-      detail={staff || t('admin.staff.nobody')}
-      onPress={() => router.navigate(`/admin/class/${linked.id}/${duty}s`)}
+      detail={userIds.length > 0 ? names : t('admin.staff.nobody')}
+      href={`/admin/class/${linked.id}/${duty}s`}
     />
   );
 }
 
-const BULK_ICONS = { move: ArrowRightLeft, archive: Archive, restore: ArchiveRestore, copy: Copy };
+export const ACTION_ICONS = {
+  move: ArrowRightLeft,
+  archive: Archive,
+  restore: ArchiveRestore,
+  copy: Copy,
+};
 
 function ClassActions({
   linked,
@@ -55,7 +54,7 @@ function ClassActions({
 }: ClassPageProps & { students: Student[] }): ReactElement {
   const { t } = useTranslation();
   const { id, name, archived, studentCount } = linked;
-  const update = useUpdateClass(id);
+  const update = useCall('updateClass');
   const twinProblem = useTwinClassProblem(id);
   const notEmpty = studentCount > 0 ? t('errors.class_has_students') : undefined;
   const canDo = {
@@ -79,12 +78,12 @@ function ClassActions({
         <ListRow
           icon={Pencil}
           title={t('admin.classes.rename')}
-          onPress={() => router.navigate(`/admin/class/${id}/rename`)}
+          href={`/admin/class/${id}/rename`}
         />
         <ArchiveRow
           kind="classes"
           subject={linked}
-          update={update.mutateAsync}
+          update={(body) => update.mutateAsync({ params: { id }, body })}
           obstacle={archived ? twinProblem(name) : notEmpty}
         />
       </Card>
@@ -93,7 +92,7 @@ function ClassActions({
         <Button
           icon={UserPlus}
           label={t('admin.students.add')}
-          onPress={() => router.navigate(`/admin/class/${id}/add-students`)}
+          href={`/admin/class/${id}/add-students`}
         />
       )}
       {students.length > 0 && (
@@ -103,9 +102,9 @@ function ClassActions({
               key={action}
               variant="outline"
               className="grow"
-              icon={BULK_ICONS[action]}
+              icon={ACTION_ICONS[action]}
               label={t(`admin.classes.selected.${action}`)}
-              onPress={() => router.navigate(`/admin/class/${id}/${action}`)}
+              href={`/admin/class/${id}/${action}`}
             />
           ))}
         </View>
@@ -127,12 +126,8 @@ export function ClassPage({ linked }: ClassPageProps): ReactElement {
       <PagedList
         {...students}
         header={<ClassActions linked={linked} students={students.items ?? []} />}
-        keyOf={(student) => student.id}
         renderItem={(student) => (
-          <ListRow
-            {...factsOf(student)}
-            onPress={() => router.navigate(`/admin/student/${student.id}`)}
-          />
+          <ListRow {...factsOf(student)} href={`/admin/student/${student.id}`} />
         )}
         empty={<NothingHere icon={Users} title={t('admin.students.empty')} />}
       />

@@ -4,21 +4,26 @@ import { SundayField } from '@/components/admin/sunday-field';
 import { Choice } from '@/components/ui/choice';
 import { NameForm } from '@/components/ui/name-form';
 import { useFromWeek } from '@/hooks/admin/class-students';
-import { useTwinClassProblem, useUpdateClass } from '@/hooks/admin/classes';
+import { useTwinClassProblem } from '@/hooks/admin/department';
+import { useAccount } from '@/hooks/session/account';
 import type { ClassPageProps } from './class-page';
 
 export function RenameForm({ linked }: ClassPageProps): ReactElement {
   const { t } = useTranslation();
   const [fromWeek, setFromWeek] = useFromWeek();
   const [isCorrection, setCorrection] = useState(false);
+  const { api } = useAccount();
+  const date = isCorrection ? {} : { fromWeek };
   return (
     <NameForm
       title={t('admin.classes.rename')}
       label={t('admin.classes.name')}
       name={linked.name}
-      change={useUpdateClass(linked.id)}
+
       problem={useTwinClassProblem(linked.id)}
-      toInput={(name) => (isCorrection ? { name } : { name, fromWeek })}
+      save={(name) =>
+        api.call('updateClass', { params: { id: linked.id }, body: { name, ...date } })
+      }
     >
       {!isCorrection && <SundayField week={fromWeek} onChange={setFromWeek} />}
       <Choice

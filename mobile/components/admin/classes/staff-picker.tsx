@@ -10,9 +10,9 @@ import { Screen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
 import { useFromWeek } from '@/hooks/admin/class-students';
-import { useUpdateClass } from '@/hooks/admin/classes';
-import { useDepartmentPeople, useDutyWords } from '@/hooks/admin/members';
+import { dutyWords, useDepartmentPeople } from '@/hooks/admin/department';
 import { useTicks } from '@/hooks/admin/ticks';
+import { useCall } from '@/hooks/session/requests';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import type { ClassPageProps } from './class-page';
 
@@ -22,8 +22,8 @@ export function StaffPicker({
 }: ClassPageProps & { duty: StaffChange['duty'] }): ReactElement {
   const { t } = useTranslation();
   const { query, items } = useDepartmentPeople();
-  const dutyWords = useDutyWords();
-  const update = useUpdateClass(linked.id);
+
+  const update = useCall('updateClass');
   const [fromWeek, setFromWeek] = useFromWeek();
   const isAssigned = ({ userId }: Member): boolean => linked[`${duty}UserIds`].includes(userId);
   const ticks = useTicks(({ userId }) => userId, isAssigned);
@@ -33,11 +33,12 @@ export function StaffPicker({
     .filter((member) => ticks.isTicked(member) !== isAssigned(member))
     .map((member) => ({ userId: member.userId, duty, assigned: ticks.isTicked(member) }));
   const leave = useLeaveGuard(staffChanges.length > 0);
-  const save = (): void => update.mutate({ staffChanges, fromWeek }, { onSuccess: () => leave() });
+  const request = { params: { id: linked.id }, body: { staffChanges, fromWeek } };
+  const save = (): void => update.mutate(request, { onSuccess: () => leave() });
 
   function detailOf({ classes, email }: Member): string {
     const others = classes.filter((post) => post.id !== linked.id || post.duty !== duty);
-    return [dutyWords(others), email].filter(Boolean).join('\n');
+    return [dutyWords(t, others), email].filter(Boolean).join('\n');
   }
 
   return (
@@ -56,7 +57,6 @@ export function StaffPicker({
             <Text tone="quiet">{t('admin.staff.hint')}</Text>
           </>
         }
-        keyOf={({ id }) => id}
         renderItem={(member) => (
           <Choice
             role="checkbox"

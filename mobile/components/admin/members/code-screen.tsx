@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { ScrollScreen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
-import type { Change } from '@/hooks/session/mutations';
+import { useChange } from '@/hooks/session/requests';
 import { SecretCard } from './secret-card';
 import { ShareBar, TextToShare } from './shared-message';
 
@@ -14,13 +14,14 @@ interface CodeScreenProps {
   kind: 'resetCode' | 'ministerInvite';
   /** Whom or what the code is for. */
   name: string;
-  make: Change<undefined, string>;
+  makeCode: () => Promise<string>;
   messageFor: (code: string) => string;
 }
 
 /** Says what a code allows, makes it once she confirms, and offers it as a message. */
-export function CodeScreen({ kind, name, make, messageFor }: CodeScreenProps): ReactElement {
+export function CodeScreen({ kind, name, makeCode, messageFor }: CodeScreenProps): ReactElement {
   const { t } = useTranslation();
+  const make = useChange(makeCode);
   const code = make.data;
   const footer = code ? (
     <ShareBar label={t('members.share.code')} message={messageFor(code)} />
@@ -32,22 +33,20 @@ export function CodeScreen({ kind, name, make, messageFor }: CodeScreenProps): R
     />
   );
   return (
-    <Screen title={t(`members.${kind}.title`)} subtitle={name} footer={footer}>
-      <ScrollBody>
-        {code ? (
-          <>
-            <SecretCard label={t(`members.${kind}.label`)} secret={code} testID="new-code" />
-            <TextToShare message={messageFor(code)} />
-          </>
-        ) : (
-          // A keyboard can scroll only what holds something to focus.
-          <Card tabIndex={0} className="gap-2 p-4">
-            <Text variant="heading">{t(`members.${kind}.question`, { name })}</Text>
-            <Text>{t(`members.${kind}.allows`)}</Text>
-          </Card>
-        )}
-        <Notice tone="absent" icon={ShieldAlert} text={t(`members.${kind}.warning`)} />
-      </ScrollBody>
-    </Screen>
+    <ScrollScreen title={t(`members.${kind}.title`)} subtitle={name} footer={footer}>
+      {code ? (
+        <>
+          <SecretCard label={t(`members.${kind}.label`)} secret={code} testID="new-code" />
+          <TextToShare message={messageFor(code)} />
+        </>
+      ) : (
+        // A keyboard can scroll only what holds something to focus.
+        <Card tabIndex={0} className="gap-2 p-4">
+          <Text variant="heading">{t(`members.${kind}.question`, { name })}</Text>
+          <Text>{t(`members.${kind}.allows`)}</Text>
+        </Card>
+      )}
+      <Notice tone="absent" icon={ShieldAlert} text={t(`members.${kind}.warning`)} />
+    </ScrollScreen>
   );
 }

@@ -9,15 +9,14 @@ import { Card } from '@/components/ui/card';
 import { FieldGroup } from '@/components/ui/field-group';
 import { ListRow } from '@/components/ui/list-row';
 import { LoadState } from '@/components/ui/load-state';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { ScrollScreen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useClasses } from '@/hooks/admin/classes';
-import { useEndMembership, useMakeResetCode, useUpdateMember } from '@/hooks/admin/members';
-import { useMembership } from '@/hooks/session/account';
+import { useClasses } from '@/hooks/admin/department';
+import { useAccount, useMembership } from '@/hooks/session/account';
+import { useCall } from '@/hooks/session/requests';
 import { toastFailure } from '@/hooks/ui/error-text';
 import { webLink } from '@/lib/links';
-import { leaveScreen } from '@/lib/navigation';
-import { flashMessage } from '@/lib/toast';
+import { leaveAsSaved, leaveScreen } from '@/lib/navigation';
 import { confirmDestructive } from '@/stores/dialog';
 import { CodeScreen } from './code-screen';
 import { MemberRow } from './member-row';
@@ -27,18 +26,16 @@ export function MemberPage({ member }: { member: Member }): ReactElement {
   const { id, displayName: name, email, classId, canResetPassword } = member;
   const { t } = useTranslation();
   const classes = useClasses();
-  const [update, end, makeCode] = [useUpdateMember(id), useEndMembership(id), useMakeResetCode(id)];
+  const { api } = useAccount();
+  const [update, end] = [useCall('approveMembership'), useCall('endMembership')];
+  const params = { id };
   const [isResetting, setResetting] = useState(false);
   const isOwn = id === useMembership().id;
   const isPending = member.status === 'pending';
   const ending = isPending ? 'decline' : 'remove';
 
-  function save(body: RequestOf<'approveMembership'>['body'], done: string): void {
-    const onSuccess = (): void => {
-      flashMessage('success', done);
-      leaveScreen();
-    };
-    update.mutate(body, { onSuccess, onError: toastFailure });
+  function save(body: RequestOf<'approveMembership'>['body'], done?: string): void {
+    update.mutate({ params, body }, { onSuccess: () => leaveAsSaved(done), onError: toastFailure });
   }
 
   async function askAndEnd(): Promise<void> {
@@ -47,11 +44,8 @@ export function MemberPage({ member }: { member: Member }): ReactElement {
       t(`members.list.${ending}Hint`),
       t(`members.list.${ending}`),
     );
-    if (isSure)
-      end.mutate(isPending ? { only: 'pending' } : {}, {
-        onSuccess: leaveScreen,
-        onError: toastFailure,
-      });
+    const query = isPending ? ({ only: 'pending' } as const) : {};
+    if (isSure) end.mutate({ params, query }, { onSuccess: leaveScreen, onError: toastFailure });
   }
 
   if (isResetting) {
@@ -61,54 +55,52 @@ export function MemberPage({ member }: { member: Member }): ReactElement {
       <CodeScreen
         kind="resetCode"
         name={name}
-        make={makeCode}
+        makeCode={async () => (await api.call('makeResetCode', { params })).code}
         messageFor={(code) => t('members.resetCode.message', { name, email, link, code })}
       />
     );
   }
-  const open = classes.data?.filter(({ archived }) => !archived);
+  const open = classes.items?.filter(({ archived }) => !archived);
   return (
-    <Screen title={name}>
-      <ScrollBody>
-        <Card>
-          <MemberRow member={member} />
-          {isPending && (
-            <ListRow
-              icon={UserCheck}
-              title={t('members.list.approve')}
-              onPress={() => save({ status: 'active' }, t('members.list.approved'))}
-            />
-          )}
-          {!isPending && !isOwn && (
-            <ListRow
-              icon={KeyRound}
-              title={t('members.list.resetCode')}
-              {...(canResetPassword
-                ? { onPress: () => setResetting(true) }
-                : { children: <Text variant="small">{t('errors.operator_only')}</Text> })}
-            />
-          )}
-          {!isOwn && (
-            <ListRow
-              icon={UserX}
-              tone="danger"
-              title={t(`members.list.${ending}`)}
-              onPress={askAndEnd}
-            />
-          )}
-        </Card>
-        {open ? (
-          <FieldGroup title={t('signUp.pick.class')}>
-            <ClassChoices
-              classes={open.map((one) => ({ ...one, hasTeacher: one.teacherUserIds.length > 0 }))}
-              classId={classId}
-              choose={(chosen) => save({ classId: chosen }, t('common.saved'))}
-            />
-          </FieldGroup>
-        ) : (
-          <LoadState query={classes} />
+    <ScrollScreen title={name}>
+      <Card>
+        <MemberRow member={member} />
+        {isPending && (
+          <ListRow
+            icon={UserCheck}
+            title={t('members.list.approve')}
+            onPress={() => save({ status: 'active' }, t('members.list.approved'))}
+          />
         )}
-      </ScrollBody>
-    </Screen>
+        {!isPending && !isOwn && (
+          <ListRow
+            icon={KeyRound}
+            title={t('members.list.resetCode')}
+            {...(canResetPassword
+              ? { onPress: () => setResetting(true) }
+              : { children: <Text variant="small">{t('errors.operator_only')}</Text> })}
+          />
+        )}
+        {!isOwn && (
+          <ListRow
+            icon={UserX}
+            tone="danger"
+            title={t(`members.list.${ending}`)}
+            onPress={askAndEnd}
+          />
+        )}
+      </Card>
+      {open ? (
+        <FieldGroup title={t('signUp.pick.class')}>
+          <ClassChoices
+            classes={open.map((one) => ({ ...one, hasTeacher: one.teacherUserIds.length > 0 }))}
+            classId={classId}
+            choose={(chosen) => save({ classId: chosen })}
+          />
+        </FieldGroup>
+      ) : (
+        <LoadState query={classes.query} />
+      )}
+    </ScrollScreen>
   );
 }

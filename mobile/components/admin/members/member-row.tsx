@@ -1,11 +1,10 @@
 import type { FormerMember, Member } from '@ministry-records/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { useDutyWords } from '@/hooks/admin/members';
+import { dutyWords } from '@/hooks/admin/department';
 import { useMembership } from '@/hooks/session/account';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 import { personName } from '@/lib/person-name';
 
 export function MemberRow({
@@ -16,9 +15,9 @@ export function MemberRow({
   onPress?: () => void;
 }): ReactElement {
   const { displayName: name, email, role, className, classes, status, joinedAt } = member;
-  const { t } = useTranslation();
-  const date = useDateWords().day(joinedAt);
-  const duties = useDutyWords()(classes);
+  const { t, day } = useWords();
+  const date = day(joinedAt);
+  const duties = dutyWords(t, classes);
   const isOwn = member.id === useMembership().id;
   const since = t(status === 'pending' ? 'members.list.asked' : 'members.list.joined', { date });
   return (
@@ -36,9 +35,8 @@ export function MemberRow({
 
 export function FormerMemberRow({ member }: { member: FormerMember }): ReactElement {
   const { displayName, email, classes, joinedAt, departure, departedAt } = member;
-  const { t } = useTranslation();
-  const { day } = useDateWords();
-  const duties = useDutyWords()(classes);
+  const { t, day } = useWords();
+  const duties = dutyWords(t, classes);
   const dates = [
     joinedAt && t('members.list.joined', { date: day(joinedAt) }),
     t(`members.former.${departure}`, { date: day(departedAt) }),

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +6,22 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { useNewJoins } from '@/hooks/admin/departments';
+import { useDepartment } from '@/hooks/admin/department';
+import { useCall, useThisDepartment } from '@/hooks/session/requests';
+import { toastFailure } from '@/hooks/ui/error-text';
 import { personName } from '@/lib/person-name';
 
 /** Anyone with the PIN can read the department at once, so its ministers are shown every name. */
 export function NewJoins(): ReactElement | null {
   const { t } = useTranslation();
-  const { joins, markSeen } = useNewJoins();
-  if (joins.length === 0) return null;
+  const { params } = useThisDepartment();
+  const mark = useCall('markJoinsSeen');
+  const seen = (!mark.isError && mark.variables?.body.through) || '';
+  const joins = useDepartment().data?.newJoins.filter(({ joinedAt }) => joinedAt > seen) ?? [];
+  const through = joins.at(-1)?.joinedAt;
+  if (!through) return null;
+  const markSeen = (): void =>
+    mark.mutate({ params, body: { through } }, { onError: toastFailure });
   const names = joins.map(({ displayName, role, className, hasLeft }) => {
     const post = role === 'minister' ? t('settings.roles.minister') : className;
     const note = hasLeft ? t('members.joins.hasLeft') : post;
@@ -26,11 +33,7 @@ export function NewJoins(): ReactElement | null {
         <Text variant="small">{names.join(', ')}</Text>
       </ListRow>
       <View className="-mt-2 flex-row flex-wrap justify-end px-2 pb-1">
-        <Button
-          variant="plain"
-          label={t('members.joins.open')}
-          onPress={() => router.navigate('/admin/members')}
-        />
+        <Button variant="plain" label={t('members.joins.open')} href="/admin/members" />
         <Button variant="plain" label={t('common.gotIt')} onPress={markSeen} />
       </View>
     </Card>

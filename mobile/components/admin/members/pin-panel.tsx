@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { CopyButton } from '@/components/sync/copy-button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { ScrollScreen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
-import { useIssuePin } from '@/hooks/admin/departments';
 import { useMembership } from '@/hooks/session/account';
+import { useCall } from '@/hooks/session/requests';
 import { useChurchOfLink } from '@/hooks/sign-up/churches';
 import { failureMessage } from '@/hooks/ui/error-text';
 import { joinPath, webLink } from '@/lib/links';
@@ -30,24 +30,22 @@ function Invitation({ pin, invitationKey: key }: ReplyOf<'regeneratePin'>): Reac
     ...{ department: departmentName, link, pin },
   });
   return (
-    <Screen
+    <ScrollScreen
       title={t('members.pin.invite')}
       subtitle={departmentName}
       footer={<ShareBar label={t('members.share.invitation')} message={message} />}
     >
-      <ScrollBody>
-        <SecretCard label={t('members.pin.label')} secret={pin} testID="new-pin">
-          <JoinQrCode link={link} />
-        </SecretCard>
-        <TextToShare message={message} />
-      </ScrollBody>
-    </Screen>
+      <SecretCard label={t('members.pin.label')} secret={pin} testID="new-pin">
+        <JoinQrCode link={link} />
+      </SecretCard>
+      <TextToShare message={message} />
+    </ScrollScreen>
   );
 }
 
 export function PinPanel({ department }: { department: Department }): ReactElement {
   const { t } = useTranslation();
-  const issue = useIssuePin();
+  const issue = useCall('regeneratePin');
   const { name, churchId, pinUpdatedAt, pinGuard, invitationGuarded } = department;
   const link = webLink(joinPath({ churchId, key: department.invitationKey }));
   if (issue.data) return <Invitation {...issue.data} />;
@@ -60,7 +58,7 @@ export function PinPanel({ department }: { department: Department }): ReactEleme
         t('members.pin.regenerateHint'),
         t('members.pin.regenerate'),
       ));
-    if (isSure) issue.mutate(undefined);
+    if (isSure) issue.mutate({ params: { id: department.id } });
   }
 
   const footer = (
@@ -79,27 +77,25 @@ export function PinPanel({ department }: { department: Department }): ReactEleme
     </SubmitBar>
   );
   return (
-    <Screen title={t('members.pin.invite')} subtitle={name} footer={footer}>
-      <ScrollBody>
-        {/* A keyboard can scroll only what holds something to focus. */}
-        <Card tabIndex={0} className="gap-1 p-4">
-          <Text>{t('members.pin.explanation')}</Text>
-          <PinState department={department} />
+    <ScrollScreen title={t('members.pin.invite')} subtitle={name} footer={footer}>
+      {/* A keyboard can scroll only what holds something to focus. */}
+      <Card tabIndex={0} className="gap-1 p-4">
+        <Text>{t('members.pin.explanation')}</Text>
+        <PinState department={department} />
+      </Card>
+      {pinGuard && (
+        <Notice
+          tone="absent"
+          icon={ShieldAlert}
+          text={t(`members.pin.guards.${invitationGuarded ? pinGuard : 'withoutLink'}`)}
+        />
+      )}
+      {pinUpdatedAt && (
+        <Card className="items-center gap-3 p-4">
+          <JoinQrCode link={link} />
+          <CopyButton text={link} label={t('members.pin.copyLink')} />
         </Card>
-        {pinGuard && (
-          <Notice
-            tone="absent"
-            icon={ShieldAlert}
-            text={t(`members.pin.guards.${invitationGuarded ? pinGuard : 'withoutLink'}`)}
-          />
-        )}
-        {pinUpdatedAt && (
-          <Card className="items-center gap-3 p-4">
-            <JoinQrCode link={link} />
-            <CopyButton text={link} label={t('members.pin.copyLink')} />
-          </Card>
-        )}
-      </ScrollBody>
-    </Screen>
+      )}
+    </ScrollScreen>
   );
 }

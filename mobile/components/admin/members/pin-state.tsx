@@ -1,12 +1,10 @@
 import type { Department } from '@ministry-records/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/text';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 
 export function PinState({ department }: { department: Department }): ReactElement {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const { pinUpdatedAt } = department;
   return (
     <Text variant="small" tone="quiet">

@@ -12,12 +12,12 @@ import { FirstSundayField } from '@/components/admin/sunday-field';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { ScrollScreen } from '@/components/ui/screen';
 import { SendProblem } from '@/components/ui/send-problem';
 import { SubmitBar } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
-import { useCreateStudent } from '@/hooks/admin/class-students';
 import { useCurrentWeek } from '@/hooks/records/week';
+import { useCall } from '@/hooks/session/requests';
 import { useAnnouncement } from '@/hooks/ui/announce';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import { device } from '@/stores/device';
@@ -37,7 +37,7 @@ export function AddStudentsForm({ linked }: ClassPageProps): ReactElement {
   const { t } = useTranslation();
   const { week } = useLocalSearchParams<{ week?: string }>();
   const thisWeek = useCurrentWeek();
-  const create = useCreateStudent();
+  const create = useCall('createStudent');
   const form = useForm({ resolver: useDetailsResolver(), defaultValues: BLANK });
   const [firstWeek, setFirstWeek] = useState(week && isWeekKey(week) ? week : undefined);
   const [list, setList] = useState<string>();
@@ -57,7 +57,7 @@ export function AddStudentsForm({ linked }: ClassPageProps): ReactElement {
   async function send(student: Unconfirmed['student']): Promise<void> {
     track(student, {});
     try {
-      const { name } = await create.mutateAsync(student);
+      const { name } = await create.mutateAsync({ body: student });
       track(student);
       setAdded((earlier) => [name, ...earlier].slice(0, NAMES_RECALLED));
     } catch (error) {
@@ -82,7 +82,7 @@ export function AddStudentsForm({ linked }: ClassPageProps): ReactElement {
   if (list !== undefined && unconfirmed.length === 0)
     return <PasteForm linked={linked} initialText={list} initialWeek={firstWeek} />;
   return (
-    <Screen
+    <ScrollScreen
       title={t('admin.students.add')}
       subtitle={`${linked.name} · ${t('admin.classes.students', { count: linked.studentCount })}`}
       footer={
@@ -93,37 +93,35 @@ export function AddStudentsForm({ linked }: ClassPageProps): ReactElement {
         />
       }
     >
-      <ScrollBody>
-        <Button
-          variant="outline"
-          icon={ClipboardList}
-          label={t('paste.open')}
-          onPress={() => setList(form.getValues('name'))}
-        />
-        {news && (
-          <View role="alert">
-            <Notice icon={Check} text={news} />
-          </View>
-        )}
-        {unconfirmed.map(({ student, error }) => (
-          <Card key={student.id} className="gap-2 p-3">
-            <Text variant="strong">
-              {t(error ? 'admin.students.notAdded' : 'admin.students.adding', {
-                name: student.name,
-              })}
-            </Text>
-            {Boolean(error) && (
-              <>
-                <SendProblem error={error} />
-                <Button variant="outline" label={t('common.retry')} onPress={() => send(student)} />
-                <Button variant="plain" label={t('common.cancel')} onPress={() => track(student)} />
-              </>
-            )}
-          </Card>
-        ))}
-        <StudentFields control={form.control} onSubmit={submit} takeList={takeList} />
-        <FirstSundayField week={firstWeek} onChange={setFirstWeek} latest={thisWeek} />
-      </ScrollBody>
-    </Screen>
+      <Button
+        variant="outline"
+        icon={ClipboardList}
+        label={t('paste.open')}
+        onPress={() => setList(form.getValues('name'))}
+      />
+      {news && (
+        <View role="alert">
+          <Notice icon={Check} text={news} />
+        </View>
+      )}
+      {unconfirmed.map(({ student, error }) => (
+        <Card key={student.id} className="gap-2 p-3">
+          <Text variant="strong">
+            {t(error ? 'admin.students.notAdded' : 'admin.students.adding', {
+              name: student.name,
+            })}
+          </Text>
+          {Boolean(error) && (
+            <>
+              <SendProblem error={error} />
+              <Button variant="outline" label={t('common.retry')} onPress={() => send(student)} />
+              <Button variant="plain" label={t('common.cancel')} onPress={() => track(student)} />
+            </>
+          )}
+        </Card>
+      ))}
+      <StudentFields control={form.control} onSubmit={submit} takeList={takeList} />
+      <FirstSundayField week={firstWeek} onChange={setFirstWeek} latest={thisWeek} />
+    </ScrollScreen>
   );
 }

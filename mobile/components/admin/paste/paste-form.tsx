@@ -9,7 +9,6 @@ import { FlashList } from '@shopify/flash-list';
 import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClassChoice } from '@/components/admin/classes/class-choice';
 import { FirstSundayField, SundayField } from '@/components/admin/sunday-field';
@@ -20,11 +19,13 @@ import { LIST_PROPS } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
 import { TextField } from '@/components/ui/text-field';
-import { useCreateStudents, useFromWeek, useMarksFrom } from '@/hooks/admin/class-students';
+import { useFromWeek, useMarksFrom } from '@/hooks/admin/class-students';
 import { usePastePlan } from '@/hooks/admin/paste-plan';
 import { useMembership } from '@/hooks/session/account';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useCall } from '@/hooks/session/requests';
+import { useWords } from '@/hooks/ui/dates';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
+import { leaveAsSaved } from '@/lib/navigation';
 import { flashMessage } from '@/lib/toast';
 import { ColumnRoles } from './column-roles';
 import { ListNotes } from './list-notes';
@@ -39,10 +40,9 @@ interface PasteFormProps {
 
 /** Previews a pasted list, and saves nothing until it is confirmed. */
 export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormProps): ReactElement {
-  const { t } = useTranslation();
-  const { departmentName } = useMembership();
-  const { day } = useDateWords();
-  const create = useCreateStudents();
+  const { t, day } = useWords();
+  const { departmentId, departmentName } = useMembership();
+  const create = useCall('createStudents');
   const [text, setText] = useState(initialText);
   const [firstWeek, setFirstWeek] = useState(initialWeek);
   const [fallback, setFallback] = useState<Partial<DepartmentClass>>(linked ?? {});
@@ -73,14 +73,12 @@ export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormPr
   }
 
   function submit(): void {
-    const onSuccess = (): void => {
-      flashMessage('success', t('common.saved'));
-      leave();
+    const body = {
+      ...plan.toRequest(),
+      departmentId,
+      firstWeek: movesAnyone ? fromWeek : firstWeek,
     };
-    create.mutate(
-      { ...plan.toRequest(), firstWeek: movesAnyone ? fromWeek : firstWeek },
-      { onSuccess },
-    );
+    create.mutate({ body }, { onSuccess: () => leave(leaveAsSaved) });
   }
 
   const needsClass = !linked && list.students.some(({ className }) => !className);

@@ -2,8 +2,8 @@ import { writeStudentList, type Student } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ClassPageProps } from '@/components/admin/classes/class-page';
-import { LoadingScreen } from '@/components/ui/loading-screen';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { LoadingScreen } from '@/components/ui/load-state';
+import { ScrollScreen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
 import { useClassStudents } from '@/hooks/admin/class-students';
@@ -34,7 +34,7 @@ export function CopyForm({ linked }: ClassPageProps): ReactElement {
   }
 
   return (
-    <Screen
+    <ScrollScreen
       title={t('admin.copy.title')}
       subtitle={linked.name}
       footer={
@@ -45,10 +45,8 @@ export function CopyForm({ linked }: ClassPageProps): ReactElement {
         />
       }
     >
-      <ScrollBody>
-        <Text tone="quiet">{t('admin.copy.hint')}</Text>
-        <StudentTicks students={students} ticks={ticks} />
-      </ScrollBody>
-    </Screen>
+      <Text tone="quiet">{t('admin.copy.hint')}</Text>
+      <StudentTicks students={students} ticks={ticks} />
+    </ScrollScreen>
   );
 }

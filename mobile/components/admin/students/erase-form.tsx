@@ -6,17 +6,17 @@ import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
 import { LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { ScrollScreen } from '@/components/ui/screen';
 import { SendProblem } from '@/components/ui/send-problem';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useEraseStudents, useSameChildElsewhere } from '@/hooks/admin/class-students';
-import { useDepartment } from '@/hooks/admin/departments';
+import { useSameChildElsewhere } from '@/hooks/admin/class-students';
+import { useDepartment } from '@/hooks/admin/department';
 import { useTicks } from '@/hooks/admin/ticks';
-import { useMe } from '@/hooks/session/account';
+import { useAccount, useMe } from '@/hooks/session/account';
+import { useChange } from '@/hooks/session/requests';
 import { flashMessage } from '@/lib/toast';
 import { isOpenTo } from '@/services/session/account';
-import { succeeds } from '@/services/session/storage';
 
 interface EraseFormProps {
   student: Student;
@@ -32,14 +32,22 @@ export function EraseForm({
   onErased,
 }: EraseFormProps): ReactElement {
   const { t } = useTranslation();
-  const erase = useEraseStudents();
-  const elsewhere = useSameChildElsewhere(student);
+  const account = useAccount();
+  const erase = useChange(async (ids: string[]) => {
+    for (const id of ids) await account.api.call('eraseStudent', { params: { id } });
+    await account.forgetStudents(ids);
+    // Once she is forgotten this form is gone too, so a callback of its own would never run.
+    flashMessage('success', t('admin.erase.done'));
+    onErased();
+  });
+  const hers = useMe().memberships.filter((it) => isOpenTo(it) && it.role === 'minister');
+  const elsewhere = useSameChildElsewhere(student, hers);
   // One who came up was archived there. One who is on both rosters may be another child.
   const ticks = useTicks<Student>(
     ({ id }) => id,
     (other) => student.birthYear !== null && (other.archived || student.archived),
   );
-  const hers = useMe().memberships.filter((held) => isOpenTo(held) && held.role === 'minister');
+
   const notHers =
     useDepartment().data?.otherDepartmentNames.filter(
       (other) => !hers.some((held) => held.departmentName === other),
@@ -48,51 +56,43 @@ export function EraseForm({
   const name = shownName(student);
   const isConfirmed = [student.name, name].map(nameKey).includes(nameKey(typed));
 
-  // Once she is forgotten this form is gone too, so its own callbacks would never run.
-  async function submit(): Promise<void> {
-    const ids = [...(elsewhere.data ?? []).filter(ticks.isTicked), student].map(({ id }) => id);
-    if (!(await succeeds(erase.mutateAsync(ids)))) return;
-    flashMessage('success', t('admin.erase.done'));
-    onErased();
-  }
+  const ids = [...(elsewhere.data ?? []).filter(ticks.isTicked), student].map(({ id }) => id);
 
   return (
-    <Screen title={t('admin.erase.title', { name })} subtitle={className}>
-      <ScrollBody>
-        <Notice tone="danger" text={t('admin.erase.whatGoes')} />
-        <Text tone="quiet">{t('admin.erase.backups')}</Text>
-        {elsewhere.error && <LoadState query={elsewhere} />}
-        {elsewhere.data?.map((other) => (
-          <Choice
-            key={other.id}
-            role="checkbox"
-            title={t('admin.erase.alsoIn', { name: other.departmentName })}
-            detail={[other.className, other.guardianNote].filter(Boolean).join(' · ')}
-            checked={ticks.isTicked(other)}
-            onPress={() => ticks.toggle(other)}
-          />
-        ))}
-        {notHers.length > 0 && (
-          <Notice text={t('admin.erase.askOthers', { names: notHers.join(', ') })} />
-        )}
-        <TextField
-          label={t('admin.erase.typeName', { name: student.name })}
-          value={typed}
-          onChangeText={setTyped}
-          autoCorrect={false}
+    <ScrollScreen title={t('admin.erase.title', { name })} subtitle={className}>
+      <Notice tone="danger" text={t('admin.erase.whatGoes')} />
+      <Text tone="quiet">{t('admin.erase.backups')}</Text>
+      {!!elsewhere.error && <LoadState query={elsewhere} />}
+      {elsewhere.data?.map((other) => (
+        <Choice
+          key={other.id}
+          role="checkbox"
+          title={t('admin.erase.alsoIn', { name: other.departmentName })}
+          detail={[other.className, other.guardianNote].filter(Boolean).join(' · ')}
+          checked={ticks.isTicked(other)}
+          onPress={() => ticks.toggle(other)}
         />
-        <SendProblem error={erase.error} />
-        <View className="gap-2">
-          <Button
-            tone="danger"
-            label={t('admin.erase.submit')}
-            busy={erase.isPending}
-            disabled={!isConfirmed || !elsewhere.data}
-            onPress={submit}
-          />
-          <Button variant="plain" label={t('common.cancel')} onPress={onCancel} />
-        </View>
-      </ScrollBody>
-    </Screen>
+      ))}
+      {notHers.length > 0 && (
+        <Notice text={t('admin.erase.askOthers', { names: notHers.join(', ') })} />
+      )}
+      <TextField
+        label={t('admin.erase.typeName', { name: student.name })}
+        value={typed}
+        onChangeText={setTyped}
+        autoCorrect={false}
+      />
+      <SendProblem error={erase.error} />
+      <View className="gap-2">
+        <Button
+          tone="danger"
+          label={t('admin.erase.submit')}
+          busy={erase.isPending}
+          disabled={!isConfirmed || !elsewhere.data}
+          onPress={() => erase.mutate(ids)}
+        />
+        <Button variant="plain" label={t('common.cancel')} onPress={onCancel} />
+      </View>
+    </ScrollScreen>
   );
 }

@@ -1,26 +1,20 @@
 import { addWeeks, laterOf, shownName, type Student, type WeekKey } from '@ministry-records/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ClassChoice } from '@/components/admin/classes/class-choice';
 import type { ClassPageProps } from '@/components/admin/classes/class-page';
 import { SundayField } from '@/components/admin/sunday-field';
 import { Button } from '@/components/ui/button';
-import { LoadState } from '@/components/ui/load-state';
-import { LoadingScreen } from '@/components/ui/loading-screen';
+import { LoadingScreen, LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { ScrollScreen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
-import {
-  useClassStudents,
-  useFromWeek,
-  useMarksFrom,
-  useMoveStudents,
-} from '@/hooks/admin/class-students';
-import { useClasses } from '@/hooks/admin/classes';
+import { useClassStudents, useFromWeek, useMarksFrom } from '@/hooks/admin/class-students';
+import { useClasses } from '@/hooks/admin/department';
 import { useTicks } from '@/hooks/admin/ticks';
 import { useCurrentWeek } from '@/hooks/records/week';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useCall } from '@/hooks/session/requests';
+import { useWords } from '@/hooks/ui/dates';
 import { leaveScreen } from '@/lib/navigation';
 import { flashMessage } from '@/lib/toast';
 import { hasJustArrived } from './student-facts';
@@ -56,13 +50,12 @@ export function PlacementForm({
   linked,
   action,
 }: ClassPageProps & { action: Action }): ReactElement {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const { student: onlyId } = useLocalSearchParams<{ student?: string }>();
   const thisWeek = useCurrentWeek();
   const classes = useClasses();
   const { query, items } = useClassStudents(linked.id);
-  const move = useMoveStudents();
+  const move = useCall('moveStudents');
   const [classId, setClassId] = useState(action === 'restore' ? linked.id : undefined);
   const [chosenWeek, setChosenWeek] = useState<WeekKey>();
 
@@ -96,10 +89,11 @@ export function PlacementForm({
 
   function submit(fromWeek: WeekKey): void {
     const to = action === 'archive' ? { archived: true as const } : { classId };
-    move.mutate({ studentIds: chosen.map(({ id }) => id), ...to, fromWeek }, { onSuccess: finish });
+    const body = { studentIds: chosen.map(({ id }) => id), ...to, fromWeek };
+    move.mutate({ body }, { onSuccess: finish });
   }
 
-  const options = classes.data?.filter(
+  const options = classes.items?.filter(
     ({ id, archived }) => !archived && (action === 'restore' || id !== linked.id),
   );
   const target = options?.find(({ id }) => id === classId);
@@ -140,39 +134,37 @@ export function PlacementForm({
   const marked =
     action === 'move' && week <= thisWeek ? chosen.filter((one) => one.markedThisWeek).length : 0;
   return (
-    <Screen
+    <ScrollScreen
       title={t(`admin.place.${action}.title`)}
       subtitle={onlyId ? students.map(shownName).join() : linked.name}
       footer={footer}
     >
-      <ScrollBody>
-        {action !== 'archive' &&
-          (options ? (
-            <ClassChoice
-              title={t('admin.place.toClass')}
-              classes={options}
-              chosen={target}
-              onChange={setClassId}
+      {action !== 'archive' &&
+        (options ? (
+          <ClassChoice
+            title={t('admin.place.toClass')}
+            classes={options}
+            chosen={target}
+            onChange={setClassId}
+          />
+        ) : (
+          <LoadState query={classes.query} />
+        ))}
+      {isClassKnown && (
+        <SundayField week={week} onChange={setChosenWeek} earliest={earliest} offer={offer}>
+          {marked > 0 ? (
+            <Notice
+              tone="absent"
+              text={t('admin.place.move.marked', { count: marked, date: day(thisWeek) })}
             />
           ) : (
-            <LoadState query={classes} />
-          ))}
-        {isClassKnown && (
-          <SundayField week={week} onChange={setChosenWeek} earliest={earliest} offer={offer}>
-            {marked > 0 ? (
-              <Notice
-                tone="absent"
-                text={t('admin.place.move.marked', { count: marked, date: day(thisWeek) })}
-              />
-            ) : (
-              <Notice text={t(`admin.place.${action}.hint`)} />
-            )}
-          </SundayField>
-        )}
-        {isClassKnown && !onlyId && (
-          <StudentTicks students={students} ticks={ticks} chosenWeek={chosenWeek} />
-        )}
-      </ScrollBody>
-    </Screen>
+            <Notice text={t(`admin.place.${action}.hint`)} />
+          )}
+        </SundayField>
+      )}
+      {isClassKnown && !onlyId && (
+        <StudentTicks students={students} ticks={ticks} chosenWeek={chosenWeek} />
+      )}
+    </ScrollScreen>
   );
 }

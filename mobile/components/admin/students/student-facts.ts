@@ -1,7 +1,6 @@
 import { addWeeks, hasText, shownName, type Student, type WeekKey } from '@ministry-records/core';
-import { useTranslation } from 'react-i18next';
 import { useCurrentWeek } from '@/hooks/records/week';
-import { useDateWords } from '@/hooks/ui/dates';
+import { useWords } from '@/hooks/ui/dates';
 
 /**
  * At New Year, a class may be moved after another has been moved into it. Those who came then,
@@ -22,8 +21,7 @@ export function hasJustArrived(student: Student, thisWeek: WeekKey, chosen?: Wee
 export function useStudentFacts(
   chosenWeek?: WeekKey,
 ): (student: Student & { className?: string }) => { title: string; detail: string } {
-  const { t } = useTranslation();
-  const { day } = useDateWords();
+  const { t, day } = useWords();
   const thisWeek = useCurrentWeek();
   return (student) => {
     const { className, birthYear: year, archived, classSince } = student;

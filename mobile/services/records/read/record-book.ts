@@ -77,10 +77,12 @@ export class RecordBook {
     return students.map(({ id }) => this.view(id, weekKey).attendance);
   }
 
+  /** The latest memo from before that week. */
   carriedMemo(studentId: string, weekKey: WeekKey): RecordView | undefined {
     return this.weeksBefore(studentId, weekKey).find(({ memo }) => hasText(memo));
   }
 
+  /** Judged on the weeks before that one. */
   away(studentId: string, weekKey: WeekKey): Away | null {
     return awayAfter(this.weeksBefore(studentId, weekKey));
   }

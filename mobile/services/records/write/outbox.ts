@@ -135,17 +135,6 @@ export class Outbox {
     await this.enqueue({ ...entry, order, refusal: undefined, origin: 'disk' });
   }
 
-  /** Resolves once the write waits no longer, to the code of its refusal if there was one. */
-  outcomeOf(id: string): Promise<string | undefined> {
-    return new Promise((resolve) => {
-      const stop = this.subscribe(() => {
-        if (this.waiting.get(id)) return;
-        stop();
-        resolve(this.refused.get(id)?.refusal);
-      });
-    });
-  }
-
   async storeWhatFailed(): Promise<void> {
     const failed = this.all().filter(({ disk }) => disk === 'failed');
     await Promise.all(failed.map((entry) => this.store(entry)));

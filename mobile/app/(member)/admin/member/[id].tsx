@@ -2,18 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberPage } from '@/components/admin/members/member-page';
-import { LoadingScreen } from '@/components/ui/loading-screen';
-import { findById } from '@/hooks/admin/classes';
-import { useDepartmentPeople } from '@/hooks/admin/members';
+import { LoadingScreen } from '@/components/ui/load-state';
+import { useDepartmentPeople } from '@/hooks/admin/department';
+import { findById } from '@/hooks/session/requests';
 
 export default function MemberScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const { query, items } = useDepartmentPeople();
-  const found = findById(items, id, query);
-  return found.data ? (
-    <MemberPage member={found.data} />
-  ) : (
-    <LoadingScreen title={t('members.list.title')} query={found} />
-  );
+  const found = findById(useDepartmentPeople(), useLocalSearchParams<{ id: string }>().id);
+  if (!found.data) return <LoadingScreen title={t('members.list.title')} query={found} />;
+  return <MemberPage member={found.data} />;
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StudentEditor } from '@/components/admin/students/student-editor';
-import { LoadingScreen } from '@/components/ui/loading-screen';
+import { LoadingScreen } from '@/components/ui/load-state';
 import { useStudent } from '@/hooks/records/students';
 
 export default function EditStudentScreen(): ReactElement {

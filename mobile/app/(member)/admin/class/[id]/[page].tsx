@@ -7,8 +7,9 @@ import { StaffPicker } from '@/components/admin/classes/staff-picker';
 import { AddStudentsForm } from '@/components/admin/paste/add-students-form';
 import { CopyForm } from '@/components/admin/students/copy-form';
 import { PlacementForm } from '@/components/admin/students/placement-form';
-import { LoadingScreen } from '@/components/ui/loading-screen';
-import { useClass } from '@/hooks/admin/classes';
+import { LoadingScreen } from '@/components/ui/load-state';
+import { useClasses } from '@/hooks/admin/department';
+import { findById } from '@/hooks/session/requests';
 
 const PAGES: Record<string, (props: ClassPageProps) => ReactElement> = {
   'add-students': AddStudentsForm,
@@ -25,7 +26,7 @@ const PAGES: Record<string, (props: ClassPageProps) => ReactElement> = {
 export default function AdminClassScreen(): ReactElement {
   const { t } = useTranslation();
   const { id, page = '' } = useLocalSearchParams<{ id: string; page?: string }>();
-  const found = useClass(id);
+  const found = findById(useClasses(), id);
   if (!found.data) return <LoadingScreen title={t('admin.classes.one')} query={found} />;
   const Page = PAGES[page] ?? ClassPage;
   return <Page linked={found.data} />;

@@ -1,5 +1,5 @@
 import { createInput } from '@gluestack-ui/core/input/creator';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps, type ViewProps } from 'react-native';
 import { useColors } from '@/hooks/ui/colors';
 
@@ -35,28 +35,3 @@ function Entry(props: TextInputProps): ReactElement {
 
 /** For a box whose input must render without its frame. The input is `TextFrame.Input`. */
 export const TextFrame = createInput({ Root: Frame, Input: Entry, Icon: View, Slot: View });
-
-export interface TextBoxProps extends TextInputProps {
-  label: string;
-  invalid?: boolean;
-  /** Shown inside the frame, after the text. */
-  trailing?: ReactNode;
-  ref?: Ref<TextInput>;
-}
-
-/** The bare frame and input. `label` is for screen readers; TextField also shows it. */
-export function TextBox({
-  label,
-  invalid,
-  trailing,
-  className = '',
-  ref,
-  ...input
-}: TextBoxProps): ReactElement {
-  return (
-    <TextFrame isInvalid={invalid} className={className}>
-      <TextFrame.Input {...input} aria-label={label} ref={ref as Ref<never>} />
-      {trailing && <View className="justify-center">{trailing}</View>}
-    </TextFrame>
-  );
-}
