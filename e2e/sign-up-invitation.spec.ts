@@ -1,5 +1,5 @@
 import { DEMO } from '../backend/src/cli/demo-data';
-import { addChurch } from '../backend/src/services/operator';
+import { addAnyChurch } from '../backend/test/support/churches';
 import {
   button,
   comeToForeground,
@@ -41,7 +41,7 @@ test('with two churches, one message takes a teacher to Home, and her minister r
   newPhone,
   server,
 }) => {
-  await addChurch(server.context(), { name: '새빛교회', timezone: 'Asia/Seoul' });
+  await addAnyChurch(server.context(), { name: '새빛교회', timezone: 'Asia/Seoul' });
   const minister = await newPhone(CLIPBOARD);
   const { membership } = await openAs(minister, server, MINISTER, '/admin/pin');
   const regenerate = async () => {

@@ -1,19 +1,27 @@
 -- One list of a record's texts takes the place of its versions and its collisions.
 
 create table memo_texts (
+  -- Made from the edit, so that it is the same when that is sent again after a restore.
   id uuid primary key,
+  -- The order of arrival, which settles equal stamps.
   position bigint generated always as identity,
   student_id uuid not null,
   week_key date not null,
   department_id uuid not null,
+  -- Null once deleted or pushed out. The row goes on saying what the edit replaced.
   memo text,
   author_id uuid not null,
+  -- With the author, this names the writer. Null where that is unknown.
   device text,
+  -- Everyone whose words it holds, in order.
   writer_ids uuid[] not null,
+  -- The stamp that it counts by, and the one that its writer gave it.
   written_at timestamp (3) with time zone not null,
   sent_at timestamp (3) with time zone,
+  -- The stamp of the text that was in her field, if that had not arrived.
   awaited_at timestamp (3) with time zone,
   added_ids uuid[],
+  -- Who replaced or hid it. Empty while it stands.
   replaced_by uuid[] not null
 );
 

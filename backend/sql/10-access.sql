@@ -25,7 +25,7 @@ end $$;
 
 -- Starts a request. A token from before the last password reset gets no further.
 create function start_request(caller uuid, token_version integer, request_time text) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer as $$
 begin
   perform set_config('app.user_id', caller::text, true), set_config('app.now', request_time, true)
   from users where id = caller and password_version = token_version;
@@ -104,7 +104,7 @@ end $$;
 
 -- The name of someone who is or was in one of the caller's departments.
 create function colleague_name(person uuid) returns text
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+language plpgsql stable security definer as $$
 begin
   return (
     select display_name from users u
@@ -117,7 +117,7 @@ end $$;
 
 -- The same for several people, by id, in one look-up.
 create function colleague_names(department uuid, people uuid[]) returns json
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+language plpgsql stable security definer as $$
 begin
   return (
     select coalesce(json_object_agg(u.id, u.display_name), '{}') from users u

@@ -94,8 +94,7 @@ create view own_memberships as
   join churches c on c.id = d.church_id
   where m.user_id = caller_id();
 
-create function get_me() returns json
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+create function get_me() returns json language plpgsql stable security definer as $$
 begin
   return (
     select json_build_object(
@@ -127,7 +126,7 @@ end $$;
 
 -- Who left or was removed lately, with the classes that she had then.
 create function list_former_members(department uuid, days integer) returns json
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+language plpgsql stable security definer as $$
 declare
   since timestamptz := clock_now() - make_interval(hours => 24 * days);
 begin

@@ -69,6 +69,7 @@ begin
   return own_membership(department);
 end $$;
 
+-- Even if what she wrote has been overwritten since.
 create function has_recorded(person uuid, department uuid) returns boolean language plpgsql stable as $$
 begin
   return exists (select from record_writers where department_id = department and user_id = person);
@@ -125,7 +126,7 @@ begin
 end $$;
 
 create function create_department(new_id uuid, church uuid, new_name text, most integer) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer as $$
 begin
   if not exists (select from caller_departments where church_id = church and role = 'minister') then
     perform refuse('no_access');
@@ -134,7 +135,7 @@ begin
 end $$;
 
 create function approve_membership(membership uuid) returns json
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer as $$
 begin
   perform lock_as_minister((select department_id from memberships where id = membership));
   update memberships set status = 'active', joined_at = clock_now()
@@ -146,7 +147,7 @@ begin
 end $$;
 
 create function mark_joins_seen(department uuid, through timestamptz) returns json
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer as $$
 begin
   perform require_minister(department);
   -- Joins that are still to come cannot have been seen.
@@ -165,7 +166,7 @@ $$;
 
 -- Swaps the class that her membership shows. Any other duty was a minister's doing, and stays.
 create function change_class(membership uuid, class uuid) returns json
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer as $$
 declare
   held member_details;
   changed memberships;
@@ -201,6 +202,6 @@ create function may_reset_password(minister uuid, person uuid) returns boolean l
 $$;
 
 create function caller_may_reset_password(person uuid) returns boolean
-language sql stable security definer set search_path = public, pg_temp as $$
+language sql stable security definer as $$
   select may_reset_password(caller_id(), person)
 $$;

@@ -33,7 +33,7 @@ end $$;
 
 -- Her own can be ended even where the department is closed to her.
 create function end_membership(membership uuid, only_pending boolean) returns json
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer as $$
 declare
   held member_status;
 begin
@@ -64,8 +64,7 @@ begin
 end $$;
 
 -- Sets or clears the notices when a department is archived or restored, or a church is switched.
-create function tell_members_why() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function tell_members_why() returns trigger language plpgsql security definer as $$
 begin
   update memberships m set notice = (case
     when not c.active then 'churchInactive'

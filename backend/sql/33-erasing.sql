@@ -2,7 +2,7 @@
 
 -- Her department, also once she is erased, so that erasing her again is harmless.
 create function department_of_student(student uuid) returns uuid
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+language plpgsql stable security definer as $$
 begin
   return (
     select department_id from (
@@ -14,8 +14,7 @@ begin
 end $$;
 
 -- A late retry of the request that added her must not bring her back.
-create function refuse_erased_ids() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function refuse_erased_ids() returns trigger language plpgsql security definer as $$
 begin
   if exists (select from added join erased_students using (id)) then perform refuse('id_taken'); end if;
   return null;

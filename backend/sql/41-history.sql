@@ -10,8 +10,7 @@ create policy ministers_change on staff_terms for update using (
 
 grant select, update (first_week, last_week) on staff_terms to ministry_app;
 
-create function keep_staff_term() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function keep_staff_term() returns trigger language plpgsql security definer as $$
 begin
   update staff_terms set ended_at = clock_now(), given_up = user_id is not distinct from caller_id()
   where (class_id, user_id, duty) = (old.class_id, old.user_id, old.duty) and ended_at is null;
@@ -57,8 +56,8 @@ create function may_record(class caller_classes, week date) returns boolean lang
   )
 $$;
 
-create function keep_past_placement() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+-- A placement as it stood before a move or an archiving.
+create function keep_past_placement() returns trigger language plpgsql security definer as $$
 begin
   insert into past_placements (student_id, first_week, last_week, class_id, department_id, ended_at)
   select id, old.first_week, old.last_week, old.class_id, department_id, clock_now()
@@ -69,8 +68,8 @@ end $$;
 create trigger keep_past_placement after update or delete on placements
   for each row execute function keep_past_placement();
 
-create function keep_erased_id() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+-- Only the random id, by which phones know to drop what they hold of her.
+create function keep_erased_id() returns trigger language plpgsql security definer as $$
 begin
   insert into erased_students values (old.id, old.department_id) on conflict do nothing;
   delete from live.changes where audience = old.department_id and student_id = old.id;

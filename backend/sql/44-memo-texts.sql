@@ -117,7 +117,7 @@ begin
 end $$;
 
 create function delete_memo_version(wanted uuid) returns json
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer as $$
 begin
   -- A text that she saved twice is listed once.
   update memo_texts set memo = null where id = any (array(

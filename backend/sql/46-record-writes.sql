@@ -34,7 +34,7 @@ end $$;
 -- Gives, in each write's place, the record after it or the code of its refusal. `children` are the
 -- writes' students.
 create function put_records(children uuid[], writes json) returns json
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer as $$
 declare
   remembered_writes constant integer := 100;
   caller constant uuid := caller_id();
@@ -125,7 +125,7 @@ begin
 end $$;
 
 create function put_batch(children uuid[], writes json) returns json
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer as $$
 begin
   return json_build_object(
     'results', put_records(children, writes), 'databaseId', (select database_id from live.change_log)
@@ -133,7 +133,7 @@ begin
 end $$;
 
 create function dismiss_replaced_memo(wanted uuid) returns json
-language plpgsql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer as $$
 declare
   hidden memo_texts;
   r week_records;

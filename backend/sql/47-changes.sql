@@ -1,5 +1,7 @@
 -- The log by which open screens keep up. A cursor lists the transactions that had not committed
 -- when it was given, so a change that commits late is never passed over.
+-- No backup holds the schema `live`, so a restored database has a new id and an empty log. A change's
+-- audience is a department or one user. It may name one record, or one class's roster.
 
 create function note_change(audiences uuid[], topics text[]) returns void language plpgsql as $$
 begin
@@ -9,8 +11,7 @@ begin
 end $$;
 
 -- The trigger's arguments are the column that holds the audience, and then the topics.
-create function note_row_change() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function note_row_change() returns trigger language plpgsql security definer as $$
 begin
   perform note_change(array[(to_jsonb(coalesce(new, old)) ->> tg_argv[0])::uuid], tg_argv[1:]);
   return null;
@@ -39,8 +40,7 @@ begin
 end $$;
 
 -- Names the classes, so that phones need not read the whole department's rosters again.
-create function note_class_change() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function note_class_change() returns trigger language plpgsql security definer as $$
 declare
   touched uuid[] := array[old.class_id, new.class_id];
 begin
@@ -64,8 +64,7 @@ create trigger note_class_change after insert or update or delete on class_staff
   for each row execute function note_class_change();
 
 -- Only its parties learn that a briefing has changed. A department's details count the open ones.
-create function note_briefing_change() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function note_briefing_change() returns trigger language plpgsql security definer as $$
 declare
   briefing briefings := coalesce(new, old);
 begin
@@ -79,8 +78,7 @@ end $$;
 create trigger note_change after insert or update or delete on briefings
   for each row execute function note_briefing_change();
 
-create function note_account_change() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function note_account_change() returns trigger language plpgsql security definer as $$
 begin
   perform note_change(array[new.id], '{members}');
   if new.display_name <> old.display_name then
@@ -95,8 +93,7 @@ end $$;
 create trigger note_change after update on users
   for each row execute function note_account_change();
 
-create function note_church_change() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function note_church_change() returns trigger language plpgsql security definer as $$
 begin
   perform note_change(array(select id from departments where church_id = new.id), '{members}');
   return null;
@@ -132,7 +129,7 @@ $$;
 
 -- Says for many callers at once which of them have nothing to hear. It tells nothing else.
 create function find_unchanged(asks json) returns json
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+language plpgsql stable security definer as $$
 begin
   return (
     select json_build_object(
@@ -153,7 +150,7 @@ end $$;
 
 -- Bypasses row security to read the log, so it checks each record's department itself.
 create function get_changes(cursor_run text, cursor_position text, most integer) returns json
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+language plpgsql stable security definer as $$
 declare
   log change_log_now;
   since constant bigint[] := cursor_position;

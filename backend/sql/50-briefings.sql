@@ -44,7 +44,7 @@ $$;
 
 -- How many would be notified if the caller wrote in a briefing by that author.
 create function count_recipients(department uuid, author uuid) returns integer
-language sql stable security definer set search_path = public, pg_temp as $$
+language sql stable security definer as $$
   select count(*)::integer from other_party(require_member(department), author, caller_id())
 $$;
 
@@ -67,8 +67,7 @@ create function notify_other_party(
   on conflict (briefing_id, user_id) do update set has_reply = true;
 $$;
 
-create function announce_briefing() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function announce_briefing() returns trigger language plpgsql security definer as $$
 begin
   perform notify_other_party(new, new.author_id, 'newBriefing', new.created_at);
   return null;
@@ -77,8 +76,7 @@ end $$;
 create trigger announce_briefing after insert on briefings
   for each row execute function announce_briefing();
 
-create function announce_comment() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function announce_comment() returns trigger language plpgsql security definer as $$
 declare
   briefing briefings;
 begin
@@ -92,8 +90,7 @@ end $$;
 create trigger announce_comment after insert on comments
   for each row execute function announce_comment();
 
-create function reorder_unread() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function reorder_unread() returns trigger language plpgsql security definer as $$
 begin
   update unread_briefings set open_and_urgent = new.open_and_urgent, active_at = new.active_at
   where briefing_id = new.id;

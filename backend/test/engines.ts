@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
-import { adoptPglite } from '../src/db/engines/embedded';
-import type { PooledDatabase } from '../src/db/engines/pooled';
-import { openPostgres } from '../src/db/engines/postgres';
+import { migrated, type PooledDatabase } from '../src/db/engines/pooled';
+import { connectPostgres } from '../src/db/engines/postgres';
+import { adoptPglite } from './embedded';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
@@ -64,3 +64,6 @@ const postgres = {
 export const ENGINES: { name: string; open(): Promise<PooledDatabase> }[] = POSTGRES_URL
   ? [embedded, postgres]
   : [embedded];
+
+export const openPostgres = ({ url, migrations = undefined }) =>
+  migrated(connectPostgres(url), migrations);

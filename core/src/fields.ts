@@ -53,6 +53,14 @@ export const recordedWeekField = weekKeyField.refine(
   `must not be before ${LIMITS.earliestRecordedYear}`,
 );
 
+export const recordIdField = z
+  .string()
+  .transform((recordId) => {
+    const [studentId = '', ...rest] = recordId.split('_');
+    return { studentId, weekKey: rest.join('_') };
+  })
+  .pipe(z.object({ studentId: idField, weekKey: recordedWeekField }));
+
 export const searchField = upTo(LIMITS.name, storableText.overwrite(tidyName));
 
 export const nameField = filled(searchField);

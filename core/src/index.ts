@@ -17,7 +17,6 @@ export * from './fields';
 export * from './grouped-by';
 export * from './http';
 export * from './limits';
-export * from './name-key';
 export * from './student-list';
 export * from './text';
 export * from './weeks';

@@ -32,4 +32,14 @@ export const LIMITS = {
   requestBytes: 64 * 1024,
   recordBatchBytes: 1024 * 1024,
   studentBatchBytes: 4 * 1024 * 1024,
+  /** Past this, the one used least recently ends. */
+  signIns: 50,
+  /** Tokens issued within an hour, past which a refresh is refused. A phone needs four. */
+  refreshesPerHour: 300,
+  /** Past this, a sign-in's oldest are forgotten. */
+  tokensPerSignIn: 1000,
+  /** How long someone who has gone stays on the list of former members. */
+  formerMemberDays: 90,
+  /** Unused invites that a department's ministers have made. */
+  openInvites: 20,
 } as const;

@@ -47,3 +47,10 @@ export function byShownName<Student extends { id: string; name: string; nameTag:
 ): number {
   return a.name === b.name ? nameCollator.compare(a.nameTag, b.nameTag) : byName(a, b);
 }
+
+/** Equal for names that differ only in case, spaces and invisible characters. */
+export function nameKey(name: string): string {
+  return tidyName(name)
+    .replace(/ |\u200c|\u200d/g, '')
+    .toLowerCase();
+}

@@ -1,10 +1,9 @@
 import { API_ROOT, weekKeyAt, type EndpointName, type RequestOf } from '@ministry-records/core';
 import { sql } from 'drizzle-orm';
-import { openEmbedded } from '../../backend/src/db/engines/embedded';
 import { users } from '../../backend/src/db/tables';
 import { buildApi } from '../../backend/src/routes/api';
-import { addChurch } from '../../backend/src/services/operator';
 import { startSignIn } from '../../backend/src/services/sign-ins';
+import { addAnyChurch } from '../../backend/test/support/churches';
 import { connect, type Send } from './wire';
 
 const SUNDAY_MORNING = Date.parse('2027-01-10T01:00:00Z');
@@ -67,7 +66,7 @@ export async function openChurch(studentCount: number) {
     ),
   );
   async function foundDepartment(minister: Person, name: string) {
-    const { inviteCode: code } = await addChurch(context, { name, timezone: TIME_ZONE });
+    const { inviteCode: code } = await addAnyChurch(context, { name, timezone: TIME_ZONE });
     return call(minister, 'redeemInvite', { body: { code, departmentName: name } });
   }
   await foundDepartment('outsider', 'Elsewhere');

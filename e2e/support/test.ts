@@ -1,10 +1,9 @@
-import { test as base, expect } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { expect, test as base } from '@playwright/test';
 import { seedDemo } from '../../backend/src/cli/demo-data';
-import { openEmbedded } from '../../backend/src/db/engines/embedded';
 import { launchServer, SECRET, START } from './server';
 
 async function inTemporaryFolder(work) {

@@ -22,7 +22,7 @@ function GuardedScreens(): ReactElement {
   useSendLocale(account);
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <AppProviders signIn={signIn}>
+    <AppProviders {...signIn}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={account !== null && (me === null || isFollowingLink)}>
           <Stack.Screen name="(auth)/connecting" />

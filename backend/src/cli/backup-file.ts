@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { pipeline as connect, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
+import split from 'split2';
 import * as z from 'zod';
 import type { Context } from '../context';
 import { countRows, exportRows, type Batch, type Counts } from '../db/engines/transfer';
@@ -67,18 +68,9 @@ export function writeBackup(
 
 // Node's readline is no use here: it also splits at U+2028, which a memo may hold.
 async function* readLines(file: string): AsyncGenerator<string> {
-  // A failure reaches the loop below, through the last stream.
-  const text = connect(fs.createReadStream(file), createGunzip(), () => undefined);
-  let unfinished = '';
   try {
-    for await (const chunk of text.setEncoding('utf8')) {
-      const [rest = '', ...later] = (chunk as string).split('\n');
-      unfinished += rest;
-      for (const next of later) {
-        yield unfinished;
-        unfinished = next;
-      }
-    }
+    // A failure comes through the last stream.
+    yield* connect(fs.createReadStream(file), createGunzip(), split(), () => undefined);
   } catch (error) {
     throw new Error(`${file} is not a readable backup (${plainMessage(error)}).`);
   }

@@ -1,8 +1,8 @@
 import { plainMessage } from './plain-message';
-import { buildProgram } from './program';
+import { program } from './program';
 
 try {
-  await buildProgram().parseAsync();
+  await program.parseAsync();
 } catch (error) {
   console.error(`error: ${plainMessage(error)}`);
   process.exitCode = 1;

@@ -5,11 +5,11 @@ import type { Context } from '../context';
 import { DataFolderInUseError } from '../db/engines/folder-lock';
 import { listAccounts } from '../services/account-list';
 import {
+  addChurch,
   addInvite,
   editChurch,
   issuePasswordReset,
   listChurches,
-  registerChurch,
   setChurchActive,
 } from '../services/operator';
 import { writeBackup } from './backup-file';
@@ -24,7 +24,7 @@ const SERVICES = {
   issuePasswordReset,
   listAccounts,
   listChurches,
-  registerChurch,
+  addChurch,
   setChurchActive,
 };
 
@@ -37,7 +37,7 @@ export type Order = { name: 'backup' } | { name: ServiceName; input: unknown[] }
 
 const PURPOSES: Partial<Record<Order['name'], Purpose>> = {
   backup: 'copy',
-  registerChurch: 'create',
+  addChurch: 'create',
 };
 
 const LOCK_PATIENCE_MS = 20_000;

@@ -42,11 +42,7 @@ export async function listenForOperator(
   fs.rmSync(SOCKET_FILE, { force: true });
   await once(server.listen(socket), 'listening');
   if (HAS_SOCKET_FILES) fs.chmodSync(socket, 0o600);
-  return {
-    close: async () => {
-      await once(server.close(), 'close');
-    },
-  };
+  return { close: () => server[Symbol.asyncDispose]() };
 }
 
 export async function askServer(dataDir: string, order: unknown, output: Writable): Promise<void> {

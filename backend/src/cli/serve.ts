@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import { WEB_ROOT } from '../paths';
 import { loadHasher } from '../services/passwords';
 import { isDemoFolder } from './data-folder';
@@ -14,27 +15,24 @@ const stopSignal = (): Promise<unknown> =>
 /** Serves until it is told to stop, then finishes its requests and closes the store. */
 export async function runServer(
   store: Store,
-  { host, port, trustProxy, dataDir, databaseUrl, hasPhoneApp }: Omit<Settings, 'backupDir'>,
+  settings: Settings,
   announce: (url: string) => void,
 ): Promise<void> {
   const stopping = stopSignal();
   const opened: { close(): Promise<void> }[] = [store];
   try {
     await loadHasher();
-    if (databaseUrl === undefined) {
-      opened.push(
-        await listenForOperator(dataDir, (order, output) => perform(store, order as Order, output)),
-      );
+    if (settings.databaseUrl === undefined) {
+      const obey = (order: unknown, output: Writable): Promise<void> =>
+        perform(store, order as Order, output);
+      opened.push(await listenForOperator(settings.dataDir, obey));
     }
     const server = await startServer({
+      ...settings,
       ...store.context,
-      host,
-      port,
-      trustProxy,
       webRoot: WEB_ROOT,
       logger: { stream: process.stderr },
       extraJobs: store.jobs,
-      hasPhoneApp,
     });
     opened.push(server);
     announce(server.url);

@@ -8,14 +8,12 @@ export const SECRET_RULE = `must have at least ${SHORTEST_SECRET} characters. \`
 
 const PORT_RULE = 'must be a number from 0 to 65535.';
 
+const address = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const proxyList = z
   .string()
   .transform((list) => list.split(',').map((entry) => entry.trim()))
   .refine(
-    (entries) =>
-      entries.every(
-        (entry) => z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(entry).success,
-      ),
+    (entries) => entries.every((entry) => address.safeParse(entry).success),
     "must list your proxies' IP addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8.",
   );
 
@@ -47,32 +45,22 @@ Settings, read from the environment:
   TRUST_PROXY   addresses of the proxies whose X-Forwarded-For is believed
   PHONE_APP     true if you have published the phone app, so that invitations offer it`;
 
-export interface Settings {
-  host: string;
-  port: number;
-  dataDir: string;
-  backupDir: string;
-  databaseUrl?: string;
-  secret?: string;
-  trustProxy?: string;
-  hasPhoneApp?: true;
-}
+const settings = environment.transform((given) => ({
+  host: given.HOST,
+  port: Number(given.PORT),
+  dataDir: path.resolve(given.DATA_DIR),
+  backupDir: path.resolve(given.BACKUP_DIR ?? path.join(given.DATA_DIR, BACKUP_FOLDER)),
+  databaseUrl: given.DATABASE_URL,
+  secret: given.SECRET,
+  trustProxy: given.TRUST_PROXY?.join(),
+  hasPhoneApp: given.PHONE_APP || undefined,
+}));
+export type Settings = z.output<typeof settings>;
 
 /** An empty variable counts as unset. */
 export function readSettings(variables: NodeJS.ProcessEnv): Settings {
-  const given = environment.parse(
-    Object.fromEntries(Object.entries(variables).filter(([, value]) => value !== '')),
-  );
-  return {
-    host: given.HOST,
-    port: Number(given.PORT),
-    dataDir: path.resolve(given.DATA_DIR),
-    backupDir: path.resolve(given.BACKUP_DIR ?? path.join(given.DATA_DIR, BACKUP_FOLDER)),
-    databaseUrl: given.DATABASE_URL,
-    secret: given.SECRET,
-    trustProxy: given.TRUST_PROXY?.join(),
-    hasPhoneApp: given.PHONE_APP || undefined,
-  };
+  const given = Object.entries(variables).filter(([, value]) => value !== '');
+  return settings.parse(Object.fromEntries(given));
 }
 
 /** Where the database is, without any password. */

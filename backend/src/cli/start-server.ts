@@ -51,25 +51,15 @@ function urlOf({ address, family, port }: AddressInfo): string {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const {
-    db,
-    clock,
-    secret,
-    hasPhoneApp,
-    host,
-    port,
-    webRoot,
-    extraJobs = [],
-    ...apiOptions
-  } = options;
+  const { db, clock, secret, hasPhoneApp, host, port, webRoot, extraJobs = [] } = options;
   const context = { db, clock, secret, hasPhoneApp };
-  const app = await buildApi(context, apiOptions);
+  const app = await buildApi(context, options);
   app.log.level = 'warn';
   await app.register(serveWeb, { root: webRoot });
   const drain = prepareToDrain(app);
   await app.listen({ host, port });
 
-  const schedule = scheduleJobs(
+  const stopJobs = scheduleJobs(
     [
       { name: 'reminders', when: '* * * * *', run: () => sendDueReminders(context) },
       { name: 'pruning', when: '17 * * * *', run: () => pruneCautiously(context) },
@@ -82,7 +72,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   return {
     url: urlOf(app.server.address() as AddressInfo),
     close: async () => {
-      await Promise.all([schedule.stop(), drain()]);
+      await Promise.all([stopJobs(), drain()]);
     },
   };
 }

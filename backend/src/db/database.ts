@@ -1,5 +1,4 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
-import type { ArgumentValue } from './sql-function';
 
 /** Owns nothing and is bound by row-level security. Every connection rests in this role. */
 export const RESTRICTED_ROLE = 'ministry_app';
@@ -34,7 +33,7 @@ export interface Database {
   /** A transaction as the tables' owner, for work that comes before or outside any membership. */
   asOwnerBypassingRowSecurity<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   /** Runs one statement in the restricted role. */
-  call(statement: PreparedCall, parameters: readonly ArgumentValue[]): Promise<string | null>;
+  call(statement: PreparedCall, parameters: unknown[]): Promise<string | null>;
 
   /** Other work goes on meanwhile. */
   readSnapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;

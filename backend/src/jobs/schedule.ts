@@ -8,33 +8,30 @@ export interface Job {
   run(signal: AbortSignal): Promise<unknown>;
 }
 
-export interface Schedule {
-  /** Resolves once the jobs that are running have finished or given up. */
-  stop(): Promise<void>;
-}
-
 const PATIENCE_MS = 10_000;
 
-/** Runs each job now, in case its time passed while no server ran, and then on its schedule. */
-export function scheduleJobs(jobs: Job[], onFailure: (job: Job, error: unknown) => void): Schedule {
+/**
+ * Runs each job now, in case its time passed while no server ran, and then on its schedule. Gives a
+ * way to stop, which resolves once the jobs that are running have finished or given up.
+ */
+export function scheduleJobs(
+  jobs: Job[],
+  onFailure: (job: Job, error: unknown) => void,
+): () => Promise<void> {
   const running = new Map<Job, Promise<unknown>>();
   const stopping = new AbortController();
   const start = (job: Job): void => {
     if (running.has(job)) return;
     const run = job.run(stopping.signal).catch((error: unknown) => onFailure(job, error));
-    running.set(
-      job,
-      run.finally(() => running.delete(job)),
-    );
+    running.set(job, run);
+    void run.then(() => running.delete(job));
   };
   const timers = jobs.map((job) => new Cron(job.when, () => start(job)));
   jobs.forEach(start);
-  return {
-    stop: async () => {
-      for (const timer of timers) timer.stop();
-      const patience = setTimeout(() => stopping.abort(), PATIENCE_MS);
-      await Promise.all(running.values());
-      clearTimeout(patience);
-    },
+  return async () => {
+    for (const timer of timers) timer.stop();
+    const patience = setTimeout(() => stopping.abort(), PATIENCE_MS);
+    await Promise.all(running.values());
+    clearTimeout(patience);
   };
 }

@@ -10,7 +10,7 @@ import {
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import type { Context } from '../context';
 import type { CallerContext } from '../services/caller';
-import { Refusal } from '../services/refusal';
+import { badInput } from '../services/refusal';
 import { MINUTE } from '../services/time';
 import { accessTokenReader } from '../services/tokens';
 import { Downloads } from './downloads';
@@ -35,7 +35,7 @@ const ADDRESS_LIMITS: Partial<Record<EndpointName, number>> = {
 };
 
 /** The types of `handlers` tie each one to its endpoint, which a loop over them all cannot say. */
-type AnyHandler = (context: Context, request: FastifyRequest) => Promise<object>;
+type AnyHandler = (context: Context, request: FastifyRequest) => Promise<object | undefined>;
 
 function schemaOf(name: EndpointName, endpoint: Endpoint): FastifySchema {
   const { summary, params, query, body, reply, open } = endpoint;
@@ -53,7 +53,7 @@ function schemaOf(name: EndpointName, endpoint: Endpoint): FastifySchema {
 function deviceIdOf(request: FastifyRequest): string {
   const { data, error } = deviceIdField.safeParse(request.headers[DEVICE_ID_HEADER] ?? '');
   if (error) {
-    throw new Refusal('invalid_input', { message: `X-Device-Id: ${error.issues[0]?.message}` });
+    throw badInput(`X-Device-Id: ${error.issues[0]?.message}`);
   }
   return data;
 }
@@ -85,10 +85,8 @@ export function registerEndpoints(api: FastifyInstance, context: Context): void 
       ...(endpoint.secret && { compress: false }),
       onRequest: endpoint.open ? [] : [requireSignIn],
       handler: async (request, reply) => {
-        const answer = await handler(
-          endpoint.open ? context : request.getDecorator('callerContext'),
-          request,
-        );
+        const given = endpoint.open ? context : request.getDecorator<Context>('callerContext');
+        const answer = (await handler(given, request)) ?? {};
         return downloads.bodyOf(answer, reply.type('application/json; charset=utf-8').raw);
       },
     });

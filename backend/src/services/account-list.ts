@@ -1,7 +1,7 @@
-import { byName } from '@ministry-records/core';
-import { eq, ne } from 'drizzle-orm';
+import { byName, type Named } from '@ministry-records/core';
 import type { Context } from '../context';
-import { churches, departments, memberships, users } from '../db/tables';
+import { rowsOf } from '../db/engines/rows';
+import { memberships } from '../db/tables';
 import { churchNameKey as searchKey } from './churches';
 
 export interface AccountListing {
@@ -13,36 +13,24 @@ export interface AccountListing {
 }
 
 /** For the operator: everyone whose name or email holds the text. */
-export function listAccounts(context: Context, search: string): Promise<AccountListing[]> {
-  return context.db.asOwnerBypassingRowSecurity(async (tx) => {
-    // An erased account keeps its row, without a name.
-    const people = await tx
-      .select({ id: users.id, name: users.displayName, email: users.email })
-      .from(users)
-      .where(ne(users.displayName, ''));
-    const wanted = searchKey(search);
-    const found = new Map<string, AccountListing>(
-      people
-        .filter(({ name, email }) => [name, email].some((text) => searchKey(text).includes(wanted)))
-        .sort(byName)
-        .map(({ id, name, email }) => [id, { id, displayName: name, email, memberships: [] }]),
-    );
-    const held = await tx
-      .select({
-        userId: memberships.userId,
-        churchId: churches.id,
-        churchName: churches.name,
-        departmentId: memberships.departmentId,
-        departmentName: departments.name,
-        role: memberships.role,
-        status: memberships.status,
-      })
-      .from(memberships)
-      .innerJoin(departments, eq(departments.id, memberships.departmentId))
-      .innerJoin(churches, eq(churches.id, departments.churchId))
-      .where(ne(memberships.status, 'ended'))
-      .orderBy(memberships.joinedAt);
-    for (const { userId, ...membership } of held) found.get(userId)?.memberships.push(membership);
-    return [...found.values()];
-  });
+// An erased account keeps its row, without a name.
+const ACCOUNTS = `
+  select id, display_name as "displayName", email, array(
+    select json_build_object(
+      'churchId', c.id, 'churchName', c.name, 'departmentId', d.id, 'departmentName', d.name,
+      'role', m.role, 'status', m.status
+    )
+    from memberships m join departments d on d.id = m.department_id join churches c on c.id = d.church_id
+    where m.user_id = users.id and m.status <> 'ended' order by m.joined_at
+  ) as memberships
+  from users where display_name <> ''`;
+
+/** For the operator: everyone whose name or email holds the text. */
+export async function listAccounts({ db }: Context, search: string): Promise<AccountListing[]> {
+  const all = await db.asOwnerBypassingRowSecurity((tx) => rowsOf<AccountListing>(tx, ACCOUNTS));
+  const holdsIt = (text: string): boolean => searchKey(text).includes(searchKey(search));
+  const named = ({ id, displayName: name }: AccountListing): Named => ({ id, name });
+  return all
+    .filter(({ displayName, email }) => holdsIt(displayName) || holdsIt(email))
+    .sort((a, b) => byName(named(a), named(b)));
 }

@@ -1,21 +1,13 @@
-import type { Locale, Me, Tokens } from '@ministry-records/core';
+import type { Locale } from '@ministry-records/core';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
-import { lockSubject } from '../db/functions/access';
-import * as inSql from '../db/functions/members';
 import { users } from '../db/tables';
-import { beginAttempt, countFailure, emailThrottle, unlessRefused } from './attempts';
-import {
-  bypassingRowSecurity,
-  callFunction,
-  evaluate,
-  type Caller,
-  type CallerContext,
-} from './caller';
+import { beginAttempt, countFailure, emailThrottle, type Throttle } from './attempts';
+import { bypassingRowSecurity, callFunction, evaluate, type Caller } from './caller';
 import { hashPassword, inHashingSlot, passwordMatches } from './passwords';
 import { firstOrRefuse } from './refusal';
-import { hasChanges, type BodyOf } from './requests';
+import { hasChanges, type Service } from './requests';
 import { startSignIn } from './sign-ins';
 import { timeOf } from './time';
 
@@ -30,13 +22,11 @@ const localeChoice = ({ locale }: { locale?: Locale }): { localeChosen?: true } 
 
 /** Makes two claims on one email run in turn, so that the second is told it is taken. */
 export async function lockEmail(tx: Transaction, email: string): Promise<void> {
-  await evaluate(tx, lockSubject({ subject: `email:${email}` }));
+  await evaluate(tx, 'lock_subject', { subject: `email:${email}` });
 }
 
-export async function register(
-  context: Context,
-  { password, ...account }: BodyOf<'register'>,
-): Promise<Tokens> {
+export const register: Service<'register'> = async (context, { body }) => {
+  const { password, ...account } = body;
   const passwordHash = await hashPassword(password);
   const created = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
     await lockEmail(tx, account.email);
@@ -47,35 +37,36 @@ export async function register(
       .returning(callerColumns);
   });
   return startSignIn(context, firstOrRefuse(created, 'email_taken'));
-}
+};
 
-export async function signIn(
+/** The account whose password this is. Any other guess counts against the throttle. */
+export function requirePassword(
   context: Context,
-  { email, password }: BodyOf<'signIn'>,
-): Promise<Tokens> {
-  const throttle = emailThrottle(context, 'password', email);
+  throttle: Throttle,
+  whose: SQL | undefined,
+  password: string,
+): Promise<typeof users.$inferSelect> {
+  const asOwner = context.db.asOwnerBypassingRowSecurity;
   // The lock is checked inside the slot, so that guesses queued together are still stopped by it.
-  const outcome = await inHashingSlot(async () => {
-    const [account] = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
+  return inHashingSlot(async () => {
+    const [account] = await asOwner(async (tx) => {
       await beginAttempt(context, tx, throttle);
-      return tx
-        .select({ caller: callerColumns, passwordHash: users.passwordHash })
-        .from(users)
-        .where(eq(users.email, email));
+      return tx.select().from(users).where(whose);
     });
-    if ((await passwordMatches(account?.passwordHash, password)) && account) return account.caller;
-    return context.db.asOwnerBypassingRowSecurity((tx) =>
-      countFailure(context, tx, throttle, 'wrong_credentials'),
-    );
+    if ((await passwordMatches(account?.passwordHash, password)) && account) return account;
+    throw await asOwner((tx) => countFailure(context, tx, throttle, 'wrong_credentials'));
   });
-  return startSignIn(context, unlessRefused(outcome));
 }
 
-export function getMe(context: CallerContext): Promise<Me> {
-  return callFunction(context, inSql.getMe({}));
-}
+export const signIn: Service<'signIn'> = async (context, { body: { email, password } }) => {
+  const throttle = emailThrottle(context, 'password', email);
+  const account = await requirePassword(context, throttle, eq(users.email, email), password);
+  return startSignIn(context, { userId: account.id, passwordVersion: account.passwordVersion });
+};
 
-export async function updateMe(context: CallerContext, changes: BodyOf<'updateMe'>): Promise<Me> {
+export const getMe: Service<'getMe'> = (context) => callFunction(context, 'get_me', {});
+
+export const updateMe: Service<'updateMe'> = async (context, { body: changes }) => {
   if (hasChanges(changes)) {
     await bypassingRowSecurity(context, (tx) =>
       tx
@@ -84,5 +75,5 @@ export async function updateMe(context: CallerContext, changes: BodyOf<'updateMe
         .where(isStillCaller(context)),
     );
   }
-  return getMe(context);
-}
+  return getMe(context, {});
+};

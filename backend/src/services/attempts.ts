@@ -3,7 +3,6 @@ import { and, gt, inArray, lt } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
-import { lockSubject } from '../db/functions/access';
 import { attempts } from '../db/tables';
 import { bypassingRowSecurity, evaluate, type CallerContext } from './caller';
 import { Refusal } from './refusal';
@@ -60,7 +59,7 @@ export async function beginAttempt(
   tx: Transaction,
   throttle: Throttle,
 ): Promise<Attempt[]> {
-  for (const subject of throttle.subjects) await evaluate(tx, lockSubject({ subject }));
+  for (const subject of throttle.subjects) await evaluate(tx, 'lock_subject', { subject });
   const recent = await tx
     .select()
     .from(attempts)

@@ -1,16 +1,14 @@
-import { idField, type Briefing, type ReplyOf } from '@ministry-records/core';
+import { idField, type Briefing } from '@ministry-records/core';
 import { and, desc, eq, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Transaction } from '../db/database';
-import { requireMember } from '../db/functions/access';
 import { briefings, unreadBriefings } from '../db/tables';
-import { briefingDetails } from '../db/views/briefings';
-import { evaluate, underRowSecurity, type CallerContext } from './caller';
+import { briefingDetails } from '../db/views';
+import { evaluate, underRowSecurity } from './caller';
 import { cursorTime, pageOf, readCursor } from './paging';
-import type { QueryOf } from './requests';
+import type { QueryOf, Service } from './requests';
 
-type BoxQuery = QueryOf<'listBriefings'>;
-type BoxColumns = Record<'departmentId' | 'openAndUrgent' | 'activeAt' | 'id', AnyColumn>;
+type BoxColumns = Record<'openAndUrgent' | 'activeAt' | 'id', AnyColumn>;
 
 const boxKey = z.tuple([z.boolean(), cursorTime, idField]);
 
@@ -23,70 +21,46 @@ function boxOrder({ openAndUrgent, activeAt, id }: BoxColumns): SQL[] {
   return [desc(openAndUrgent), desc(activeAt), desc(id)];
 }
 
-function onPage(columns: BoxColumns, { departmentId, cursor }: BoxQuery): SQL | undefined {
-  const after = readCursor(cursor, boxKey);
-  return and(
-    departmentId ? eq(columns.departmentId, departmentId) : undefined,
-    after && sql`(${columns.openAndUrgent}, ${columns.activeAt}, ${columns.id}) < ${after}`,
+/** The ids of a page. Unread ones come from her own rows, so that nothing that she has read is visited. */
+function idsOnPage(tx: Transaction, query: QueryOf<'listBriefings'>): SQL {
+  const { departmentId, studentId, status, only } = query;
+  const table = only ? unreadBriefings : briefings;
+  const id = only ? unreadBriefings.briefingId : briefings.id;
+  const its = (column: AnyColumn): SQL | AnyColumn =>
+    only ? sql`(select ${column} from briefings where id = ${id})` : column;
+  const after = readCursor(query.cursor, boxKey);
+  const isWanted = and(
+    only ? undefined : eq(table.departmentId, sql`department`),
+    departmentId ? eq(table.departmentId, departmentId) : undefined,
+    studentId ? sql`${its(briefings.studentId)} = ${studentId}` : undefined,
+    status && sql`${its(briefings.status)} = ${status}`,
+    only === 'unreadReplies' ? sql`has_reply` : undefined,
+    after && sql`(${table.openAndUrgent}, ${table.activeAt}, ${id}) < ${after}`,
   );
-}
-
-/** Picks the page from the caller's unread rows, so that no briefing that she has read is visited. */
-function amongUnread(tx: Transaction, query: BoxQuery): SQL {
-  const { briefingId: id, departmentId, openAndUrgent, activeAt, hasReply } = unreadBriefings;
-  const columns = { id, departmentId, openAndUrgent, activeAt };
+  const order = boxOrder({ ...table, id });
   const page = tx
     .select({ id })
-    .from(unreadBriefings)
-    .where(
-      and(
-        onPage(columns, query),
-        query.studentId
-          ? sql`(select student_id from briefings where id = ${id}) = ${query.studentId}`
-          : undefined,
-        query.only === 'unreadReplies' ? sql`${hasReply}` : undefined,
-        query.status && sql`(select status from briefings where id = ${id}) = ${query.status}`,
-      ),
-    )
-    .orderBy(...boxOrder(columns))
+    .from(table)
+    .where(isWanted)
+    .orderBy(...order)
     .limit(query.limit + 1);
-  return page.getSQL();
+  // A page is taken from each department, since the index gives the box's order only within one.
+  return only
+    ? page.getSQL()
+    : sql`select id from unnest(my_departments()) department, lateral ${page} page`;
 }
 
-/** Takes a page from each department, since the index gives the box's order only within one. */
-function amongAll(tx: Transaction, query: BoxQuery): SQL {
-  const page = tx
-    .select({ id: briefings.id })
-    .from(briefings)
-    .where(
-      and(
-        eq(briefings.departmentId, sql`department`),
-        onPage(briefings, query),
-        query.studentId ? eq(briefings.studentId, query.studentId) : undefined,
-        query.status && eq(briefings.status, query.status),
-      ),
-    )
-    .orderBy(...boxOrder(briefings))
-    .limit(query.limit + 1);
-  return sql`select id from unnest(my_departments()) department, lateral ${page} page`;
-}
-
-export function listBriefings(
-  context: CallerContext,
-  query: BoxQuery,
-): Promise<ReplyOf<'listBriefings'>> {
-  const { departmentId, only, limit } = query;
+export const listBriefings: Service<'listBriefings'> = (context, { query }) => {
+  const { departmentId, limit } = query;
   return underRowSecurity(context, async (tx) => {
-    if (departmentId) await evaluate(tx, requireMember({ department: departmentId }));
+    if (departmentId) await evaluate(tx, 'require_member', { department: departmentId });
     const rows = await tx
       .select()
       .from(briefingDetails)
-      .where(
-        sql`${briefingDetails.id} = any (array(${(only ? amongUnread : amongAll)(tx, query)}))`,
-      )
+      .where(sql`${briefingDetails.id} = any (array(${idsOnPage(tx, query)}))`)
       .orderBy(...boxOrder(briefingDetails))
       .limit(limit + 1);
     const page = pageOf(rows, limit, (row) => [row.openAndUrgent, row.activeAt, row.id]);
     return { briefings: page.items.map(toBriefing), nextCursor: page.nextCursor };
   });
-}
+};

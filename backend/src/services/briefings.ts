@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, type Briefing, type BriefingComment, type ReplyOf } from '@ministry-records/core';
+import { LIMITS, type Briefing, type BriefingComment } from '@ministry-records/core';
 import { and, between, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import { lockSubject, requireMember } from '../db/functions/access';
-import { countRecipients } from '../db/functions/briefings';
 import { briefings, comments, notifications, unreadBriefings } from '../db/tables';
-import { briefingDetails } from '../db/views/briefings';
+import { briefingDetails } from '../db/views';
 import { toBriefing } from './briefing-box';
-import { underRowSecurity, evaluate, type CallerContext } from './caller';
-import { firstOrRefuse, Refusal } from './refusal';
-import { sameAsSent, type BodyOf } from './requests';
+import { evaluate, underRowSecurity, type CallerContext } from './caller';
+import { firstOrRefuse, holdToLimit } from './refusal';
+import { sameAsSent, type Service } from './requests';
 import { DAY, timeOf } from './time';
 
 async function readBriefing(tx: Transaction, id: string): Promise<Briefing[]> {
@@ -34,36 +32,26 @@ async function holdToDailyLimit(
   table: typeof briefings | typeof comments,
   limit: number,
 ): Promise<void> {
-  await evaluate(tx, lockSubject({ subject: `sent by ${context.userId}` }));
+  await evaluate(tx, 'lock_subject', { subject: `sent by ${context.userId}` });
   // The end allows for a request that began after this one, and leaves out a clock that once ran ahead.
   const lastDay = between(table.createdAt, timeOf(context, -DAY), timeOf(context, DAY));
-  if ((await tx.$count(table, and(eq(table.authorId, context.userId), lastDay))) > limit) {
-    throw new Refusal('limit_reached', {
-      message: `One person sends at most ${limit} of these in 24 hours.`,
-    });
-  }
+  const sent = await tx.$count(table, and(eq(table.authorId, context.userId), lastDay));
+  holdToLimit(sent, limit, 'of these from one person in 24 hours');
 }
 
-export async function countBriefingRecipients(
-  context: CallerContext,
-  department: string,
-): Promise<ReplyOf<'countBriefingRecipients'>> {
-  const count = countRecipients({ department, author: context.userId });
-  return { recipients: await underRowSecurity(context, (tx) => evaluate(tx, count)) };
-}
+export const countBriefingRecipients: Service<'countBriefingRecipients'> = (context, { params }) =>
+  underRowSecurity(context, async (tx) => {
+    const party = { department: params.id, author: context.userId };
+    return { recipients: await evaluate(tx, 'count_recipients', party) };
+  });
 
-export function createBriefing(
-  context: CallerContext,
-  { id = randomUUID(), ...content }: BodyOf<'createBriefing'>,
-): Promise<Briefing> {
+export const createBriefing: Service<'createBriefing'> = (context, { body }) => {
+  const { id = randomUUID(), ...content } = body;
   const sent = { ...content, authorId: context.userId };
   return underRowSecurity(context, async (tx) => {
-    const departmentId = await evaluate(
-      tx,
-      requireMember({
-        department: sql`(select department_id from students where id = ${sent.studentId})`,
-      }),
-    );
+    const departmentId = await evaluate(tx, 'require_member', {
+      department: sql`(select department_id from students where id = ${sent.studentId})`,
+    });
     await tx
       .insert(briefings)
       .values({ ...sent, id, departmentId, createdAt: timeOf(context) })
@@ -71,43 +59,35 @@ export function createBriefing(
     await holdToDailyLimit(tx, context, briefings, LIMITS.briefingsPerDay);
     return sameAsSent(await readBriefing(tx, id), sent);
   });
-}
+};
 
-export function getBriefing(context: CallerContext, id: string): Promise<ReplyOf<'getBriefing'>> {
-  return underRowSecurity(context, async (tx) => {
+export const getBriefing: Service<'getBriefing'> = (context, { params: { id } }) =>
+  underRowSecurity(context, async (tx) => {
     const briefing = firstOrRefuse(await readBriefing(tx, id));
     const { departmentId: department, authorId: author } = briefing;
     return {
       ...briefing,
       comments: await readComments(tx, eq(comments.briefingId, id)),
-      recipients: await evaluate(tx, countRecipients({ department, author })),
+      recipients: await evaluate(tx, 'count_recipients', { department, author }),
     };
   });
-}
 
-export function addComment(
-  context: CallerContext,
-  briefingId: string,
-  { id = randomUUID(), body }: BodyOf<'addComment'>,
-): Promise<BriefingComment> {
-  const sent = { briefingId, body, authorId: context.userId };
+export const addComment: Service<'addComment'> = (context, { params, body }) => {
+  const [briefingId, id = randomUUID()] = [params.id, body.id];
+  const sent = { briefingId, body: body.body, authorId: context.userId };
   return underRowSecurity(context, async (tx) => {
     // One at a time, so that the count below is exact.
-    await evaluate(tx, lockSubject({ subject: briefingId }));
+    await evaluate(tx, 'lock_subject', { subject: briefingId });
     await tx
       .insert(comments)
       .values({ ...sent, id, createdAt: timeOf(context) })
       .onConflictDoNothing();
     const threadLength = await tx.$count(comments, eq(comments.briefingId, briefingId));
-    if (threadLength > LIMITS.commentsPerBriefing) {
-      throw new Refusal('limit_reached', {
-        message: `A briefing holds at most ${LIMITS.commentsPerBriefing} comments.`,
-      });
-    }
+    holdToLimit(threadLength, LIMITS.commentsPerBriefing, 'comments on a briefing');
     await holdToDailyLimit(tx, context, comments, LIMITS.commentsPerDay);
     return sameAsSent(await readComments(tx, eq(comments.id, id)), sent);
   });
-}
+};
 
 async function markRead(tx: Transaction, id: string): Promise<void> {
   await tx.delete(unreadBriefings).where(eq(unreadBriefings.briefingId, id));
@@ -130,19 +110,18 @@ async function markUnread(tx: Transaction, briefingId: string, userId: string): 
     .onConflictDoNothing();
 }
 
-export function updateBriefing(
-  context: CallerContext,
-  id: string,
-  { status, read }: BodyOf<'updateBriefing'>,
-): Promise<Briefing> {
-  return underRowSecurity(context, async (tx) => {
-    if (status) {
+export const updateBriefing: Service<'updateBriefing'> = (context, { params: { id }, body }) =>
+  underRowSecurity(context, async (tx) => {
+    if (body.status) {
       firstOrRefuse(
-        await tx.update(briefings).set({ status }).where(eq(briefings.id, id)).returning(),
+        await tx
+          .update(briefings)
+          .set({ status: body.status })
+          .where(eq(briefings.id, id))
+          .returning(),
       );
     }
-    if (read) await markRead(tx, id);
-    if (read === false) await markUnread(tx, id, context.userId);
+    if (body.read) await markRead(tx, id);
+    if (body.read === false) await markUnread(tx, id, context.userId);
     return firstOrRefuse(await readBriefing(tx, id));
   });
-}

@@ -1,8 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { is, sql, SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database, Transaction } from '../db/database';
-import { startRequest } from '../db/functions/access';
-import { toSql, type ArgumentValue, type SqlCall } from '../db/sql-function';
+import { rowsOf } from '../db/engines/rows';
+import type { SqlArguments, SqlName, SqlResult } from '../db/functions';
 import { firstOrRefuse } from './refusal';
 import { timeOf } from './time';
 
@@ -18,23 +18,24 @@ export interface CallerContext extends Context, Caller {
   deviceId: string;
 }
 
-function requestStart(context: CallerContext): SqlCall<'', ArgumentValue> {
-  return startRequest({
-    caller: context.userId,
-    token_version: context.passwordVersion,
-    request_time: timeOf(context),
-  });
+const requestStart = (context: CallerContext): SqlArguments<'start_request'> => ({
+  caller: context.userId,
+  token_version: context.passwordVersion,
+  request_time: timeOf(context),
+});
+
+type Work<Result> = (tx: Transaction) => Promise<Result>;
+
+function asRequest<Result>(context: CallerContext, work: Work<Result>): Work<Result> {
+  return (tx) => evaluate(tx, 'start_request', requestStart(context)).then(() => work(tx));
 }
 
 /** A transaction in which the policies decide what the caller sees and changes. */
 export function underRowSecurity<Result>(
   context: CallerContext,
-  work: (tx: Transaction) => Promise<Result>,
+  work: Work<Result>,
 ): Promise<Result> {
-  return context.db.asUser(context.userId, async (tx) => {
-    await evaluate(tx, requestStart(context));
-    return work(tx);
-  });
+  return context.db.asUser(context.userId, asRequest(context, work));
 }
 
 /**
@@ -43,37 +44,37 @@ export function underRowSecurity<Result>(
  */
 export function bypassingRowSecurity<Result>(
   context: CallerContext,
-  work: (tx: Transaction) => Promise<Result>,
+  work: Work<Result>,
 ): Promise<Result> {
-  return context.db.asOwnerBypassingRowSecurity(async (tx) => {
-    await evaluate(tx, requestStart(context));
-    return work(tx);
-  });
+  return context.db.asOwnerBypassingRowSecurity(asRequest(context, work));
 }
 
 /** Runs one SQL function that gives JSON, in the restricted role and in a single round trip. */
-export async function selectJson<Result>(
-  db: Database,
-  call: SqlCall<Result, ArgumentValue>,
-  start?: SqlCall<'', ArgumentValue>,
-): Promise<Result> {
-  const parameters: ArgumentValue[] = [];
-  const invoke = ({ name, values }: SqlCall<unknown, ArgumentValue>): string =>
-    `${name}(${values.map((value) => `$${parameters.push(value)}`).join()})`;
-  const text = `select ${invoke(call)}::text${start ? ` from ${invoke(start)}` : ''}`;
-  return JSON.parse((await db.call({ name: call.name, text }, parameters)) ?? 'null') as Result;
-}
-
-/** The same, as a signed-in request. */
-export function callFunction<Result>(
-  context: CallerContext,
-  call: SqlCall<Result, ArgumentValue>,
-): Promise<Result> {
-  return selectJson(context.db, call, requestStart(context));
+export async function callFunction<Name extends SqlName>(
+  context: CallerContext | { db: Database },
+  name: Name,
+  given: SqlArguments<Name>,
+): Promise<SqlResult<Name>> {
+  const parameters: unknown[] = [];
+  const named = (values: object): string =>
+    Object.entries(values)
+      .map(([key, value]) => `${key} => $${parameters.push(value)}`)
+      .join();
+  const start = 'userId' in context ? `from start_request(${named(requestStart(context))})` : '';
+  const text = `select ${name}(${named(given)})::text ${start}`;
+  return JSON.parse((await context.db.call({ name, text }, parameters)) ?? 'null');
 }
 
 /** The value of a call to a SQL function, within a transaction. */
-export async function evaluate<Result>(tx: Transaction, call: SqlCall<Result>): Promise<Result> {
-  const rows = await tx.select({ value: sql<Result>`value` }).from(sql`${toSql(call)} as value`);
-  return firstOrRefuse(rows, 'server_error').value;
+export async function evaluate<Name extends SqlName>(
+  tx: Transaction,
+  name: Name,
+  given: SqlArguments<Name>,
+): Promise<SqlResult<Name>> {
+  // Drizzle would spread a bare array into a list.
+  const named = Object.entries(given).map(
+    ([key, value]) => sql`${sql.raw(key)} => ${is(value, SQL) ? value : sql.param(value)}`,
+  );
+  const query = sql`select ${sql.raw(name)}(${sql.join(named, sql`, `)}) as value`;
+  return firstOrRefuse(await rowsOf<{ value: SqlResult<Name> }>(tx, query), 'server_error').value;
 }

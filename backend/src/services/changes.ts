@@ -1,10 +1,10 @@
 import { LIMITS, TOPICS, type Changes } from '@ministry-records/core';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import * as inSql from '../db/functions/changes';
-import type { LogPosition } from '../db/functions/changes';
-import { callFunction, evaluate, selectJson, type CallerContext } from './caller';
+import type { LogPosition } from '../db/stored';
+import { callFunction, evaluate } from './caller';
 import { inBatches } from './in-batches';
+import type { Service } from './requests';
 import { writtenRecord } from './stored-records';
 import { timeOf } from './time';
 
@@ -26,7 +26,7 @@ function quickCheckOf(db: Database): QuickCheck {
   const check =
     quickChecks.get(db) ??
     inBatches(async (asks: Ask[]) => {
-      const found = await selectJson(db, inSql.findUnchanged({ asks: JSON.stringify(asks) }));
+      const found = await callFunction({ db }, 'find_unchanged', { asks: JSON.stringify(asks) });
       return found.unchanged.map((isUnchanged) => (isUnchanged ? found : undefined));
     });
   quickChecks.set(db, check);
@@ -48,17 +48,19 @@ function fewClasses(ids: (string | null)[] | null): string[] | null {
   return ids?.every((id) => id !== null) && ids.length <= LIMITS.classesPerChange ? ids : null;
 }
 
-export async function getChanges(context: CallerContext, cursor = ''): Promise<Changes> {
+export const getChanges: Service<'getChanges'> = async (context, { query }) => {
+  const { cursor = '' } = query;
   const [run = '', ...position] = /^[0-9a-f]+(\.\d{1,15})+$/.test(cursor) ? cursor.split('.') : [];
   const since = `{${position.join()}}`;
   const ask = { person: context.userId, version: context.passwordVersion, run, since };
   const unchangedAt = run && (await quickCheckOf(context.db)(ask));
   if (unchangedAt) return nothingNewAt(unchangedAt);
 
-  const found = await callFunction(
-    context,
-    inSql.getChanges({ cursor_run: run, cursor_position: since, most: LIMITS.recordsPerChange }),
-  );
+  const found = await callFunction(context, 'get_changes', {
+    cursor_run: run,
+    cursor_position: since,
+    most: LIMITS.recordsPerChange,
+  });
   return {
     ...nothingNewAt(found),
     stale: TOPICS.filter((topic) => found.stale?.includes(topic) ?? true),
@@ -70,11 +72,11 @@ export async function getChanges(context: CallerContext, cursor = ''): Promise<C
     })),
     erasedStudentIds: found.erasedStudentIds,
   };
-}
+};
 
 /** A cursor older than the call before this one then finds everything stale. */
 export async function pruneChanges(context: Context): Promise<void> {
   await context.db.asOwnerBypassingRowSecurity((tx) =>
-    evaluate(tx, inSql.pruneChanges({ present: timeOf(context) })),
+    evaluate(tx, 'prune_changes', { present: timeOf(context) }),
   );
 }

@@ -6,15 +6,14 @@ import {
   shownName,
   type ListedChurch,
   type Named,
-  type ReplyOf,
 } from '@ministry-records/core';
 import { eq } from 'drizzle-orm';
-import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { churches } from '../db/tables';
-import { bypassingRowSecurity, type CallerContext } from './caller';
+import { bypassingRowSecurity } from './caller';
 import { departmentOfKey } from './pins';
 import { firstOrRefuse } from './refusal';
+import type { Service } from './requests';
 
 /** Also equal for full-width letters and digits. */
 export const churchNameKey = (name: string): string => nameKey(name.normalize('NFKC'));
@@ -31,23 +30,18 @@ async function activeChurches(tx: Transaction): Promise<ListedChurch[]> {
   );
 }
 
-export async function searchChurches(context: CallerContext, search = ''): Promise<ListedChurch[]> {
-  const wanted = churchNameKey(search);
+export const listChurches: Service<'listChurches'> = async (context, { query }) => {
+  const wanted = churchNameKey(query.q ?? '');
   const sortKey = (church: ListedChurch): Named => ({ id: church.id, name: shownName(church) });
-  return (await bypassingRowSecurity(context, activeChurches))
+  const found = (await bypassingRowSecurity(context, activeChurches))
     .filter(({ name }) => churchNameKey(name).includes(wanted))
-    .sort((a, b) => byName(sortKey(a), sortKey(b)))
-    .slice(0, LIMITS.listPage);
-}
+    .sort((a, b) => byName(sortKey(a), sortKey(b)));
+  return { churches: found.slice(0, LIMITS.listPage) };
+};
 
-export function getChurch(
-  context: Context,
-  id: string,
-  key?: string,
-): Promise<ReplyOf<'getChurch'>> {
-  return context.db.asOwnerBypassingRowSecurity(async (tx) => ({
+export const getChurch: Service<'getChurch'> = (context, { params: { id }, query: { key } }) =>
+  context.db.asOwnerBypassingRowSecurity(async (tx) => ({
     ...firstOrRefuse((await activeChurches(tx)).filter((church) => church.id === id)),
     department: await departmentOfKey(context, tx, id, key),
     hasPhoneApp: context.hasPhoneApp,
   }));
-}

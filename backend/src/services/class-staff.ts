@@ -2,8 +2,8 @@ import { addWeeks, LIMITS, type StaffChange, type WeekKey } from '@ministry-reco
 import { and, eq, inArray, isNull, notInArray, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { classStaff, staffTerms } from '../db/tables';
-import { memberDetails } from '../db/views/members';
-import { Refusal } from './refusal';
+import { memberDetails } from '../db/views';
+import { badInput, holdToLimit } from './refusal';
 
 /** Touches only the rows that differ, since each removal is kept as the end of an assignment. */
 export async function setStaff(
@@ -12,11 +12,7 @@ export async function setStaff(
   wantedIds: string[],
   fromWeek: WeekKey | undefined,
 ): Promise<void> {
-  if (wantedIds.length > LIMITS.staffPerClass) {
-    throw new Refusal('limit_reached', {
-      message: `A class has at most ${LIMITS.staffPerClass} people for each duty.`,
-    });
-  }
+  holdToLimit(wantedIds.length, LIMITS.staffPerClass, 'people for each duty in a class');
   const members = await tx
     .select({ userId: memberDetails.userId })
     .from(memberDetails)
@@ -28,9 +24,7 @@ export async function setStaff(
       ),
     );
   if (members.length !== wantedIds.length) {
-    throw new Refusal('invalid_input', {
-      message: `${post.duty}UserIds: must all be approved members of the department`,
-    });
+    throw badInput(`${post.duty}UserIds: must all be approved members of the department`);
   }
   const dateTerms = (
     weeks: { firstWeek?: WeekKey; lastWeek?: WeekKey },

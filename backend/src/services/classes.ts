@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   byName,
+  groupedBy,
   LIMITS,
   nameKey,
   type DepartmentClass,
@@ -9,12 +10,11 @@ import {
 } from '@ministry-records/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import { lockAsMinister, requireMinister } from '../db/functions/access';
 import { classes, classStaff } from '../db/tables';
-import { evaluate, underRowSecurity, type CallerContext } from './caller';
+import { evaluate, underRowSecurity } from './caller';
 import { setStaff } from './class-staff';
-import { firstOrRefuse, Refusal } from './refusal';
-import { hasChanges, sameAsSent, type BodyOf } from './requests';
+import { badInput, firstOrRefuse, holdToLimit, Refusal } from './refusal';
+import { hasChanges, sameAsSent, type Service } from './requests';
 import { requireByNextWeek } from './sundays';
 
 type Duty = StaffChange['duty'];
@@ -49,41 +49,31 @@ export const departmentOfClass = (id: string): SQL =>
 
 /** Refuses all but the ministers of the class's department, whose id it gives. */
 export function lockClassAsMinister(tx: Transaction, id: string): Promise<string> {
-  return evaluate(tx, lockAsMinister({ department: departmentOfClass(id) }));
+  return evaluate(tx, 'lock_as_minister', { department: departmentOfClass(id) });
 }
 
-export function listClasses(
-  context: CallerContext,
-  departmentId: string,
-): Promise<DepartmentClass[]> {
-  return underRowSecurity(context, async (tx) => {
-    await evaluate(tx, requireMinister({ department: departmentId }));
-    return (await readClasses(tx, eq(classes.departmentId, departmentId))).sort(byName);
+export const listClasses: Service<'listClasses'> = (context, { params: { id } }) =>
+  underRowSecurity(context, async (tx) => {
+    await evaluate(tx, 'require_minister', { department: id });
+    return { classes: (await readClasses(tx, eq(classes.departmentId, id))).sort(byName) };
   });
-}
 
 const inUse = (departmentId: string): SQL | undefined =>
   and(eq(classes.departmentId, departmentId), eq(classes.archived, false));
 
 async function checkClassLimit(tx: Transaction, departmentId: string): Promise<void> {
-  if ((await tx.$count(classes, inUse(departmentId))) > LIMITS.classesPerDepartment) {
-    throw new Refusal('limit_reached', {
-      message: `A department holds at most ${LIMITS.classesPerDepartment} classes.`,
-    });
-  }
+  const count = await tx.$count(classes, inUse(departmentId));
+  holdToLimit(count, LIMITS.classesPerDepartment, 'classes in a department');
 }
 
-export function createClass(
-  context: CallerContext,
-  { id = randomUUID(), departmentId, name }: BodyOf<'createClass'>,
-): Promise<DepartmentClass> {
-  return underRowSecurity(context, async (tx) => {
-    await evaluate(tx, lockAsMinister({ department: departmentId }));
+export const createClass: Service<'createClass'> = (context, { body }) =>
+  underRowSecurity(context, async (tx) => {
+    const { id = randomUUID(), departmentId, name } = body;
+    await evaluate(tx, 'lock_as_minister', { department: departmentId });
     await tx.insert(classes).values({ id, departmentId, name }).onConflictDoNothing();
     await checkClassLimit(tx, departmentId);
     return sameAsSent(await readClasses(tx, eq(classes.id, id)), { departmentId, name });
   });
-}
 
 /** Finds each name among the department's classes in use, and creates those that it lacks. */
 export async function classIdsByName(
@@ -93,34 +83,21 @@ export async function classIdsByName(
   firstWeek: WeekKey,
 ): Promise<Map<string, string>> {
   const existing = await tx.select().from(classes).where(inUse(departmentId));
-  const idsByKey = new Map<string, string[]>();
-  for (const { id, name } of existing) {
-    idsByKey.set(nameKey(name), [...(idsByKey.get(nameKey(name)) ?? []), id]);
-  }
-
-  const created: (typeof classes.$inferInsert)[] = [];
+  const known = groupedBy(existing, ({ name }) => nameKey(name));
   const found = new Map<string, string>();
-  for (const name of new Set(names)) {
-    const [id = randomUUID(), twin] = idsByKey.get(nameKey(name)) ?? [];
-    if (twin) {
-      throw new Refusal('invalid_input', { message: 'className: names two classes; send classId' });
-    }
-    if (!idsByKey.has(nameKey(name))) created.push({ id, departmentId, name, firstWeek });
-    idsByKey.set(nameKey(name), [id]);
-    found.set(name, id);
-  }
-  if (created.length > 0) {
-    await tx.insert(classes).values(created);
+  for (const [key, spellings] of groupedBy(names, nameKey)) {
+    const [{ id } = { id: randomUUID() }, twin] = known.get(key) ?? [];
+    if (twin) throw badInput('className: names two classes; send classId');
+    for (const name of spellings) found.set(name, id);
+    if (known.has(key)) continue;
+    await tx.insert(classes).values({ id, departmentId, name: spellings[0] ?? '', firstWeek });
     await checkClassLimit(tx, departmentId);
   }
   return found;
 }
 
-export function updateClass(
-  context: CallerContext,
-  classId: string,
-  { name, archived, fromWeek, staffChanges = [], ...lists }: BodyOf<'updateClass'>,
-): Promise<DepartmentClass> {
+export const updateClass: Service<'updateClass'> = (context, { params: { id: classId }, body }) => {
+  const { name, archived, fromWeek, staffChanges = [], ...lists } = body;
   const formerNames = name && fromWeek && sql`names_before(classes, ${fromWeek})`;
   const changes = { name, formerNames, archived };
   return underRowSecurity(context, async (tx) => {
@@ -135,16 +112,12 @@ export function updateClass(
       if (!lists[field] && ticks.length === 0) continue;
       const wanted = new Set(lists[field] ?? (await readClass(tx, classId))[field]);
       for (const { userId, assigned } of ticks) wanted[assigned ? 'add' : 'delete'](userId);
-      await setStaff(
-        tx,
-        { classId, departmentId, duty },
-        [...wanted],
-        duty === 'teacher' ? fromWeek : undefined,
-      );
+      const since = duty === 'teacher' ? fromWeek : undefined;
+      await setStaff(tx, { classId, departmentId, duty }, [...wanted], since);
     }
 
     const updated = await readClass(tx, classId);
     if (updated.archived && updated.studentCount > 0) throw new Refusal('class_has_students');
     return updated;
   });
-}
+};

@@ -1,13 +1,12 @@
-import { MEMBER_LIMITS } from '@ministry-records/core';
+import { LIMITS } from '@ministry-records/core';
 import { and, eq, gt, isNotNull, isNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
-import { lockAsMinister } from '../db/functions/access';
-import { mayResetPassword } from '../db/functions/members';
 import { departments, invites, passwordResets } from '../db/tables';
-import { memberDetails } from '../db/views/members';
-import { bypassingRowSecurity, evaluate, type CallerContext } from './caller';
-import { firstOrRefuse, Refusal } from './refusal';
+import { memberDetails } from '../db/views';
+import { bypassingRowSecurity, evaluate } from './caller';
+import { firstOrRefuse, holdToLimit, Refusal } from './refusal';
+import type { Service } from './requests';
 import { keyedHash, randomCode } from './secrets';
 import { DAY, timeOf } from './time';
 
@@ -48,35 +47,33 @@ export async function storeResetCode(
   return code;
 }
 
-export function inviteMinister(context: CallerContext, departmentId: string): Promise<string> {
-  return bypassingRowSecurity(context, async (tx) => {
-    await evaluate(tx, lockAsMinister({ department: departmentId }));
+export const inviteMinister: Service<'inviteMinister'> = (context, { params }) =>
+  bypassingRowSecurity(context, async (tx) => {
+    const departmentId = await evaluate(tx, 'lock_as_minister', { department: params.id });
     const isOpen = and(
       eq(invites.departmentId, departmentId),
       isNotNull(invites.issuedBy),
       isNull(invites.usedBy),
       gt(invites.expiresAt, timeOf(context)),
     );
-    if ((await tx.$count(invites, isOpen)) >= MEMBER_LIMITS.openInvites) {
-      throw new Refusal('limit_reached');
-    }
+    holdToLimit((await tx.$count(invites, isOpen)) + 1, LIMITS.openInvites, 'unused invites');
     const { churchId } = firstOrRefuse(
       await tx.select().from(departments).where(eq(departments.id, departmentId)),
     );
-    return storeInvite(context, tx, { churchId, departmentId, issuedBy: context.userId });
+    const invite = { churchId, departmentId, issuedBy: context.userId };
+    return { inviteCode: await storeInvite(context, tx, invite) };
   });
-}
 
-export function makeResetCode(context: CallerContext, membershipId: string): Promise<string> {
+export const makeResetCode: Service<'makeResetCode'> = (context, { params }) => {
   const minister = context.userId;
   return bypassingRowSecurity(context, async (tx) => {
     const { userId, departmentId } = firstOrRefuse(
-      await tx.select().from(memberDetails).where(eq(memberDetails.id, membershipId)),
+      await tx.select().from(memberDetails).where(eq(memberDetails.id, params.id)),
     );
-    await evaluate(tx, lockAsMinister({ department: departmentId }));
-    if (!(await evaluate(tx, mayResetPassword({ minister, person: userId })))) {
+    await evaluate(tx, 'lock_as_minister', { department: departmentId });
+    if (!(await evaluate(tx, 'may_reset_password', { minister, person: userId }))) {
       throw new Refusal('operator_only');
     }
-    return storeResetCode(context, tx, userId, minister);
+    return { code: await storeResetCode(context, tx, userId, minister) };
   });
-}
+};

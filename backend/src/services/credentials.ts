@@ -1,10 +1,8 @@
-import type { Tokens } from '@ministry-records/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
-import { leaveEverything, mayResetPassword } from '../db/functions/members';
 import { memberships, passwordResets, users } from '../db/tables';
-import { callerColumns, isStillCaller, lockEmail } from './accounts';
+import { callerColumns, isStillCaller, lockEmail, requirePassword } from './accounts';
 import {
   beginAttempt,
   countFailure,
@@ -14,10 +12,10 @@ import {
   ownPasswordThrottle,
   unlessRefused,
 } from './attempts';
-import { bypassingRowSecurity, evaluate, type CallerContext } from './caller';
-import { hashPassword, inHashingSlot, passwordMatches } from './passwords';
+import { bypassingRowSecurity, callFunction, evaluate, type CallerContext } from './caller';
+import { hashPassword } from './passwords';
 import { firstOrRefuse, Refusal } from './refusal';
-import type { BodyOf } from './requests';
+import type { Service } from './requests';
 import { keyedHash } from './secrets';
 import { startSignIn } from './sign-ins';
 import { timeOf } from './time';
@@ -31,22 +29,18 @@ async function replacePassword(tx: Transaction, id: string, passwordHash: string
     .where(eq(users.id, id));
 }
 
-export async function resetPassword(
-  context: Context,
-  { email, code, password }: BodyOf<'resetPassword'>,
-): Promise<void> {
+export const resetPassword: Service<'resetPassword'> = async (context, { body }) => {
+  const { email, code, password } = body;
   const throttle = emailThrottle(context, 'reset', email);
   const passwordHash = await hashPassword(password);
   const outcome = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
     await beginAttempt(context, tx, throttle);
+    const owner = tx.select({ id: users.id }).from(users).where(eq(users.email, email));
     const [reset] = await tx
       .delete(passwordResets)
       .where(
         and(
-          eq(
-            passwordResets.userId,
-            tx.select({ id: users.id }).from(users).where(eq(users.email, email)),
-          ),
+          eq(passwordResets.userId, owner),
           eq(passwordResets.codeHash, keyedHash(context, 'reset', code)),
           gt(passwordResets.expiresAt, timeOf(context)),
         ),
@@ -56,7 +50,7 @@ export async function resetPassword(
 
     const { userId, issuedBy } = reset;
     if (issuedBy) {
-      if (!(await evaluate(tx, mayResetPassword({ minister: issuedBy, person: userId })))) {
+      if (!(await evaluate(tx, 'may_reset_password', { minister: issuedBy, person: userId }))) {
         return new Refusal('reset_code_invalid');
       }
       // That she was declined or removed elsewhere is not this minister's to learn.
@@ -73,22 +67,13 @@ export async function resetPassword(
     );
   });
   unlessRefused(outcome);
-}
+};
 
 /** An unlocked phone is not proof enough. Gives the account's email. */
 async function requireOwnPassword(context: CallerContext, password: string): Promise<string> {
   const throttle = ownPasswordThrottle(context.userId);
-  const outcome = await inHashingSlot(async () => {
-    const account = await bypassingRowSecurity(context, async (tx) => {
-      await beginAttempt(context, tx, throttle);
-      return firstOrRefuse(await tx.select().from(users).where(eq(users.id, context.userId)));
-    });
-    if (await passwordMatches(account.passwordHash, password)) return account.email;
-    return bypassingRowSecurity(context, (tx) =>
-      countFailure(context, tx, throttle, 'wrong_credentials'),
-    );
-  });
-  return unlessRefused(outcome);
+  const { id } = await callFunction(context, 'get_me', {});
+  return (await requirePassword(context, throttle, eq(users.id, id), password)).email;
 }
 
 /** Failure counts are kept under a hash of the email, which must not outlive it. */
@@ -100,10 +85,8 @@ function forgetEmail(context: Context, tx: Transaction, email: string): Promise<
   );
 }
 
-export async function changeCredentials(
-  context: CallerContext,
-  { currentPassword, email, password }: BodyOf<'changeCredentials'>,
-): Promise<Tokens> {
+export const changeCredentials: Service<'changeCredentials'> = async (context, { body }) => {
+  const { currentPassword, email, password } = body;
   const { userId } = context;
   const oldEmail = await requireOwnPassword(context, currentPassword);
   const passwordHash = password && (await hashPassword(password));
@@ -126,14 +109,14 @@ export async function changeCredentials(
     return firstOrRefuse(await tx.select(callerColumns).from(users).where(isCaller));
   });
   return startSignIn(context, caller);
-}
+};
 
 /** The row stays, because records and briefings point to it. */
-export async function eraseAccount(context: CallerContext, password: string): Promise<void> {
+export const eraseAccount: Service<'eraseAccount'> = async (context, { body: { password } }) => {
   const { userId } = context;
   const email = await requireOwnPassword(context, password);
   await bypassingRowSecurity(context, async (tx) => {
-    await evaluate(tx, leaveEverything({}));
+    await evaluate(tx, 'leave_everything', {});
     await replacePassword(tx, userId, '');
     await tx.update(users).set({ displayName: '', email: userId }).where(eq(users.id, userId));
     await forgetEmail(context, tx, email);
@@ -143,4 +126,4 @@ export async function eraseAccount(context: CallerContext, password: string): Pr
       joiningThrottle({ userId, deviceId: '' }),
     );
   });
-}
+};

@@ -1,22 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import {
-  LIMITS,
-  MEMBER_LIMITS,
-  type ClassDuties,
-  type Department,
-  type ReplyOf,
-} from '@ministry-records/core';
+import { LIMITS, type ClassDuties, type Department } from '@ministry-records/core';
 import { eq, getViewSelectedFields, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
-import { requireMinister } from '../db/functions/access';
-import * as inSql from '../db/functions/members';
 import { departments } from '../db/tables';
-import { departmentDetails, memberDetails } from '../db/views/members';
-import { callFunction, evaluate, underRowSecurity, type CallerContext } from './caller';
-import { pageByName, type PageQuery } from './paging';
+import { departmentDetails, memberDetails } from '../db/views';
+import { callFunction, evaluate, underRowSecurity } from './caller';
+import { pageByName } from './paging';
 import { firstOrRefuse } from './refusal';
-import { hasChanges, sameAsSent, type BodyOf } from './requests';
+import { hasChanges, sameAsSent, type Service } from './requests';
 import { invitationKeyOf } from './secrets';
 import { storableStamp } from './time';
 
@@ -32,42 +24,24 @@ async function readDepartment(
   }));
 }
 
-export function createDepartment(
-  context: CallerContext,
-  { id = randomUUID(), churchId, name }: BodyOf<'createDepartment'>,
-): Promise<Department> {
-  return underRowSecurity(context, async (tx) => {
-    await evaluate(
-      tx,
-      inSql.createDepartment({
-        new_id: id,
-        church: churchId,
-        new_name: name,
-        most: LIMITS.departmentsPerChurch,
-      }),
-    );
+export const createDepartment: Service<'createDepartment'> = (context, { body }) =>
+  underRowSecurity(context, async (tx) => {
+    const { id = randomUUID(), churchId, name } = body;
+    const most = LIMITS.departmentsPerChurch;
+    await evaluate(tx, 'create_department', { new_id: id, church: churchId, new_name: name, most });
     return sameAsSent(await readDepartment(context, tx, id), { churchId, name });
   });
-}
 
-export function getDepartment(context: CallerContext, id: string): Promise<Department> {
-  return underRowSecurity(context, async (tx) =>
-    firstOrRefuse(await readDepartment(context, tx, id)),
-  );
-}
+export const getDepartment: Service<'getDepartment'> = (context, { params: { id } }) =>
+  underRowSecurity(context, async (tx) => firstOrRefuse(await readDepartment(context, tx, id)));
 
-export function updateDepartment(
-  context: CallerContext,
-  id: string,
-  changes: BodyOf<'updateDepartment'>,
-): Promise<Department> {
-  return underRowSecurity(context, async (tx) => {
-    if (hasChanges(changes)) {
-      await tx.update(departments).set(changes).where(eq(departments.id, id));
+export const updateDepartment: Service<'updateDepartment'> = (context, { params: { id }, body }) =>
+  underRowSecurity(context, async (tx) => {
+    if (hasChanges(body)) {
+      await tx.update(departments).set(body).where(eq(departments.id, id));
     }
     return firstOrRefuse(await readDepartment(context, tx, id));
   });
-}
 
 const classDuties = sql<ClassDuties>`(
   select coalesce(json_agg(
@@ -80,14 +54,10 @@ const classDuties = sql<ClassDuties>`(
 
 const canResetPassword = sql<boolean>`caller_may_reset_password(member_details.user_id)`;
 
-export async function listMembers(
-  context: CallerContext,
-  id: string,
-  query: PageQuery,
-): Promise<ReplyOf<'listMembers'>> {
+export const listMembers: Service<'listMembers'> = async (context, { params: { id }, query }) => {
   const { departmentId, ...columns } = getViewSelectedFields(memberDetails);
   const all = await underRowSecurity(context, async (tx) => {
-    await evaluate(tx, requireMinister({ department: id }));
+    await evaluate(tx, 'require_minister', { department: id });
     return tx
       .select({ ...columns, classes: classDuties, canResetPassword })
       .from(memberDetails)
@@ -99,27 +69,24 @@ export async function listMembers(
     name: member.displayName,
   }));
   return { members: items, nextCursor };
-}
+};
 
-export async function listFormerMembers(
-  context: CallerContext,
-  department: string,
-  query: PageQuery,
-): Promise<ReplyOf<'listFormerMembers'>> {
-  const days = MEMBER_LIMITS.formerMemberDays;
-  const all = await callFunction(context, inSql.listFormerMembers({ department, days }));
+export const listFormerMembers: Service<'listFormerMembers'> = async (
+  context,
+  { params, query },
+) => {
+  const days = LIMITS.formerMemberDays;
+  const all = await callFunction(context, 'list_former_members', { department: params.id, days });
   const { items, nextCursor } = pageByName(all, query, ({ id, displayName, departedAt }) => ({
     group: -Date.parse(departedAt),
     id,
     name: displayName,
   }));
   return { members: items, nextCursor };
-}
+};
 
-export async function markJoinsSeen(
-  context: CallerContext,
-  department: string,
-  through: string,
-): Promise<void> {
-  await callFunction(context, inSql.markJoinsSeen({ department, through: storableStamp(through) }));
-}
+export const markJoinsSeen: Service<'markJoinsSeen'> = (context, { params, body }) =>
+  callFunction(context, 'mark_joins_seen', {
+    department: params.id,
+    through: storableStamp(body.through),
+  });

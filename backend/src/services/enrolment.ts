@@ -3,8 +3,6 @@ import type { Student } from '@ministry-records/core';
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { rowsOf } from '../db/engines/rows';
-import { lockAsMinister } from '../db/functions/access';
-import { departmentHasRecords } from '../db/functions/students';
 import { EVERY_EARLIER_WEEK } from '../db/tables';
 import { evaluate, underRowSecurity, type CallerContext } from './caller';
 import { classIdsByName, lockClassAsMinister } from './classes';
@@ -18,8 +16,8 @@ import {
   readStudents,
   requireRoom,
 } from './placements';
-import { firstOrRefuse, Refusal } from './refusal';
-import { sameAsSent, type BodyOf } from './requests';
+import { badInput, firstOrRefuse } from './refusal';
+import { sameAsSent, type BodyOf, type Service } from './requests';
 import { begunWeek, requireByNextWeek, usualSundayOfMove } from './sundays';
 import { timeOf } from './time';
 
@@ -33,7 +31,7 @@ async function sundayOf(
   if (firstWeek) return requireByNextWeek(tx, department, firstWeek).then(() => firstWeek);
   if (moved.length > 0) return usualSundayOfMove(tx, department, moved);
   // A department with no records yet is being set up, perhaps from a notebook of earlier weeks.
-  const isUnderWay = await evaluate(tx, departmentHasRecords({ department }));
+  const isUnderWay = await evaluate(tx, 'department_has_records', { department });
   return isUnderWay ? begunWeek(tx, department) : EVERY_EARLIER_WEEK;
 }
 
@@ -64,7 +62,7 @@ async function enrol(context: CallerContext, tx: Transaction, batch: Batch): Pro
   const ids = sent.map(({ id }) => id);
   const everyone = [...sent, ...moves];
   if (new Set(everyone.map(({ id }) => id)).size < everyone.length) {
-    throw new Refusal('invalid_input', { message: 'students: must not repeat an id' });
+    throw badInput('students: must not repeat an id');
   }
   await requireRoom(tx, departmentId, everyone);
 
@@ -87,25 +85,18 @@ async function enrol(context: CallerContext, tx: Transaction, batch: Batch): Pro
   );
 }
 
-export function createStudents(
-  context: CallerContext,
-  batch: BodyOf<'createStudents'>,
-): Promise<Student[]> {
-  return underRowSecurity(context, async (tx) => {
-    await evaluate(tx, lockAsMinister({ department: batch.departmentId }));
-    return enrol(context, tx, batch);
+export const createStudents: Service<'createStudents'> = (context, { body: batch }) =>
+  underRowSecurity(context, async (tx) => {
+    await evaluate(tx, 'lock_as_minister', { department: batch.departmentId });
+    return { students: await enrol(context, tx, batch) };
   });
-}
 
-export function createStudent(
-  context: CallerContext,
-  { firstWeek, ...student }: BodyOf<'createStudent'>,
-): Promise<Student> {
-  return underRowSecurity(context, async (tx) => {
+export const createStudent: Service<'createStudent'> = (context, { body }) =>
+  underRowSecurity(context, async (tx) => {
+    const { firstWeek, ...student } = body;
     const departmentId = await lockClassAsMinister(tx, student.classId);
     await begunWeek(tx, departmentId, firstWeek);
     return firstOrRefuse(
       await enrol(context, tx, { departmentId, firstWeek, students: [student] }),
     );
   });
-}

@@ -1,8 +1,4 @@
-interface Waiting<Item, Result> {
-  item: Item;
-  resolve(result: Result): void;
-  reject(error: unknown): void;
-}
+import pLimit from 'p-limit';
 
 /**
  * Runs one batch at a time, of all the items that came while the last one ran. `run` gives a
@@ -10,25 +6,13 @@ interface Waiting<Item, Result> {
  */
 export function inBatches<Item, Result>(
   run: (items: Item[]) => Promise<Result[]>,
-): (item: Item) => Promise<Result> {
-  const waiting: Waiting<Item, Result>[] = [];
-  let isRunning = false;
-
-  async function runAll(): Promise<void> {
-    isRunning = true;
-    while (waiting.length > 0) {
-      const batch = waiting.splice(0);
-      await run(batch.map(({ item }) => item)).then(
-        (results) => results.forEach((result, index) => batch[index]?.resolve(result)),
-        (error: unknown) => batch.forEach(({ reject }) => reject(error)),
-      );
-    }
-    isRunning = false;
-  }
-
-  return (item) =>
-    new Promise((resolve, reject) => {
-      waiting.push({ item, resolve, reject });
-      if (!isRunning) void runAll();
-    });
+): (item: Item) => Promise<Result | undefined> {
+  const inTurn = pLimit(1);
+  const waiting: Item[] = [];
+  let results: Promise<Result[]>;
+  return async (item) => {
+    const index = waiting.push(item) - 1;
+    if (index === 0) results = inTurn(() => run(waiting.splice(0)));
+    return (await results)[index];
+  };
 }

@@ -1,12 +1,12 @@
-import { byName, type JoinOffer, type Membership, type ReplyOf } from '@ministry-records/core';
+import { byName, type JoinOffer } from '@ministry-records/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import * as inSql from '../db/functions/members';
 import { classes, memberships } from '../db/tables';
-import { memberDetails } from '../db/views/members';
-import { bypassingRowSecurity, callFunction, evaluate, type CallerContext } from './caller';
+import { memberDetails } from '../db/views';
+import { bypassingRowSecurity, callFunction, evaluate } from './caller';
 import { staffOf, studentCount } from './classes';
 import { firstOrRefuse } from './refusal';
+import type { Service } from './requests';
 
 export async function classesOnOffer(
   tx: Transaction,
@@ -20,39 +20,26 @@ export async function classesOnOffer(
   return offered.sort(byName);
 }
 
-export function listClassChoices(
-  context: CallerContext,
-  id: string,
-): Promise<ReplyOf<'listClassChoices'>> {
-  return bypassingRowSecurity(context, async (tx) => {
+export const listClassChoices: Service<'listClassChoices'> = (context, { params: { id } }) =>
+  bypassingRowSecurity(context, async (tx) => {
     const isOwn = and(eq(memberDetails.id, id), eq(memberDetails.userId, context.userId));
     const { departmentId } = firstOrRefuse(await tx.select().from(memberDetails).where(isOwn));
     return {
-      canChange: await evaluate(tx, inSql.mayChangeClass({ membership: id })),
+      canChange: await evaluate(tx, 'may_change_class', { membership: id }),
       classes: await classesOnOffer(tx, departmentId),
     };
   });
-}
 
-export function changeClass(
-  context: CallerContext,
-  id: string,
-  classId: string | null,
-): Promise<Membership> {
-  return callFunction(context, inSql.changeClass({ membership: id, class: classId }));
-}
+export const approveMembership: Service<'approveMembership'> = (context, { params, body }) =>
+  body.status
+    ? callFunction(context, 'approve_membership', { membership: params.id })
+    : callFunction(context, 'change_class', { membership: params.id, class: body.classId ?? null });
 
-export function approve(context: CallerContext, id: string): Promise<Membership> {
-  return callFunction(context, inSql.approveMembership({ membership: id }));
-}
+export const endMembership: Service<'endMembership'> = (context, { params, query }) =>
+  callFunction(context, 'end_membership', { membership: params.id, only_pending: !!query.only });
 
-export async function end(context: CallerContext, id: string, only?: 'pending'): Promise<void> {
-  await callFunction(context, inSql.endMembership({ membership: id, only_pending: !!only }));
-}
-
-export function dismissNotice(context: CallerContext, id: string): Promise<void> {
-  return bypassingRowSecurity(context, async (tx) => {
-    const isOwn = and(eq(memberships.id, id), eq(memberships.userId, context.userId));
+export const dismissLostMembership: Service<'dismissLostMembership'> = (context, { params }) =>
+  bypassingRowSecurity(context, async (tx) => {
+    const isOwn = and(eq(memberships.id, params.id), eq(memberships.userId, context.userId));
     firstOrRefuse(await tx.update(memberships).set({ notice: null }).where(isOwn).returning());
   });
-}

@@ -1,12 +1,11 @@
-import { idField, type ReplyOf } from '@ministry-records/core';
+import { idField } from '@ministry-records/core';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
-import { requireMember } from '../db/functions/access';
 import { notifications } from '../db/tables';
-import { evaluate, underRowSecurity, type CallerContext } from './caller';
+import { evaluate, underRowSecurity } from './caller';
 import { cursorTime, pageOf, readCursor } from './paging';
 import { firstOrRefuse } from './refusal';
-import type { QueryOf } from './requests';
+import type { Service } from './requests';
 
 const inboxKey = z.tuple([cursorTime, idField]);
 
@@ -27,14 +26,12 @@ const isCurrent = sql`(type <> 'reminder' or (needs_reminder(user_id, ref_id, we
   where d.department_id = notifications.department_id
 )))`;
 
-export function listNotifications(
-  context: CallerContext,
-  query: QueryOf<'listNotifications'>,
-): Promise<ReplyOf<'listNotifications'>> {
+export const listNotifications: Service<'listNotifications'> = (context, { query }) => {
   const after = readCursor(query.cursor, inboxKey);
   const { id, type, refId, departmentId, weekKey, createdAt, read } = notifications;
   return underRowSecurity(context, async (tx) => {
-    if (query.departmentId) await evaluate(tx, requireMember({ department: query.departmentId }));
+    if (query.departmentId)
+      await evaluate(tx, 'require_member', { department: query.departmentId });
     const rows = await tx
       .select({ id, type, refId, departmentId, ...subject, weekKey, createdAt, read })
       .from(notifications)
@@ -50,11 +47,11 @@ export function listNotifications(
     const { items, nextCursor } = pageOf(rows, query.limit, (row) => [row.createdAt, row.id]);
     return { notifications: items, nextCursor };
   });
-}
+};
 
-export async function readNotification(context: CallerContext, id: string): Promise<void> {
+export const readNotification: Service<'readNotification'> = async (context, { params }) => {
   const marked = await underRowSecurity(context, (tx) =>
-    tx.update(notifications).set({ read: true }).where(eq(notifications.id, id)).returning(),
+    tx.update(notifications).set({ read: true }).where(eq(notifications.id, params.id)).returning(),
   );
   firstOrRefuse(marked);
-}
+};

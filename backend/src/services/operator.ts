@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { byName, emailField, idField, nameField } from '@ministry-records/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type * as z from 'zod';
@@ -7,7 +8,7 @@ import { churches, departments, users } from '../db/tables';
 import { churchNameKey } from './churches';
 import { storeInvite, storeResetCode } from './codes';
 import { refusalFor } from './failures';
-import { firstOrRefuse, Refusal } from './refusal';
+import { badInput, Refusal } from './refusal';
 import { timeOf } from './time';
 
 export interface ChurchListing {
@@ -22,16 +23,14 @@ export interface ChurchListing {
 type TypedChurch = { name: string; timezone: string };
 type AddedChurch = { churchId: string; inviteCode: string };
 
-const mistake = (message: string): Refusal => new Refusal('invalid_input', { message });
-
 function parse(field: z.ZodType<string>, label: string, typed: string): string {
   const { data, error } = field.safeParse(typed);
-  if (error) throw mistake(`The ${label} ${error.issues[0]?.message}.`);
+  if (error) throw badInput(`The ${label} ${error.issues[0]?.message}.`);
   return data;
 }
 
 const noSuch = (kind: string, id: string): Refusal =>
-  mistake(`There is no ${kind} with the id "${id}".`);
+  badInput(`There is no ${kind} with the id "${id}".`);
 
 function parseId(kind: string, typed: string): string {
   const { data } = idField.safeParse(typed.trim());
@@ -52,7 +51,7 @@ async function churchWithId(tx: Transaction, typed: string): Promise<typeof chur
  */
 async function knownTimeZone(tx: Transaction, typed: string): Promise<string> {
   const name = typed.trim();
-  const unknown = mistake(`Unknown time zone "${name}". Use a name such as Asia/Seoul.`);
+  const unknown = badInput(`Unknown time zone "${name}". Use a name such as Asia/Seoul.`);
   if (!/^(utc|[a-z]+\/[\w/+-]+)$/i.test(name)) throw unknown;
   try {
     const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions();
@@ -70,34 +69,21 @@ async function refuseTwin(tx: Transaction, name: string): Promise<void> {
   const all = await tx.select({ id: churches.id, name: churches.name }).from(churches);
   const twin = all.find((church) => churchNameKey(church.name) === churchNameKey(name));
   if (!twin) return;
-  throw mistake(
+  throw badInput(
     `A church named "${twin.name}" already exists (${twin.id}). If this is another, add its town to the name.`,
   );
 }
 
-async function insertChurch(
-  context: Context,
-  tx: Transaction,
-  typed: TypedChurch,
-): Promise<AddedChurch> {
-  const church = {
-    name: parse(nameField, "church's name", typed.name),
-    timezone: await knownTimeZone(tx, typed.timezone),
-    registeredAt: timeOf(context),
-  };
-  const { id: churchId } = firstOrRefuse(await tx.insert(churches).values(church).returning());
-  return { churchId, inviteCode: await storeInvite(context, tx, { churchId }) };
-}
-
-/** For sample data. Unlike `registerChurch` it allows namesakes, as the first release did. */
 export function addChurch(context: Context, typed: TypedChurch): Promise<AddedChurch> {
-  return context.db.asOwnerBypassingRowSecurity((tx) => insertChurch(context, tx, typed));
-}
-
-export function registerChurch(context: Context, typed: TypedChurch): Promise<AddedChurch> {
   return context.db.asOwnerBypassingRowSecurity(async (tx) => {
-    await refuseTwin(tx, parse(nameField, "church's name", typed.name));
-    return insertChurch(context, tx, typed);
+    const name = parse(nameField, "church's name", typed.name);
+    await refuseTwin(tx, name);
+    const timezone = await knownTimeZone(tx, typed.timezone);
+    const churchId = randomUUID();
+    await tx
+      .insert(churches)
+      .values({ id: churchId, name, timezone, registeredAt: timeOf(context) });
+    return { churchId, inviteCode: await storeInvite(context, tx, { churchId }) };
   });
 }
 
@@ -108,7 +94,7 @@ export function editChurch(
 ): Promise<TypedChurch & { churchId: string }> {
   return context.db.asOwnerBypassingRowSecurity(async (tx) => {
     if (typed.name === undefined && typed.timezone === undefined) {
-      throw mistake('Give --name, --timezone or both.');
+      throw badInput('Give --name, --timezone or both.');
     }
     const church = await churchWithId(tx, typedId);
     const name = parse(nameField, "church's name", typed.name ?? church.name);
@@ -150,7 +136,7 @@ export function addInvite(
 ): Promise<{ inviteCode: string }> {
   return context.db.asOwnerBypassingRowSecurity(async (tx) => {
     const { id: churchId, active } = await churchWithId(tx, typed.churchId);
-    if (!active) throw mistake('That church is inactive. Activate it first.');
+    if (!active) throw badInput('That church is inactive. Activate it first.');
     if (typed.departmentId === undefined) {
       return { inviteCode: await storeInvite(context, tx, { churchId }) };
     }
@@ -161,7 +147,7 @@ export function addInvite(
       .from(departments)
       .where(and(eq(departments.id, departmentId), eq(departments.churchId, churchId)));
     if (!department) throw noSuch('department in that church', departmentId);
-    if (department.archived) throw mistake('That department is archived, and admits nobody.');
+    if (department.archived) throw badInput('That department is archived, and admits nobody.');
     return { inviteCode: await storeInvite(context, tx, { churchId, departmentId }) };
   });
 }
@@ -174,7 +160,7 @@ export function issuePasswordReset(
   return context.db.asOwnerBypassingRowSecurity(async (tx) => {
     const email = parse(emailField, 'email', typedEmail);
     const [user] = await tx.select({ id: users.id }).from(users).where(eq(users.email, email));
-    if (!user) throw mistake(`No account has the email ${email}.`);
+    if (!user) throw badInput(`No account has the email ${email}.`);
     return { code: await storeResetCode(context, tx, user.id) };
   });
 }

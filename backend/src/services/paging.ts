@@ -1,6 +1,6 @@
 import { byName, type Named } from '@ministry-records/core';
 import * as z from 'zod';
-import { Refusal } from './refusal';
+import { badInput } from './refusal';
 
 export interface PageQuery {
   cursor?: string;
@@ -24,7 +24,7 @@ export function readCursor<Key>(
   try {
     return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new Refusal('invalid_input', { message: 'cursor: must come from the previous page' });
+    throw badInput('cursor: must come from the previous page');
   }
 }
 

@@ -1,15 +1,14 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { byName, type JoinOffer, type Named, type ReplyOf } from '@ministry-records/core';
+import { byName, type Named, type ReplyOf } from '@ministry-records/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
-import { lockAsMinister } from '../db/functions/access';
 import { churches, departmentPins, departments, memberships } from '../db/tables';
 import { tryToJoin } from './attempts';
 import { bypassingRowSecurity, evaluate, type CallerContext } from './caller';
 import { classesOnOffer } from './memberships';
 import { firstOrRefuse, Refusal } from './refusal';
-import type { BodyOf } from './requests';
+import type { Service } from './requests';
 import { invitationKeyOf, keyedHash, randomPin } from './secrets';
 import { timeOf } from './time';
 import { issueTicket } from './tokens';
@@ -81,10 +80,8 @@ async function churchOfPin(tx: Transaction, churchId?: string): Promise<Named | 
   return candidates[0];
 }
 
-export async function verifyPin(
-  context: CallerContext,
-  { pin, churchId, invitationKey }: BodyOf<'verifyPin'>,
-): Promise<JoinOffer> {
+export const verifyPin: Service<'verifyPin'> = async (context, { body }) => {
+  const { pin, churchId, invitationKey } = body;
   const { ticket, ...offer } = await tryToJoin(context, 'pin_not_recognised', async (tx) => {
     const church = await churchOfPin(tx, churchId);
     if (!church) return null;
@@ -123,16 +120,16 @@ export async function verifyPin(
   });
 
   return { ...offer, joinTicket: await issueTicket(context, ticket) };
-}
+};
 
 /** Draws until the PIN differs from every one in the church, the department's own included. */
-export function regeneratePin(
+export function issuePin(
   context: CallerContext,
   departmentId: string,
   draw: () => string = randomPin,
 ): Promise<ReplyOf<'regeneratePin'>> {
   return bypassingRowSecurity(context, async (tx) => {
-    await evaluate(tx, lockAsMinister({ department: departmentId }));
+    await evaluate(tx, 'lock_as_minister', { department: departmentId });
     const church = firstOrRefuse(
       await tx
         .select({ id: churches.id, wrongPinCount: churches.wrongPinCount })
@@ -163,3 +160,6 @@ export function regeneratePin(
     return { pin, invitationKey: invitationKeyOf(context, issue.issueId) };
   });
 }
+
+export const regeneratePin: Service<'regeneratePin'> = (context, { params }) =>
+  issuePin(context, params.id);

@@ -1,11 +1,10 @@
 import { groupedBy, LIMITS, type Student, type WeekKey } from '@ministry-records/core';
 import { and, eq, gte, lt, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import { placeStudents, restoreRecordedWeeks } from '../db/functions/students';
 import { classes, placements, students, weekRecords } from '../db/tables';
-import { studentDetails } from '../db/views/students';
+import { studentDetails } from '../db/views';
 import { evaluate } from './caller';
-import { Refusal } from './refusal';
+import { badInput, holdToLimit, Refusal } from './refusal';
 import { begunWeek, requireByNextWeek, usualSundayOfMove } from './sundays';
 
 /** As `inArray`, but with one parameter however many ids there are. */
@@ -69,10 +68,8 @@ export async function requireRoom(
     .where(and(eq(classes.departmentId, departmentId), among(classes.id, classIds)));
   if (targets.length < classIds.length) throw new Refusal('no_access');
   if (targets.some(({ archived }) => archived)) throw new Refusal('class_archived');
-  const most = LIMITS.studentsPerClass;
-  if (targets.some(({ id, staying }) => staying + (arriving.get(id)?.length ?? 0) > most)) {
-    throw new Refusal('limit_reached', { message: `A class holds at most ${most} students.` });
-  }
+  const sizes = targets.map(({ id, staying }) => staying + (arriving.get(id)?.length ?? 0));
+  holdToLimit(Math.max(...sizes), LIMITS.studentsPerClass, 'students in a class');
 }
 
 /** The one way onto and off the rosters. */
@@ -82,7 +79,7 @@ export async function placeFrom(
   changes: Placement[],
 ): Promise<void> {
   const dated = changes.map(({ id, classId }) => ({ id, classId, fromWeek }));
-  await evaluate(tx, placeStudents({ changes: JSON.stringify(dated) }));
+  await evaluate(tx, 'place_students', { changes: JSON.stringify(dated) });
 }
 
 export interface Move extends Placement {
@@ -95,14 +92,12 @@ export const changesClass = ({ before, classId }: Move): boolean =>
 /** Moves, archives or restores students whose rows are locked, and for whom there is room. */
 export async function applyMoves(tx: Transaction, fromWeek: WeekKey, moves: Move[]): Promise<void> {
   if (moves.some(({ before }) => fromWeek < (before.earliestFromWeek ?? ''))) {
-    throw new Refusal('invalid_input', {
-      message: "fromWeek: must not be before the student's present placement began",
-    });
+    throw badInput("fromWeek: must not be before the student's present placement began");
   }
   const restored = moves.flatMap(({ id, before, classId }) =>
     before.archived && classId ? id : [],
   );
-  if (restored.length > 0) await evaluate(tx, restoreRecordedWeeks({ restored }));
+  if (restored.length > 0) await evaluate(tx, 'restore_recorded_weeks', { restored });
   for (const [classId, group] of groupedBy(moves.filter(changesClass), (one) => one.classId)) {
     const ids = group.map(({ id }) => id);
     await tx
@@ -153,8 +148,6 @@ export async function setFirstWeek(
     ),
   );
   if (moved.length === 0 || hidden > 0) {
-    throw new Refusal('invalid_input', {
-      message: "firstWeek: must not be after the student's first record, move or archiving",
-    });
+    throw badInput("firstWeek: must not be after the student's first record, move or archiving");
   }
 }

@@ -6,11 +6,10 @@ import {
   type WeekRecord,
 } from '@ministry-records/core';
 import type * as z from 'zod';
-import * as inSql from '../db/functions/records';
-import type { StoredWrite } from '../db/functions/records';
+import type { StoredWrite } from '../db/stored';
 import { callFunction, type CallerContext } from './caller';
 import { firstOrRefuse, Refusal } from './refusal';
-import type { BodyOf } from './requests';
+import type { Service } from './requests';
 import { writtenRecord } from './stored-records';
 import { storableStamp, timeOf } from './time';
 
@@ -55,40 +54,39 @@ function weekRecord(context: CallerContext, written: StoredWrite): WeekRecord {
   };
 }
 
-export async function putRecord(
-  context: CallerContext,
-  id: Write['id'],
-  change: BodyOf<'putRecord'>,
-): Promise<WeekRecord> {
-  const results = await callFunction(
-    context,
-    inSql.putRecords(toArguments(context, [{ id, ...change }])),
-  );
-  const result = firstOrRefuse(results, 'server_error');
+export const putRecord: Service<'putRecord'> = async (context, { params, body }) => {
+  const given = toArguments(context, [{ id: params.recordId, ...body }]);
+  const result = firstOrRefuse(await callFunction(context, 'put_records', given), 'server_error');
   if (typeof result === 'string') throw new Refusal(result);
   return weekRecord(context, result);
-}
+};
 
-export async function putRecords(
-  context: CallerContext,
-  { writes }: BodyOf<'putRecords'>,
-): Promise<ReplyOf<'putRecords'>> {
+export const putRecords: Service<'putRecords'> = async (context, { body: { writes } }) => {
   const parsed = writes.map((write) => batchedWrite.safeParse(write).data);
   const wellFormed = parsed.filter((write) => write !== undefined);
   const { results, databaseId } = await callFunction(
     context,
-    inSql.putBatch(toArguments(context, wellFormed)),
+    'put_batch',
+    toArguments(context, wellFormed),
   );
   const answer = (
     result: StoredWrite | ErrorCode = 'invalid_input',
   ): ReplyOf<'putRecords'>['results'][number] =>
     typeof result === 'string' ? { code: result } : { record: weekRecord(context, result) };
   return { results: parsed.map((write) => answer(write && results.shift())), databaseId };
-}
+};
 
-export async function dismissReplacedMemo(context: CallerContext, id: string): Promise<WeekRecord> {
-  return weekRecord(
-    context,
-    await callFunction(context, inSql.dismissReplacedMemo({ wanted: id })),
-  );
-}
+export const dismissReplacedMemo: Service<'dismissReplacedMemo'> = async (context, { params }) =>
+  weekRecord(context, await callFunction(context, 'dismiss_replaced_memo', { wanted: params.id }));
+
+export const listMemoVersions: Service<'listMemoVersions'> = async (context, { params }) => {
+  const { studentId: student, weekKey: week } = params.recordId;
+  return { versions: await callFunction(context, 'list_memo_versions', { student, week }) };
+};
+
+export const deleteMemoVersion: Service<'deleteMemoVersion'> = (context, { params }) =>
+  callFunction(context, 'delete_memo_version', { wanted: params.id });
+
+export const listOwnReplacedMemos: Service<'listOwnReplacedMemos'> = async (context) => ({
+  replacedMemos: await callFunction(context, 'list_own_replaced_memos', {}),
+});

@@ -15,3 +15,10 @@ export function firstOrRefuse<Row>([row]: Row[], otherwise: ErrorCode = 'no_acce
   if (row === undefined) throw new Refusal(otherwise);
   return row;
 }
+
+export const badInput = (message: string): Refusal => new Refusal('invalid_input', { message });
+
+export function holdToLimit(count: number, limit: number, what: string): void {
+  if (count > limit)
+    throw new Refusal('limit_reached', { message: `The limit is ${limit} ${what}.` });
+}

@@ -1,4 +1,11 @@
-import type { EndpointName, ParsedRequestOf } from '@ministry-records/core';
+import {
+  endpoints,
+  type EndpointName,
+  type ParsedRequestOf,
+  type ReplyOf,
+} from '@ministry-records/core';
+import type { Context } from '../context';
+import type { CallerContext } from './caller';
 import { firstOrRefuse } from './refusal';
 
 type PartOf<Name extends EndpointName, Part extends string> =
@@ -6,7 +13,12 @@ type PartOf<Name extends EndpointName, Part extends string> =
 
 export type BodyOf<Name extends EndpointName> = PartOf<Name, 'body'>;
 export type QueryOf<Name extends EndpointName> = PartOf<Name, 'query'>;
-export type ParamsOf<Name extends EndpointName> = PartOf<Name, 'params'>;
+
+/** Answers one endpoint. Only one that requires sign-in is handed a caller. */
+export type Service<Name extends EndpointName, Reply = ReplyOf<Name>> = (
+  context: (typeof endpoints)[Name] extends { open: true } ? Context : CallerContext,
+  request: ParsedRequestOf<Name>,
+) => [Reply] extends [Record<string, never>] ? Promise<void> : Promise<Reply>;
 
 /** An UPDATE must set something, while a PATCH may be empty. */
 export function hasChanges(changes: object): boolean {

@@ -2,16 +2,13 @@ import {
   addWeeks,
   awayAfter,
   byName,
-  type ClassSummary,
-  type ReplyOf,
+  type ParsedRequestOf,
   type Roster,
   type RosterStudent,
 } from '@ministry-records/core';
-import { requireMember } from '../db/functions/access';
-import * as inSql from '../db/functions/records';
-import type { Names, StoredRoster, StoredStudent } from '../db/functions/records';
+import type { Names, StoredRoster, StoredStudent } from '../db/stored';
 import { callFunction, evaluate, underRowSecurity, type CallerContext } from './caller';
-import type { ParamsOf, QueryOf } from './requests';
+import type { Service } from './requests';
 import { datedRecord, recordState } from './stored-records';
 import { begunWeek } from './sundays';
 
@@ -54,71 +51,62 @@ function arrangeRoster({ students, teacherIds, names, ...heading }: StoredRoster
   };
 }
 
-export async function getRoster(
-  context: CallerContext,
-  { id, weekKey }: ParamsOf<'getRoster'>,
-): Promise<Roster> {
-  return arrangeRoster(await callFunction(context, inSql.getRoster({ wanted: id, week: weekKey })));
-}
+export const getRoster: Service<'getRoster'> = async (context, { params: { id, weekKey } }) =>
+  arrangeRoster(await callFunction(context, 'get_roster', { wanted: id, week: weekKey }));
 
 /** Each class is read only when it is wanted, so that memory does not grow with the department. */
 export async function listRosters(
   context: CallerContext,
-  { id, weekKey }: ParamsOf<'listRosters'>,
-  { only, mine }: QueryOf<'listRosters'>,
+  { params: { id, weekKey }, query: { only, mine } }: ParsedRequestOf<'listRosters'>,
 ): Promise<{ classIds: string[]; rosters: AsyncIterable<Roster> }> {
-  const classes = await callFunction(context, inSql.listClasses({ department: id, week: weekKey }));
+  const classes = await callFunction(context, 'list_classes', { department: id, week: weekKey });
   classes.sort(byName);
   async function* rosters(): AsyncGenerator<Roster> {
     for (const { id, isHers } of classes) {
       if ((isHers || !mine) && (only?.includes(id) ?? true))
-        yield getRoster(context, { id, weekKey });
+        yield getRoster(context, { params: { id, weekKey } });
     }
   }
   return { classIds: classes.map(({ id }) => id), rosters: rosters() };
 }
 
-export async function getOverview(
-  context: CallerContext,
-  { id, weekKey }: ParamsOf<'getOverview'>,
-): Promise<ClassSummary[]> {
-  const classes = await callFunction(context, inSql.getOverview({ department: id, week: weekKey }));
-  return classes.sort(byName).map(({ teacherNames, ...summary }) => ({
+export const getOverview: Service<'getOverview'> = async (context, { params: { id, weekKey } }) => {
+  const stored = await callFunction(context, 'get_overview', { department: id, week: weekKey });
+  const classes = stored.sort(byName).map(({ teacherNames, ...summary }) => ({
     ...summary,
 
     teachers: teachersByName(Object.keys(teacherNames), teacherNames),
   }));
-}
+  return { classes };
+};
 
 /** A query for each Sunday, so that a year of a large department holds nobody up. */
-export async function getAttendance(
-  context: CallerContext,
-  id: string,
-  { from, to }: QueryOf<'getAttendance'>,
-): Promise<ReplyOf<'getAttendance'>> {
+export const getAttendance: Service<'getAttendance'> = async (
+  context,
+  { params: { id }, query },
+) => {
+  const { from, to } = query;
   const thisWeek = await underRowSecurity(context, async (tx) =>
-    begunWeek(tx, await evaluate(tx, requireMember({ department: id }))),
+    begunWeek(tx, await evaluate(tx, 'require_member', { department: id })),
   );
   const weeks = [];
   for (let weekKey = from; weekKey <= to && weekKey <= thisWeek; weekKey = addWeeks(weekKey, 1)) {
-    const overview = await getOverview(context, { id, weekKey });
-    const classes = overview.map(({ teachers, canEdit, ...counts }) => counts);
+    const overview = await getOverview(context, { params: { id, weekKey } });
+    const classes = overview.classes.map(({ teachers, canEdit, ...counts }) => counts);
     if (classes.some(({ present, absent }) => present + absent > 0))
       weeks.push({ weekKey, classes });
   }
   return { weeks };
-}
+};
 
-export async function getTimeline(
-  context: CallerContext,
-  studentId: string,
-  { before, limit }: QueryOf<'getTimeline'>,
-): Promise<ReplyOf<'getTimeline'>> {
-  const { records, names } = await callFunction(
-    context,
-    inSql.getTimeline({ student: studentId, before_week: before || 'infinity', most: limit + 1 }),
-  );
+export const getTimeline: Service<'getTimeline'> = async (context, { params, query }) => {
+  const { before, limit } = query;
+  const { records, names } = await callFunction(context, 'get_timeline', {
+    student: params.id,
+    before_week: before || 'infinity',
+    most: limit + 1,
+  });
   const entries = records.slice(0, limit).map((record) => datedRecord(record, names));
   const last = records.length > limit ? entries.at(-1) : undefined;
   return { entries, nextBefore: last?.weekKey ?? null };
-}
+};

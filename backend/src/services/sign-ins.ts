@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { ACCOUNT_LIMITS, type Tokens } from '@ministry-records/core';
+import { LIMITS, type Tokens } from '@ministry-records/core';
 import { and, between, count, desc, eq, gt, inArray, max, ne } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { refreshTokens, signIns, users } from '../db/tables';
 import type { Caller } from './caller';
 import { firstOrRefuse, Refusal } from './refusal';
+import type { Service } from './requests';
 import { keyedHash } from './secrets';
 import { DAY, MINUTE, timeOf } from './time';
 import { issueAccessToken } from './tokens';
@@ -34,7 +35,7 @@ async function endIdlestSignIns(tx: Transaction, userId: string): Promise<void> 
     .where(eq(signIns.userId, userId))
     .groupBy(signIns.id)
     .orderBy(desc(max(refreshTokens.expiresAt)))
-    .offset(ACCOUNT_LIMITS.signIns - 1);
+    .offset(LIMITS.signIns - 1);
   await tx.delete(signIns).where(inArray(signIns.id, idlest));
 }
 
@@ -55,7 +56,7 @@ async function refuseIfRefreshingTooOften(
       .innerJoin(signIns, eq(signIns.id, refreshTokens.signInId))
       .where(and(eq(signIns.userId, userId), issuedThisHour)),
   );
-  if (issued >= ACCOUNT_LIMITS.refreshesPerHour) throw new Refusal('too_many_requests');
+  if (issued >= LIMITS.refreshesPerHour) throw new Refusal('too_many_requests');
 }
 
 /** Spent tokens are kept only to notice a stolen one, and the latest are enough for that. */
@@ -65,7 +66,7 @@ async function forgetOldestTokens(tx: Transaction, signInId: string, inUse: stri
     .from(refreshTokens)
     .where(and(eq(refreshTokens.signInId, signInId), ne(refreshTokens.hash, inUse)))
     .orderBy(desc(refreshTokens.expiresAt))
-    .offset(ACCOUNT_LIMITS.tokensPerSignIn - 2);
+    .offset(LIMITS.tokensPerSignIn - 2);
   await tx.delete(refreshTokens).where(inArray(refreshTokens.hash, oldest));
 }
 
@@ -80,8 +81,8 @@ export async function startSignIn(context: Context, caller: Caller): Promise<Tok
   return { accessToken: await issueAccessToken(context, caller), refreshToken };
 }
 
-export async function refreshSignIn(context: Context, token: string): Promise<Tokens> {
-  const hash = keyedHash(context, 'refresh', token);
+export const refresh: Service<'refresh'> = async (context, { body }) => {
+  const hash = keyedHash(context, 'refresh', body.refreshToken);
   const renewed = await context.db.asOwnerBypassingRowSecurity(async (tx) => {
     const [held] = await tx
       .select({ signIn: signIns, parentHash: refreshTokens.parentHash, user: users })
@@ -117,14 +118,13 @@ export async function refreshSignIn(context: Context, token: string): Promise<To
     accessToken: await issueAccessToken(context, renewed.signIn),
     refreshToken: renewed.successor,
   };
-}
+};
 
-export async function endSignIn(context: Context, token: string): Promise<void> {
-  await context.db.asOwnerBypassingRowSecurity(async (tx) => {
+export const signOut: Service<'signOut'> = (context, { body }) =>
+  context.db.asOwnerBypassingRowSecurity(async (tx) => {
     const chain = tx
       .select({ id: refreshTokens.signInId })
       .from(refreshTokens)
-      .where(eq(refreshTokens.hash, keyedHash(context, 'refresh', token)));
+      .where(eq(refreshTokens.hash, keyedHash(context, 'refresh', body.refreshToken)));
     await tx.delete(signIns).where(inArray(signIns.id, chain));
   });
-}

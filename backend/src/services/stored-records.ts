@@ -1,5 +1,5 @@
 import { BLANK_RECORD, hasText, type DatedRecord, type RecordState } from '@ministry-records/core';
-import type { Names, StoredRecord, StoredWrite } from '../db/functions/records';
+import type { Names, StoredRecord, StoredWrite } from '../db/stored';
 
 /** PostgreSQL writes UTC as +00:00, and drops trailing zeros. `Date` would take a tenth of a read. */
 function inApiForm(moment: string | null): string | null {

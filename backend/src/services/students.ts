@@ -1,26 +1,22 @@
 import { nameKey, type ReplyOf, type Student, type WeekKey } from '@ministry-records/core';
 import { and, count, eq, gte, ne, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import { lockAsMinister, requireMember, requireMinister } from '../db/functions/access';
-import { departmentHasRecords, departmentOfStudent, usualFromWeek } from '../db/functions/students';
-import { toSql } from '../db/sql-function';
 import { classes, students, weekRecords } from '../db/tables';
-import { evaluate, underRowSecurity, type CallerContext } from './caller';
+import { evaluate, underRowSecurity } from './caller';
 import { departmentOfClass } from './classes';
 import { tagNamesakes } from './namesakes';
-import { pageByName, type PageQuery } from './paging';
+import { pageByName } from './paging';
 import { lockStudents, move, readOwnStudents, readStudents, setFirstWeek } from './placements';
 import { firstOrRefuse } from './refusal';
-import { hasChanges, type BodyOf, type QueryOf } from './requests';
+import { hasChanges, type QueryOf, type Service } from './requests';
 import { begunWeek } from './sundays';
 
 async function readStudent(tx: Transaction, id: string): Promise<Student> {
   return firstOrRefuse(await readStudents(tx, [id]));
 }
 
-export function getStudent(context: CallerContext, id: string): Promise<Student> {
-  return underRowSecurity(context, (tx) => readStudent(tx, id));
-}
+export const getStudent: Service<'getStudent'> = (context, { params: { id } }) =>
+  underRowSecurity(context, (tx) => readStudent(tx, id));
 
 async function pageOfStudents(
   tx: Transaction,
@@ -40,49 +36,36 @@ async function pageOfStudents(
   return { students: await readStudents(tx, ids), nextCursor };
 }
 
-export function listStudents(
-  context: CallerContext,
-  classId: string,
-  query: PageQuery,
-): Promise<ReplyOf<'listStudents'>> {
-  return underRowSecurity(context, async (tx) => {
-    await evaluate(tx, requireMinister({ department: departmentOfClass(classId) }));
-    return pageOfStudents(tx, eq(students.classId, classId), query);
+export const listStudents: Service<'listStudents'> = (context, { params: { id }, query }) =>
+  underRowSecurity(context, async (tx) => {
+    await evaluate(tx, 'require_minister', { department: departmentOfClass(id) });
+    return pageOfStudents(tx, eq(students.classId, id), query);
   });
-}
 
-export function findStudents(
-  context: CallerContext,
-  department: string,
-  query: QueryOf<'findStudents'>,
-): Promise<ReplyOf<'findStudents'>> {
-  return underRowSecurity(context, async (tx) => {
-    await evaluate(tx, requireMember({ department }));
+export const findStudents: Service<'findStudents'> = (context, { params, query }) =>
+  underRowSecurity(context, async (tx) => {
+    const department = await evaluate(tx, 'require_member', { department: params.id });
     const page = await pageOfStudents(tx, eq(students.departmentId, department), query);
     const all = await tx.select().from(classes).where(eq(classes.departmentId, department));
     const names = new Map(all.map(({ id, name }) => [id, name]));
     return {
       students: page.students.map((one) => ({ ...one, className: names.get(one.classId) ?? '' })),
       nextCursor: page.nextCursor,
-      departmentHasRecords: await evaluate(tx, departmentHasRecords({ department })),
-      usualFromWeek: await evaluate(tx, usualFromWeek({ department })),
+      departmentHasRecords: await evaluate(tx, 'department_has_records', { department }),
+      usualFromWeek: await evaluate(tx, 'usual_from_week', { department }),
     };
   });
-}
 
 async function lockDepartmentOf(tx: Transaction, studentId: string): Promise<string> {
-  const department = toSql(departmentOfStudent({ student: studentId }));
-  const departmentId = await evaluate(tx, lockAsMinister({ department }));
+  const department = sql`department_of_student(${studentId})`;
+  const departmentId = await evaluate(tx, 'lock_as_minister', { department });
   await lockStudents(tx, departmentId);
   return departmentId;
 }
 
-export function updateStudent(
-  context: CallerContext,
-  id: string,
-  { firstWeek, fromWeek, classId, archived, ...details }: BodyOf<'updateStudent'>,
-): Promise<Student> {
-  return underRowSecurity(context, async (tx) => {
+export const updateStudent: Service<'updateStudent'> = (context, { params: { id }, body }) =>
+  underRowSecurity(context, async (tx) => {
+    const { firstWeek, fromWeek, classId, archived, ...details } = body;
     const departmentId = await lockDepartmentOf(tx, id);
     const before = await readStudent(tx, id);
     if (hasChanges(details)) {
@@ -107,30 +90,23 @@ export function updateStudent(
     if (firstWeek) await setFirstWeek(tx, id, await begunWeek(tx, departmentId, firstWeek));
     return readStudent(tx, id);
   });
-}
 
-export function moveStudents(
-  context: CallerContext,
-  { studentIds, classId, fromWeek }: BodyOf<'moveStudents'>,
-): Promise<Student[]> {
+export const moveStudents: Service<'moveStudents'> = (context, { body }) => {
+  const { studentIds, classId = null, fromWeek } = body;
   const ids = [...new Set(studentIds)];
   return underRowSecurity(context, async (tx) => {
     const departmentId = await lockDepartmentOf(tx, firstOrRefuse(ids));
     await move(tx, departmentId, await readOwnStudents(tx, departmentId, ids), {
-      classId: classId ?? null,
+      classId,
       fromWeek,
     });
-    return readStudents(tx, ids);
+    return { students: await readStudents(tx, ids) };
   });
-}
+};
 
-export function countMarks(
-  context: CallerContext,
-  department: string,
-  from: WeekKey,
-): Promise<ReplyOf<'countMarks'>> {
-  return underRowSecurity(context, async (tx) => {
-    await evaluate(tx, requireMinister({ department }));
+export const countMarks: Service<'countMarks'> = (context, { params, query: { from } }) =>
+  underRowSecurity(context, async (tx) => {
+    const department = await evaluate(tx, 'require_minister', { department: params.id });
     const { studentId, weekKey, attendance } = weekRecords;
     const marks = await tx
       .select({ studentId, count: count(), lastWeek: sql<WeekKey>`max(${weekKey})` })
@@ -146,12 +122,10 @@ export function countMarks(
       .groupBy(studentId);
     return { marks };
   });
-}
 
-export function eraseStudent(context: CallerContext, id: string): Promise<void> {
-  return underRowSecurity(context, async (tx) => {
+export const eraseStudent: Service<'eraseStudent'> = (context, { params: { id } }) =>
+  underRowSecurity(context, async (tx) => {
     const departmentId = await lockDepartmentOf(tx, id);
     await tx.delete(students).where(eq(students.id, id));
     await tagNamesakes(tx, departmentId);
   });
-}

@@ -1,8 +1,6 @@
 import { addWeeks, type Student, type WeekKey } from '@ministry-records/core';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import { requireBegun } from '../db/functions/access';
-import { usualFromWeek } from '../db/functions/students';
 import { evaluate } from './caller';
 
 const zoneOf = (departmentId: string): SQL =>
@@ -11,7 +9,7 @@ const zoneOf = (departmentId: string): SQL =>
 /** The week that is given, unless it has not begun, or else the department's current one. */
 export function begunWeek(tx: Transaction, departmentId: string, week?: WeekKey): Promise<WeekKey> {
   const zone = zoneOf(departmentId);
-  return evaluate(tx, requireBegun({ week: week ?? sql`current_week(${zone})`, zone }));
+  return evaluate(tx, 'require_begun', { week: week ?? sql`current_week(${zone})`, zone });
 }
 
 /** Next Sunday is allowed, so that a change after the service leaves that day alone. */
@@ -33,5 +31,5 @@ export async function usualSundayOfMove(
   if (chosen.some(({ markedThisWeek }) => markedThisWeek)) return addWeeks(thisWeek, 1);
   // Someone who is restored on a Sunday has come back today.
   if (chosen.every(({ archived }) => archived)) return thisWeek;
-  return evaluate(tx, usualFromWeek({ department }));
+  return evaluate(tx, 'usual_from_week', { department });
 }

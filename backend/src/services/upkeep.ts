@@ -2,15 +2,15 @@ import { eq, gt, lte, max, notExists, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { readNote, writeNote } from '../db/engines/notes';
 import { attempts, invites, passwordResets, refreshTokens, signIns, users } from '../db/tables';
+import type { Service } from './requests';
 import { DAY, HOUR, timeOf } from './time';
 
 /** The most by which one pruning believes that time has passed since the last. It runs hourly. */
 const LONGEST_STEP = 3 * HOUR;
 const GRACE = 30 * DAY;
 
-export async function checkDatabase({ db }: Context): Promise<void> {
-  await db.call({ name: 'health', text: "select 'ok'::text" }, []);
-}
+export const health: Service<'health'> = ({ db }) =>
+  db.call({ name: 'health', text: "select ''" }, []).then(() => ({ status: 'ok' }));
 
 /** Deletes tokens, codes and failure counts that can no longer have any effect. */
 export async function pruneExpired(context: Context, trustedNow = context.clock()): Promise<void> {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ACCOUNT_LIMITS } from '@ministry-records/core';
+import { LIMITS } from '@ministry-records/core';
 import { eq } from 'drizzle-orm';
 import { decodeJwt } from 'jose';
 import { describe, expect, test } from 'vitest';
@@ -264,13 +264,13 @@ onEachEngine((server) => {
         }));
         return asOwner((tx) => tx.insert(refreshTokens).values(rows));
       };
-      await addSpent(ACCOUNT_LIMITS.tokensPerSignIn, 120);
-      await addSpent(ACCOUNT_LIMITS.refreshesPerHour - 2, 1);
+      await addSpent(LIMITS.tokensPerSignIn, 120);
+      await addSpent(LIMITS.refreshesPerHour - 2, 1);
       tokens = { ...tokens, ...(await refresh(tokens)) };
       expect(await tryRefresh(tokens)).toBe('too_many_requests');
       expect(
         await asOwner(async (tx) => tx.$count(refreshTokens, eq(refreshTokens.signInId, signInId))),
-      ).toBe(ACCOUNT_LIMITS.tokensPerSignIn);
+      ).toBe(LIMITS.tokensPerSignIn);
 
       server.now += 60 * MINUTE;
       expect(await tryRefresh(tokens)).toBe('ok');
@@ -282,7 +282,7 @@ onEachEngine((server) => {
       server.now += MINUTE;
       const kept = await startSignIn(server.context, caller);
       server.now += MINUTE;
-      for (let count = 1; count < ACCOUNT_LIMITS.signIns; count += 1) {
+      for (let count = 1; count < LIMITS.signIns; count += 1) {
         await startSignIn(server.context, caller);
       }
       expect([await tryRefresh(idle), await tryRefresh(kept)]).toEqual(['refresh_refused', 'ok']);

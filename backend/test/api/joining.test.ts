@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MEMBER_LIMITS } from '@ministry-records/core';
+import { LIMITS } from '@ministry-records/core';
 import { describe, expect, test } from 'vitest';
 import { invites } from '../../src/db/tables';
 import { addInvite, setChurchActive } from '../../src/services/operator';
@@ -194,10 +194,10 @@ onEachEngine((server) => {
         { departmentId: department.id, role: 'minister' },
       ]);
 
-      const more = await times(MEMBER_LIMITS.openInvites, () =>
+      const more = await times(LIMITS.openInvites, () =>
         second.outcome('inviteMinister', { params: { id: department.id } }),
       );
-      expect(countOf(more)).toEqual({ ok: MEMBER_LIMITS.openInvites - 1, limit_reached: 1 });
+      expect(countOf(more)).toEqual({ ok: LIMITS.openInvites - 1, limit_reached: 1 });
       await department.remove(second);
       expect(await redeem(second, keptBack)).toBe('invite_not_recognised');
     });

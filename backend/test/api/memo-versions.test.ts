@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { rowsOf } from '../../src/db/engines/rows';
-import { memoTexts } from '../../src/db/tables';
 import { newClassroom } from '../support/people';
 import { DAY, first, MINUTE, onEachEngine, THIS_WEEK, times } from '../support/server';
 
@@ -194,21 +193,15 @@ onEachEngine((server) => {
     test("is shown once for each author, and leaves the first release's alone", async () => {
       const { department, teacher, minister, studentId } = await newClassroom(server);
       await minister.write(studentId, { memo: 'wins' });
-      const old = {
-        studentId,
-        weekKey: THIS_WEEK,
-        departmentId: department.id,
-        authorId: teacher.id,
-      };
       await server.context.db.asOwnerBypassingRowSecurity((tx) =>
-        tx.insert(memoTexts).values({
-          ...old,
-          memo: 'stored',
-          writtenAt: server.time(-DAY),
-          id: crypto.randomUUID(),
-          writerIds: [teacher.id],
-          replacedBy: [],
-        }),
+        rowsOf(
+          tx,
+          `
+          insert into memo_texts
+            (id, student_id, week_key, department_id, memo, author_id, writer_ids, written_at, replaced_by)
+          values (gen_random_uuid(), '${studentId}', '${THIS_WEEK}', '${department.id}', 'stored',
+            '${teacher.id}', '{${teacher.id}}', '${server.time(-DAY)}', '{}')`,
+        ),
       );
       await times(30, (index) =>
         teacher.write(studentId, { memo: `<${index}>`, updatedAt: minutesAgo(index + 1) }),

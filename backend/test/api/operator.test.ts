@@ -8,10 +8,10 @@ import {
   editChurch,
   issuePasswordReset,
   listChurches,
-  registerChurch,
   setChurchActive,
 } from '../../src/services/operator';
 import { pruneCautiously } from '../../src/services/upkeep';
+import { addAnyChurch } from '../support/churches';
 import { newDepartment } from '../support/people';
 import { DAY, onEachEngine } from '../support/server';
 
@@ -44,7 +44,7 @@ onEachEngine((server) => {
   );
 
   test('a name that looks like another is refused, also when two are added at once', async () => {
-    const add = (name: string) => registerChurch(server.context, { name, timezone: 'UTC' });
+    const add = (name: string) => addChurch(server.context, { name, timezone: 'UTC' });
     const tries = await Promise.allSettled([add('Grace 교회'), add('Grace 교회')]);
     expect(tries.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
     for (const twin of ['grace교회', 'Ｇrace 교회'.normalize('NFD')]) {
@@ -57,8 +57,8 @@ onEachEngine((server) => {
   });
 
   test('a church is corrected, one field at a time', async () => {
-    const { churchId } = await addChurch(server.context, { name: '믿음교회', timezone: 'UTC' });
-    await addChurch(server.context, { name: '믿음교회', timezone: 'UTC' });
+    const { churchId } = await addAnyChurch(server.context, { name: '믿음교회', timezone: 'UTC' });
+    await addAnyChurch(server.context, { name: '믿음교회', timezone: 'UTC' });
     const edit = (changes: object) => editChurch(server.context, churchId, changes);
     await edit({ timezone: 'asia/seoul' });
     await edit({ name: ' 서울 믿음교회 ' });

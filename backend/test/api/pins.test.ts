@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { churches, departmentPins } from '../../src/db/tables';
 import { setChurchActive } from '../../src/services/operator';
-import { regeneratePin, verifyPin } from '../../src/services/pins';
+import { issuePin, verifyPin } from '../../src/services/pins';
 import { newChurch, newClassroom, newDepartment, newPerson, type Person } from '../support/people';
 import { countOf, DAY, first, MINUTE, onEachEngine, times } from '../support/server';
 
@@ -22,7 +22,7 @@ onEachEngine((server) => {
 
   /** Issues the first of these PINs that the rules allow. */
   const issueOneOf = (department: Department, ...draws: string[]) =>
-    regeneratePin(contextOf(department.minister), department.id, () => String(draws.shift()));
+    issuePin(contextOf(department.minister), department.id, () => String(draws.shift()));
 
   describe('a right PIN', () => {
     test("offers the church's departments and the classes of its own, without children's names", async () => {
@@ -236,7 +236,9 @@ onEachEngine((server) => {
 
       const { pin, churchId } = first(both);
       const withOtherSecret = { ...contextOf(await newPerson(server)), secret: 'another' };
-      await expect(verifyPin(withOtherSecret, { pin, churchId })).rejects.toThrow('not recognised');
+      await expect(verifyPin(withOtherSecret, { body: { pin, churchId } })).rejects.toThrow(
+        'not recognised',
+      );
     });
   });
 });

@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
 import { RESTRICTED_ROLE } from '../../src/db/database';
 import { rowsOf } from '../../src/db/engines/rows';
-import { startRequest } from '../../src/db/functions/access';
 import { evaluate } from '../../src/services/caller';
 import { newClassroom, type Person } from '../support/people';
 import { newScene, type Scene } from '../support/requests';
@@ -39,10 +38,11 @@ onEachEngine((server) => {
 
   const run = ({ id }: Person, statement: string) =>
     server.context.db.asUser(id, async (tx) => {
-      await evaluate(
-        tx,
-        startRequest({ caller: id, token_version: 1, request_time: server.time() }),
-      );
+      await evaluate(tx, 'start_request', {
+        caller: id,
+        token_version: 1,
+        request_time: server.time(),
+      });
       return tx.execute(sql.raw(statement));
     });
   const contents = async (person: Person, name: string) =>

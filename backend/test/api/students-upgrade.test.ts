@@ -1,7 +1,7 @@
 import { PGlite } from '@electric-sql/pglite';
 import { expect, onTestFinished, test } from 'vitest';
-import { adoptPglite } from '../../src/db/engines/embedded';
 import { rowsOf } from '../../src/db/engines/rows';
+import { adoptPglite } from '../embedded';
 
 const MIGRATIONS_IN_FIRST_RELEASE = 7;
 

@@ -5,11 +5,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import { buildSync } from 'esbuild';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { openEmbedded } from '../../src/db/engines/embedded';
 import { vacuumAndCheckpoint } from '../../src/db/engines/housekeeping';
 import { rowsOf } from '../../src/db/engines/rows';
 import { setUpClassroom } from '../cli/classroom';
-import { refusal, createSandbox } from '../cli/sandbox';
+import { createSandbox, refusal } from '../cli/sandbox';
+import { openEmbedded } from '../embedded';
 
 const KILLS = Number(process.env.KILLS ?? 4);
 const WRITERS = 8;

@@ -5,7 +5,7 @@ import { format, resolveConfig } from 'prettier';
 import { version } from '../../../package.json';
 import { writeAndCheck, writeBackup } from '../../src/cli/backup-file';
 import { seedDemo } from '../../src/cli/demo-data';
-import { openEmbedded } from '../../src/db/engines/embedded';
+import { openEmbedded } from '../embedded';
 import { answersOf, folderFormatOf } from './answers';
 
 const now = Date.now();

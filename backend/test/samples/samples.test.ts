@@ -4,11 +4,11 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { checkBackup, readBackup } from '../../src/cli/backup-file';
 import { restoreIntoPostgres } from '../../src/cli/restore';
 import type { Database } from '../../src/db/database';
-import { connectFolder, openEmbedded } from '../../src/db/engines/embedded';
-import { openPostgres } from '../../src/db/engines/postgres';
+import { connectFolder } from '../../src/db/engines/embedded';
 import { importRows } from '../../src/db/engines/transfer';
 import { createSandbox, refusal } from '../cli/sandbox';
-import { createScratchDatabase, POSTGRES_URL } from '../engines';
+import { openEmbedded } from '../embedded';
+import { createScratchDatabase, openPostgres, POSTGRES_URL } from '../engines';
 import { answersOf, folderFormatOf } from './answers';
 
 const sandbox = createSandbox();

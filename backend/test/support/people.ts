@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { DEVICE_ID_HEADER, recordIdOf, type RequestOf } from '@ministry-records/core';
 import { users } from '../../src/db/tables';
-import { addChurch, addInvite } from '../../src/services/operator';
+import { addInvite } from '../../src/services/operator';
 import { issueAccessToken } from '../../src/services/tokens';
+import { addAnyChurch } from './churches';
 import { Client, THIS_WEEK, type Server } from './server';
 
 /** Someone signed in on one device, whose token is fresh however far the clock has moved. */
@@ -71,7 +72,7 @@ export async function newPerson(server: Server, displayName = '교사') {
 }
 
 export async function newChurch(server: Server, timezone = 'Asia/Seoul', name = '한빛교회') {
-  return addChurch(server.context, { name, timezone });
+  return addAnyChurch(server.context, { name, timezone });
 }
 
 /** A department with its minister, a PIN and one empty class, in a new church unless one is given. */

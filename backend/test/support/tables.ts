@@ -4,9 +4,11 @@ import { rowsOf } from '../../src/db/engines/rows';
 import * as schema from '../../src/db/tables';
 import type { Server } from './server';
 
-export const TABLE_NAMES = Object.values(schema)
-  .flatMap((item) => (is(item, PgTable) ? [getTableConfig(item)] : []))
-  .map((table) => (table.schema ? `${table.schema}.${table.name}` : table.name));
+export const TABLE_NAMES = [
+  ...Object.values(schema).flatMap((item) => (is(item, PgTable) ? getTableConfig(item).name : [])),
+  ...['memo_texts', 'record_writers', 'past_placements', 'erased_students'],
+  ...['live.changes', 'live.change_log'],
+];
 
 /** Changes whenever any row of any table does. */
 export async function databaseFingerprint(server: Server) {

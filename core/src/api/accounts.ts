@@ -14,15 +14,6 @@ import { lostMembership, membership } from './joining';
 export const LOCALES = ['ko', 'en'] as const;
 export type Locale = (typeof LOCALES)[number];
 
-export const ACCOUNT_LIMITS = {
-  /** Past this, the one used least recently ends. */
-  signIns: 50,
-  /** Tokens issued within an hour, past which a refresh is refused. A phone needs four. */
-  refreshesPerHour: 300,
-  /** Past this, a sign-in's oldest are forgotten. */
-  tokensPerSignIn: 1000,
-} as const;
-
 const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokens>;
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { briefingField, commentField, idField } from '../fields';
-import { emptyReply, idParams, nextCursor, pageQuery, type Endpoint } from './endpoint';
+import { emptyReply, nextCursor, pageQuery, type Endpoint } from './endpoint';
 
 const priority = z.enum(['normal', 'urgent']);
 const status = z.enum(['open', 'closed']);
@@ -86,21 +86,18 @@ export const briefingEndpoints = {
     method: 'GET',
     path: '/briefings/:id',
     summary: 'A briefing with its comments, oldest first',
-    params: idParams,
     reply: briefing.extend({ comments: z.array(comment), recipients }),
   },
   countBriefingRecipients: {
     method: 'GET',
     path: '/departments/:id/briefing-recipients',
     summary: 'How many ministers a briefing from the caller would reach',
-    params: idParams,
     reply: z.object({ recipients }),
   },
   addComment: {
     method: 'POST',
     path: '/briefings/:id/comments',
     summary: 'Comment on a briefing, which reopens it',
-    params: idParams,
     body: z.object({ id: idField.optional(), body: commentField }),
     reply: comment,
   },
@@ -108,7 +105,6 @@ export const briefingEndpoints = {
     method: 'PATCH',
     path: '/briefings/:id',
     summary: 'Mark a briefing and its notifications read, or as a minister close or reopen it',
-    params: idParams,
     body: z.object({ status, read: z.boolean() }).partial(),
     reply: briefing,
   },
@@ -124,7 +120,6 @@ export const briefingEndpoints = {
     method: 'POST',
     path: '/notifications/:id/read',
     summary: 'Mark a notification read',
-    params: idParams,
     reply: emptyReply,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idField, nameField, recordedWeekField } from '../fields';
 import { LIMITS } from '../limits';
-import { idParams, ownId, renameOrArchive, type Endpoint } from './endpoint';
+import { ownId, renameOrArchive, type Endpoint } from './endpoint';
 import { named } from './joining';
 import { studentEndpoints } from './students';
 
@@ -28,7 +28,6 @@ export const classEndpoints = {
     method: 'GET',
     path: '/departments/:id/classes',
     summary: 'Classes by name, archived ones included, for the ministers',
-    params: idParams,
     reply: z.object({ classes: z.array(departmentClass) }),
   },
   createClass: {
@@ -42,7 +41,6 @@ export const classEndpoints = {
     method: 'PATCH',
     path: '/classes/:id',
     summary: 'Rename, archive or restore a class, or set its teachers and substitutes',
-    params: idParams,
     body: renameOrArchive
       .extend({
         teacherUserIds: staffIds,

@@ -2,7 +2,6 @@ import * as z from 'zod';
 import { idField, instantField, nameField } from '../fields';
 import {
   emptyReply,
-  idParams,
   nextCursor,
   ownId,
   pageQuery,
@@ -12,13 +11,6 @@ import {
 import { membership, named } from './joining';
 
 export const DEPARTURES = ['left', 'removed'] as const;
-
-export const MEMBER_LIMITS = {
-  /** How long someone who has gone stays on the list of former members. */
-  formerMemberDays: 90,
-  /** Unused invites that a department's ministers have made. */
-  openInvites: 20,
-} as const;
 
 const newJoin = membership
   .pick({ id: true, role: true, className: true, joinedAt: true })
@@ -85,7 +77,6 @@ export const departmentEndpoints = {
     method: 'GET',
     path: '/departments/:id',
     summary: 'A department with the state of its PIN, for its ministers',
-    params: idParams,
     secret: true,
     reply: department,
   },
@@ -93,7 +84,6 @@ export const departmentEndpoints = {
     method: 'PATCH',
     path: '/departments/:id',
     summary: 'Rename, archive or restore a department',
-    params: idParams,
     body: renameOrArchive.partial(),
     secret: true,
     reply: department,
@@ -102,7 +92,6 @@ export const departmentEndpoints = {
     method: 'POST',
     path: '/departments/:id/pin',
     summary: 'Issue a new PIN, which is shown only in this answer',
-    params: idParams,
     secret: true,
     reply: z.object({ pin: z.string(), invitationKey: z.string() }),
   },
@@ -110,7 +99,6 @@ export const departmentEndpoints = {
     method: 'GET',
     path: '/departments/:id/members',
     summary: 'Members for the ministers: pending ones first, then by name',
-    params: idParams,
     query: pageQuery,
     reply: z.object({ members: z.array(member), nextCursor }),
   },
@@ -118,7 +106,6 @@ export const departmentEndpoints = {
     method: 'GET',
     path: '/departments/:id/former-members',
     summary: 'Who left or was removed in the last 90 days, latest first',
-    params: idParams,
     query: pageQuery,
     reply: z.object({ members: z.array(formerMember), nextCursor }),
   },
@@ -126,7 +113,6 @@ export const departmentEndpoints = {
     method: 'POST',
     path: '/departments/:id/joins-seen',
     summary: "Take the joins up to a time out of the caller's `newJoins`",
-    params: idParams,
     body: z.object({ through: instantField }),
     reply: emptyReply,
   },
@@ -134,7 +120,6 @@ export const departmentEndpoints = {
     method: 'POST',
     path: '/departments/:id/invites',
     summary: 'An invite code that makes one person a minister of this department',
-    params: idParams,
     secret: true,
     reply: z.object({ inviteCode: z.string() }),
   },

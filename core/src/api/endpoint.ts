@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { ERRORS, type ErrorCode } from '../errors';
-import { idField, nameField, tokenField } from '../fields';
+import { idField, nameField, recordIdField, tokenField, weekKeyField } from '../fields';
 import { LIMITS } from '../limits';
 
 export interface Endpoint {
@@ -13,6 +13,8 @@ export interface Endpoint {
   secret?: true;
   /** The largest body, where that is more than `LIMITS.requestBytes`. */
   bodyBytes?: number;
+
+  /** Made from the path. */
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
@@ -29,7 +31,8 @@ export const errorBody = z.object({
 
 export type ErrorBody = z.infer<typeof errorBody>;
 
-export const idParams = z.object({ id: idField });
+/** What each name in a path stands for. */
+export const PATH_FIELDS = { id: idField, weekKey: weekKeyField, recordId: recordIdField };
 
 export const emptyReply = z.object({});
 

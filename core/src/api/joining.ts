@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { codeField, idField, nameField, pinField, searchField, tokenField } from '../fields';
-import { emptyReply, idParams, type Endpoint } from './endpoint';
+import { emptyReply, type Endpoint } from './endpoint';
 
 export const named = z.object({ id: z.string(), name: z.string() });
 export type Named = z.infer<typeof named>;
@@ -72,7 +72,6 @@ export const joiningEndpoints = {
     path: '/churches/:id',
     summary: "The active church that an invitation's link names",
     open: true,
-    params: idParams,
     query: z.object({ key: tokenField.optional() }),
     reply: listedChurch.extend({
       /** Only for a good key. */
@@ -119,7 +118,6 @@ export const joiningEndpoints = {
     path: '/memberships/:id',
     summary:
       "Approve a pending join with `status`, or else change the member's class with `classId`",
-    params: idParams,
     body: z
       .object({ status: z.literal('active').optional(), classId: idField.nullable().optional() })
       .refine(
@@ -132,21 +130,18 @@ export const joiningEndpoints = {
     method: 'GET',
     path: '/memberships/:id/classes',
     summary: 'The classes that its holder could change to, and whether she still may',
-    params: idParams,
     reply: z.object({ canChange: z.boolean(), classes: offeredClasses }),
   },
   dismissLostMembership: {
     method: 'POST',
     path: '/memberships/:id/dismiss',
     summary: 'Stop being told why a membership was lost',
-    params: idParams,
     reply: emptyReply,
   },
   makeResetCode: {
     method: 'POST',
     path: '/memberships/:id/reset-code',
     summary: "A password reset code for someone who only teaches in the caller's departments",
-    params: idParams,
     secret: true,
     reply: z.object({ code: z.string() }),
   },
@@ -154,7 +149,6 @@ export const joiningEndpoints = {
     method: 'DELETE',
     path: '/memberships/:id',
     summary: 'Leave a department, or remove a member',
-    params: idParams,
     /** For declining or withdrawing a request, which must not end it once it is approved. */
     query: z.object({ only: z.literal('pending').optional() }),
     reply: emptyReply,

@@ -5,11 +5,12 @@ import {
   instantField,
   memoField,
   recordedWeekField,
+  recordIdField,
   weekKeyField,
 } from '../fields';
 import { LIMITS } from '../limits';
 import { weeksBetween } from '../weeks';
-import { emptyReply, errorBody, idParams, pageSize, type Endpoint } from './endpoint';
+import { emptyReply, errorBody, pageSize, type Endpoint } from './endpoint';
 import { named } from './joining';
 import { attendance, datedRecord, memoText, recordState, weekRecord } from './record-state';
 
@@ -68,16 +69,6 @@ const ownReplacedMemo = memoText.omit({ authorId: true, authorName: true }).exte
 });
 export type OwnReplacedMemo = z.infer<typeof ownReplacedMemo>;
 
-const recordIdField = z
-  .string()
-  .transform((recordId) => {
-    const [studentId = '', ...rest] = recordId.split('_');
-    return { studentId, weekKey: rest.join('_') };
-  })
-  .pipe(z.object({ studentId: idField, weekKey: recordedWeekField }));
-
-const recordParams = z.object({ recordId: recordIdField });
-
 const recordChange = z
   .object({
     attendance: attendance.optional(),
@@ -107,8 +98,6 @@ const recordChange = z
 export const batchedWrite = recordChange.safeExtend({ id: recordIdField });
 export type BatchedWrite = z.input<typeof batchedWrite>;
 
-const weekParams = idParams.extend({ weekKey: weekKeyField });
-
 const classIdList = z
   .string()
   .transform((ids) => ids.split(','))
@@ -119,14 +108,12 @@ export const recordEndpoints = {
     method: 'GET',
     path: '/classes/:id/week/:weekKey',
     summary: "A class's students with that week's records and the week before's",
-    params: weekParams,
     reply: roster,
   },
   listRosters: {
     method: 'GET',
     path: '/departments/:id/rosters/:weekKey',
     summary: "Every class's roster for one week, for use without signal",
-    params: weekParams,
     query: z.object({
       only: classIdList.optional(),
       /** Only the classes that the caller has now, or had in that week. */
@@ -142,14 +129,12 @@ export const recordEndpoints = {
     method: 'GET',
     path: '/departments/:id/week/:weekKey',
     summary: "Every class's teachers and counts for one week",
-    params: weekParams,
     reply: z.object({ classes: z.array(classSummary) }),
   },
   getAttendance: {
     method: 'GET',
     path: '/departments/:id/attendance',
     summary: "Every class's counts for each Sunday of a period that has a mark, oldest first",
-    params: idParams,
     query: z
       .object({ from: recordedWeekField, to: recordedWeekField })
       .refine(({ from, to }) => from <= to, 'from must not be after to')
@@ -165,7 +150,6 @@ export const recordEndpoints = {
     method: 'PUT',
     path: '/records/:recordId',
     summary: 'Write attendance or a memo; for each field the latest stamp wins',
-    params: recordParams,
     body: recordChange,
     reply: weekRecord,
   },
@@ -186,14 +170,12 @@ export const recordEndpoints = {
     path: '/records/:recordId/versions',
     summary:
       "A memo's earlier texts, newest first: those the caller wrote or replaced, or all for a minister",
-    params: recordParams,
     reply: z.object({ versions: z.array(memoText) }),
   },
   deleteMemoVersion: {
     method: 'DELETE',
     path: '/memo-versions/:id',
     summary: 'Delete an overwritten text for good',
-    params: idParams,
     reply: emptyReply,
   },
   listOwnReplacedMemos: {
@@ -206,14 +188,12 @@ export const recordEndpoints = {
     method: 'DELETE',
     path: '/replaced-memos/:id',
     summary: 'As its author or a minister, hide a text that stands beside a memo',
-    params: idParams,
     reply: weekRecord,
   },
   getTimeline: {
     method: 'GET',
     path: '/students/:id/timeline',
     summary: "A student's recorded weeks, newest first",
-    params: idParams,
     query: z.object({
       before: z.union([weekKeyField, z.literal('')]).optional(),
       limit: pageSize(LIMITS.timelinePage),

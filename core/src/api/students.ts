@@ -8,7 +8,7 @@ import {
   searchField,
 } from '../fields';
 import { LIMITS } from '../limits';
-import { emptyReply, idParams, nextCursor, ownId, pageQuery, type Endpoint } from './endpoint';
+import { emptyReply, nextCursor, ownId, pageQuery, type Endpoint } from './endpoint';
 import { named } from './joining';
 
 const student = named.extend({
@@ -73,7 +73,6 @@ export const studentEndpoints = {
     method: 'GET',
     path: '/classes/:id/students',
     summary: "A class's students by name, archived ones last, for the ministers",
-    params: idParams,
     query: pageQuery,
     reply: students.extend({ nextCursor }),
   },
@@ -81,7 +80,6 @@ export const studentEndpoints = {
     method: 'GET',
     path: '/departments/:id/students',
     summary: "A department's students whose names contain `q`, by name, archived ones last",
-    params: idParams,
     query: pageQuery.extend({ q: searchField.optional() }),
     reply: z.object({
       students: z.array(student.extend({ className: z.string() })),
@@ -96,7 +94,6 @@ export const studentEndpoints = {
     method: 'GET',
     path: '/departments/:id/marks',
     summary: 'How many marks each student has from a Sunday on, for the ministers',
-    params: idParams,
     query: z.object({ from: recordedWeekField }),
     reply: z.object({
       marks: z.array(z.object({ studentId: z.string(), count: z.int(), lastWeek: z.string() })),
@@ -147,14 +144,12 @@ export const studentEndpoints = {
     method: 'GET',
     path: '/students/:id',
     summary: 'A student, for any member of the department',
-    params: idParams,
     reply: student,
   },
   updateStudent: {
     method: 'PATCH',
     path: '/students/:id',
     summary: 'Edit, move, archive or restore a student',
-    params: idParams,
     body: newStudent
       .extend({ archived: z.boolean(), fromWeek: recordedWeekField })
       .partial()
@@ -168,7 +163,6 @@ export const studentEndpoints = {
     method: 'DELETE',
     path: '/students/:id',
     summary: 'Erase a student and everything written about her, for good',
-    params: idParams,
     reply: emptyReply,
   },
 } as const satisfies Record<string, Endpoint>;

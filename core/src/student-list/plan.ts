@@ -2,7 +2,7 @@ import type { DepartmentClass } from '../api/classes';
 import type { Student } from '../api/students';
 import { groupedBy } from '../grouped-by';
 import { LIMITS } from '../limits';
-import { nameKey } from '../name-key';
+import { nameKey } from '../text';
 import type { Doubt, ListedStudent, StudentList } from './types';
 
 // What saving a list would do to a department.

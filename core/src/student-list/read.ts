@@ -1,6 +1,5 @@
 import { LIMITS } from '../limits';
-import { nameKey } from '../name-key';
-import { countCodePoints, hasText, tidyName } from '../text';
+import { countCodePoints, hasText, nameKey, tidyName } from '../text';
 import { readBirthYear } from './birth-year';
 import { guessColumns } from './columns';
 import { isGuardedName } from './guard';

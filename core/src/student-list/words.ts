@@ -1,4 +1,4 @@
-import { nameKey } from '../name-key';
+import { nameKey } from '../text';
 
 export type Column = 'name' | 'family' | 'given' | 'birth' | 'class' | 'grade' | 'note' | 'number';
 

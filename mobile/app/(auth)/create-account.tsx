@@ -9,8 +9,7 @@ import { Frame } from '@/components/sign-up/frame';
 import { MainAction } from '@/components/sign-up/main-action';
 import { Button } from '@/components/ui/button';
 import { useLocale } from '@/hooks/session/language';
-import { useCreateAccount } from '@/hooks/sign-up/credentials';
-import { typablePasswordField } from '@/hooks/sign-up/new-password';
+import { createAccount, typablePasswordField } from '@/hooks/sign-up/credentials';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 import { useSignUpSteps } from '@/stores/sign-up';
 
@@ -20,7 +19,7 @@ export default function CreateAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const email = useSignUpSteps((steps) => steps.email);
-  const createAccount = useCreateAccount();
+
   const form = useForm({
     resolver: zodResolver(fields),
     defaultValues: { displayName: '', email, password: '' },

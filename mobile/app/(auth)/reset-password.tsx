@@ -8,8 +8,7 @@ import { AccountField } from '@/components/sign-up/account-field';
 import { Frame } from '@/components/sign-up/frame';
 import { MainAction } from '@/components/sign-up/main-action';
 import { useStartScreen } from '@/hooks/session/account';
-import { usePasswordReset } from '@/hooks/sign-up/credentials';
-import { typablePasswordField } from '@/hooks/sign-up/new-password';
+import { resetPassword, typablePasswordField } from '@/hooks/sign-up/credentials';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 import { useSignUpSteps } from '@/stores/sign-up';
 
@@ -22,7 +21,7 @@ export default function ResetPasswordScreen(): ReactElement {
     resolver: zodResolver(fields),
     defaultValues: { email, code: '', password: '' },
   });
-  const { reset, mayHaveWorked } = usePasswordReset();
+
   const start = useStartScreen();
   // It is open to someone who is signed in too, so no guard closes it.
   const [isDone, setDone] = useState(false);
@@ -31,9 +30,8 @@ export default function ResetPasswordScreen(): ReactElement {
   }, [isDone, start]);
   const submission = useFormSubmission(
     form,
-    (body) => reset(body).then(() => setDone(true)),
+    (body) => resetPassword(body).then(() => setDone(true)),
     { reset_code_invalid: 'code' },
-    { reset_code_invalid: () => (mayHaveWorked() ? t('signUp.reset.mayHaveWorked') : undefined) },
   );
   return (
     <Frame

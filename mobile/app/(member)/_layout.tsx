@@ -1,10 +1,25 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Stack, useNavigation } from 'expo-router';
+import i18next from 'i18next';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { SyncBanner } from '@/components/sync/sync-banner';
+import { SyncBanner } from '@/components/navigation/sync-banner';
 import { AboveHomeBar } from '@/components/ui/screen';
 import { useRostersKeptOnPhone } from '@/hooks/records/rosters';
-import { useSwitchNotice } from '@/hooks/session/switch-notice';
+import { useMembership } from '@/hooks/session/account';
+import { flashMessage } from '@/lib/toast';
+
+/** A link or a notification can lead into another of her departments, so she is told when one has. */
+function useSwitchNotice(): void {
+  const { departmentId, departmentName: name } = useMembership();
+  const shown = useRef(departmentId);
+  const navigation = useNavigation();
+  useEffect(() => {
+    // Sign-up, which covers these screens, says more than this.
+    if (shown.current !== departmentId && navigation.isFocused())
+      flashMessage('success', i18next.t('settings.departments.switched', { name }));
+    shown.current = departmentId;
+  }, [departmentId, name, navigation]);
+}
 
 // A screen opened by a link still has Home behind it.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -19,7 +34,7 @@ export default function MemberLayout(): ReactElement {
       screenLayout={({ route, children }) => (
         <AboveHomeBar>
           <View className="flex-1">{children}</View>
-          <SyncBanner linksToNotSaved={route.name !== 'not-saved'} />
+          <SyncBanner routeName={route.name} />
         </AboveHomeBar>
       )}
     />

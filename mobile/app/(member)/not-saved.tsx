@@ -2,17 +2,92 @@ import { memoField } from '@ministry-records/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefusedCard } from '@/components/sync/refused-card';
-import { DiscardButton, UnsavedCard } from '@/components/sync/unsaved-card';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { CopyButton } from '@/components/ui/copy-button';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { ScrollScreen } from '@/components/ui/screen';
-import { useRefusedWrites, useUnsendableDrafts } from '@/hooks/records/outbox';
+import { Caption, Text } from '@/components/ui/text';
+import { useNotSaved } from '@/hooks/records/records';
 import { useAccount } from '@/hooks/session/account';
-import { problemMessage } from '@/hooks/ui/error-text';
+import { useWatched } from '@/hooks/session/watched';
+import { useWords } from '@/hooks/ui/dates';
+import { codeMessage, problemMessage } from '@/hooks/ui/error-text';
 import { openStudent } from '@/lib/navigation';
-import { idOf, type RecordTarget } from '@/services/records/write/record-write';
+import { flashMessage } from '@/lib/toast';
+import type { ShownRoster } from '@/services/records/read/rosters';
+import {
+  idOf,
+  type QueuedWrite,
+  type RecordTarget,
+  type RecordWrite,
+} from '@/services/records/write/record-write';
+import { succeeds } from '@/services/session/storage';
+import { confirmDestructive } from '@/stores/dialog';
 import { chooseDepartment } from '@/stores/preferences';
+
+interface UnsavedCardProps {
+  write: RecordWrite;
+  reason: string;
+  /** The way to get it saved after all. */
+  remedy: { label: string; onPress: () => void };
+  onDiscard: () => unknown;
+}
+
+function UnsavedCard({ write, reason, remedy, onDiscard }: UnsavedCardProps): ReactElement {
+  const { t, day } = useWords();
+  const text = write.field === 'memo' ? write.value : t(`records.attendance.${write.value}`);
+  const label = t('sync.notSaved.discard');
+
+  async function discard(): Promise<void> {
+    const title = t('sync.notSaved.discardTitle');
+    if (await confirmDestructive(title, t('sync.notSaved.discardHint'), label)) onDiscard();
+  }
+
+  return (
+    <Card className="gap-1 px-4 pb-1 pt-4">
+      <Text variant="strong">{`${write.studentName} · ${day(write.weekKey)}`}</Text>
+      <Caption tone="danger">{reason}</Caption>
+      <Text selectable>{text || t('sync.notSaved.emptiedMemo')}</Text>
+      <View className="flex-row flex-wrap justify-end">
+        <CopyButton text={text} />
+        <Button variant="plain" {...remedy} />
+        <Button variant="plain" tone="danger" label={label} onPress={discard} />
+      </View>
+    </Card>
+  );
+}
+
+function RefusedCard({ refused }: { refused: QueuedWrite }): ReactElement {
+  const { t } = useTranslation();
+  const { outbox, sender } = useAccount();
+  const { id, write, refusal = '' } = refused;
+  const isMovedTo = ({ weekKey, classId, students }: ShownRoster): boolean =>
+    weekKey === write.weekKey &&
+    classId !== write.classId &&
+    students.some((student) => student.id === write.studentId);
+  const className = useWatched(['answers'], ({ store }) =>
+    store.rosters.all().find(isMovedTo),
+  )?.className;
+  const reasonFor = (code: string): string =>
+    code === 'read_only' && className ? t('sync.notSaved.moved', { className }) : codeMessage(code);
+
+  async function retry(): Promise<void> {
+    await succeeds(outbox.retry(id).then(() => sender.sendEverything()));
+    const code = outbox.refusals().find((entry) => entry.id === id)?.refusal;
+    if (code) flashMessage('error', t('sync.notSaved.refusedAgain', { reason: reasonFor(code) }));
+  }
+
+  return (
+    <UnsavedCard
+      write={write}
+      reason={reasonFor(refusal)}
+      remedy={{ label: t('sync.notSaved.retry'), onPress: retry }}
+      onDiscard={() => outbox.remove([refused])}
+    />
+  );
+}
 
 function openWeek(target: RecordTarget): void {
   chooseDepartment(target.departmentId);
@@ -22,26 +97,21 @@ function openWeek(target: RecordTarget): void {
 export default function NotSavedScreen(): ReactElement {
   const { t } = useTranslation();
   const { drafts } = useAccount();
-  const refused = useRefusedWrites();
-  const unsendable = useUnsendableDrafts();
-
+  const { refused, unsendable } = useNotSaved();
   return (
     <ScrollScreen title={t('sync.notSaved.title')}>
       {unsendable.map((write) => (
         <UnsavedCard
           key={idOf(write)}
-          target={write}
-          text={write.value}
+          write={write}
           reason={problemMessage(memoField.safeParse(write.value).error?.issues[0]?.message ?? '')}
-        >
-          <Button variant="plain" label={t('sync.notSaved.edit')} onPress={() => openWeek(write)} />
-          <DiscardButton onDiscard={() => drafts.discard(write)} />
-        </UnsavedCard>
+          remedy={{ label: t('sync.notSaved.edit'), onPress: () => openWeek(write) }}
+          onDiscard={() => drafts.discard(write)}
+        />
       ))}
       {refused.map((entry) => (
         <RefusedCard key={entry.id} refused={entry} />
       ))}
-
       {refused.length + unsendable.length === 0 && (
         <NothingHere icon={CircleCheck} title={t('sync.notSaved.empty')} />
       )}

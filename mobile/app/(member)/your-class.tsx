@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClassChoices } from '@/components/sign-up/class-choices';
-import { FieldGroup } from '@/components/ui/field-group';
+import { FieldGroup } from '@/components/ui/choice';
 import { LoadingScreen } from '@/components/ui/load-state';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Notice } from '@/components/ui/notice';

@@ -22,8 +22,8 @@ export default function EmailScreen(): ReactElement {
     useChangeCredentials(t('settings.email.changed')),
     { wrong_credentials: 'currentPassword', email_taken: 'email' },
     {
-      wrong_credentials: () => t('settings.password.wrong'),
-      email_taken: () => t('settings.email.taken'),
+      wrong_credentials: t('settings.password.wrong'),
+      email_taken: t('settings.email.taken'),
     },
   );
   return (

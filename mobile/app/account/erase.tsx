@@ -20,7 +20,7 @@ export default function EraseAccountScreen(): ReactElement {
     form,
     useEraseAccount(),
     { wrong_credentials: 'password' },
-    { wrong_credentials: () => t('settings.password.wrong') },
+    { wrong_credentials: t('settings.password.wrong') },
   );
   const title = t('settings.erase.title');
   return (

@@ -7,7 +7,7 @@ import { PasswordForm } from '@/components/settings/password-form';
 import { AccountField } from '@/components/sign-up/account-field';
 import { Notice } from '@/components/ui/notice';
 import { useChangeCredentials } from '@/hooks/session/profile';
-import { typablePasswordField } from '@/hooks/sign-up/new-password';
+import { typablePasswordField } from '@/hooks/sign-up/credentials';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 
 const fields = endpoints.changeCredentials.body.extend({ password: typablePasswordField });
@@ -22,7 +22,7 @@ export default function PasswordScreen(): ReactElement {
     form,
     useChangeCredentials(t('settings.password.changed')),
     { wrong_credentials: 'currentPassword' },
-    { wrong_credentials: () => t('settings.password.wrong') },
+    { wrong_credentials: t('settings.password.wrong') },
   );
   return (
     <PasswordForm

@@ -4,13 +4,26 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plus from 'lucide-react-native/icons/plus';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useClasses, useDepartment } from '@/hooks/admin/department';
-import { AdminRow } from './admin-row';
 import { NewJoins } from './members/new-joins';
+
+export function AdminRow(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow icon={Wrench} title={t('admin.title')} detail={t('admin.summary')} href="/admin" />
+  );
+}
+
+export function PasteRow(): ReactElement {
+  const { t } = useTranslation();
+  const words = { title: t('paste.open'), detail: t('paste.summary') };
+  return <ListRow icon={ClipboardList} {...words} href="/admin/add-students" />;
+}
 
 function SetupSteps(): ReactElement | null {
   const { t } = useTranslation();
@@ -21,14 +34,7 @@ function SetupSteps(): ReactElement | null {
   if (!needsStudents && !needsPin) return null;
   return (
     <Section title={t('admin.setup.title')}>
-      {needsStudents && (
-        <ListRow
-          icon={ClipboardList}
-          title={t('paste.open')}
-          detail={t('paste.summary')}
-          href="/admin/add-students"
-        />
-      )}
+      {needsStudents && <PasteRow />}
       {classes?.length === 0 && (
         <ListRow
           icon={Plus}

@@ -5,9 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { FieldGroup } from '@/components/ui/field-group';
+import { FieldGroup } from '@/components/ui/choice';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
+import { Caption, Text } from '@/components/ui/text';
 import { useDepartmentDates } from '@/hooks/admin/class-students';
 import { useToday } from '@/hooks/records/week';
 import { useAnnouncement } from '@/hooks/ui/announce';
@@ -47,9 +47,9 @@ export function SundayField(props: SundayFieldProps): ReactElement {
             {words}
           </Text>
           {week && (
-            <Text variant="small" tone="quiet" className="text-center">
+            <Caption className="text-center">
               {week > today.week ? t('admin.sunday.nextWeek') : fromToday(week)}
-            </Text>
+            </Caption>
           )}
         </View>
         <IconButton

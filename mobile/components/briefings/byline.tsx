@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Caption, Text } from '@/components/ui/text';
 
 interface BylineProps {
   parts: (string | undefined)[];
@@ -22,9 +22,7 @@ export function Byline({ parts, isUrgent }: BylineProps): ReactElement {
           </Text>
         </View>
       )}
-      <Text variant="small" tone="quiet" className="shrink">
-        {parts.filter(Boolean).join(' · ')}
-      </Text>
+      <Caption className="shrink">{parts.filter(Boolean).join(' · ')}</Caption>
     </View>
   );
 }

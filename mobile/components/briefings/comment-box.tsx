@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { SendProblem } from '@/components/ui/send-problem';
+import { SendProblem } from '@/components/ui/submit-bar';
 import { TextField } from '@/components/ui/text-field';
 import type { Thread } from '@/hooks/briefings/briefings';
 import { useMessageForm } from '@/hooks/briefings/message-drafts';

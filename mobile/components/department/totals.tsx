@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { ATTENDANCE_LOOK, rateText } from '@/components/roster/attendance-look';
 import { TallyBar } from '@/components/roster/tally-bar';
 import { Button } from '@/components/ui/button';
-import { Text, type Tone } from '@/components/ui/text';
+import { Caption, Text, type Tone } from '@/components/ui/text';
 import { useRecords } from '@/hooks/records/records';
 import { useIsShown } from '@/hooks/ui/shown';
 import { openStudent } from '@/lib/navigation';
@@ -27,35 +27,23 @@ export function useChildrenMarked(rosters: ShownRoster[], mark: Listed | undefin
   );
 }
 
-function Figure({
-  value,
-  label,
-  tone,
-}: {
-  value: number;
-  label: string;
-  tone: Tone;
-}): ReactElement {
+type FigureProps = { value: number; label: string; tone: Tone };
+
+function Figure({ value, label, tone }: FigureProps): ReactElement {
   return (
     <View accessible className="grow items-center p-1">
       <Text capped variant="title" tone={tone}>
         {value}
       </Text>
-      <Text variant="small" tone="quiet">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
     </View>
   );
 }
 
+type TotalsProps = { counts: Tally; rosters: ShownRoster[] };
+
 /** A Sunday's counts. A tap on the absent or the unrecorded names them. */
-export function Totals({
-  counts,
-  rosters,
-}: {
-  counts: Tally;
-  rosters: ShownRoster[];
-}): ReactElement {
+export function Totals({ counts, rosters }: TotalsProps): ReactElement {
   const { t } = useTranslation();
   const [listed, setListed] = useState<Listed>();
   return (
@@ -81,9 +69,7 @@ export function Totals({
       </View>
       {useChildrenMarked(rosters, listed).map((roster) => (
         <View key={roster.classId} className="flex-row flex-wrap items-center">
-          <Text variant="small" tone="quiet">
-            {roster.className}
-          </Text>
+          <Caption>{roster.className}</Caption>
           {roster.students.map((student) => (
             <Button
               key={student.id}

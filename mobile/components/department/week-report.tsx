@@ -49,14 +49,10 @@ function ClassRow({ roster, counts }: { roster: ShownRoster; counts: Tally }): R
   );
 }
 
+type WeekReportProps = { weekKey: WeekKey; rosters: ShownRoster[] };
+
 /** One Sunday's head count, in total and by class. */
-export function WeekReport({
-  weekKey,
-  rosters,
-}: {
-  weekKey: WeekKey;
-  rosters: ShownRoster[];
-}): ReactElement {
+export function WeekReport({ weekKey, rosters }: WeekReportProps): ReactElement {
   const { t, sunday } = useWords();
   const { departmentName } = useMembership();
   const isCurrent = useCurrentWeek() === weekKey;

@@ -7,7 +7,7 @@ import { progressText, TallyBar } from '@/components/roster/tally-bar';
 import { Gradient } from '@/components/ui/gradient';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { Caption, Text } from '@/components/ui/text';
 import type { ClassFigures } from '@/hooks/records/home';
 import { useToday } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
@@ -47,12 +47,12 @@ function Progress({ main }: { main: ClassFigures }): ReactElement {
       )}
       {isWeekday && (!second.counts || progress(second.counts).total > 0) && (
         <View className="flex-row items-center gap-2">
-          <Text capped variant="small" tone="mist" className="flex-1">
+          <Caption capped tone="mist" className="flex-1">
             {second.label}
-          </Text>
-          <Text capped variant="small" tone="mist">
+          </Caption>
+          <Caption capped tone="mist">
             {second.counts ? progressText(second.counts) : '–'}
-          </Text>
+          </Caption>
         </View>
       )}
     </View>
@@ -84,9 +84,9 @@ export function HomeHeader({ main }: { main: ClassFigures }): ReactElement {
         <Text capped role="heading" variant="display" tone="snow">
           {main.name}
         </Text>
-        <Text capped variant="small" tone="mist">
+        <Caption capped tone="mist">
           {facts.filter(Boolean).join(' · ')}
-        </Text>
+        </Caption>
         {(main.classId || role === 'minister') && <Progress main={main} />}
       </View>
     </Gradient>

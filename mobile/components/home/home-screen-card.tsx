@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OpenInBrowser } from '@/components/sign-up/open-in-browser';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
+import { Caption, Text } from '@/components/ui/text';
 import { isInKakaoTalk, phoneToInstallOn } from '@/lib/web/browser';
 import { finishHomeScreenTip, useHomeScreenTip, useInstallOffer } from '@/stores/home-screen';
 
@@ -29,9 +29,7 @@ export function HomeScreenCard(): ReactElement | null {
           <Text role="heading" variant="strong">
             {t('install.homeScreenTitle')}
           </Text>
-          <Text variant="small" tone="quiet">
-            {t('install.homeScreenWhy')}
-          </Text>
+          <Caption>{t('install.homeScreenWhy')}</Caption>
           {offer ? (
             <Button variant="outline" label={t('install.add')} onPress={install} />
           ) : (

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { NothingHere } from '@/components/ui/nothing-here';
 import { Notice } from '@/components/ui/notice';
-import { hasStudents, type ClassFigures } from '@/hooks/records/home';
+import { hasStudents, type ClassFigures, type WeekFigures } from '@/hooks/records/home';
 import { useToday } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
 import { useOwnClassChoices } from '@/hooks/session/profile';
@@ -25,56 +25,40 @@ function workLeft(counts: Tally | undefined): 'record' | 'finish' | 'addMemos' {
   return counts.unrecorded > 0 ? 'finish' : 'addMemos';
 }
 
-function ClassLinks({
-  main: { thisWeek, lastWeek, leadsWithLast },
+/** A class's rosters, or without one the department's figures. The first is the main button. */
+function WeekLinks({
+  main,
+  isOfClass,
 }: {
   main: ClassFigures;
+  isOfClass: boolean;
 }): ReactElement[] {
   const { t, day } = useWords();
+  const { thisWeek, lastWeek, leadsWithLast } = main;
   const isWeekday = useToday().daysToSunday > 0;
-  const current = {
-    ...thisWeek,
-    label: t('home.continue') + (isWeekday ? ` · ${day(thisWeek.weekKey)}` : ''),
-  };
-  const last = {
-    ...lastWeek,
-    label: t(`home.${workLeft(lastWeek.counts)}`, { date: day(lastWeek.weekKey) }),
-  };
-  const links = leadsWithLast ? [last, current] : isWeekday ? [current, last] : [current];
-  return links
-    .filter((link) => link.classId && hasStudents(link))
-    .map(({ classId, weekKey, label }, index) => (
+  const weeks = leadsWithLast
+    ? [lastWeek, thisWeek]
+    : [thisWeek, ...(isWeekday && isOfClass ? [lastWeek] : [])];
+
+  function labelOf(week: WeekFigures, isFirst: boolean): string {
+    const date = day(week.weekKey);
+    if (!isOfClass) return t(isFirst ? 'home.seeAttendance' : 'home.seeThisWeek', { date });
+    if (week === lastWeek) return t(`home.${workLeft(week.counts)}`, { date });
+    return t('home.continue') + (isWeekday ? ` · ${date}` : '');
+  }
+
+  return weeks
+    .filter((week) => (week.classId || !isOfClass) && hasStudents(week))
+    .map((week, index) => (
       <Button
-        key={weekKey}
-        {...(index === 0 ? { icon: PencilLine } : { variant: 'outline' })}
-        label={label}
-        onPress={() => classId && openRoster(classId, weekKey)}
+        key={week.weekKey}
+        {...(index === 0 ? { icon: isOfClass ? PencilLine : LayoutGrid } : { variant: 'outline' })}
+        label={labelOf(week, index === 0)}
+        onPress={() =>
+          week.classId ? openRoster(week.classId, week.weekKey) : openDepartment(week.weekKey)
+        }
       />
     ));
-}
-
-function DepartmentLinks({ main }: { main: ClassFigures }): ReactElement | null {
-  const { t, day } = useWords();
-  const { thisWeek, lastWeek, leadsWithLast } = main;
-  const leading = leadsWithLast ? lastWeek : thisWeek;
-  const { weekKey } = leading;
-  if (!hasStudents(leading)) return null;
-  return (
-    <>
-      <Button
-        icon={LayoutGrid}
-        label={t('home.seeAttendance', { date: day(weekKey) })}
-        onPress={() => openDepartment(weekKey)}
-      />
-      {leadsWithLast && (
-        <Button
-          variant="outline"
-          label={t('home.seeThisWeek', { date: day(thisWeek.weekKey) })}
-          onPress={() => openDepartment(thisWeek.weekKey)}
-        />
-      )}
-    </>
-  );
 }
 
 function NoClass(): ReactElement {
@@ -101,10 +85,10 @@ function NoClass(): ReactElement {
 export function RecordingLinks({ main }: { main: ClassFigures }): ReactElement {
   const { t } = useTranslation();
   const isMinister = useMembership().role === 'minister';
-  if (isMinister && !main.classId) return <DepartmentLinks main={main} />;
+  if (isMinister && !main.classId) return <WeekLinks main={main} isOfClass={false} />;
   return (
     <>
-      <ClassLinks main={main} />
+      <WeekLinks main={main} isOfClass />
       {!main.classId && <NoClass />}
       {main.classId && !isMinister && !hasStudents(main.thisWeek) && (
         <Notice text={t('records.roster.empty')} />

@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { ToastHost } from '@/components/ui/toast-host';
@@ -21,12 +21,9 @@ const signedOutQueries = new QueryClient({
 });
 
 export function AppProviders({
-  signIn,
   children,
-}: {
-  signIn: SignInState;
-  children: ReactNode;
-}): ReactElement {
+  ...signIn
+}: PropsWithChildren<SignInState>): ReactElement {
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const colors = useColors();
   return (

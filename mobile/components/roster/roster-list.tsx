@@ -33,12 +33,10 @@ interface RosterListProps {
   onChooseWeek: (week: WeekKey) => void;
 }
 
+type AddStudentProps = { roster: ShownRoster };
+
 /** For a minister: a visitor, from the Sunday that is open. */
-function AddStudent({
-  roster: { classId, weekKey },
-}: {
-  roster: ShownRoster;
-}): ReactElement | null {
+function AddStudent({ roster: { classId, weekKey } }: AddStudentProps): ReactElement | null {
   const { t } = useTranslation();
   if (useMembership().role !== 'minister') return null;
   return (

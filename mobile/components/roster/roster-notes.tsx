@@ -2,7 +2,7 @@ import type { WeekKey } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RetryNotice } from '@/components/ui/load-state';
-import { Text } from '@/components/ui/text';
+import { Caption } from '@/components/ui/text';
 import type { Loadable } from '@/hooks/session/requests';
 import { useWords } from '@/hooks/ui/dates';
 import { failureCode } from '@/services/api/api-error';
@@ -19,9 +19,9 @@ export function RosterNotes({ derivedFrom, query }: RosterNotesProps): ReactElem
   return (
     <View className="gap-2 pt-3">
       {derivedFrom && (
-        <Text variant="small" tone="quiet" className="text-center">
+        <Caption className="text-center">
           {t('records.roster.derived', { date: day(derivedFrom) })}
-        </Text>
+        </Caption>
       )}
       {/* The banner already says when there is no connection. */}
       {failureCode(query.error) !== 'offline' && <RetryNotice query={query} />}

@@ -1,4 +1,4 @@
-import { progress, shownName, tally, type Tally } from '@ministry-records/core';
+import { shownName, tally, type Tally } from '@ministry-records/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useState, type ReactElement } from 'react';
@@ -10,6 +10,7 @@ import { useRecords } from '@/hooks/records/records';
 import { useIsShown } from '@/hooks/ui/shown';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
 import { rateText } from './attendance-look';
+import { progressText } from './tally-bar';
 
 interface FiguresProps {
   counts: Tally;
@@ -31,7 +32,7 @@ function Figures({ counts, unrecorded, isOpen }: FiguresProps): ReactElement {
           </Text>
         ))}
         <Text capped variant="small" tone="quiet" className="grow text-right">
-          {t('records.roster.recorded', progress(counts))}
+          {progressText(counts)}
         </Text>
       </View>
       <Text capped variant="small" tone="quiet" numberOfLines={isOpen ? 0 : 1} className="pr-5">
@@ -43,14 +44,10 @@ function Figures({ counts, unrecorded, isOpen }: FiguresProps): ReactElement {
   );
 }
 
+type WidestProps = { students: StudentOnRoster[]; isOpen: boolean };
+
 /** The most room that this class's figures can need. */
-const Widest = memo(function Widest({
-  students,
-  isOpen,
-}: {
-  students: StudentOnRoster[];
-  isOpen: boolean;
-}): ReactElement {
+const Widest = memo(function Widest({ students, isOpen }: WidestProps): ReactElement {
   const counts = { present: students.length, absent: 0, unrecorded: students.length };
   return <Figures counts={counts} unrecorded={students} isOpen={isOpen} />;
 });

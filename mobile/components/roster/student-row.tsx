@@ -2,9 +2,9 @@ import { addWeeks, shownName } from '@ministry-records/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cappedSize } from '@/components/ui/capped-size';
 import { Icon } from '@/components/ui/icon';
 import { Pressable, Text, View } from '@/components/ui/plain';
+import { cappedSize } from '@/components/ui/text';
 import { useRecords } from '@/hooks/records/records';
 import type { Words } from '@/hooks/ui/dates';
 import { openStudent } from '@/lib/navigation';
@@ -24,12 +24,8 @@ interface StudentRowProps {
   className: string;
 }
 
-export const StudentRow = memo(function StudentRow({
-  roster,
-  student,
-  words,
-  className,
-}: StudentRowProps): ReactElement {
+export const StudentRow = memo(function StudentRow(props: StudentRowProps): ReactElement {
+  const { roster, student, words, className } = props;
   const { t } = words;
   const { weekKey } = roster;
   const lastWeek = addWeeks(weekKey, -1);

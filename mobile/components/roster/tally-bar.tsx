@@ -9,13 +9,9 @@ const LOOKS = {
   night: { track: 'bg-glass', present: 'bg-gold', absent: 'bg-gold' },
 };
 
-export function TallyBar({
-  counts,
-  look,
-}: {
-  counts: Tally;
-  look: keyof typeof LOOKS;
-}): ReactElement {
+type TallyBarProps = { counts: Tally; look: keyof typeof LOOKS };
+
+export function TallyBar({ counts, look }: TallyBarProps): ReactElement {
   const { t } = useTranslation();
   const { recorded, total } = progress(counts);
   const { track, present, absent } = LOOKS[look];

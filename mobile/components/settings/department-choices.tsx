@@ -5,8 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
-import { Choice } from '@/components/ui/choice';
-import { FieldGroup } from '@/components/ui/field-group';
+import { Choice, FieldGroup } from '@/components/ui/choice';
 import { useMe, useMembership } from '@/hooks/session/account';
 import { chooseDepartment } from '@/stores/preferences';
 

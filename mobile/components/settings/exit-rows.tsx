@@ -3,11 +3,11 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
-import { useUnsentCount } from '@/hooks/records/outbox';
 import { useAccount, useMe } from '@/hooks/session/account';
+import { useSignOut } from '@/hooks/session/profile';
 import { useChange } from '@/hooks/session/requests';
-import { useSignOut } from '@/hooks/session/sign-out';
 import { toastFailure } from '@/hooks/ui/error-text';
+import { inDepartment } from '@/services/records/write/unsent-work';
 import { confirmDestructive } from '@/stores/dialog';
 
 interface LeaveRowProps {
@@ -18,7 +18,7 @@ interface LeaveRowProps {
 export function LeaveRow({ membership, title }: LeaveRowProps): ReactElement {
   const { t } = useTranslation();
   const { departmentId, departmentName } = membership;
-  const count = useUnsentCount(departmentId);
+
   const account = useAccount();
   const leaving = useChange(async () => {
     await account.api.call('endMembership', { params: { id: membership.id } });
@@ -27,6 +27,7 @@ export function LeaveRow({ membership, title }: LeaveRowProps): ReactElement {
   });
 
   async function leave(): Promise<void> {
+    const count = account.work.count(inDepartment(departmentId));
     const warning = count > 0 ? `\n\n${t('settings.unsentLost', { count })}` : '';
     const isSure = await confirmDestructive(
       t('settings.leave.title', { name: departmentName }),

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '@/components/ui/choice';
-import { FieldGroup } from '@/components/ui/field-group';
-import { Text } from '@/components/ui/text';
+import { Choice, FieldGroup } from '@/components/ui/choice';
+import { Caption } from '@/components/ui/text';
 import { useMe } from '@/hooks/session/account';
 import { useUpdateProfile } from '@/hooks/session/profile';
 import { toastFailure } from '@/hooks/ui/error-text';
@@ -21,9 +20,7 @@ export function ReminderToggle(): ReactElement {
         disabled={update.isPending}
         onPress={() => update.mutate({ remindersOn: !remindersOn }, { onError: toastFailure })}
       />
-      <Text variant="small" tone="quiet" className="px-1">
-        {t('settings.reminders.push')}
-      </Text>
+      <Caption className="px-1">{t('settings.reminders.push')}</Caption>
     </FieldGroup>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { useSignOut } from '@/hooks/session/sign-out';
+import { useSignOut } from '@/hooks/session/profile';
 import { useLinkedChurch } from '@/hooks/sign-up/churches';
 import { joinPath } from '@/lib/links';
 import { usePinMemory } from '@/stores/sign-up';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Caption, Text } from '@/components/ui/text';
 import { MembershipContext } from '@/hooks/session/account';
 import type { LayoutFit } from '@/hooks/sign-up/layout-fit';
 
@@ -58,9 +58,9 @@ export function Heading(props: HeadingProps & { fit: LayoutFit }): ReactElement 
           {isTitleInBar
             ? titleText
             : step && (
-                <Text capped variant="small" tone="snow">
+                <Caption capped tone="snow">
                   {t('signUp.step', { number: step })}
-                </Text>
+                </Caption>
               )}
         </View>
         {corner}

@@ -1,8 +1,30 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
 import { FailureNotice } from '@/components/ui/notice';
-import { lockEnd, useTimeLeft } from '@/hooks/sign-up/time-left';
-import { LockCountdown } from './lock-countdown';
+import { Text } from '@/components/ui/text';
+import { lockEnd, useTimeLeft } from '@/hooks/sign-up/pin-lock';
+
+/** A timer and not an alert, so that a screen reader does not call out every second. */
+export function LockCountdown({ time }: { time: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="timer" className="flex-row items-center justify-center gap-1.5">
+      <Icon as={Lock} tone="danger" size={18} />
+      <Text
+        variant="label"
+        tone="danger"
+        className="shrink"
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
+        {t('signUp.pin.locked', { time })}
+      </Text>
+    </View>
+  );
+}
 
 /** Why the last try failed. A lock counts down, and then goes. */
 export function FailureOrCountdown({ error }: { error: unknown }): ReactElement | null {
@@ -21,13 +43,8 @@ interface MainActionProps {
 }
 
 /** A step's main button, which is also its retry, under why the last try failed. */
-export function MainAction({
-  label,
-  submit,
-  busy,
-  error,
-  disabled,
-}: MainActionProps): ReactElement {
+export function MainAction(props: MainActionProps): ReactElement {
+  const { label, submit, busy, error, disabled } = props;
   return (
     <>
       <FailureOrCountdown error={error} />

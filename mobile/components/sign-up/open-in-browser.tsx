@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { Caption, Text } from '@/components/ui/text';
 import { isInKakaoTalk, openOutsideKakaoTalk } from '@/lib/web/browser';
 
 /** Inside KakaoTalk, offers the phone's own browser. `link` is where it opens, if not the start. */
@@ -22,9 +22,7 @@ export function OpenInBrowser({ link }: { link?: string }): ReactElement | null 
         label={t('install.openInBrowser')}
         onPress={() => openOutsideKakaoTalk(link ?? window.location.origin)}
       />
-      <Text variant="small" tone="quiet">
-        {t('install.kakaoMenu')}
-      </Text>
+      <Caption>{t('install.kakaoMenu')}</Caption>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { AccessibilityInfo, Animated, Platform, TextInput, View } from 'react-na
 import { Text } from '@/components/ui/text';
 import { useLostMemberships } from '@/hooks/session/profile';
 import type { PinEntry } from '@/hooks/sign-up/pin-entry';
-import { catchStrayKeys } from '@/lib/stray-keys';
+import { catchStrayKeys } from '@/lib/web/stray-keys';
 
 const BOXES = Array.from({ length: LIMITS.pinDigits }, (_, index) => index);
 const SWINGS = [-10, 10, -6, 6, 0];
@@ -37,7 +37,7 @@ export function PinBoxes({ entry }: { entry: PinEntry }): ReactElement {
     useCallback(() => {
       const focusField = (): void => field.current?.focus();
       if (!hasNotice) focusField();
-      return catchStrayKeys(focusField);
+      return Platform.OS === 'web' ? catchStrayKeys(focusField) : undefined;
     }, [hasNotice]),
   );
 

@@ -1,16 +1,70 @@
 import { shownName } from '@ministry-records/core';
 import Church from 'lucide-react-native/icons/church';
-import type { ReactElement } from 'react';
+import Delete from 'lucide-react-native/icons/delete';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { rememberChurch, type PinChurch } from '@/hooks/sign-up/churches';
 import { usePinEntry, type PinEntry } from '@/hooks/sign-up/pin-entry';
 import { useAnnouncement } from '@/hooks/ui/announce';
-import { Keypad } from './keypad';
-import { LockCountdown } from './lock-countdown';
+import { feelTap } from '@/lib/haptics';
+import { LockCountdown } from './main-action';
 import { PinBoxes } from './pin-boxes';
+
+const ROWS = ['123', '456', '789'];
+const TALL_PHONE = 760;
+
+function Keypad({ entry }: { entry: PinEntry }): ReactElement {
+  const { digits, lockedFor, change, retry } = entry;
+  const { t } = useTranslation();
+  const size = useWindowDimensions().height < TALL_PHONE ? 'min-h-12' : 'min-h-16';
+
+  function key(label: string, face: ReactNode, onPress: () => void): ReactElement {
+    return (
+      <Pressable
+        key={label}
+        role="button"
+        aria-label={label}
+        disabled={lockedFor !== null}
+        onPress={() => {
+          feelTap();
+          onPress();
+        }}
+        className={`${size} flex-1 items-center justify-center rounded-card bg-well active:bg-brand-soft ${lockedFor ? 'opacity-40' : 'opacity-100'}`}
+      >
+        {face}
+      </Pressable>
+    );
+  }
+
+  const digitKey = (digit: string): ReactElement =>
+    key(digit, <Text variant="title">{digit}</Text>, () => change(digits + digit));
+
+  const retryFace = (
+    <Text variant="label" tone="brand" className="max-w-full text-center">
+      {t('common.retry')}
+    </Text>
+  );
+
+  return (
+    <View className="gap-2">
+      {ROWS.map((row) => (
+        <View key={row} className="flex-row gap-2">
+          {row.split('').map(digitKey)}
+        </View>
+      ))}
+      <View className="flex-row gap-2">
+        {retry ? key(t('common.retry'), retryFace, retry) : <View className="flex-1" />}
+        {digitKey('0')}
+        {key(t('signUp.pin.delete'), <Icon as={Delete} size={26} />, () =>
+          change(digits.slice(0, -1)),
+        )}
+      </View>
+    </View>
+  );
+}
 
 const CHURCH_ROW = 'flex-row items-center justify-center gap-2';
 
@@ -40,11 +94,9 @@ function ChurchLine({ name, canChange }: { name: string; canChange: boolean }): 
   );
 }
 
-function Verdict({
-  entry: { lockedFor, problem, busy },
-}: {
-  entry: PinEntry;
-}): ReactElement | null {
+type VerdictProps = { entry: PinEntry };
+
+function Verdict({ entry: { lockedFor, problem, busy } }: VerdictProps): ReactElement | null {
   const { t } = useTranslation();
   useAnnouncement(busy ? t('signUp.pin.checking') : null);
   if (lockedFor) return <LockCountdown time={lockedFor} />;

@@ -3,7 +3,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { Caption, Text } from '@/components/ui/text';
 import { toastDiskFailure, useRecord, useRecords } from '@/hooks/records/records';
 import { useAccount } from '@/hooks/session/account';
 import { useWords } from '@/hooks/ui/dates';
@@ -53,11 +53,8 @@ interface EarlierMemoProps {
 }
 
 /** What stands above the field: how last week went, the latest memo, and the texts beside those. */
-export const EarlierMemo = memo(function EarlierMemo({
-  roster,
-  target,
-  lines,
-}: EarlierMemoProps): ReactElement {
+export const EarlierMemo = memo(function EarlierMemo(props: EarlierMemoProps): ReactElement {
+  const { roster, target, lines } = props;
   const { t, dated } = useWords();
   const { editor } = useAccount();
   const { studentId, weekKey } = target;
@@ -76,11 +73,11 @@ export const EarlierMemo = memo(function EarlierMemo({
   return (
     <View className="gap-2 wide:flex-1">
       {!isFromLastWeek && !(lines && carried) && (
-        <Text capped testID="no-memo-last-week" variant="small" tone="quiet">
+        <Caption capped testID="no-memo-last-week">
           {isKnown
             ? t('student.noLastMemo', { when, mark })
             : t('student.lastWeekUnknown', { when })}
-        </Text>
+        </Caption>
       )}
       {carried && (
         <View testID="last-week" className="gap-0.5 rounded-input bg-recall-soft px-3 py-2">
@@ -89,9 +86,9 @@ export const EarlierMemo = memo(function EarlierMemo({
               {isFromLastWeek ? `${when} · ${mark}` : dated(carried.weekKey, weekKey)}
             </Text>
             {!lines && (
-              <Text capped variant="small" tone="recall" className="max-w-full">
+              <Caption capped tone="recall" className="max-w-full">
                 {writerNames(t, carried)}
-              </Text>
+              </Caption>
             )}
           </View>
           {lines ? (

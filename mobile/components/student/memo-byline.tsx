@@ -1,24 +1,89 @@
-import { hasText } from '@ministry-records/core';
+import { hasText, type MemoText } from '@ministry-records/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Text } from '@/components/ui/text';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { CopyButton } from '@/components/ui/copy-button';
+import { RetryNotice } from '@/components/ui/load-state';
+import { Caption, Text } from '@/components/ui/text';
+import { useMayTakeDown, useMemoVersions } from '@/hooks/records/memo-versions';
 import { useRecord } from '@/hooks/records/records';
-import { writerNames } from '@/lib/person-name';
+import { useAccount } from '@/hooks/session/account';
+import { useWords } from '@/hooks/ui/dates';
+import { toastFailure } from '@/hooks/ui/error-text';
+import { personName, writerNames } from '@/lib/person-name';
 import type { RecordTarget } from '@/services/records/write/record-write';
-import { MemoVersions } from './memo-versions';
+import { confirmDestructive } from '@/stores/dialog';
 
-interface MemoBylineProps {
+interface MemoVersionsProps {
   target: RecordTarget;
   /** Missing for someone who may only read. */
   onPutBack?: (text: string) => void;
 }
 
+/** The texts that this memo had before, which she wrote or replaced. A minister sees them all. */
+function MemoVersions({ target, onPutBack }: MemoVersionsProps): ReactElement {
+  const { t, moment } = useWords();
+  const { sync } = useAccount();
+  const { versions, query } = useMemoVersions(target);
+  const mayDelete = useMayTakeDown();
+  const deleteLabel = t('student.versions.delete');
+
+  async function askToDelete(text: MemoText): Promise<void> {
+    if (await confirmDestructive(t('student.versions.deleteTitle'), text.memo, deleteLabel))
+      await sync.deleteText(target, text).catch(toastFailure).finally(query.refetch);
+  }
+
+  return (
+    <View className="gap-2 pb-3">
+      {versions.map((version) => (
+        <View key={version.id} testID="memo-version" className="rounded-input bg-ground pt-2.5">
+          <Caption
+            capped
+            className="px-3"
+          >{`${personName(t, version.authorName)} · ${moment(version.writtenAt)}`}</Caption>
+          <Text selectable className="px-3">
+            {version.memo}
+          </Text>
+          <View className="flex-row flex-wrap justify-end">
+            {mayDelete(version) && (
+              <Button
+                capped
+                variant="plain"
+                tone="danger"
+                label={deleteLabel}
+                onPress={() => askToDelete(version)}
+              />
+            )}
+            {onPutBack ? (
+              <Button
+                capped
+                variant="plain"
+                label={t('student.versions.putBack')}
+                onPress={() => onPutBack(version.memo)}
+              />
+            ) : (
+              <CopyButton text={version.memo} />
+            )}
+          </View>
+        </View>
+      ))}
+      {query.error ? (
+        <RetryNotice query={query} />
+      ) : query.data ? (
+        <Caption>
+          {t(versions.length > 0 ? 'student.versions.hint' : 'student.versions.none')}
+        </Caption>
+      ) : (
+        <ActivityIndicator aria-label={t('common.loading')} />
+      )}
+    </View>
+  );
+}
+
 /** Who wrote the memo, and the way to its earlier versions. Empty until there has been a memo. */
-export const MemoByline = memo(function MemoByline({
-  target,
-  onPutBack,
-}: MemoBylineProps): ReactElement | null {
+export const MemoByline = memo(function MemoByline(props: MemoVersionsProps): ReactElement | null {
+  const { target, onPutBack } = props;
   const { t } = useTranslation();
   const [showsVersions, setShowsVersions] = useState(false);
   const record = useRecord(target.studentId, target.weekKey);
@@ -31,9 +96,9 @@ export const MemoByline = memo(function MemoByline({
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text capped testID="memo-author" variant="small" tone="quiet" className="max-w-full">
+        <Caption capped testID="memo-author" className="max-w-full">
           {t(hasText(record.memo) ? 'student.writtenBy' : 'student.emptiedBy', { name })}
-        </Text>
+        </Caption>
         <Pressable
           role="button"
           aria-expanded={showsVersions}

@@ -11,7 +11,7 @@ import { useMemoSession, useMemoStatus } from '@/hooks/records/memo-editor';
 import { useRecord } from '@/hooks/records/records';
 import type { RecordTarget } from '@/services/records/write/record-write';
 import { MemoByline } from './memo-byline';
-import { MemoCounter, MemoInput } from './memo-input';
+import { MemoCounter, MemoInput, type FocusProps } from './memo-input';
 import { FieldStatus } from './memo-status';
 import { OtherTexts } from './other-texts';
 
@@ -20,15 +20,13 @@ interface MemoProps {
   label: string;
 }
 
-interface MemoFieldProps extends MemoProps {
+interface MemoFieldProps extends MemoProps, FocusProps {
   /** The keyboard has left little room: take what there is, and no more. */
   isCramped: boolean;
-  autoFocus: boolean;
-  onFocusChange: (focused: boolean) => void;
 }
 
 export function MemoField(props: MemoFieldProps): ReactElement {
-  const { target, label, isCramped, autoFocus, onFocusChange } = props;
+  const { target, label, isCramped, onFocusChange } = props;
   const field = useMemoSession(target);
   const status = useMemoStatus(field);
   const { t } = useTranslation();
@@ -55,12 +53,7 @@ export function MemoField(props: MemoFieldProps): ReactElement {
         isInvalid={status === 'unsendable'}
         className={isCramped ? 'h-13 grow' : 'h-28 grow'}
       >
-        <MemoInput
-          field={field}
-          label={label}
-          autoFocus={autoFocus}
-          onFocusChange={onFocusChange}
-        />
+        <MemoInput {...props} field={field} />
       </TextFrame>
       <View className="flex-row flex-wrap items-center gap-x-2">
         {!isCramped && (

@@ -9,19 +9,13 @@ import type { MemoSession } from '@/services/records/write/memo-session';
 
 // Only these two follow the text, so that a key renders little before it is painted.
 
-interface MemoInputProps {
-  field: MemoSession;
-  label: string;
+export interface FocusProps {
   autoFocus: boolean;
   onFocusChange: (focused: boolean) => void;
 }
 
-export function MemoInput({
-  field,
-  label,
-  autoFocus,
-  onFocusChange,
-}: MemoInputProps): ReactElement {
+export function MemoInput(props: FocusProps & { field: MemoSession; label: string }): ReactElement {
+  const { field, label, autoFocus, onFocusChange } = props;
   const { t } = useTranslation();
   return (
     <TextFrame.Input

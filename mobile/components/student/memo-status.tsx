@@ -59,11 +59,9 @@ function StatusLine({ status, name, testID }: StatusLineProps): ReactElement {
   );
 }
 
-export const FieldStatus = memo(function FieldStatus({
-  status,
-}: {
-  status: MemoStatus | undefined;
-}): ReactElement {
+type FieldStatusProps = { status: MemoStatus | undefined };
+
+export const FieldStatus = memo(function FieldStatus({ status }: FieldStatusProps): ReactElement {
   const { t } = useTranslation();
   const previous = useRef(status);
   useEffect(() => {

@@ -21,11 +21,8 @@ interface OtherTextsProps {
 }
 
 /** The texts that stand beside a memo, because whoever wrote that had not seen them. */
-export const OtherTexts = memo(function OtherTexts({
-  target,
-  onAdd,
-  date,
-}: OtherTextsProps): ReactElement[] {
+export const OtherTexts = memo(function OtherTexts(props: OtherTextsProps): ReactElement[] {
+  const { target, onAdd, date } = props;
   const { t } = useTranslation();
   const { sync } = useAccount();
   const mayHide = useMayTakeDown();

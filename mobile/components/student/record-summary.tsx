@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
-import { Text } from '@/components/ui/text';
+import { Caption, Text } from '@/components/ui/text';
 import { personName, writerNames } from '@/lib/person-name';
 import type { RecordView } from '@/services/records/read/record-book';
 
@@ -26,11 +26,7 @@ export function RecordSummary({ title, record, onPress }: RecordSummaryProps): R
         <Text variant="label" tone={ATTENDANCE_LOOK[attendance].tone} className="grow">
           {t(`records.attendance.${attendance}`)}
         </Text>
-        {hasText(memo) && (
-          <Text variant="small" tone="quiet" className="max-w-full">
-            {writerNames(t, record)}
-          </Text>
-        )}
+        {hasText(memo) && <Caption className="max-w-full">{writerNames(t, record)}</Caption>}
       </View>
       {hasText(memo) && <Text>{memo.trim()}</Text>}
       {replacedMemos.map((replaced) => (

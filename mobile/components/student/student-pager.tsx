@@ -28,12 +28,8 @@ interface NeighbourProps extends PagerProps {
 }
 
 /** Steps through the class in place, so that Back still leads to the roster. It takes no focus. */
-export function Neighbour({
-  roster,
-  studentId,
-  side,
-  onOpen,
-}: NeighbourProps): ReactElement | null {
+export function Neighbour(props: NeighbourProps): ReactElement | null {
+  const { roster, studentId, side, onOpen } = props;
   const { t } = useTranslation();
   const { students, classId, weekKey } = roster;
   const { step, icon, layout } = SIDES[side];

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { AttendanceToggle } from '@/components/roster/attendance-toggle';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
+import { Caption, Text } from '@/components/ui/text';
 import { useRecord, useRecords } from '@/hooks/records/records';
 import { useCurrentWeek, useIsToCome } from '@/hooks/records/week';
 import { useWords } from '@/hooks/ui/dates';
@@ -14,6 +14,7 @@ import { targetOf } from '@/services/records/write/record-editor';
 import { EarlierMemo } from './earlier-memo';
 import { GuardianNote } from './guardian-note';
 import { MemoField, ReadOnlyMemo } from './memo-field';
+import type { FocusProps } from './memo-input';
 
 interface StudentInRoster {
   roster: ShownRoster;
@@ -35,14 +36,14 @@ function SundayCard({ roster, student }: StudentInRoster): ReactElement {
           <Text capped variant="heading">
             {sunday(weekKey)}
           </Text>
-          <Text capped variant="small" tone={isPast ? 'recall' : 'quiet'}>
+          <Caption capped tone={isPast ? 'recall' : 'quiet'}>
             {fromToday(weekKey)}
             {isToCome && ` · ${t('records.early.short')}`}
-          </Text>
+          </Caption>
           {away && (
-            <Text capped variant="small" tone="absent">
+            <Caption capped tone="absent">
               {words.away(away, attendance)}
-            </Text>
+            </Caption>
           )}
         </View>
         <AttendanceToggle roster={roster} student={student} words={words} />
@@ -52,11 +53,9 @@ function SundayCard({ roster, student }: StudentInRoster): ReactElement {
   );
 }
 
-interface WeekTabProps extends StudentInRoster {
+interface WeekTabProps extends StudentInRoster, FocusProps {
   /** Set while the keyboard leaves room only for the field, and so many lines of the earlier memo. */
   lines: number | undefined;
-  autoFocus: boolean;
-  onFocusChange: (focused: boolean) => void;
 }
 
 export function WeekTab({ roster, student, lines, ...focus }: WeekTabProps): ReactElement {

@@ -70,13 +70,8 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  tone,
-  disabled,
-}: IconButtonProps): ReactElement {
+export function IconButton(props: IconButtonProps): ReactElement {
+  const { icon, label, onPress, tone, disabled } = props;
   return (
     <Base
       aria-label={label}

@@ -3,10 +3,10 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from './icon';
-import { Text } from './text';
+import { Caption, Text } from './text';
 
 const MARKS = { radio: [Circle, CircleCheck], checkbox: [Square, SquareCheck] } as const;
 
@@ -45,13 +45,28 @@ export function Choice(props: ChoiceProps): ReactElement {
     >
       <View className="flex-1">
         <Text variant={checked ? 'strong' : 'body'}>{title}</Text>
-        {detail ? (
-          <Text variant="small" tone="quiet">
-            {detail}
-          </Text>
-        ) : null}
+        {detail ? <Caption>{detail}</Caption> : null}
       </View>
       <Icon as={icon ?? MARKS[role][checked ? 1 : 0]} tone={checked ? tone : 'quiet'} />
     </Pressable>
+  );
+}
+
+interface FieldGroupProps {
+  title: string;
+  role?: 'radiogroup' | 'group';
+  children: ReactNode;
+}
+
+/** Titles choices, which draw their own frames and so need no card. */
+export function FieldGroup(props: FieldGroupProps): ReactElement {
+  const { title, role = 'radiogroup', children } = props;
+  return (
+    <View role={role} aria-label={title} className="gap-2">
+      <Text variant="label" tone="quiet" className="px-1 pt-2">
+        {title}
+      </Text>
+      {children}
+    </View>
   );
 }

@@ -1,14 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+type FixedHeightProps = { largest: ReactNode; children: ReactNode };
+
 /** Takes the height of `largest` whatever it shows, so that the rows below never move. */
-export function FixedHeight({
-  largest,
-  children,
-}: {
-  largest: ReactNode;
-  children: ReactNode;
-}): ReactElement {
+export function FixedHeight({ largest, children }: FixedHeightProps): ReactElement {
   return (
     <View>
       <View aria-hidden className="opacity-0 web:invisible">

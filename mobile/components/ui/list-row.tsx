@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from './icon';
-import { Text } from './text';
+import { Caption, Text } from './text';
 
 interface ListRowProps {
   title: string;
@@ -42,11 +42,7 @@ export function ListRow(props: ListRowProps): ReactElement {
         <Text variant="strong" tone={isDanger ? 'danger' : 'ink'}>
           {title}
         </Text>
-        {detail ? (
-          <Text variant="small" tone="quiet" numberOfLines={3}>
-            {detail}
-          </Text>
-        ) : null}
+        {detail ? <Caption numberOfLines={3}>{detail}</Caption> : null}
         {children}
       </View>
       {unread && (

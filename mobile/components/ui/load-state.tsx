@@ -27,14 +27,10 @@ function Skeleton(): ReactElement {
   );
 }
 
+type LoadStateProps = { query: Loadable; offlineTitle?: string };
+
 /** Stands in for data that is not here: a skeleton while it loads, else why not and a retry. */
-export function LoadState({
-  query,
-  offlineTitle,
-}: {
-  query: Loadable;
-  offlineTitle?: string;
-}): ReactElement {
+export function LoadState({ query, offlineTitle }: LoadStateProps): ReactElement {
   const { t } = useTranslation();
   if (!query.error) return <Skeleton />;
   const message = failureMessage(query.error);

@@ -1,12 +1,34 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import type { Pages } from '@/hooks/session/requests';
 import { Button } from './button';
-import { ListCell } from './list-cell';
 import { LoadState, RetryNotice } from './load-state';
 import { usePullToRefresh } from './pull-to-refresh';
+
+/**
+ * Holds a FlashList row. A row's size is reported a moment after it changed, and by then the row may
+ * have moved up or left. FlashList would look up the old place and throw, so the report goes to the
+ * row's present place, or nowhere.
+ */
+function ListCell({
+  ref,
+  style,
+  onLayout,
+  children,
+}: ViewProps & { ref?: Ref<View> }): ReactElement {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => void (report.current = undefined);
+  }, [onLayout]);
+  return (
+    <View ref={ref} style={style} onLayout={(event) => report.current?.(event)}>
+      {children}
+    </View>
+  );
+}
 
 interface PagedListProps<Item> extends Pages<Item> {
   renderItem: (item: Item) => ReactElement;

@@ -16,12 +16,8 @@ export function View({ className = '', style, testID, children }: ViewProps): Re
   );
 }
 
-export function Pressable({
-  onPress,
-  accessibilityHint,
-  className,
-  ...button
-}: PressableProps): ReactElement {
+export function Pressable(props: PressableProps): ReactElement {
+  const { onPress, accessibilityHint, className, ...button } = props;
   return (
     <button
       {...button}

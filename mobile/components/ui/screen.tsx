@@ -1,12 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusedFieldInView } from '@/hooks/ui/focused-field';
 import { leaveScreen } from '@/lib/navigation';
 import { IconButton } from './button';
-import type { ViewProps } from './plain-props';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Text } from './text';
 
@@ -24,14 +23,8 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({
-  title,
-  subtitle,
-  isTab,
-  action,
-  footer,
-  children,
-}: ScreenProps): ReactElement {
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, subtitle, isTab, action, footer, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (

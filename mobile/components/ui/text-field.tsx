@@ -9,24 +9,20 @@ import { useAnnouncement } from '@/hooks/ui/announce';
 import { problemMessage } from '@/hooks/ui/error-text';
 import { useTextKeptOverReload } from '@/hooks/ui/typed-text';
 import { IconButton } from './button';
-import { Text } from './text';
+import { Caption, Text } from './text';
 import { TextFrame } from './text-frame';
 
-export const Counter = memo(function Counter({
-  text,
-  limit,
-}: {
-  text: string;
-  limit: number;
-}): ReactElement {
+type CounterProps = { text: string; limit: number };
+
+export const Counter = memo(function Counter({ text, limit }: CounterProps): ReactElement {
   const { t } = useTranslation();
   const length = countCodePoints(text);
   const excess = length - limit;
   return (
-    <Text capped variant="small" tone={excess > 0 ? 'danger' : 'quiet'} className="text-right">
+    <Caption capped tone={excess > 0 ? 'danger' : 'quiet'} className="text-right">
       {excess > 0 && `${t('common.overLimit', { excess })} · `}
       {`${length.toLocaleString('en')} / ${limit.toLocaleString('en')}`}
-    </Text>
+    </Caption>
   );
 });
 
@@ -69,15 +65,11 @@ export function TextField(props: TextFieldProps): ReactElement {
         )}
       </TextFrame>
       {error ? (
-        <Text role="alert" variant="small" tone="danger">
+        <Caption role="alert" tone="danger">
           {error}
-        </Text>
+        </Caption>
       ) : (
-        hint && (
-          <Text variant="small" tone="quiet">
-            {hint}
-          </Text>
-        )
+        hint && <Caption>{hint}</Caption>
       )}
       {limit !== undefined && <Counter text={box.value ?? ''} limit={limit} />}
     </View>

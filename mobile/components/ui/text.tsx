@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 const VARIANTS = {
   display: 'font-strong text-3xl',
@@ -70,4 +75,16 @@ export function Text({
       {...props}
     />
   );
+}
+
+/** A length that grows with the system's text size, as far as capped text does. On the web it is CSS. */
+export function cappedSize(points: number): number {
+  return Platform.OS === 'web'
+    ? (`min(${points / 16}rem, ${points * LARGEST_CAPPED_SCALE}px)` as unknown as number)
+    : points * Math.min(PixelRatio.getFontScale(), LARGEST_CAPPED_SCALE);
+}
+
+/** Small, quiet words beside the main ones. */
+export function Caption(props: TextLook & NativeTextProps): ReactElement {
+  return <Text variant="small" tone="quiet" {...props} />;
 }

@@ -7,6 +7,7 @@ import { useIsShown } from '@/hooks/ui/shown';
 import { ApiError } from '@/services/api/api-error';
 import type { RecordBook, RecordView } from '@/services/records/read/record-book';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
+import type { MemoWrite, QueuedWrite } from '@/services/records/write/record-write';
 
 export function useRecords<Value>(select: (records: RecordBook) => Value, watching = true): Value {
   return useWatched(watching ? ['answers', 'outbox'] : [], ({ records }) => select(records));
@@ -66,3 +67,10 @@ export function useMarkRest(roster: ShownRoster): {
     markedCount: stillMarked.length,
   };
 }
+
+/** What cannot be saved without her: refused writes, and drafts that the server would refuse. */
+export const useNotSaved = (): { refused: QueuedWrite[]; unsendable: MemoWrite[] } =>
+  useWatched(['drafts', 'outbox'], ({ outbox, drafts }) => ({
+    refused: outbox.refusals(),
+    unsendable: drafts.unsendable(),
+  }));

@@ -1,11 +1,11 @@
 import type { LostMembership, RequestOf } from '@ministry-records/core';
 import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useUnsentCount } from '@/hooks/records/outbox';
+import { toastFailure } from '@/hooks/ui/error-text';
 import { leaveScreen } from '@/lib/navigation';
 import { flashMessage } from '@/lib/toast';
 import { succeeds } from '@/services/session/storage';
-import { confirmDestructive } from '@/stores/dialog';
+import { ask, confirmDestructive } from '@/stores/dialog';
 import { session } from '@/stores/session';
 import { useAccount, useMe, useMembership } from './account';
 import { useChange, useRead, type Change, type Read } from './requests';
@@ -34,9 +34,9 @@ export function useChangeCredentials(
 
 export function useEraseAccount(): (body: RequestOf<'eraseAccount'>['body']) => Promise<void> {
   const { t } = useTranslation();
-  const { api } = useAccount();
-  const unsent = useUnsentCount();
+  const { api, work } = useAccount();
   return async (body) => {
+    const unsent = work.count();
     const consequences = [
       t('settings.erase.goes'),
       ...(unsent > 0 ? [t('settings.unsentLost', { count: unsent })] : []),
@@ -87,4 +87,23 @@ export function useChangeOwnClass(): Change<string | null> {
       await account.api.call('approveMembership', { params, body: { classId } }),
     );
   });
+}
+
+/** Asks first what to do with unsent writes, if there are any. */
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation();
+  const { work } = useAccount();
+  return async () => {
+    const count = work.count();
+    if (count === 0) return session.signOut('keep').catch(toastFailure);
+    const answer = await ask({
+      title: t('common.signOut.unsent', { count }),
+      message: t('common.signOut.unsentHint'),
+      choices: [
+        { answer: 'keep', label: t('common.signOut.keep') },
+        { answer: 'discard', label: t('common.signOut.discard'), destructive: true },
+      ],
+    });
+    if (answer) await session.signOut(answer).catch(toastFailure);
+  };
 }

@@ -135,3 +135,11 @@ export function useCall<Name extends EndpointName>(
   const { api } = useAccount();
   return useChange((request) => api.call(name, request));
 }
+
+/** For a pull: rereads all that is on screen about the department. */
+export function useDepartmentRefresh(): () => Promise<unknown> {
+  const account = useAccount();
+  const { departmentId } = useMembership();
+  const queryKey = departmentKey(departmentId);
+  return () => Promise.all([account.rereadMe(), account.queries.invalidateQueries({ queryKey })]);
+}

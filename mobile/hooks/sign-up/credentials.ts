@@ -1,16 +1,24 @@
-import type { RequestOf, Tokens } from '@ministry-records/core';
-import { useRef } from 'react';
+import { newPasswordField, type RequestOf, type Tokens } from '@ministry-records/core';
 import { adoptAccountLocale } from '@/hooks/session/language';
 import { i18next } from '@/i18n';
 import { flashMessage } from '@/lib/toast';
-import { failureCode, isRefusal } from '@/services/api/api-error';
+import { failureCode } from '@/services/api/api-error';
 import { device } from '@/stores/device';
 import { session } from '@/stores/session';
-import { lockEnd } from './time-left';
+
+/**
+ * A phone's hidden field takes only Latin keys, and a space at either end cannot be seen, so she
+ * could never type such a password again. The server accepts them, since older accounts have them.
+ */
+export const typablePasswordField = newPasswordField
+  .refine((password) => /^[ -~]*$/.test(password), {
+    error: () => i18next.t('signUp.fields.passwordNotLatin'),
+  })
+  .refine((password) => password === password.trim(), {
+    error: () => i18next.t('signUp.fields.passwordSpace'),
+  });
 
 type Credentials = RequestOf<'signIn'>['body'];
-type NewAccount = RequestOf<'register'>['body'];
-type Reset = RequestOf<'resetPassword'>['body'];
 
 async function startSession(tokens: Tokens): Promise<void> {
   await session.signIn(tokens);
@@ -21,46 +29,24 @@ export async function signIn({ email, password }: Credentials): Promise<void> {
   await startSession(await device.transport('signIn', { body: { email, password } }));
 }
 
-export function useCreateAccount(): (body: NewAccount) => Promise<void> {
-  const unansweredEmail = useRef<string>(undefined);
-  return async (body) => {
-    try {
-      await startSession(await device.transport('register', { body }));
-    } catch (error) {
-      if (!isRefusal(error)) unansweredEmail.current = body.email;
-      if (failureCode(error) !== 'email_taken' || unansweredEmail.current !== body.email)
-        throw error;
-      // The try whose reply was lost may be what took the email. If so, her password signs in.
-      await signIn(body).catch((second: unknown) => {
-        const isWrong = ['wrong_credentials', 'too_many_requests'].includes(failureCode(second));
-        throw isWrong ? error : second;
-      });
-      flashMessage('success', i18next.t('signUp.create.signedIn'));
-    }
-  };
+/** An earlier try, whose reply was lost, may be the cause of a refusal. If so, her password signs in. */
+async function signInDespite(refusal: unknown, body: Credentials): Promise<void> {
+  if (!['email_taken', 'reset_code_invalid'].includes(failureCode(refusal))) throw refusal;
+  await signIn(body).catch((error: unknown) => {
+    throw ['wrong_credentials', 'too_many_requests'].includes(failureCode(error)) ? refusal : error;
+  });
 }
 
-interface PasswordReset {
-  reset: (body: Reset) => Promise<void>;
-  /** An earlier try got no answer, so a code that is now refused may have worked then. */
-  mayHaveWorked: () => boolean;
+export function createAccount(body: RequestOf<'register'>['body']): Promise<void> {
+  return device.transport('register', { body }).then(startSession, async (error: unknown) => {
+    await signInDespite(error, body);
+    flashMessage('success', i18next.t('signUp.create.signedIn'));
+  });
 }
 
-export function usePasswordReset(): PasswordReset {
-  const accepted = useRef<string>(undefined);
-  const wentUnanswered = useRef(false);
-  return {
-    mayHaveWorked: () => wentUnanswered.current,
-    reset: async (body) => {
-      // The code works once, so when only signing in failed, only that is tried again.
-      if (accepted.current !== JSON.stringify(body)) {
-        await device.transport('resetPassword', { body }).catch((error: unknown) => {
-          wentUnanswered.current ||= !isRefusal(error) && !lockEnd(error);
-          throw error;
-        });
-        accepted.current = JSON.stringify(body);
-      }
-      await signIn(body);
-    },
-  };
+export function resetPassword(body: RequestOf<'resetPassword'>['body']): Promise<void> {
+  return device.transport('resetPassword', { body }).then(
+    () => signIn(body),
+    (error: unknown) => signInDespite(error, body),
+  );
 }

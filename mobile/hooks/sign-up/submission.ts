@@ -10,17 +10,16 @@ export interface Submission<Input> {
   submit: (input: Input) => void;
   busy: boolean;
   error: unknown;
-  forgetError: () => void;
 }
 
 /** Sends one step to the server, once however fast the taps come. */
-export function useSubmission<Input>(
+export function useSubmission<Input = void>(
   send: (input: Input) => Promise<unknown>,
   onFailure?: (error: unknown) => void,
 ): Submission<Input> {
   // isPending turns true only at the next render, which a second tap can beat.
   const isSending = useRef(false);
-  const { mutate, isPending, error, reset } = useMutation({
+  const { mutate, isPending, error } = useMutation({
     mutationFn: send,
     // The input may be a password or a PIN.
     gcTime: 0,
@@ -29,9 +28,7 @@ export function useSubmission<Input>(
       AccessibilityInfo.announceForAccessibility(failureMessage(failure));
       onFailure?.(failure);
     },
-    onSettled: () => {
-      isSending.current = false;
-    },
+    onSettled: () => (isSending.current = false),
   });
   return {
     submit: (input) => {
@@ -41,7 +38,6 @@ export function useSubmission<Input>(
     },
     busy: isPending,
     error,
-    forgetError: reset,
   };
 }
 
@@ -53,11 +49,11 @@ export function useFormSubmission<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
   send: (values: Parsed) => Promise<unknown>,
   blame: Partial<Record<FailureCode, FieldPath<Values>>>,
-  reword: Partial<Record<FailureCode, () => string | undefined>> = {},
+  reword: Partial<Record<FailureCode, string>> = {},
 ): Submission<void> {
   const submission = useSubmission(send, (error) => {
     const field = blame[failureCode(error)];
-    const message = reword[failureCode(error)]?.() ?? failureMessage(error);
+    const message = reword[failureCode(error)] ?? failureMessage(error);
     if (field) form.setError(field, { type: failureCode(error), message }, { shouldFocus: true });
   });
   return {

@@ -49,8 +49,6 @@ export const admin = {
     substituteUserIds: 'Substitutes',
     hint: 'Those you tick can record attendance and memos in this class.',
     nobody: 'Nobody yet',
-    people_one: '{{count}} person',
-    people_other: '{{count}} people',
   },
   students: {
     title: 'Students',
@@ -153,9 +151,4 @@ export const admin = {
     askOthers:
       'Another department keeps its own records. If this child was ever in one of these, ask its minister to erase there too: {{names}}.',
   },
-};
-
-export const classErrors = {
-  class_archived: 'That class has been archived. Choose another.',
-  class_has_students: 'Move or archive this class’s students first.',
 };

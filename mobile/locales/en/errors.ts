@@ -1,12 +1,30 @@
 import type { FailureCode } from '@/services/api/api-error';
-import { classErrors } from './admin';
-import { memberErrors } from './sign-up';
-import { recordErrors } from './sync';
 
 export const errors = {
-  ...memberErrors,
-  ...recordErrors,
-  ...classErrors,
+  reset_code_invalid: 'That code is wrong or has expired.',
+  church_required: 'Choose your church first.',
+  wrong_credentials: 'The email or password is not right.',
+  refresh_refused: 'Your sign-in has ended. Please sign in again.',
+  ticket_invalid: 'Please enter the PIN again.',
+  ticket_expired: 'That took a while. Please enter the PIN again.',
+  pin_changed: 'The PIN has just changed. Ask your minister for the new one.',
+  pin_not_recognised: 'PIN not recognised',
+  invite_not_recognised: 'That code is wrong, used or expired.',
+  email_taken: 'This email already has an account. Please sign in.',
+  operator_only:
+    'This person is also a minister, or belongs to a department that is not yours. Only whoever runs the server can make this code.',
+  department_archived: 'That PIN is right, but its department is archived. Ask your minister.',
+  already_recorded: 'You have begun recording, so your minister changes your class.',
+  last_minister: 'A department’s last minister cannot leave. Invite another minister first.',
+  department_name_required: 'Name your department.',
+  pin_locked: 'Too many wrong tries. Please wait.',
+  already_approved: 'A minister has approved this request meanwhile, so nothing was changed.',
+  read_only: 'Only the class’s teachers, substitutes and ministers can change this.',
+  future_week: 'That week has not begun yet.',
+  not_on_roster: 'The student was not in a class that week. They may have been moved or archived.',
+  student_erased: 'The student has been erased for good.',
+  class_archived: 'That class has been archived. Choose another.',
+  class_has_students: 'Move or archive this class’s students first.',
   offline: 'Needs connection',
   timeout: 'The server is taking too long. Please try again.',
   server_error: 'The server had a problem. Please try again.',

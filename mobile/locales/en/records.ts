@@ -19,7 +19,6 @@ export const records = {
   roster: {
     title: 'Class roster',
     rate: 'Attendance {{rate}}',
-    recorded: '{{recorded}}/{{total}}',
     progress: '{{recorded}} of {{total}} recorded',
     counts: {
       present: '{{number}} present',

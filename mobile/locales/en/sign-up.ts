@@ -44,8 +44,6 @@ export const signUp = {
     subtitle:
       'No email is sent. Ask your minister for a reset code. Ministers ask whoever runs the server.',
     action: 'Reset and sign in',
-    mayHaveWorked:
-      'That code is wrong, or your earlier try already used it. Go back and sign in with the new password.',
   },
   connecting: {
     title: 'Almost there',
@@ -123,25 +121,4 @@ export const signUp = {
     nameAction: 'Create department',
     alreadyMinister: 'You are its minister already. This did not use up the code.',
   },
-};
-
-export const memberErrors = {
-  reset_code_invalid: 'That code is wrong or has expired.',
-  church_required: 'Choose your church first.',
-  wrong_credentials: 'The email or password is not right.',
-  refresh_refused: 'Your sign-in has ended. Please sign in again.',
-  ticket_invalid: 'Please enter the PIN again.',
-  ticket_expired: 'That took a while. Please enter the PIN again.',
-  pin_changed: 'The PIN has just changed. Ask your minister for the new one.',
-  pin_not_recognised: 'PIN not recognised',
-  invite_not_recognised: 'That code is wrong, used or expired.',
-  email_taken: 'This email already has an account. Please sign in.',
-  operator_only:
-    'This person is also a minister, or belongs to a department that is not yours. Only whoever runs the server can make this code.',
-  department_archived: 'That PIN is right, but its department is archived. Ask your minister.',
-  already_recorded: 'You have begun recording, so your minister changes your class.',
-  last_minister: 'A department’s last minister cannot leave. Invite another minister first.',
-  department_name_required: 'Name your department.',
-  pin_locked: 'Too many wrong tries. Please wait.',
-  already_approved: 'A minister has approved this request meanwhile, so nothing was changed.',
 };

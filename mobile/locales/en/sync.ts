@@ -15,10 +15,3 @@ export const sync = {
     refusedAgain: 'Still not saved. {{reason}}',
   },
 };
-
-export const recordErrors = {
-  read_only: 'Only the class’s teachers, substitutes and ministers can change this.',
-  future_week: 'That week has not begun yet.',
-  not_on_roster: 'The student was not in a class that week. They may have been moved or archived.',
-  student_erased: 'The student has been erased for good.',
-};

@@ -51,8 +51,6 @@ export const admin: typeof en.admin = {
     substituteUserIds: '대리 교사',
     hint: '선택한 분들이 이 반의 출석과 메모를 기록할 수 있어요.',
     nobody: '아직 없어요',
-    people_one: '{{count}}명',
-    people_other: '{{count}}명',
   },
   students: {
     title: '학생',
@@ -153,9 +151,4 @@ export const admin: typeof en.admin = {
     askOthers:
       '다른 부서의 기록은 따로 남아요. 이 아이가 다음 부서에 있었다면 그 부서 교역자에게도 삭제를 부탁해 주세요: {{names}}',
   },
-};
-
-export const classErrors: typeof en.classErrors = {
-  class_archived: '보관된 반이에요. 다른 반을 골라 주세요.',
-  class_has_students: '이 반의 학생을 먼저 옮기거나 명단에서 빼 주세요.',
 };

@@ -1,12 +1,30 @@
 import type * as en from '../en/errors';
-import { classErrors } from './admin';
-import { memberErrors } from './sign-up';
-import { recordErrors } from './sync';
 
 export const errors: typeof en.errors = {
-  ...memberErrors,
-  ...recordErrors,
-  ...classErrors,
+  reset_code_invalid: '코드가 맞지 않거나 기한이 지났어요.',
+  church_required: '먼저 교회를 선택해 주세요.',
+  wrong_credentials: '이메일이나 비밀번호가 맞지 않아요.',
+  refresh_refused: '로그인이 만료됐어요. 다시 로그인해 주세요.',
+  ticket_invalid: 'PIN을 다시 입력해 주세요.',
+  ticket_expired: '시간이 많이 지났어요. PIN을 다시 입력해 주세요.',
+  pin_changed: 'PIN이 방금 바뀌었어요. 교역자에게 새 PIN을 받아 주세요.',
+  pin_not_recognised: 'PIN이 맞지 않아요',
+  invite_not_recognised: '코드가 맞지 않거나, 이미 쓰였거나, 기한이 지났어요.',
+  email_taken: '이미 가입된 이메일이에요. 로그인해 주세요.',
+  operator_only:
+    '교역자이거나 다른 부서에도 속한 분이에요. 이분의 코드는 서버 담당자만 만들 수 있어요.',
+  department_archived: 'PIN은 맞지만 보관된 부서예요. 교역자에게 물어봐 주세요.',
+  already_recorded: '이미 기록을 시작해서, 반은 교역자가 바꿔 드려요.',
+  last_minister: '부서의 마지막 교역자는 나갈 수 없어요. 먼저 다른 교역자를 초대해 주세요.',
+  department_name_required: '부서 이름을 정해 주세요.',
+  pin_locked: '여러 번 틀렸어요. 잠시 기다려 주세요.',
+  already_approved: '그사이 교역자가 승인한 요청이라 그대로 두었어요.',
+  read_only: '이 반의 교사, 대리 교사, 교역자만 고칠 수 있어요.',
+  future_week: '아직 시작되지 않은 주예요.',
+  not_on_roster: '그 주에는 반에 속해 있지 않았던 학생이에요. 반을 옮겼거나 보관됐을 수 있어요.',
+  student_erased: '영구 삭제된 학생이에요.',
+  class_archived: '보관된 반이에요. 다른 반을 골라 주세요.',
+  class_has_students: '이 반의 학생을 먼저 옮기거나 명단에서 빼 주세요.',
   offline: '인터넷 연결이 필요해요',
   timeout: '서버 응답이 늦어요. 다시 시도해 주세요.',
   server_error: '서버에 문제가 생겼어요. 다시 시도해 주세요.',

@@ -21,7 +21,6 @@ export const records: typeof en.records = {
   roster: {
     title: '출석부',
     rate: '출석률 {{rate}}',
-    recorded: '{{recorded}}/{{total}} 기록',
     progress: '{{total}}명 중 {{recorded}}명 기록',
     counts: {
       present: '출석 {{number}}',

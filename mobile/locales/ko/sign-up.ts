@@ -46,8 +46,6 @@ export const signUp: typeof en.signUp = {
     subtitle:
       '메일은 보내지 않아요. 교역자에게 재설정 코드를 받아 주세요. 교역자는 서버 담당자에게 받아요.',
     action: '바꾸고 로그인',
-    mayHaveWorked:
-      '코드가 맞지 않거나, 조금 전 시도에서 이미 쓰였어요. 뒤로 가서 새 비밀번호로 로그인해 보세요.',
   },
   connecting: {
     title: '거의 다 됐어요',
@@ -123,25 +121,4 @@ export const signUp: typeof en.signUp = {
     nameAction: '부서 만들기',
     alreadyMinister: '이미 이 부서의 교역자예요. 코드는 쓰이지 않았어요.',
   },
-};
-
-export const memberErrors: typeof en.memberErrors = {
-  reset_code_invalid: '코드가 맞지 않거나 기한이 지났어요.',
-  church_required: '먼저 교회를 선택해 주세요.',
-  wrong_credentials: '이메일이나 비밀번호가 맞지 않아요.',
-  refresh_refused: '로그인이 만료됐어요. 다시 로그인해 주세요.',
-  ticket_invalid: 'PIN을 다시 입력해 주세요.',
-  ticket_expired: '시간이 많이 지났어요. PIN을 다시 입력해 주세요.',
-  pin_changed: 'PIN이 방금 바뀌었어요. 교역자에게 새 PIN을 받아 주세요.',
-  pin_not_recognised: 'PIN이 맞지 않아요',
-  invite_not_recognised: '코드가 맞지 않거나, 이미 쓰였거나, 기한이 지났어요.',
-  email_taken: '이미 가입된 이메일이에요. 로그인해 주세요.',
-  operator_only:
-    '교역자이거나 다른 부서에도 속한 분이에요. 이분의 코드는 서버 담당자만 만들 수 있어요.',
-  department_archived: 'PIN은 맞지만 보관된 부서예요. 교역자에게 물어봐 주세요.',
-  already_recorded: '이미 기록을 시작해서, 반은 교역자가 바꿔 드려요.',
-  last_minister: '부서의 마지막 교역자는 나갈 수 없어요. 먼저 다른 교역자를 초대해 주세요.',
-  department_name_required: '부서 이름을 정해 주세요.',
-  pin_locked: '여러 번 틀렸어요. 잠시 기다려 주세요.',
-  already_approved: '그사이 교역자가 승인한 요청이라 그대로 두었어요.',
 };

@@ -16,10 +16,3 @@ export const sync: typeof en.sync = {
     refusedAgain: '여전히 저장하지 못했어요. {{reason}}',
   },
 };
-
-export const recordErrors: typeof en.recordErrors = {
-  read_only: '이 반의 교사, 대리 교사, 교역자만 고칠 수 있어요.',
-  future_week: '아직 시작되지 않은 주예요.',
-  not_on_roster: '그 주에는 반에 속해 있지 않았던 학생이에요. 반을 옮겼거나 보관됐을 수 있어요.',
-  student_erased: '영구 삭제된 학생이에요.',
-};

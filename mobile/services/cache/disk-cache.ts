@@ -1,3 +1,4 @@
+import { addWeeks, weekKeyAt, type Membership } from '@ministry-records/core';
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import * as z from 'zod';
 import {
@@ -8,7 +9,19 @@ import {
   succeeds,
   type Storage,
 } from '../session/storage';
-import { PRIORITY } from './keep-priority';
+import { parseKey } from './cache-keys';
+
+export const PRIORITY = { older: 0, department: 1, ownWork: 2, account: 3 };
+
+/** When the disk cache is full, what is worth least goes first. */
+export function keepPriority(key: QueryKey, memberships: Membership[], now: number): number {
+  const { departmentId, kind, weekKey, subjectId } = parseKey(key);
+  if (!departmentId) return PRIORITY.account;
+  const held = memberships.find((membership) => membership.departmentId === departmentId);
+  if (!held || kind === 'timeline' || weekKey < addWeeks(weekKeyAt(now, held.timezone), -1))
+    return PRIORITY.older;
+  return kind === 'roster' && subjectId !== held.classId ? PRIORITY.department : PRIORITY.ownWork;
+}
 
 // Android's AsyncStorage holds 6 MB in all and 2 MB a value. WebKit holds 5 MiB.
 const MOST_BYTES = 3_000_000;

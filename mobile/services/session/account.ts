@@ -9,8 +9,7 @@ import {
 import { QueryClient, QueryObserver, type Query, type QueryKey } from '@tanstack/react-query';
 import { SignedInApi } from '../api/signed-in-api';
 import { ME_KEY, parseKey } from '../cache/cache-keys';
-import { DiskCache, wipeCaches } from '../cache/disk-cache';
-import { keepPriority } from '../cache/keep-priority';
+import { DiskCache, keepPriority, wipeCaches } from '../cache/disk-cache';
 import { RecordBook } from '../records/read/record-book';
 import { RecordStore } from '../records/read/record-store';
 import { ChangePoller } from '../records/sync/change-poller';

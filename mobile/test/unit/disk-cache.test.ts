@@ -3,8 +3,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ME_KEY, recordKeys } from '@/services/cache/cache-keys';
-import { DiskCache } from '@/services/cache/disk-cache';
-import { keepPriority } from '@/services/cache/keep-priority';
+import { DiskCache, keepPriority } from '@/services/cache/disk-cache';
 import { ME, NOW, WEEK } from './support/fixtures';
 import { MemoryDisk } from './support/memory-storage';
 

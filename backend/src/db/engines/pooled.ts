@@ -115,13 +115,10 @@ export function connectPool(config: pg.PoolConfig): PooledDatabase {
     });
   }
 
-  const call: Database['call'] = ({ name, text }, parameters) =>
+  const call: Database['call'] = ({ name, text }, values) =>
     restricted(async (client) => {
-      const values = [...parameters];
-      return (
-        (await client.query<[string]>({ name, text, values, rowMode: 'array' })).rows[0]?.[0] ??
-        null
-      );
+      const { rows } = await client.query<[string]>({ name, text, values, rowMode: 'array' });
+      return rows[0]?.[0] ?? null;
     }, config.pipeline);
 
   const db: PooledDatabase = {

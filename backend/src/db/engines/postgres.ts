@@ -1,4 +1,4 @@
-import { connectPool, migrated, type PooledDatabase } from './pooled';
+import { connectPool, type PooledDatabase } from './pooled';
 
 /** It leaves the schema as it is. */
 export function connectPostgres(url: string): PooledDatabase {
@@ -11,14 +11,4 @@ export function connectPostgres(url: string): PooledDatabase {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   });
-}
-
-interface PostgresOptions {
-  url: string;
-  /** Stops at an older schema, into which an older backup can be loaded. */
-  migrations?: number;
-}
-
-export function openPostgres({ url, migrations }: PostgresOptions): Promise<PooledDatabase> {
-  return migrated(connectPostgres(url), migrations);
 }

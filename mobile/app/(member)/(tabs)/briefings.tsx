@@ -10,7 +10,6 @@ import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { useBriefings } from '@/hooks/briefings/briefings';
 import { useBriefingDrafts } from '@/hooks/briefings/message-drafts';
-import { useRefreshOnFocus } from '@/hooks/records/department-refresh';
 import { useMembership } from '@/hooks/session/account';
 
 const FILTERS = ['open', 'closed', 'unread'] as const;
@@ -22,7 +21,6 @@ export default function BriefingBoxScreen(): ReactElement {
   const { role } = useMembership();
   const hasDrafts = useBriefingDrafts().length > 0;
   const hint = t(`briefings.box.${filter === 'open' ? role : filter}Hint`);
-  useRefreshOnFocus();
 
   return (
     <Screen isTab title={t('briefings.box.title')}>

@@ -7,11 +7,11 @@ import { WeekPager } from '@/components/roster/week-pager';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { useDepartmentRefresh, useRefreshOnFocus } from '@/hooks/records/department-refresh';
 import { useReportedWeek } from '@/hooks/records/home';
 import { useRosters } from '@/hooks/records/rosters';
 import { useShownWeek } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
+import { useDepartmentRefresh } from '@/hooks/session/requests';
 
 export default function DepartmentOverviewScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export default function DepartmentOverviewScreen(): ReactElement {
   const [weekKey, setWeek] = useShownWeek(useReportedWeek());
   const rosters = useRosters(weekKey);
   const refresh = useDepartmentRefresh();
-  useRefreshOnFocus();
+
   return (
     <Screen
       isTab

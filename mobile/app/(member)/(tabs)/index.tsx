@@ -13,16 +13,15 @@ import { LostMemberships } from '@/components/sign-up/lost-memberships';
 import { LoadState } from '@/components/ui/load-state';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { COLUMN } from '@/components/ui/screen';
-import { useDepartmentRefresh, useRefreshOnFocus } from '@/hooks/records/department-refresh';
 import { useHome } from '@/hooks/records/home';
 import { useMembership } from '@/hooks/session/account';
+import { useDepartmentRefresh } from '@/hooks/session/requests';
 
 export default function HomeScreen(): ReactElement {
   const isMinister = useMembership().role === 'minister';
   const { main, listed, rosters } = useHome();
   const { top } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(useDepartmentRefresh());
-  useRefreshOnFocus();
 
   return (
     <View className="flex-1 bg-ground">

@@ -1,8 +1,7 @@
-import { useFocusEffect } from 'expo-router';
 import School from 'lucide-react-native/icons/school';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AdminRow } from '@/components/admin/admin-row';
+import { AdminRow } from '@/components/admin/minister-prompts';
 import { CredentialRows, EraseRow, NameRow } from '@/components/settings/account-rows';
 import { DepartmentChoices } from '@/components/settings/department-choices';
 import { ClosedDepartmentRows, LeaveRow, SignOutRow } from '@/components/settings/exit-rows';
@@ -18,8 +17,7 @@ export default function SettingsScreen(): ReactElement {
   const account = useAccount();
 
   const { role, className } = useMembership();
-  // A pending join may have been approved meanwhile.
-  useFocusEffect(useCallback(() => void account.rereadMe(), [account]));
+
   return (
     <ScrollScreen isTab title={t('settings.title')} onRefresh={() => account.rereadMe()}>
       <Card>

@@ -10,7 +10,7 @@ import { NothingHere } from '@/components/ui/nothing-here';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
-import { Text } from '@/components/ui/text';
+import { Caption } from '@/components/ui/text';
 import { useDepartmentPeople } from '@/hooks/admin/department';
 import { useMembership } from '@/hooks/session/account';
 import { usePages, useThisDepartment } from '@/hooks/session/requests';
@@ -44,11 +44,7 @@ function FormerMembers(): ReactElement {
   return (
     <PagedList
       {...usePages('listFormerMembers', useThisDepartment(), { topic: 'members' })}
-      header={
-        <Text variant="small" tone="quiet" className="px-1">
-          {t('members.former.hint')}
-        </Text>
-      }
+      header={<Caption className="px-1">{t('members.former.hint')}</Caption>}
       renderItem={(member) => <FormerMemberRow member={member} />}
       empty={<NothingHere icon={Users} title={t('members.former.empty')} />}
     />

@@ -2,8 +2,7 @@ import type { DepartmentClass } from '@ministry-records/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '@/components/ui/choice';
-import { FieldGroup } from '@/components/ui/field-group';
+import { Choice, FieldGroup } from '@/components/ui/choice';
 import { Notice } from '@/components/ui/notice';
 
 interface ClassChoiceProps {

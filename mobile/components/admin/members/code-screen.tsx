@@ -7,8 +7,7 @@ import { ScrollScreen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
 import { useChange } from '@/hooks/session/requests';
-import { SecretCard } from './secret-card';
-import { ShareBar, TextToShare } from './shared-message';
+import { SecretCard, ShareBar, TextToShare } from './sharing';
 
 interface CodeScreenProps {
   kind: 'resetCode' | 'ministerInvite';

@@ -1,19 +1,15 @@
 import type { FormerMember, Member } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
+import { Caption, Text } from '@/components/ui/text';
 import { dutyWords } from '@/hooks/admin/department';
 import { useMembership } from '@/hooks/session/account';
 import { useWords } from '@/hooks/ui/dates';
 import { personName } from '@/lib/person-name';
 
-export function MemberRow({
-  member,
-  onPress,
-}: {
-  member: Member;
-  onPress?: () => void;
-}): ReactElement {
+type MemberRowProps = { member: Member; onPress?: () => void };
+
+export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const { displayName: name, email, role, className, classes, status, joinedAt } = member;
   const { t, day } = useWords();
   const date = day(joinedAt);
@@ -26,9 +22,9 @@ export function MemberRow({
       detail={email}
       onPress={onPress}
     >
-      <Text variant="small" tone={status === 'pending' ? 'absent' : 'quiet'}>
+      <Caption tone={status === 'pending' ? 'absent' : 'quiet'}>
         {[t(`settings.roles.${role}`), duties || className, since].filter(Boolean).join(' · ')}
-      </Text>
+      </Caption>
     </ListRow>
   );
 }
@@ -44,9 +40,7 @@ export function FormerMemberRow({ member }: { member: FormerMember }): ReactElem
   return (
     <ListRow title={personName(t, displayName)} detail={email ?? undefined}>
       {duties ? <Text variant="small">{duties}</Text> : null}
-      <Text variant="small" tone="quiet">
-        {dates.filter(Boolean).join(' · ')}
-      </Text>
+      <Caption>{dates.filter(Boolean).join(' · ')}</Caption>
     </ListRow>
   );
 }

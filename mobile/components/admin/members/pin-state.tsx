@@ -1,14 +1,14 @@
 import type { Department } from '@ministry-records/core';
 import type { ReactElement } from 'react';
-import { Text } from '@/components/ui/text';
+import { Caption } from '@/components/ui/text';
 import { useWords } from '@/hooks/ui/dates';
 
 export function PinState({ department }: { department: Department }): ReactElement {
   const { t, day } = useWords();
   const { pinUpdatedAt } = department;
   return (
-    <Text variant="small" tone="quiet">
+    <Caption>
       {pinUpdatedAt ? t('members.pin.issued', { date: day(pinUpdatedAt) }) : t('members.pin.none')}
-    </Text>
+    </Caption>
   );
 }

@@ -7,7 +7,7 @@ import { Choice } from '@/components/ui/choice';
 import { LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
 import { ScrollScreen } from '@/components/ui/screen';
-import { SendProblem } from '@/components/ui/send-problem';
+import { SendProblem } from '@/components/ui/submit-bar';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useSameChildElsewhere } from '@/hooks/admin/class-students';
@@ -25,12 +25,8 @@ interface EraseFormProps {
   onErased: () => void;
 }
 
-export function EraseForm({
-  student,
-  className,
-  onCancel,
-  onErased,
-}: EraseFormProps): ReactElement {
+export function EraseForm(props: EraseFormProps): ReactElement {
+  const { student, className, onCancel, onErased } = props;
   const { t } = useTranslation();
   const account = useAccount();
   const erase = useChange(async (ids: string[]) => {

@@ -1,4 +1,15 @@
-export const memberErrors = {
+/** Every error that the API gives, with its status and usual message. The app translates by code. */
+export const ERRORS = {
+  invalid_input: { status: 400, message: 'The request is malformed.' },
+  unauthenticated: { status: 401, message: 'Sign in first.' },
+  no_access: { status: 403, message: 'No access.' },
+  not_found: { status: 404, message: 'There is no such route.' },
+  id_taken: { status: 409, message: 'That id already belongs to something else.' },
+  limit_reached: { status: 409, message: 'There is no room for another.' },
+  too_large: { status: 413, message: 'The request is too large.' },
+  too_many_requests: { status: 429, message: 'Too many attempts. Try again later.' },
+  server_error: { status: 500, message: 'The server failed. Try again.' },
+  unavailable: { status: 503, message: 'The database is unavailable. Try again shortly.' },
   reset_code_invalid: { status: 400, message: 'That reset code is wrong, used or expired.' },
   church_required: {
     status: 400,
@@ -28,4 +39,15 @@ export const memberErrors = {
     message: 'This invite starts a department. Give it a name.',
   },
   pin_locked: { status: 429, message: 'Too many wrong PINs or codes. Try again later.' },
+  read_only: {
+    status: 403,
+    message: "Only the class's teachers and substitutes, and ministers, may record here.",
+  },
+  student_erased: { status: 410, message: 'That student has been erased.' },
+  future_week: { status: 422, message: 'That week has not begun.' },
+  not_on_roster: { status: 422, message: 'The student was in no class that week.' },
+  class_archived: { status: 409, message: 'That class is archived.' },
+  class_has_students: { status: 409, message: "Move or archive the class's students first." },
 };
+
+export type ErrorCode = keyof typeof ERRORS;
