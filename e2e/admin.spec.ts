@@ -120,13 +120,13 @@ test.describe('on a weekday', () => {
 
     await field(page, 'Name').fill('나하린 2019\nAnn Lee\nMary Jane Smith 3/2');
     await expect(
-      page.getByRole('checkbox', { name: /나하린.*Already in this class/ }),
+      page.getByRole('checkbox', { name: /나하린.*Already in 사랑반/ }),
     ).not.toBeChecked();
     await expect(shown(page, /^Line 3: the birthday gives no sure year/)).toBeVisible();
     await page.route('**/api/departments/*/students*', (route) => route.abort());
     await loseNextReply(page, '/students/batch');
     await button(page, 'Add 2 students').click();
-    await expect(shown(page, /may not have arrived|not sent by itself/)).toBeVisible();
+    await expect(shown(page, /^Not sent|not sent by itself/)).toBeVisible();
     await button(page, 'Add 2 students').click();
     await expect(listRow(page, 'Ann Lee')).toHaveCount(1);
 
@@ -157,6 +157,7 @@ test('a minister corrects a student, undoes a move, and restores her with her ma
   await page.reload();
   await listRow(page, '사랑반 0 students').click();
   await listRow(page, 'Rename class').click();
+  await page.getByRole('checkbox', { name: 'Correct a mistake' }).click();
   await giveName(page, 'Class name', '은혜반');
   await expect(heading(page, '은혜반')).toBeVisible();
   await back(page);
@@ -185,16 +186,16 @@ test('a minister corrects a student, undoes a move, and restores her with her ma
       body: { attendance, updatedAt: new Date(server.now()).toISOString() },
     });
   await mark('unrecorded');
-  await moveTo('기쁨반');
+  await moveTo('기쁨반', 'An earlier Sunday');
   expect(await namesIn(server, '기쁨반')).toContain('권다온');
   await mark('present');
   await moveTo('사랑반', 'Undo the move of Jan 10');
   expect(await namesIn(server, '사랑반')).toContain('권다온');
 
   await listRow(page, 'Take off the roster').click();
-  await expect(shown(page, /The mark will leave that day’s count/)).toBeVisible();
-  await expect(button(page, 'Archive from Jan 17 instead')).toBeVisible();
-  await button(page, 'Archive 1 student').click();
+  await expect(shown(page, 'Archiving from Jan 10 takes 1 mark out of the counts.')).toBeVisible();
+  await expect(button(page, 'Archive after the last mark')).toBeEnabled();
+  await button(page, 'Archive from Jan 10').click();
   await expect(shown(page, '사랑반 · Archived')).toBeVisible();
   const studentIds = (await rosterOf(server, '사랑반')).students.map((student) => student.id);
   await minister.call('moveStudents', { body: { studentIds, archived: true } });

@@ -20,7 +20,7 @@ test('the strip names everyone on a tap, a scroll marks nobody, and a class has 
   await openAs(page, server, TEACHER);
   await continueRecording(page);
   await page.setViewportSize({ width: 320, height: 640 });
-  const names = strip(page).getByText('No record yet');
+  const names = strip(page).getByText('unrecorded:');
   const isCut = () => names.evaluate((text) => text.scrollWidth > text.clientWidth);
   expect(await isCut()).toBe(true);
   await strip(page).tap();
@@ -30,7 +30,7 @@ test('the strip names everyone on a tap, a scroll marks nobody, and a class has 
   const { x, y } = await toggle(page, '강수아').boundingBox();
   await drag(page, [x + 20, y + 20], [x + 20, y - 140]);
   await expect(strip(page)).not.toBeInViewport({ ratio: 1 });
-  await expect(strip(page)).toContainText('6 present1 absent5 unrecorded');
+  await expect(strip(page)).toContainText('6 present1 absent7/12');
 
   await page.goto(page.url().replace(/\?.*/, `?week=${addWeeks(THIS_WEEK, -5)}`));
   await expect(shown(page, 'This class had not begun')).toBeVisible();

@@ -82,6 +82,7 @@ test('from an empty server to a removed teacher whose phone holds nothing of the
   await openTab(minister, 'Settings');
   await listRow(minister, 'Admin').click();
   await listRow(minister, 'Members').click();
+  await minister.getByRole('button', { name: /Teacher ·/ }).click();
   await button(minister, 'Remove').click();
   await answer(minister, 'Remove');
   await expect(button(minister, 'Remove')).toHaveCount(0);

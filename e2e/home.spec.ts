@@ -11,7 +11,7 @@ import {
   TEACHER,
 } from './support/phone';
 import { assignJoyClass, rosterOf, toggle, waitForOfflineCopy } from './support/records';
-import { back, joinByApi, listRow, openTab, unreadDot } from './support/screens';
+import { back, copiedLines, joinByApi, listRow, openTab, unreadDot } from './support/screens';
 import { THIS_WEEK, WEDNESDAY } from './support/server';
 import { expect, test } from './support/test';
 
@@ -42,7 +42,7 @@ for (const online of [true, false]) {
 
     await moveClocks(server, MONDAY, page);
     await expect(shown(page, '6 days to Sunday, Jan 17')).toBeVisible();
-    await expect(figures(page)).toHaveText('Last Sunday, Jan 100/5Recorded this week0/5');
+    await expect(figures(page)).toHaveText('Recorded this week0/5Last Sunday, Jan 100/5');
     await mark('Record Jan 10', students.slice(0, 4));
     await button(page, 'Continue recording · Jan 17').click();
     await expect(page).toHaveURL(/week=2027-01-17/);
@@ -50,14 +50,16 @@ for (const online of [true, false]) {
 
     await moveClocks(server, WEDNESDAY, page);
     await expect(shown(page, '4 days to Sunday, Jan 17')).toBeVisible();
-    await expect(figures(page)).toHaveText('Last Sunday, Jan 104/5Recorded this week0/5');
+    await expect(figures(page)).toHaveText('Recorded this week0/5Last Sunday, Jan 104/5');
     await mark('Finish recording Jan 10', students.slice(4));
     await expect(figures(page)).toHaveText('Recorded this week0/5Last Sunday, Jan 105/5');
 
     await moveClocks(server, SATURDAY, page);
     await expect(shown(page, 'Tomorrow is Sunday, Jan 17')).toBeVisible();
-    await expect(button(page, 'Continue recording')).toBeVisible();
-    await expect(button(page, 'Add memos for Jan 10')).toBeVisible();
+    await expect(page.getByRole('button', { name: /Jan 1\d$/ })).toHaveText([
+      'Add memos for Jan 10',
+      'Continue recording · Jan 17',
+    ]);
 
     await moveClocks(server, NEXT_SUNDAY, page);
     await expect(figures(page)).toHaveText('Recorded this week0/5');
@@ -124,18 +126,35 @@ test('on a weekday a minister gets last Sunday, copies its count, and has this w
 
   await openTab(page, 'Department');
   const totals = page.getByTestId('department-totals');
-  await expect(totals).toHaveText('20Enrolled6Present1Absent13UnrecordedAttendance 86%');
+  await expect(totals).toHaveText(
+    '20Enrolled6Present1Absent ▾13Unrecorded ▾Attendance 86% of 7 recorded',
+  );
   await expect(listRow(page, '소망반')).toContainText('박지영, 최민호');
   await button(page, 'Copy attendance').click();
   await expect(shown(page, /^Copied/)).toBeVisible();
   expect((await page.evaluate(() => navigator.clipboard.readText())).split('\n')).toEqual([
     '초등부 · Sunday, Jan 10',
-    '20 enrolled · 6 present · 1 absent · 13 unrecorded · 86%',
+    '20 enrolled · 6 present · 1 absent · 13 unrecorded · 86% of 7 recorded',
+    'Not all recorded: 기쁨반, 사랑반, 소망반',
     '',
     '기쁨반: 5 enrolled · 0 present · 0 absent · 5 unrecorded · –',
     '사랑반: 3 enrolled · 0 present · 0 absent · 3 unrecorded · –',
-    '소망반: 12 enrolled · 6 present · 1 absent · 5 unrecorded · 86%',
+    '소망반: 12 enrolled · 6 present · 1 absent · 5 unrecorded · 86% of 7 recorded',
+    '',
+    'Absent in 소망반: 문시우',
   ]);
+
+  await listRow(page, '1 Absent').click();
+  await button(totals, '문시우').click();
+  await expect(page.getByTestId('student-week')).toContainText('Jan 10');
+  await back(page);
+  await button(page, 'Copy a period').click();
+  await button(page, 'Copy the table').click();
+  await expect(shown(page, /into a spreadsheet/)).toBeVisible();
+  const table = await copiedLines(page);
+  expect(table).toHaveLength(14);
+  expect(table.at(-1)).toBe([THIS_WEEK, 6, 1, 13, 0, 0, 5, 0, 0, 3, 6, 1, 5].join('\t'));
+  await back(page);
 
   await openTab(page, 'Home');
   await button(page, 'This week · Jan 17').click();

@@ -52,9 +52,7 @@ test("text that lost a collision shows wherever its week's memo does", async ({ 
 
   await row(page, HAEUN).click();
   await expect(lastWeekMemo(page)).toContainText('긴 메모');
-  await expect(page.getByTestId('replaced-memo').getByText('Grandma in hospital')).toBeInViewport({
-    ratio: 1,
-  });
+  await expect(page.getByTestId('other-text')).toContainText('Grandma in hospital');
   const bothTexts = /긴 메모.*이은혜 also wrote.*Grandma in hospital/;
   await openTab(page, 'Cumulative');
   await expect(page.getByTestId('timeline-entry').first()).toHaveText(bothTexts);

@@ -134,6 +134,7 @@ test('a memo arrives after going back, changing student, backgrounding or being 
   await button(page, `Next student: ${third}`).dispatchEvent('click');
   await expect(page.getByRole('heading')).toHaveText(third);
   await expect(memoField(page)).toHaveValue('');
+  await button(page, 'Done').click();
   await expect(page.getByTestId('left-memo-status')).toHaveText(`${second} · Saved`);
   await expectMemo(server, second, '다음 학생');
 
@@ -194,13 +195,19 @@ test("a refetch leaves Hangul in mid-composition alone, and keeps the other writ
   await page.getByRole('heading').click();
   await expectMemo(server, HAEUN, '할머니');
 
-  const replaced = page.getByTestId('replaced-memo');
+  const replaced = page.getByTestId('other-text');
   await expect(replaced).toContainText('이은혜');
   await expect(replaced).toContainText('Phoned the family');
-  await button(page, 'Dismiss').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Dismiss' }).click();
+  await expect(button(page, 'Hide')).toHaveCount(0);
+  await button(page, 'Add to the memo').click();
   await expect(replaced).toHaveCount(0);
-  expect((await recordOf(server, HAEUN)).replacedMemos).toEqual([]);
+  await expect
+    .poll(() => recordOf(server, HAEUN))
+    .toMatchObject({
+      memo: '할머니\nPhoned the family',
+      replacedMemos: [],
+      memoWriterNames: ['박지영', '이은혜'],
+    });
 });
 
 test('text over the limit is kept whole as a draft until it is shortened', async ({

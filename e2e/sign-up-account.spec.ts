@@ -179,10 +179,10 @@ test('a reset code sets a new password, and the old phone is told to sign in', a
   await field(page, 'Email').fill(TEACHER);
   await button(page, 'Forgot password?').click();
   await field(page, 'Reset code').fill('WRNG2345');
-  await field(page, 'New password').fill(DEMO.password);
+  await field(page, 'New password').fill('my-new-password');
   await button(page, 'Reset and sign in').click();
   await expect(page.getByRole('alert')).toHaveText('That code is wrong or has expired.');
-  await field(page, 'New password').fill('my-new-password');
+
   await field(page, 'Reset code').fill(` ${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase());
   await loseNextReply(page, '/auth/session');
   await button(page, 'Reset and sign in').click();
@@ -192,7 +192,7 @@ test('a reset code sets a new password, and the old phone is told to sign in', a
 
   server.advance(DAY);
   await comeToForeground(oldPhone);
-  await expect(shown(oldPhone, /Please sign in again/)).toBeVisible();
+  await expect(shown(oldPhone, /Your password was changed/)).toBeVisible();
   await signIn(oldPhone, TEACHER, 'my-new-password');
   await expectHome(oldPhone);
 });

@@ -65,5 +65,5 @@ export const ENGINES: { name: string; open(): Promise<PooledDatabase> }[] = POST
   ? [embedded, postgres]
   : [embedded];
 
-export const openPostgres = ({ url, migrations = undefined }) =>
+export const openPostgres = ({ url, migrations }: { url: string; migrations?: number }) =>
   migrated(connectPostgres(url), migrations);

@@ -5,15 +5,10 @@ import { getTableConfig, getViewConfig, PgTable, PgView } from 'drizzle-orm/pg-c
 import { expect, test } from 'vitest';
 import { rowsOf } from '../src/db/engines/rows';
 import * as tables from '../src/db/tables';
+import * as views from '../src/db/views';
 import { onEachEngine } from './support/server';
 
 const linesOf = (rows) => rows.map(({ line }) => line).sort();
-
-async function exportsOf(folder: string) {
-  const root = path.join(import.meta.dirname, '../src/db', folder);
-  const modules = await Promise.all(fs.readdirSync(root).map((file) => import(`${root}/${file}`)));
-  return modules.flatMap((module) => Object.values<never>(module));
-}
 
 onEachEngine((server) => {
   const query = (text: string) =>
@@ -56,7 +51,7 @@ onEachEngine((server) => {
   });
 
   test('every declared view has those columns in the database', async () => {
-    const declared = (await exportsOf('views'))
+    const declared = Object.values(views)
       .filter((view) => is(view, PgView))
       .map(getViewConfig)
       .flatMap(({ name, selectedFields }) =>

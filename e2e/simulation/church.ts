@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { users } from '../../backend/src/db/tables';
 import { buildApi } from '../../backend/src/routes/api';
 import { startSignIn } from '../../backend/src/services/sign-ins';
+import { openEmbedded } from '../../backend/test/embedded';
 import { addAnyChurch } from '../../backend/test/support/churches';
 import { connect, type Send } from './wire';
 

@@ -83,9 +83,7 @@ export class DirectPhone extends Phone {
   }
 
   async drain(): Promise<void> {
-    const { outbox, sender } = this.account;
-    sender.hurry();
-    await Promise.all([...outbox.sendable()].slice(-1).map(({ id }) => outbox.outcomeOf(id)));
+    await this.account.sender.sendEverything();
     await settle();
   }
 }

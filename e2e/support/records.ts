@@ -49,11 +49,18 @@ export async function openJoyRoster(page, server) {
   return roster;
 }
 
-/** Waits until the department's rosters for this week and last are on the phone's disk. */
+/** Waits until the department's rosters for this week, and hers for last, are on the phone's disk. */
 export async function waitForOfflineCopy(page) {
-  const rosterKeys = () =>
-    Object.keys(localStorage).filter((key) => key.includes('"roster"')).length;
-  await expect.poll(() => page.evaluate(rosterKeys)).toBeGreaterThanOrEqual(6);
+  const rostersByWeek = () =>
+    Object.values(
+      Object.groupBy(
+        Object.keys(localStorage)
+          .filter((key) => key.includes('"roster"'))
+          .sort(),
+        (key) => key.split(',')[3],
+      ),
+    ).map(({ length }) => length);
+  await expect.poll(() => page.evaluate(rostersByWeek)).toEqual([expect.any(Number), 3]);
 }
 
 export const strip = (page) => page.getByTestId('status-strip').filter({ visible: true });

@@ -23,3 +23,17 @@ export async function joinByApi(server, displayName, email, pin = DEMO.pin) {
   const { joinTicket } = await person.call('verifyPin', { body: { pin } });
   return person.call('join', { body: { joinTicket, classId: null } });
 }
+
+export async function tapsOf(page, work) {
+  await page.evaluate(() => {
+    window.taps = 0;
+    window.countTap ??= () => (window.taps += 1);
+    addEventListener('pointerdown', window.countTap, true);
+  });
+  await work();
+  return page.evaluate(() => window.taps);
+}
+
+export const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
+export const copiedLines = async (page) =>
+  (await page.evaluate(() => navigator.clipboard.readText())).split('\n');

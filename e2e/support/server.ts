@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { endpoints, fillPath } from '@ministry-records/core';
 import { DEMO } from '../../backend/src/cli/demo-data';
 import { startServer } from '../../backend/src/cli/start-server';
+import { openEmbedded } from '../../backend/test/embedded';
 
 /** Sunday 10 January 2027, 11:00 in Seoul. Browsers keep the real time, so the app must correct it. */
 export const START = Date.parse('2027-01-10T02:00:00Z');

@@ -22,15 +22,20 @@ export async function expectAccessible(page) {
   expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
 }
 
-/** From a closed app to the screen after Create account. */
-export async function createAccount(page, person = {}, link = '/') {
+/** On Welcome. It does not wait for the outcome. */
+export async function fillNewAccount(page, person = {}) {
   const { name, email, password } = { ...NEWCOMER, ...person };
-  await page.goto(link);
   await button(page, 'Create account').click();
   await field(page, 'Name').fill(name);
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);
   await button(page, 'Create account').click();
+}
+
+/** From a closed app to the screen after Create account. */
+export async function createAccount(page, person = {}, link = '/') {
+  await page.goto(link);
+  await fillNewAccount(page, person);
   await expect(button(page, 'I have a minister invite code')).toBeVisible();
 }
 

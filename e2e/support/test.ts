@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, test as base } from '@playwright/test';
 import { seedDemo } from '../../backend/src/cli/demo-data';
+import { openEmbedded } from '../../backend/test/embedded';
 import { launchServer, SECRET, START } from './server';
 
 async function inTemporaryFolder(work) {

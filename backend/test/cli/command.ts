@@ -49,8 +49,9 @@ export class Installation {
     return JSON.parse(stdout);
   }
 
-  async start(args = ['serve'], variables: Variables = {}) {
+  async start(args = ['serve'], variables: Variables = {}, onSpawn?: (pid?: number) => unknown) {
     const { child, printed, ended, stop } = this.spawn(args, variables);
+    onSpawn?.(child.pid);
     await Promise.race([once(child.stdout, 'data'), ended]);
     const url = /http:\/\/[\d.:]+/.exec(printed.stdout)?.[0];
     if (url === undefined) throw new Error(printed.stderr);

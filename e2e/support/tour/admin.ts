@@ -8,7 +8,7 @@ const LIST = `반\t이름\t생년월일\t학교
 \t나하린\t2018.03.02
 은혜반\t도예준\t2018.07.15`;
 
-export async function visitAdmin(page, server, { common, admin }, stop) {
+export async function visitAdmin(page, server, { common, admin, paste }, stop) {
   await openAs(page, server, MINISTER);
   async function visit(name, link, landmark, further?) {
     await rowTitled(page, link).click();
@@ -20,8 +20,9 @@ export async function visitAdmin(page, server, { common, admin }, stop) {
   await stop('admin', rowTitled(page, JOY_CLASS));
   await visit('admin-name', admin.classes.add, field(page, admin.classes.name));
   await visit('find-student', admin.find.title, rowTitled(page, '강수아'));
-  await visit('admin-paste', admin.students.add, button(page, paste.paste), async () => {
+  await visit('admin-paste', paste.open, button(page, paste.paste), async () => {
     await field(page, paste.label).fill(LIST);
+    await stop('admin-columns', field(page, paste.label));
     await page.getByRole('checkbox').first().scrollIntoViewIfNeeded();
     await stop('admin-preview', page.getByRole('checkbox').first());
     await field(page, paste.label).fill('');

@@ -57,7 +57,9 @@ export async function signUp(page, server, allWords, stop) {
 async function admitMembers(page, server, { common, members }, stop) {
   await openAs(page, server, MINISTER, '/admin/members');
   await stop('admin-members', shown(page, MINISTER));
-  await button(page, members.list.resetCode).first().click();
+  await rowTitled(page, '박지영').click();
+  await stop('admin-member', page.getByRole('radio').first());
+  await button(page, members.list.resetCode).click();
   await stop('reset-code-question', button(page, members.resetCode.confirm));
   await button(page, members.resetCode.confirm).click();
   await stop('reset-code', button(page, members.share.code));

@@ -6,7 +6,7 @@ import { rowTitled, tab } from './steps';
 export async function teach(
   page,
   server,
-  { common, home, records, briefings, settings, sync, memo },
+  { common, home, records, briefings, settings, student, sync, memo },
   stop,
 ) {
   const { students } = await assignJoyClass(server);

@@ -1,13 +1,13 @@
 import { addWeeks, hasText, shownName, type WeekKey } from '@ministry-records/core';
-import { FlashList } from '@shopify/flash-list';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RecordSummary } from '@/components/student/record-summary';
 import { Button } from '@/components/ui/button';
 import { SectionTitle } from '@/components/ui/card';
+import { LongList } from '@/components/ui/long-list';
 import { NothingHere } from '@/components/ui/nothing-here';
-import { cardSlice, LIST_PROPS } from '@/components/ui/paged-list';
+import { cardSlice } from '@/components/ui/paged-list';
 import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
 import { useRecords } from '@/hooks/records/records';
 import { useRosters } from '@/hooks/records/rosters';
@@ -73,8 +73,7 @@ export function WeekMemos(props: WeekMemosProps): ReactElement {
       .join(' · ');
 
   return (
-    <FlashList
-      {...LIST_PROPS}
+    <LongList
       data={rows}
       keyExtractor={({ student, roster }) => student.id + roster.weekKey}
       refreshControl={refreshControl}

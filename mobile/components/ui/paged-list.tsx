@@ -1,34 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 import type { Pages } from '@/hooks/session/requests';
 import { Button } from './button';
 import { LoadState, RetryNotice } from './load-state';
+import { LongList } from './long-list';
 import { usePullToRefresh } from './pull-to-refresh';
-
-/**
- * Holds a FlashList row. A row's size is reported a moment after it changed, and by then the row may
- * have moved up or left. FlashList would look up the old place and throw, so the report goes to the
- * row's present place, or nowhere.
- */
-function ListCell({
-  ref,
-  style,
-  onLayout,
-  children,
-}: ViewProps & { ref?: Ref<View> }): ReactElement {
-  const report = useRef(onLayout);
-  useLayoutEffect(() => {
-    report.current = onLayout;
-    return () => void (report.current = undefined);
-  }, [onLayout]);
-  return (
-    <View ref={ref} style={style} onLayout={(event) => report.current?.(event)}>
-      {children}
-    </View>
-  );
-}
 
 interface PagedListProps<Item> extends Pages<Item> {
   renderItem: (item: Item) => ReactElement;
@@ -37,13 +14,6 @@ interface PagedListProps<Item> extends Pages<Item> {
   /** Draws the rows as one card. */
   grouped?: boolean;
 }
-
-export const LIST_PROPS = {
-  CellRendererComponent: ListCell,
-  contentContainerStyle: { padding: 16 },
-  keyboardShouldPersistTaps: 'handled',
-  maintainVisibleContentPosition: { disabled: true },
-} as const;
 
 /** The classes that make a virtualised row look like part of one card. */
 export function cardSlice(index: number, count: number): string {
@@ -58,9 +28,7 @@ export function PagedList<Item extends Row>(props: PagedListProps<Item>): ReactE
   const refreshControl = usePullToRefresh(query.refetch);
   const canLoadMore = query.hasNextPage && !query.isFetching;
   return (
-    <FlashList
-      {...LIST_PROPS}
-      tabIndex={0}
+    <LongList
       data={items}
       keyExtractor={(item) => ('id' in item ? item.id : item.weekKey)}
       renderItem={({ item, index }) => (

@@ -7,7 +7,7 @@ import { useWatched } from '@/hooks/session/watched';
 import { useIsShown } from '@/hooks/ui/shown';
 import { ApiError, isRefusal } from '@/services/api/api-error';
 import { recordKeys } from '@/services/cache/cache-keys';
-import { rosterInWeek, type ShownRoster } from '@/services/records/read/rosters';
+import { isHers, rosterInWeek, type ShownRoster } from '@/services/records/read/rosters';
 import { isOpenTo } from '@/services/session/account';
 import { chooseDepartment } from '@/stores/preferences';
 import { useCurrentWeek } from './week';
@@ -68,7 +68,7 @@ function useStoredRosters(weekKey: WeekKey, scope: Scope): ShownRoster[] | undef
   return useWatched(['answers'], ({ store }) => {
     const classIds = store.classLists.find(departmentId, weekKey)?.classIds;
     const held = classIds?.flatMap((id) => store.rosters.find(id, weekKey) ?? []);
-    if (scope === 'mine') return held?.filter(({ duty, dutyThen }) => duty ?? dutyThen);
+    if (scope === 'mine') return held?.filter(isHers);
     return held?.length === classIds?.length ? held : undefined;
   });
 }

@@ -43,6 +43,7 @@ export function applyLanguage(): void {
   if (i18next.language !== locale) void i18next.changeLanguage(locale);
   if (Platform.OS !== 'web') return;
   document.documentElement.lang = locale;
+  document.querySelector('link[rel=manifest]')?.setAttribute('href', `/manifest.${locale}.json`);
   document.title = i18next.t('common.appName');
 }
 

@@ -29,6 +29,7 @@ export function useChurchOfLink(link: JoinLink | null): UseQueryResult<ReplyOf<'
     queryKey: ['church', request],
     queryFn: request ? () => device.transport('getChurch', request) : skipToken,
     retry: false,
+    retryOnMount: false,
   });
 }
 

@@ -2,7 +2,7 @@ import { newPasswordField, type RequestOf, type Tokens } from '@ministry-records
 import { adoptAccountLocale } from '@/hooks/session/language';
 import { i18next } from '@/i18n';
 import { flashMessage } from '@/lib/toast';
-import { failureCode } from '@/services/api/api-error';
+import { failureCode, isRefusal } from '@/services/api/api-error';
 import { device } from '@/stores/device';
 import { session } from '@/stores/session';
 
@@ -29,24 +29,24 @@ export async function signIn({ email, password }: Credentials): Promise<void> {
   await startSession(await device.transport('signIn', { body: { email, password } }));
 }
 
-/** An earlier try, whose reply was lost, may be the cause of a refusal. If so, her password signs in. */
-async function signInDespite(refusal: unknown, body: Credentials): Promise<void> {
-  if (!['email_taken', 'reset_code_invalid'].includes(failureCode(refusal))) throw refusal;
+let unansweredEmail: string | undefined;
+
+/** A try whose reply was lost may be the cause of the next one's refusal. If so, her password signs in. */
+async function signInDespite(failure: unknown, body: Credentials): Promise<void> {
+  if (!isRefusal(failure)) unansweredEmail = body.email;
+  if (!isRefusal(failure) || unansweredEmail !== body.email) throw failure;
   await signIn(body).catch((error: unknown) => {
-    throw ['wrong_credentials', 'too_many_requests'].includes(failureCode(error)) ? refusal : error;
+    throw ['wrong_credentials', 'too_many_requests'].includes(failureCode(error)) ? failure : error;
   });
+  flashMessage('success', i18next.t('signUp.create.signedIn'));
 }
 
 export function createAccount(body: RequestOf<'register'>['body']): Promise<void> {
-  return device.transport('register', { body }).then(startSession, async (error: unknown) => {
-    await signInDespite(error, body);
-    flashMessage('success', i18next.t('signUp.create.signedIn'));
-  });
+  const attempt = device.transport('register', { body }).then(startSession);
+  return attempt.catch((failure: unknown) => signInDespite(failure, body));
 }
 
 export function resetPassword(body: RequestOf<'resetPassword'>['body']): Promise<void> {
-  return device.transport('resetPassword', { body }).then(
-    () => signIn(body),
-    (error: unknown) => signInDespite(error, body),
-  );
+  const attempt = device.transport('resetPassword', { body }).then(() => signIn(body));
+  return attempt.catch((failure: unknown) => signInDespite(failure, body));
 }

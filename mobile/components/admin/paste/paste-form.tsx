@@ -5,7 +5,6 @@ import {
   type ListOptions,
   type WeekKey,
 } from '@ministry-records/core';
-import { FlashList } from '@shopify/flash-list';
 import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useDeferredValue, useState, type ReactElement } from 'react';
@@ -14,8 +13,8 @@ import { ClassChoice } from '@/components/admin/classes/class-choice';
 import { FirstSundayField, SundayField } from '@/components/admin/sunday-field';
 import { Button } from '@/components/ui/button';
 import { LoadState } from '@/components/ui/load-state';
+import { LongList } from '@/components/ui/long-list';
 import { Notice } from '@/components/ui/notice';
-import { LIST_PROPS } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SubmitBar } from '@/components/ui/submit-bar';
 import { TextField } from '@/components/ui/text-field';
@@ -161,9 +160,7 @@ export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormPr
         )
       }
     >
-      <FlashList
-        {...LIST_PROPS}
-        tabIndex={0}
+      <LongList
         data={[...rows, ...unlisted]}
         extraData={plan}
         keyExtractor={(item) => ('key' in item ? item.key : item.id)}

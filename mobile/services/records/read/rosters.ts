@@ -48,3 +48,5 @@ export function rosterInWeek(roster: ShownRoster, weekKey: WeekKey): ShownRoster
   const beginsOn = roster.beginsOn && roster.beginsOn > weekKey ? roster.beginsOn : null;
   return { ...roster, weekKey, beginsOn, derivedFrom: roster.weekKey };
 }
+
+export const isHers = (roster?: ShownRoster): boolean => !!(roster?.duty ?? roster?.dutyThen);

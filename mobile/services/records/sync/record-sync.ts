@@ -17,6 +17,7 @@ import { parseKey, recordKeys } from '@/services/cache/cache-keys';
 import type { DiskCache } from '@/services/cache/disk-cache';
 import { announce } from '@/services/session/versions';
 import type { RecordStore } from '../read/record-store';
+import { isHers } from '../read/rosters';
 import { toRequest, type RecordAddress } from '../write/record-write';
 import type { UnsentWork } from '../write/unsent-work';
 import type { OutboxEntry } from '../write/write-queue';
@@ -63,7 +64,13 @@ export class RecordSync {
       for (const roster of rosters) keep(keyOfRoster(roster), roster);
       keep(recordKeys.rosters(id, weekKey), { classIds });
     });
-    return answer.classIds;
+    // A class that is no longer hers is not in that answer, and the copy here still says that it is.
+    const held = answer.classIds.filter((classId) =>
+      isHers(this.options.store.rosters.find(classId, weekKey)),
+    );
+    return query?.mine && held.length > answer.rosters.length
+      ? this.readRosters(id, weekKey)
+      : answer.classIds;
   }
 
   async readTimeline(
