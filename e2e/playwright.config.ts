@@ -5,7 +5,7 @@ export default defineConfig({
   outputDir: process.env.E2E_OUTPUT ?? '../test-results',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: '100%',
   // The report still names a test that needed its second try.
   retries: process.env.CI ? 1 : 0,
   timeout: 90_000,

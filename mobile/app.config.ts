@@ -15,7 +15,7 @@ export default {
   name: 'Ministry Records',
   slug: 'ministry-records',
   scheme: 'ministry-records',
-  version: '0.2.0',
+  version: '0.3.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: {

@@ -2,7 +2,6 @@ import { fileURLToPath } from 'node:url';
 import { endpoints, fillPath } from '@ministry-records/core';
 import { DEMO } from '../../backend/src/cli/demo-data';
 import { startServer } from '../../backend/src/cli/start-server';
-import { openEmbedded } from '../../backend/test/embedded';
 
 /** Sunday 10 January 2027, 11:00 in Seoul. Browsers keep the real time, so the app must correct it. */
 export const START = Date.parse('2027-01-10T02:00:00Z');
@@ -19,20 +18,17 @@ export const WEB_ROOT =
   process.env.WEB_ROOT ?? fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 /** The real server and embedded database, in this process so that a test can move its clock. */
-export async function launchServer(dataDir: string, start = START) {
+export async function launchServer(db, start = START) {
   let offset = start + MINUTE - Date.now();
   const clock = () => Date.now() + offset;
   const open = async (port, webRoot = WEB_ROOT) => {
-    const context = { db: await openEmbedded({ dataDir }), clock, secret: SECRET };
+    const context = { db, clock, secret: SECRET };
     const http = await startServer({ ...context, host: '127.0.0.1', port, webRoot, logger: false });
     return { context, http };
   };
   let running = await open(0);
   const { url } = running.http;
-  const stop = async () => {
-    await running.http.close();
-    await running.context.db.close();
-  };
+  const stop = () => running.http.close();
 
   async function call(name, request = {}, accessToken?) {
     const { method, path } = endpoints[name];

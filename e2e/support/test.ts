@@ -1,33 +1,52 @@
-import { existsSync } from 'node:fs';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { expect, test as base } from '@playwright/test';
 import { seedDemo } from '../../backend/src/cli/demo-data';
+import { rowsOf } from '../../backend/src/db/engines/rows';
 import { openEmbedded } from '../../backend/test/embedded';
+import { TABLE_NAMES } from '../../backend/test/support/tables';
 import { launchServer, SECRET, START } from './server';
 
-async function inTemporaryFolder(work) {
-  const folder = await mkdtemp(join(tmpdir(), 'ministry-e2e-'));
-  await work(join(folder, 'data'));
-  await rm(folder, { recursive: true, force: true });
+const forEachTable = (statement) =>
+  TABLE_NAMES.filter((name) => !name.includes('.'))
+    .map(statement)
+    .join(';');
+
+/** One database, in which the demo church is seeded once for each time, and then copied back. */
+async function reusableDatabase() {
+  const db = await openEmbedded({});
+  const run = (text) =>
+    db.asOwnerBypassingRowSecurity((tx) =>
+      rowsOf(tx, `set local session_replication_role = replica; ${text}`),
+    );
+  const seeded = new Set();
+  async function reset(time?) {
+    await run(forEachTable((name) => `delete from ${name}`));
+    if (!time) return;
+    if (seeded.has(time))
+      return run(forEachTable((name) => `select demo_${time}.put_back('${name}')`));
+    await seedDemo({ db, clock: () => time, secret: SECRET });
+    await run(`create schema demo_${time};
+      ${forEachTable((name) => `create table demo_${time}.${name} as table ${name}`)};
+      create function demo_${time}.put_back(name text) returns void language plpgsql as $$ begin
+        execute (
+          select format('insert into %1$I (%2$s) overriding system value select %2$s from demo_${time}.%1$I',
+            name, string_agg(quote_ident(attname), ','))
+          from pg_attribute
+          where attrelid = name::regclass and attnum > 0 and not attisdropped and attgenerated = ''
+        );
+      end $$`);
+    seeded.add(time);
+  }
+  return { db, reset };
 }
 
 export const test = base.extend({
-  /** Gives the folder of the demo church as it stands at a time. A worker seeds each time once. */
-  demoAt: [
+  database: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    ({}, provide) =>
-      inTemporaryFolder((parent) =>
-        provide(async (time) => {
-          const dataDir = `${parent}-${time}`;
-          if (existsSync(dataDir)) return dataDir;
-          const db = await openEmbedded({ dataDir });
-          await seedDemo({ db, clock: () => time, secret: SECRET });
-          await db.close();
-          return dataDir;
-        }),
-      ),
+    async ({}, provide) => {
+      const database = await reusableDatabase();
+      await provide(database);
+      await database.db.close();
+    },
     { scope: 'worker' },
   ],
 
@@ -38,14 +57,13 @@ export const test = base.extend({
   startsAt: [new Date(START).toISOString(), { option: true }],
 
   /** Each test has a server of its own, over its own copy of the demo church. */
-  server: ({ demoAt, startsEmpty, startsAt }, provide) =>
-    inTemporaryFolder(async (dataDir) => {
-      const start = Date.parse(startsAt);
-      if (!startsEmpty) await cp(await demoAt(start), dataDir, { recursive: true });
-      const server = await launchServer(dataDir, start);
-      await provide(server);
-      await server.stop();
-    }),
+  server: async ({ database, startsEmpty, startsAt }, provide) => {
+    const start = Date.parse(startsAt);
+    await database.reset(startsEmpty ? undefined : start);
+    const server = await launchServer(database.db, start);
+    await provide(server);
+    await server.stop();
+  },
 
   baseURL: ({ server }, provide) => provide(server.url),
 

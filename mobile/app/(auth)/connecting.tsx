@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +14,7 @@ export default function ConnectingScreen(): ReactElement {
   const { data: me, error, isFetching, refetch } = useQuery(useAccount().me.options);
   return (
     <Frame
-      emblem={NotebookPen}
+      emblem="notebookPen"
       title={t('signUp.connecting.title')}
       subtitle={t('signUp.connecting.subtitle')}
       corner={<SignOutLink />}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountField } from '@/components/sign-up/account-field';
 import { Frame } from '@/components/sign-up/frame';
 import { MainAction } from '@/components/sign-up/main-action';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui';
 import { useLocale } from '@/hooks/session/language';
 import { createAccount, typablePasswordField } from '@/hooks/sign-up/credentials';
 import { useFormSubmission } from '@/hooks/sign-up/submission';

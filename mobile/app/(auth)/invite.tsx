@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountField } from '@/components/sign-up/account-field';
 import { Frame } from '@/components/sign-up/frame';
 import { LockCountdown, MainAction } from '@/components/sign-up/main-action';
-import { Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui';
 import { useAccount, useMe, useStartScreen } from '@/hooks/session/account';
 import { useFinishJoining } from '@/hooks/sign-up/finish-joining';
 import { usePinLock } from '@/hooks/sign-up/pin-lock';

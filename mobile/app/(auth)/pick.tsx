@@ -1,14 +1,11 @@
 import type { JoinOffer } from '@ministry-records/core';
 import { useFocusEffect } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClassChoices } from '@/components/sign-up/class-choices';
 import { Frame } from '@/components/sign-up/frame';
 import { MainAction } from '@/components/sign-up/main-action';
-import { Button } from '@/components/ui/button';
-import { Choice, FieldGroup } from '@/components/ui/choice';
-import { Notice } from '@/components/ui/notice';
+import { Choice, FieldGroup, Notice, TextButton } from '@/components/ui';
 import { useAccount } from '@/hooks/session/account';
 import { joinClass, returnToPin } from '@/hooks/sign-up/class-pick';
 import { useFinishJoining } from '@/hooks/sign-up/finish-joining';
@@ -36,14 +33,13 @@ function Departments({ offer: { department, departments } }: { offer: JoinOffer 
             key={id}
             title={name}
             detail={t('signUp.pick.needsPin')}
-            icon={Lock}
+            icon="lock"
             checked={false}
             onPress={() => returnToPin({ departmentName: name })}
           />
         ))
       ) : (
-        <Button
-          variant="plain"
+        <TextButton
           tone="brand"
           label={t('signUp.pick.moreDepartments')}
           onPress={() => setShowsOthers(true)}

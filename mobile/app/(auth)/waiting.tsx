@@ -1,15 +1,12 @@
 import type { Membership } from '@ministry-records/core';
 import { useQuery } from '@tanstack/react-query';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AccountLinks, InviteCodeLink } from '@/components/sign-up/account-links';
 import { Frame } from '@/components/sign-up/frame';
 import { LostMemberships } from '@/components/sign-up/lost-memberships';
-import { Button } from '@/components/ui/button';
-import { FailureNotice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
+import { FailureNotice, Text, TextButton } from '@/components/ui';
 import { MembershipContext, useAccount, useMe } from '@/hooks/session/account';
 import { useFinishJoining } from '@/hooks/sign-up/finish-joining';
 import { toastFailure } from '@/hooks/ui/error-text';
@@ -43,7 +40,7 @@ function PendingJoin({ membership }: { membership: Membership }): ReactElement {
       </View>
       <Text>{t('signUp.waiting.hint')}</Text>
       <FailureNotice error={error} />
-      <Button variant="plain" tone="brand" label={label} onPress={withdraw} />
+      <TextButton tone="brand" label={label} onPress={withdraw} />
     </>
   );
 }
@@ -54,7 +51,7 @@ export default function WaitingScreen(): ReactElement {
   const pending = useMe().memberships.filter(({ status }) => status === 'pending');
   return (
     <Frame
-      emblem={Hourglass}
+      emblem="hourglass"
       title={t('signUp.waiting.title')}
       subtitle={t('signUp.waiting.subtitle')}
       onBack={isMember ? leaveScreen : undefined}

@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SyncBanner } from '@/components/navigation/sync-banner';
-import { AboveHomeBar } from '@/components/ui/screen';
+import { AboveHomeBar } from '@/components/ui';
 import { useRostersKeptOnPhone } from '@/hooks/records/rosters';
 import { useMembership } from '@/hooks/session/account';
 import { flashMessage } from '@/lib/toast';

@@ -1,17 +1,10 @@
 import type { FoundStudent } from '@ministry-records/core';
 import { router } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStudentFacts } from '@/components/admin/students/student-facts';
-import { IconButton } from '@/components/ui/button';
-import { ListRow } from '@/components/ui/list-row';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { PagedList } from '@/components/ui/paged-list';
-import { Screen } from '@/components/ui/screen';
-import { TextField } from '@/components/ui/text-field';
+import { IconButton, ListRow, NothingHere, PagedList, Screen, TextField } from '@/components/ui';
 import { useStudentSearch } from '@/hooks/admin/class-students';
 import { useMembership } from '@/hooks/session/account';
 
@@ -30,7 +23,7 @@ function FoundRow({ student }: { student: FoundStudent }): ReactElement {
       </View>
       {isMinister && (
         <IconButton
-          icon={Pencil}
+          icon="pencil"
           tone="quiet"
           label={t('admin.find.edit', { name: facts.title })}
           onPress={() => router.navigate(`/admin/student/${student.id}`)}
@@ -60,7 +53,7 @@ export default function FindStudentScreen(): ReactElement {
         {...useStudentSearch(typed)}
         renderItem={(student) => <FoundRow student={student} />}
         empty={
-          <NothingHere icon={Search} title={t('admin.find.none')} hint={t('admin.find.noneHint')} />
+          <NothingHere icon="search" title={t('admin.find.none')} hint={t('admin.find.noneHint')} />
         }
       />
     </Screen>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WeekMemos } from '@/components/roster/week-memos';
 import { WeekPager } from '@/components/roster/week-pager';
-import { Screen } from '@/components/ui/screen';
+import { Screen } from '@/components/ui';
 import { useRoster, useRosters } from '@/hooks/records/rosters';
 import { useLinkedWeek } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';

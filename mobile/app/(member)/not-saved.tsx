@@ -1,14 +1,16 @@
 import { memoField } from '@ministry-records/core';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { CopyButton } from '@/components/ui/copy-button';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { ScrollScreen } from '@/components/ui/screen';
-import { Caption, Text } from '@/components/ui/text';
+import {
+  Caption,
+  Card,
+  CopyButton,
+  NothingHere,
+  ScrollScreen,
+  Text,
+  TextButton,
+} from '@/components/ui';
 import { useNotSaved } from '@/hooks/records/records';
 import { useAccount } from '@/hooks/session/account';
 import { useWatched } from '@/hooks/session/watched';
@@ -52,8 +54,8 @@ function UnsavedCard({ write, reason, remedy, onDiscard }: UnsavedCardProps): Re
       <Text selectable>{text || t('sync.notSaved.emptiedMemo')}</Text>
       <View className="flex-row flex-wrap justify-end">
         <CopyButton text={text} />
-        <Button variant="plain" {...remedy} />
-        <Button variant="plain" tone="danger" label={label} onPress={discard} />
+        <TextButton {...remedy} />
+        <TextButton tone="danger" label={label} onPress={discard} />
       </View>
     </Card>
   );
@@ -113,7 +115,7 @@ export default function NotSavedScreen(): ReactElement {
         <RefusedCard key={entry.id} refused={entry} />
       ))}
       {refused.length + unsendable.length === 0 && (
-        <NothingHere icon={CircleCheck} title={t('sync.notSaved.empty')} />
+        <NothingHere icon="circleCheck" title={t('sync.notSaved.empty')} />
       )}
     </ScrollScreen>
   );

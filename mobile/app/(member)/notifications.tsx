@@ -1,10 +1,7 @@
-import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationRow } from '@/components/briefings/notification-row';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { PagedList } from '@/components/ui/paged-list';
-import { Screen } from '@/components/ui/screen';
+import { NothingHere, PagedList, Screen } from '@/components/ui';
 import { useNotifications } from '@/hooks/briefings/briefings';
 
 export default function NotificationsScreen(): ReactElement {
@@ -16,7 +13,7 @@ export default function NotificationsScreen(): ReactElement {
         renderItem={(notification) => <NotificationRow notification={notification} />}
         empty={
           <NothingHere
-            icon={Bell}
+            icon="bell"
             title={t('notifications.empty')}
             hint={t('notifications.emptyHint')}
           />

@@ -1,13 +1,14 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClassChoices } from '@/components/sign-up/class-choices';
-import { FieldGroup } from '@/components/ui/choice';
-import { LoadingScreen } from '@/components/ui/load-state';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { Notice } from '@/components/ui/notice';
-import { ScrollScreen } from '@/components/ui/screen';
-import { SubmitBar } from '@/components/ui/submit-bar';
+import {
+  FieldGroup,
+  LoadingScreen,
+  NothingHere,
+  Notice,
+  ScrollScreen,
+  SubmitBar,
+} from '@/components/ui';
 import { useMembership } from '@/hooks/session/account';
 import { useChangeOwnClass, useOwnClassChoices } from '@/hooks/session/profile';
 import { goHome } from '@/lib/navigation';
@@ -41,7 +42,7 @@ export default function YourClassScreen(): ReactElement {
         </>
       ) : (
         <NothingHere
-          icon={Lock}
+          icon="lock"
           title={className ?? t('signUp.pick.noClass')}
           hint={t('errors.already_recorded')}
         />

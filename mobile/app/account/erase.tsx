@@ -5,8 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PasswordForm } from '@/components/settings/password-form';
 import { AccountField } from '@/components/sign-up/account-field';
-import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
+import { Card, Text } from '@/components/ui';
 import { useEraseAccount } from '@/hooks/session/profile';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
 

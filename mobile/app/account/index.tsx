@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CredentialRows, EraseRow, NameRow } from '@/components/settings/account-rows';
 import { ClosedDepartmentRows } from '@/components/settings/exit-rows';
 import { LanguageChoices } from '@/components/settings/language-choices';
-import { Card } from '@/components/ui/card';
-import { ScrollScreen } from '@/components/ui/screen';
+import { Card, ScrollScreen } from '@/components/ui';
 
 export default function AccountScreen(): ReactElement {
   const { t } = useTranslation();

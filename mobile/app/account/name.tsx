@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameForm } from '@/components/ui/name-form';
+import { NameForm } from '@/components/ui';
 import { useMe } from '@/hooks/session/account';
 import { useUpdateProfile } from '@/hooks/session/profile';
 

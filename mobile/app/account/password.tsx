@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PasswordForm } from '@/components/settings/password-form';
 import { AccountField } from '@/components/sign-up/account-field';
-import { Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui';
 import { useChangeCredentials } from '@/hooks/session/profile';
 import { typablePasswordField } from '@/hooks/sign-up/credentials';
 import { useFormSubmission } from '@/hooks/sign-up/submission';

@@ -1,8 +1,6 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '@/components/ui/list-row';
+import { ListRow } from '@/components/ui';
 import { toastFailure } from '@/hooks/ui/error-text';
 import { flashMessage } from '@/lib/toast';
 import { confirmDestructive } from '@/stores/dialog';
@@ -34,7 +32,7 @@ export function ArchiveRow(props: ArchiveRowProps): ReactElement {
 
   return (
     <ListRow
-      icon={subject.archived ? ArchiveRestore : Archive}
+      icon={subject.archived ? 'archiveRestore' : 'archive'}
       tone={subject.archived ? 'action' : 'danger'}
       title={t(`admin.${kind}.${subject.archived ? 'restore' : 'archive'}`)}
       onPress={() => toggle().catch(toastFailure)}

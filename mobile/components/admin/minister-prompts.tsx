@@ -1,28 +1,20 @@
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Plus from 'lucide-react-native/icons/plus';
-import UserCheck from 'lucide-react-native/icons/user-check';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Section } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
+import { Card, ListRow, Section } from '@/components/ui';
 import { useClasses, useDepartment } from '@/hooks/admin/department';
 import { NewJoins } from './members/new-joins';
 
 export function AdminRow(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ListRow icon={Wrench} title={t('admin.title')} detail={t('admin.summary')} href="/admin" />
+    <ListRow icon="wrench" title={t('admin.title')} detail={t('admin.summary')} href="/admin" />
   );
 }
 
 export function PasteRow(): ReactElement {
   const { t } = useTranslation();
   const words = { title: t('paste.open'), detail: t('paste.summary') };
-  return <ListRow icon={ClipboardList} {...words} href="/admin/add-students" />;
+  return <ListRow icon="clipboardList" {...words} href="/admin/add-students" />;
 }
 
 function SetupSteps(): ReactElement | null {
@@ -37,7 +29,7 @@ function SetupSteps(): ReactElement | null {
       {needsStudents && <PasteRow />}
       {classes?.length === 0 && (
         <ListRow
-          icon={Plus}
+          icon="plus"
           title={t('admin.setup.addClass')}
           detail={t('admin.setup.addClassHint')}
           href="/admin/new-class"
@@ -45,14 +37,14 @@ function SetupSteps(): ReactElement | null {
       )}
       {needsStudents && firstClass && (
         <ListRow
-          icon={UserPlus}
+          icon="userPlus"
           title={t('admin.setup.addStudents', { name: firstClass.name })}
           href={`/admin/class/${firstClass.id}/add-students`}
         />
       )}
       {needsPin && (
         <ListRow
-          icon={KeyRound}
+          icon="keyRound"
           title={t('admin.setup.issuePin')}
           detail={t('admin.setup.issuePinHint')}
           href="/admin/pin"
@@ -71,7 +63,7 @@ export function MinisterPrompts(): ReactElement {
       <Card>
         {count > 0 && (
           <ListRow
-            icon={UserCheck}
+            icon="userCheck"
             title={t('members.list.waiting', { count })}
             unread
             href="/admin/members"
@@ -79,7 +71,7 @@ export function MinisterPrompts(): ReactElement {
         )}
         {openBriefingCount > 0 && (
           <ListRow
-            icon={MessagesSquare}
+            icon="messagesSquare"
             title={t('briefings.box.openCount', { count: openBriefingCount })}
             href="/briefings?show=open"
           />

@@ -1,13 +1,7 @@
 import { addWeeks, type WeekKey } from '@ministry-records/core';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { FieldGroup } from '@/components/ui/choice';
-import { Notice } from '@/components/ui/notice';
-import { Caption, Text } from '@/components/ui/text';
+import { Button, Caption, Card, FieldGroup, IconButton, Notice, Text } from '@/components/ui';
 import { useDepartmentDates } from '@/hooks/admin/class-students';
 import { useToday } from '@/hooks/records/week';
 import { useAnnouncement } from '@/hooks/ui/announce';
@@ -37,7 +31,7 @@ export function SundayField(props: SundayFieldProps): ReactElement {
     <FieldGroup role="group" title={label}>
       <Card className="flex-row items-center p-1">
         <IconButton
-          icon={ChevronLeft}
+          icon="chevronLeft"
           label={t('admin.sunday.earlier')}
           disabled={!week || week <= earliest}
           onPress={() => week && onChange(addWeeks(week, -1))}
@@ -53,7 +47,7 @@ export function SundayField(props: SundayFieldProps): ReactElement {
           )}
         </View>
         <IconButton
-          icon={ChevronRight}
+          icon="chevronRight"
           label={t('admin.sunday.later')}
           disabled={week !== null && week >= latest}
           onPress={() => onChange(week ? addWeeks(week, 1) : today.week)}

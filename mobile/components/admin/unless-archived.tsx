@@ -1,12 +1,8 @@
-import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DepartmentChoices } from '@/components/settings/department-choices';
 import { SignOutRow } from '@/components/settings/exit-rows';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { ScrollScreen } from '@/components/ui/screen';
+import { Button, Card, NothingHere, ScrollScreen } from '@/components/ui';
 import { useArchiveDepartment } from '@/hooks/admin/department';
 import { useMembership } from '@/hooks/session/account';
 import { toastFailure } from '@/hooks/ui/error-text';
@@ -20,7 +16,7 @@ export function UnlessArchived({ children }: { children: ReactElement }): ReactE
   return (
     <ScrollScreen isTab title={departmentName} subtitle={churchName}>
       <NothingHere
-        icon={Archive}
+        icon="archive"
         title={t('admin.department.isArchived')}
         hint={t('admin.department.isArchivedHint')}
       >

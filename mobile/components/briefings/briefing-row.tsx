@@ -1,8 +1,6 @@
 import { shownName, type Briefing } from '@ministry-records/core';
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
+import { ListRow, Text, type IconName } from '@/components/ui';
 import { useOtherDepartmentName } from '@/hooks/briefings/briefings';
 import { useWords } from '@/hooks/ui/dates';
 import { openBriefing } from '@/lib/navigation';
@@ -14,14 +12,14 @@ interface BriefingRowProps {
   /** In place of the child's name, and of the briefing's own text. */
   title?: string;
   text?: string | null;
-  icon?: LucideIcon;
+  icon?: IconName;
 }
 
 export function BriefingRow({ briefing, title, text, icon }: BriefingRowProps): ReactElement {
   const { id, departmentId, studentName, nameTag, className, body, unread, priority } = briefing;
   const { t, ago } = useWords();
   const department = useOtherDepartmentName(departmentId);
-  const author = personName(t, briefing.authorName);
+  const author = text ? undefined : personName(t, briefing.authorName);
   const lastActive = ago(briefing.lastCommentAt ?? briefing.createdAt);
   return (
     <ListRow

@@ -1,9 +1,7 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
-import { Caption, Text } from '@/components/ui/text';
+import { Caption, Icon, Text } from '@/components/ui';
 
 interface BylineProps {
   parts: (string | undefined)[];
@@ -16,7 +14,7 @@ export function Byline({ parts, isUrgent }: BylineProps): ReactElement {
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       {isUrgent && (
         <View className="flex-row items-center gap-1 rounded-full bg-danger-soft px-2 py-0.5">
-          <Icon as={TriangleAlert} tone="danger" size={14} />
+          <Icon as="triangleAlert" tone="danger" size={14} />
           <Text variant="label" tone="danger">
             {t('briefings.priority.urgent')}
           </Text>

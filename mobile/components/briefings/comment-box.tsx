@@ -1,12 +1,8 @@
 import { hasText, LIMITS } from '@ministry-records/core';
-import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
-import { SendProblem } from '@/components/ui/submit-bar';
-import { TextField } from '@/components/ui/text-field';
+import { IconButton, Notice, SendProblem, TextField } from '@/components/ui';
 import type { Thread } from '@/hooks/briefings/briefings';
 import { useMessageForm } from '@/hooks/briefings/message-drafts';
 import { useMembership } from '@/hooks/session/account';
@@ -50,7 +46,7 @@ export function CommentBox({ thread, studentName, onSent }: CommentBoxProps): Re
           />
         </View>
         <IconButton
-          icon={Send}
+          icon="send"
           tone="action"
           label={t('briefings.thread.send')}
           disabled={!hasText(draft.body) || sending.isPending}

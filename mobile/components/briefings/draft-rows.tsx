@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
+import { ListRow, Section } from '@/components/ui';
 import { useBriefingDrafts } from '@/hooks/briefings/message-drafts';
 import { openBriefing } from '@/lib/navigation';
 import { chooseDepartment } from '@/stores/preferences';
@@ -20,7 +18,7 @@ export function DraftRows(): ReactElement | null {
       {drafts.map(({ subjectId, kind, studentName, body, priority, departmentId }) => (
         <ListRow
           key={subjectId}
-          icon={PencilLine}
+          icon="pencilLine"
           tone="danger"
           title={studentName}
           detail={body.trim()}

@@ -1,9 +1,6 @@
 import { shownName, type AppNotification } from '@ministry-records/core';
-import Bell from 'lucide-react-native/icons/bell';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import Reply from 'lucide-react-native/icons/reply';
 import type { ReactElement } from 'react';
-import { ListRow } from '@/components/ui/list-row';
+import { ListRow } from '@/components/ui';
 import { useOtherDepartmentName } from '@/hooks/briefings/briefings';
 import { useCall } from '@/hooks/session/requests';
 import { useWords } from '@/hooks/ui/dates';
@@ -11,7 +8,11 @@ import { openBriefing, openRoster } from '@/lib/navigation';
 import { chooseDepartment } from '@/stores/preferences';
 import { Byline } from './byline';
 
-export const NEWS_ICONS = { reply: Reply, newBriefing: MessageSquare, reminder: Bell };
+export const NEWS_ICONS = {
+  reply: 'reply',
+  newBriefing: 'messageSquare',
+  reminder: 'bell',
+} as const;
 
 export function NotificationRow({ notification }: { notification: AppNotification }): ReactElement {
   const { id, type, refId, departmentId, subjectName, nameTag, weekKey, read } = notification;

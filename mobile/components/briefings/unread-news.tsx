@@ -1,8 +1,7 @@
 import { shownName, type AppNotification, type Briefing } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
+import { ListRow, Section } from '@/components/ui';
 import { useNotifications, useUnreadBriefings } from '@/hooks/briefings/briefings';
 import { useTally } from '@/hooks/records/records';
 import { useRoster } from '@/hooks/records/rosters';

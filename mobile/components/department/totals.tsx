@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ATTENDANCE_LOOK, rateText } from '@/components/roster/attendance-look';
 import { TallyBar } from '@/components/roster/tally-bar';
-import { Button } from '@/components/ui/button';
-import { Caption, Text, type Tone } from '@/components/ui/text';
+import { Caption, Text, TextButton, type Tone } from '@/components/ui';
 import { useRecords } from '@/hooks/records/records';
 import { useIsShown } from '@/hooks/ui/shown';
 import { openStudent } from '@/lib/navigation';
@@ -71,12 +70,11 @@ export function Totals({ counts, rosters }: TotalsProps): ReactElement {
         <View key={roster.classId} className="flex-row flex-wrap items-center">
           <Caption>{roster.className}</Caption>
           {roster.students.map((student) => (
-            <Button
+            <TextButton
               key={student.id}
-              variant="plain"
+
               label={shownName(student)}
               onPress={() => openStudent(student.id, roster)}
-              className="max-w-full"
             />
           ))}
         </View>

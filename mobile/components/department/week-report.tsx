@@ -1,17 +1,10 @@
 import { progress, shownName, sumTallies, type Tally, type WeekKey } from '@ministry-records/core';
 import type { TFunction } from 'i18next';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { rateText } from '@/components/roster/attendance-look';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
+import { Button, Card, ListRow, NothingHere, Notice, Text } from '@/components/ui';
 import { useTallies } from '@/hooks/records/records';
 import { useCurrentWeek } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
@@ -87,29 +80,24 @@ export function WeekReport({ weekKey, rosters }: WeekReportProps): ReactElement 
   if (rosters.length === 0) {
     return isCurrent ? (
       <NothingHere
-        icon={LayoutGrid}
+        icon="layoutGrid"
         title={t('department.empty')}
         hint={t('department.emptyHint')}
       />
     ) : (
-      <NothingHere icon={LayoutGrid} title={t('department.notBegun')} />
+      <NothingHere icon="layoutGrid" title={t('department.notBegun')} />
     );
   }
   return (
     <>
-      {isPartial && <Notice icon={WifiOff} text={t('department.onlyThisPhone')} />}
+      {isPartial && <Notice icon="wifiOff" text={t('department.onlyThisPhone')} />}
       <Card className="gap-3 p-4">
         <Totals counts={total} rosters={rosters} />
         <View className="flex-row flex-wrap gap-2">
+          <Button variant="outline" className="grow" label={t('department.copy')} onPress={copy} />
           <Button
             variant="outline"
-            className="max-w-full grow"
-            label={t('department.copy')}
-            onPress={copy}
-          />
-          <Button
-            variant="outline"
-            className="max-w-full grow"
+            className="grow"
             label={t('department.period.title')}
             href={`/period?week=${weekKey}`}
           />

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { progressText, TallyBar } from '@/components/roster/tally-bar';
-import { Section } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
+import { ListRow, Section, Text } from '@/components/ui';
 import type { ClassFigures } from '@/hooks/records/home';
 import { useMembership } from '@/hooks/session/account';
 import { useWords } from '@/hooks/ui/dates';
@@ -23,7 +21,7 @@ function ClassBar({ figures }: { figures: ClassFigures }): ReactElement {
       detail={duty === 'substitute' ? `${t('home.substitute')} · ${when}` : when}
       trailing={
         <Text capped variant="strong" className="min-w-12 text-right">
-          {counts ? progressText(counts) : '–'}
+          {progressText(counts)}
         </Text>
       }
       onPress={() => classId && openRoster(classId, weekKey)}

@@ -1,14 +1,9 @@
-import { progress } from '@ministry-records/core';
 import { StatusBar } from 'expo-status-bar';
-import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { progressText, TallyBar } from '@/components/roster/tally-bar';
-import { Gradient } from '@/components/ui/gradient';
-import { Icon } from '@/components/ui/icon';
-import { COLUMN } from '@/components/ui/screen';
-import { Caption, Text } from '@/components/ui/text';
-import type { ClassFigures } from '@/hooks/records/home';
+import { Caption, COLUMN, Gradient, Icon, Text } from '@/components/ui';
+import { hasStudents, type ClassFigures } from '@/hooks/records/home';
 import { useToday } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
 import { useColors } from '@/hooks/ui/colors';
@@ -32,28 +27,20 @@ function Progress({ main }: { main: ClassFigures }): ReactElement {
       testID="home-progress"
       className="mt-3 gap-2 rounded-card border border-glass bg-glass p-4"
     >
-      <View className="flex-row items-center gap-2">
-        <Text capped tone="mist" className="flex-1">
-          {first.label}
-        </Text>
-        <Text capped variant="title" tone="snow">
-          {first.counts ? progressText(first.counts) : '–'}
-        </Text>
-      </View>
-      {first.counts ? (
-        <TallyBar counts={first.counts} look="night" />
-      ) : (
-        <View className="h-2 rounded-full bg-glass" />
-      )}
-      {isWeekday && (!second.counts || progress(second.counts).total > 0) && (
-        <View className="flex-row items-center gap-2">
-          <Caption capped tone="mist" className="flex-1">
-            {second.label}
-          </Caption>
-          <Caption capped tone="mist">
-            {second.counts ? progressText(second.counts) : '–'}
-          </Caption>
-        </View>
+      {[first, ...(isWeekday && hasStudents(second) ? [second] : [])].map(
+        ({ label, counts }, at) => (
+          <View key={label} className="gap-2">
+            <View className="flex-row items-center gap-2">
+              <Text capped variant={at ? 'small' : 'body'} tone="mist" className="flex-1">
+                {label}
+              </Text>
+              <Text capped variant={at ? 'small' : 'title'} tone={at ? 'mist' : 'snow'}>
+                {progressText(counts)}
+              </Text>
+            </View>
+            {at === 0 && <TallyBar counts={counts} look="night" />}
+          </View>
+        ),
       )}
     </View>
   );
@@ -76,7 +63,7 @@ export function HomeHeader({ main }: { main: ClassFigures }): ReactElement {
       {isShown && <StatusBar style="light" />}
       <View className={`${COLUMN} gap-1 p-5 pt-6`}>
         <View className="mb-1 flex-row items-center gap-2">
-          <Icon as={Calendar} tone="gold" size={18} />
+          <Icon as="calendar" tone="gold" size={18} />
           <Text capped tone="mist" className="flex-1">
             {t(`home.sunday.${when}`, { date: day(week), days })}
           </Text>

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OpenInBrowser } from '@/components/sign-up/open-in-browser';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Caption, Text } from '@/components/ui/text';
+import { Button, Caption, Card, Text, TextButton } from '@/components/ui';
 import { isInKakaoTalk, phoneToInstallOn } from '@/lib/web/browser';
 import { finishHomeScreenTip, useHomeScreenTip, useInstallOffer } from '@/stores/home-screen';
 
@@ -37,7 +35,7 @@ export function HomeScreenCard(): ReactElement | null {
           )}
         </>
       )}
-      <Button variant="plain" label={t('install.gotIt')} onPress={finishHomeScreenTip} />
+      <TextButton label={t('install.gotIt')} onPress={finishHomeScreenTip} />
     </Card>
   );
 }

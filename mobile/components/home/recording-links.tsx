@@ -1,14 +1,8 @@
 import { progress, type Tally, type WeekKey } from '@ministry-records/core';
 import { router } from 'expo-router';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { Notice } from '@/components/ui/notice';
+import { Button, Card, NothingHere, Notice } from '@/components/ui';
 import { hasStudents, type ClassFigures, type WeekFigures } from '@/hooks/records/home';
 import { useToday } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
@@ -52,7 +46,9 @@ function WeekLinks({
     .map((week, index) => (
       <Button
         key={week.weekKey}
-        {...(index === 0 ? { icon: isOfClass ? PencilLine : LayoutGrid } : { variant: 'outline' })}
+        {...(index === 0
+          ? { icon: isOfClass ? 'pencilLine' : 'layoutGrid' }
+          : { variant: 'outline' })}
         label={labelOf(week, index === 0)}
         onPress={() =>
           week.classId ? openRoster(week.classId, week.weekKey) : openDepartment(week.weekKey)
@@ -68,7 +64,7 @@ function NoClass(): ReactElement {
   return (
     <Card>
       <NothingHere
-        icon={Users}
+        icon="users"
         title={t('home.noClass')}
         hint={t(canChoose ? 'home.chooseClassHint' : 'home.noClassHint')}
       >

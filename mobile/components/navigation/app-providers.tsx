@@ -3,8 +3,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { DialogHost } from '@/components/ui/dialog-host';
-import { ToastHost } from '@/components/ui/toast-host';
+import { DialogHost, ToastHost } from '@/components/ui';
 import {
   AccountContext,
   MeContext,

@@ -1,10 +1,8 @@
 import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { NothingHere } from '@/components/ui/nothing-here';
+import { Button, NothingHere } from '@/components/ui';
 import { removeSplash } from '@/lib/web/browser';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
@@ -15,7 +13,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   }, []);
   return (
     <View className="flex-1 justify-center bg-ground">
-      <NothingHere icon={CircleAlert} title={t('common.crashed')} hint={t('common.crashedHint')}>
+      <NothingHere icon="circleAlert" title={t('common.crashed')} hint={t('common.crashedHint')}>
         <Button label={t('common.retry')} onPress={retry} />
       </NothingHere>
     </View>

@@ -1,13 +1,8 @@
 import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
-import { Caption } from '@/components/ui/text';
+import { Caption, Icon, type IconName } from '@/components/ui';
 import { useNotSaved } from '@/hooks/records/records';
 import { useAccount } from '@/hooks/session/account';
 import { useWatched } from '@/hooks/session/watched';
@@ -15,7 +10,7 @@ import { useAnnouncement } from '@/hooks/ui/announce';
 import { useIsShown } from '@/hooks/ui/shown';
 import { useConnection } from '@/stores/connection';
 
-type StripProps = { icon: LucideIcon; text: string; onPress?: () => void };
+type StripProps = { icon: IconName; text: string; onPress?: () => void };
 
 function Strip({ icon, text, onPress }: StripProps): ReactElement {
   useAnnouncement(useIsShown() ? text : null, true);
@@ -53,16 +48,16 @@ export function SyncBanner({ routeName }: { routeName: string }): ReactElement {
     <View aria-live="polite">
       {routeName !== 'not-saved' && count > 0 && (
         <Strip
-          icon={CircleAlert}
+          icon="circleAlert"
           text={t('sync.notSaved.banner', { count })}
           onPress={openNotSaved}
         />
       )}
       {!online && (
-        <Strip icon={WifiOff} text={t(willSync ? 'common.offlineBanner' : 'errors.offline')} />
+        <Strip icon="wifiOff" text={t(willSync ? 'common.offlineBanner' : 'errors.offline')} />
       )}
       {online && trouble && trouble !== 'offline' && (
-        <Strip icon={RefreshCw} text={t('records.syncTrouble')} onPress={sender.hurry} />
+        <Strip icon="refreshCw" text={t('records.syncTrouble')} onPress={sender.hurry} />
       )}
     </View>
   );

@@ -1,24 +1,17 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { LucideIcon } from 'lucide-react-native';
-import House from 'lucide-react-native/icons/house';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
-import { COLUMN } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { COLUMN, Icon, Text, type IconName } from '@/components/ui';
 import { useUnreadBriefings } from '@/hooks/briefings/briefings';
 import { feelTap } from '@/lib/haptics';
 import type { common } from '@/locales/en';
 
-const TABS: { route: string; name: keyof typeof common.tabs; icon: LucideIcon }[] = [
-  { route: 'index', name: 'home', icon: House },
-  { route: 'department', name: 'department', icon: LayoutGrid },
-  { route: 'briefings', name: 'briefings', icon: MessagesSquare },
-  { route: 'settings', name: 'settings', icon: Settings },
+const TABS: { route: string; name: keyof typeof common.tabs; icon: IconName }[] = [
+  { route: 'index', name: 'home', icon: 'house' },
+  { route: 'department', name: 'department', icon: 'layoutGrid' },
+  { route: 'briefings', name: 'briefings', icon: 'messagesSquare' },
+  { route: 'settings', name: 'settings', icon: 'settings' },
 ];
 
 const LARGEST_COUNT = 9;

@@ -1,9 +1,8 @@
 import { NEXT_ATTENDANCE, shownName, type Locale } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { Pop } from '@/components/ui/motion';
+import { cappedSize, Pop } from '@/components/ui';
 import { MarkIcon, Pressable, Text } from '@/components/ui/plain';
-import { cappedSize } from '@/components/ui/text';
 import { useCycleMark } from '@/hooks/records/cycle-mark';
 import type { Words } from '@/hooks/ui/dates';
 import { feelTap } from '@/lib/haptics';

@@ -1,9 +1,7 @@
 import { addWeeks, type WeekKey } from '@ministry-records/core';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Icon, Text } from '@/components/ui';
 import { useIsToCome } from '@/hooks/records/week';
 import { useWords } from '@/hooks/ui/dates';
 
@@ -23,7 +21,7 @@ export function ComingSunday({ weekKey, onChooseWeek }: ComingSundayProps): Reac
       onPress={() => onChooseWeek(lastWeek)}
       className="min-h-11 flex-row items-center gap-2 rounded-input bg-action-soft px-3 py-0.5 active:opacity-70"
     >
-      <Icon as={CalendarClock} size={18} />
+      <Icon as="calendarClock" size={18} />
       <Text capped variant="small" className="flex-1">
         {t('records.early.notice')}
       </Text>

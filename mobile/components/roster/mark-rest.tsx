@@ -1,10 +1,7 @@
 import { addWeeks, type WeekKey } from '@ministry-records/core';
-import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Button, Icon, Text } from '@/components/ui';
 import { useMarkRest, useTally } from '@/hooks/records/records';
 import { useIsToCome } from '@/hooks/records/week';
 import { useAnnouncement } from '@/hooks/ui/announce';
@@ -75,7 +72,7 @@ export function MarkRest({ roster, onChooseWeek }: MarkRestProps): ReactElement 
         />
       ) : (
         <View aria-live="polite" className="min-h-14 flex-1 flex-row items-center gap-2">
-          <Icon as={Check} tone="present" />
+          <Icon as="check" tone="present" />
           <Text capped className="flex-1">
             {outcome}
           </Text>

@@ -1,17 +1,16 @@
 import type { WeekKey } from '@ministry-records/core';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Lock from 'lucide-react-native/icons/lock';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { Notice } from '@/components/ui/notice';
-import { cardSlice } from '@/components/ui/paged-list';
-import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
-import { ScrollBody } from '@/components/ui/screen';
+import {
+  Button,
+  cardSlice,
+  NothingHere,
+  Notice,
+  ScrollBody,
+  TextButton,
+  usePullToRefresh,
+} from '@/components/ui';
 import { useCurrentWeek } from '@/hooks/records/week';
 import { useMembership } from '@/hooks/session/account';
 import type { Loadable } from '@/hooks/session/requests';
@@ -40,9 +39,8 @@ function AddStudent({ roster: { classId, weekKey } }: AddStudentProps): ReactEle
   const { t } = useTranslation();
   if (useMembership().role !== 'minister') return null;
   return (
-    <Button
-      variant="plain"
-      icon={UserPlus}
+    <TextButton
+      icon="userPlus"
       label={t('records.roster.addStudents')}
       href={`/admin/class/${classId}/add-students?week=${weekKey}`}
     />
@@ -58,7 +56,7 @@ function NoStudents({ roster, onChooseWeek }: RosterListProps): ReactElement {
     const date = day(beginsOn);
     return (
       <NothingHere
-        icon={CalendarOff}
+        icon="calendarOff"
         title={t('records.roster.notBegun')}
         hint={t('records.roster.beginsOn', { date })}
       >
@@ -74,7 +72,7 @@ function NoStudents({ roster, onChooseWeek }: RosterListProps): ReactElement {
   }
   return (
     <NothingHere
-      icon={Users}
+      icon="users"
       title={t(role === 'teacher' ? 'records.roster.empty' : 'records.roster.emptyForMinister')}
     >
       <AddStudent roster={roster} />
@@ -113,7 +111,7 @@ export function RosterList(props: RosterListProps): ReactElement {
       <View className="gap-2 pb-2">
         <ComingSunday weekKey={weekKey} onChooseWeek={onChooseWeek} />
         <StatusStrip roster={roster} />
-        {!roster.canEdit && <Notice capped icon={Lock} text={t('records.roster.readOnly')} />}
+        {!roster.canEdit && <Notice capped icon="lock" text={t('records.roster.readOnly')} />}
       </View>
       {students.slice(0, drawn).map((student, index) => (
         <StudentRow

@@ -1,8 +1,7 @@
 import type { WeekKey } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RetryNotice } from '@/components/ui/load-state';
-import { Caption } from '@/components/ui/text';
+import { Caption, RetryNotice } from '@/components/ui';
 import type { Loadable } from '@/hooks/session/requests';
 import { useWords } from '@/hooks/ui/dates';
 import { failureCode } from '@/services/api/api-error';

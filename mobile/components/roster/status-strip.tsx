@@ -1,16 +1,12 @@
-import { shownName, tally, type Tally } from '@ministry-records/core';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { progress, shownName, tally, type Tally } from '@ministry-records/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FixedHeight } from '@/components/ui/fixed-height';
-import { Icon } from '@/components/ui/icon';
+import { FixedHeight, Icon } from '@/components/ui';
 import { Pressable, Text, View } from '@/components/ui/plain';
 import { useRecords } from '@/hooks/records/records';
 import { useIsShown } from '@/hooks/ui/shown';
 import type { ShownRoster, StudentOnRoster } from '@/services/records/read/rosters';
 import { rateText } from './attendance-look';
-import { progressText } from './tally-bar';
 
 interface FiguresProps {
   counts: Tally;
@@ -32,7 +28,7 @@ function Figures({ counts, unrecorded, isOpen }: FiguresProps): ReactElement {
           </Text>
         ))}
         <Text capped variant="small" tone="quiet" className="grow text-right">
-          {progressText(counts)}
+          {t('records.roster.recorded', progress(counts))}
         </Text>
       </View>
       <Text capped variant="small" tone="quiet" numberOfLines={isOpen ? 0 : 1} className="pr-5">
@@ -76,7 +72,7 @@ export function StatusStrip({ roster }: { roster: ShownRoster }): ReactElement {
       </FixedHeight>
       {(isOpen || counts.unrecorded > 0) && (
         <View className="absolute bottom-2 right-3.5">
-          <Icon as={isOpen ? ChevronUp : ChevronDown} tone="quiet" size={18} />
+          <Icon as={isOpen ? 'chevronUp' : 'chevronDown'} tone="quiet" size={18} />
         </View>
       )}
     </Pressable>

@@ -1,10 +1,8 @@
 import { addWeeks, shownName } from '@ministry-records/core';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '@/components/ui/icon';
+import { cappedSize, Icon } from '@/components/ui';
 import { Pressable, Text, View } from '@/components/ui/plain';
-import { cappedSize } from '@/components/ui/text';
 import { useRecords } from '@/hooks/records/records';
 import type { Words } from '@/hooks/ui/dates';
 import { openStudent } from '@/lib/navigation';
@@ -107,7 +105,7 @@ function NoMemo({ canEdit }: { canEdit: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-1.5">
-      {canEdit && <Icon as={Pencil} tone="quiet" size={16} />}
+      {canEdit && <Icon as="pencil" tone="quiet" size={16} />}
       <Text capped tone="quiet" numberOfLines={1} className="shrink">
         {t(canEdit ? 'records.roster.addMemo' : 'student.noMemo')}
       </Text>

@@ -1,4 +1,4 @@
-import { progress, type Tally } from '@ministry-records/core';
+import { progress, tally, type Tally } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,9 +9,9 @@ const LOOKS = {
   night: { track: 'bg-glass', present: 'bg-gold', absent: 'bg-gold' },
 };
 
-type TallyBarProps = { counts: Tally; look: keyof typeof LOOKS };
+type TallyBarProps = { counts?: Tally; look: keyof typeof LOOKS };
 
-export function TallyBar({ counts, look }: TallyBarProps): ReactElement {
+export function TallyBar({ counts = tally([]), look }: TallyBarProps): ReactElement {
   const { t } = useTranslation();
   const { recorded, total } = progress(counts);
   const { track, present, absent } = LOOKS[look];
@@ -31,7 +31,5 @@ export function TallyBar({ counts, look }: TallyBarProps): ReactElement {
   );
 }
 
-export function progressText(counts: Tally): string {
-  const { recorded, total } = progress(counts);
-  return `${recorded}/${total}`;
-}
+export const progressText = (counts?: Tally): string =>
+  counts ? `${progress(counts).recorded}/${progress(counts).total}` : '–';

@@ -1,14 +1,15 @@
 import { addWeeks, hasText, shownName, type WeekKey } from '@ministry-records/core';
-import NotebookText from 'lucide-react-native/icons/notebook-text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RecordSummary } from '@/components/student/record-summary';
-import { Button } from '@/components/ui/button';
-import { SectionTitle } from '@/components/ui/card';
-import { LongList } from '@/components/ui/long-list';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { cardSlice } from '@/components/ui/paged-list';
-import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
+import {
+  Button,
+  cardSlice,
+  LongList,
+  NothingHere,
+  SectionTitle,
+  usePullToRefresh,
+} from '@/components/ui';
 import { useRecords } from '@/hooks/records/records';
 import { useRosters } from '@/hooks/records/rosters';
 import { useIsToCome, useToday } from '@/hooks/records/week';
@@ -31,7 +32,7 @@ function NoMemos({ weekKey, onChooseWeek }: WeekMemosProps): ReactElement {
   const weekBefore = addWeeks(weekKey, -1);
   return (
     <NothingHere
-      icon={NotebookText}
+      icon="notebookText"
       title={t('records.memos.empty')}
       hint={useIsToCome(weekKey) ? t('records.early.notice') : undefined}
     >

@@ -1,14 +1,7 @@
 import { addWeeks, weeksBetween, type WeekKey } from '@ministry-records/core';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/button';
-import { LoadState } from '@/components/ui/load-state';
-import { Slide } from '@/components/ui/motion';
-import { ScrollBody } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { IconButton, LoadState, ScrollBody, Slide, Text } from '@/components/ui';
 import { useCurrentWeek } from '@/hooks/records/week';
 import type { Loadable } from '@/hooks/session/requests';
 import { useAnnouncement } from '@/hooks/ui/announce';
@@ -38,7 +31,7 @@ export function WeekPager({ weekKey, onChange, query, children }: WeekPagerProps
     <View {...useSwipe(step)} className="flex-1 overflow-hidden">
       <View className={`flex-row items-center px-1 ${isPast ? 'bg-recall-soft' : 'bg-ground'}`}>
         <IconButton
-          icon={ChevronLeft}
+          icon="chevronLeft"
           label={t('records.week.previous')}
           onPress={() => step(-1)}
         />
@@ -56,14 +49,14 @@ export function WeekPager({ weekKey, onChange, query, children }: WeekPagerProps
         </View>
         {weeksAgo > 1 && (
           <IconButton
-            icon={ChevronsRight}
+            icon="chevronsRight"
             tone="action"
             label={t('records.week.backToThis')}
             onPress={() => onChange(currentWeek)}
           />
         )}
         <IconButton
-          icon={ChevronRight}
+          icon="chevronRight"
           label={t('records.week.next')}
           disabled={!isPast}
           onPress={() => step(1)}

@@ -1,17 +1,13 @@
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import Mail from 'lucide-react-native/icons/mail';
-import User from 'lucide-react-native/icons/user';
-import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '@/components/ui/list-row';
+import { ListRow } from '@/components/ui';
 import { useMe } from '@/hooks/session/account';
 
 export function NameRow(): ReactElement {
   const { t } = useTranslation();
   return (
     <ListRow
-      icon={User}
+      icon="user"
       title={useMe().displayName}
       detail={t('settings.name.title')}
       href="/account/name"
@@ -24,12 +20,12 @@ export function CredentialRows(): ReactElement {
   return (
     <>
       <ListRow
-        icon={Mail}
+        icon="mail"
         title={t('settings.email.title')}
         detail={useMe().email}
         href="/account/email"
       />
-      <ListRow icon={LockKeyhole} title={t('settings.password.title')} href="/account/password" />
+      <ListRow icon="lockKeyhole" title={t('settings.password.title')} href="/account/password" />
     </>
   );
 }
@@ -37,6 +33,6 @@ export function CredentialRows(): ReactElement {
 export function EraseRow(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ListRow icon={UserX} tone="danger" title={t('settings.erase.title')} href="/account/erase" />
+    <ListRow icon="userX" tone="danger" title={t('settings.erase.title')} href="/account/erase" />
   );
 }

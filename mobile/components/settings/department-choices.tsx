@@ -1,11 +1,8 @@
 import type { Membership } from '@ministry-records/core';
 import { router } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/button';
-import { Choice, FieldGroup } from '@/components/ui/choice';
+import { Choice, FieldGroup, TextButton } from '@/components/ui';
 import { useMe, useMembership } from '@/hooks/session/account';
 import { chooseDepartment } from '@/stores/preferences';
 
@@ -22,7 +19,7 @@ function DepartmentChoice({ membership }: { membership: Membership }): ReactElem
       title={departmentName}
       detail={`${churchName} · ${state}`}
       checked={isShown}
-      icon={isPending ? Clock : undefined}
+      icon={isPending ? 'clock' : undefined}
       onPress={() => {
         if (isPending) return router.navigate('/waiting');
         chooseDepartment(departmentId);
@@ -41,7 +38,7 @@ export function DepartmentChoices(): ReactElement {
           <DepartmentChoice key={membership.id} membership={membership} />
         ))}
       </FieldGroup>
-      <Button variant="plain" icon={Plus} label={t('settings.departments.join')} href="/pin" />
+      <TextButton icon="plus" label={t('settings.departments.join')} href="/pin" />
     </>
   );
 }

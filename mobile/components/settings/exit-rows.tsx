@@ -1,8 +1,6 @@
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '@/components/ui/list-row';
+import { ListRow } from '@/components/ui';
 import { useAccount, useMe } from '@/hooks/session/account';
 import { useSignOut } from '@/hooks/session/profile';
 import { useChange } from '@/hooks/session/requests';
@@ -39,7 +37,7 @@ export function LeaveRow({ membership, title }: LeaveRowProps): ReactElement {
 
   return (
     <ListRow
-      icon={DoorOpen}
+      icon="doorOpen"
       tone="danger"
       title={title ?? t('settings.leave.action')}
       onPress={leave}
@@ -62,5 +60,5 @@ export function ClosedDepartmentRows(): ReactElement[] {
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  return <ListRow icon={LogOut} title={t('common.signOut.action')} onPress={signOut} />;
+  return <ListRow icon="logOut" title={t('common.signOut.action')} onPress={signOut} />;
 }

@@ -1,7 +1,7 @@
 import { LOCALES, type Locale } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice, FieldGroup } from '@/components/ui/choice';
+import { Choice, FieldGroup } from '@/components/ui';
 import { chooseLocale, useLocale } from '@/hooks/session/language';
 
 // Each in its own language, so that it can be found from the other.

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FailureOrCountdown } from '@/components/sign-up/main-action';
-import { Screen, ScrollBody } from '@/components/ui/screen';
-import { SubmitBar } from '@/components/ui/submit-bar';
+import { Screen, ScrollBody, SubmitBar } from '@/components/ui';
 import type { Submission } from '@/hooks/sign-up/submission';
 
 interface PasswordFormProps {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice, FieldGroup } from '@/components/ui/choice';
-import { Caption } from '@/components/ui/text';
+import { Caption, Choice, FieldGroup } from '@/components/ui';
 import { useMe } from '@/hooks/session/account';
 import { useUpdateProfile } from '@/hooks/session/profile';
 import { toastFailure } from '@/hooks/ui/error-text';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
-import { FormField } from '@/components/ui/text-field';
+import { FormField } from '@/components/ui';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
 const PASSWORD = { ...VERBATIM, secureTextEntry: true, autoComplete: 'current-password' } as const;

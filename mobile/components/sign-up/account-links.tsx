@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { Button } from '@/components/ui/button';
+import { TextButton } from '@/components/ui';
 import { useSignOut } from '@/hooks/session/profile';
 import { useLinkedChurch } from '@/hooks/sign-up/churches';
 import { joinPath } from '@/lib/links';
@@ -27,7 +27,7 @@ export function AccountLinks(): ReactElement {
 
 export function InviteCodeLink(): ReactElement {
   const { t } = useTranslation();
-  return <Button variant="plain" tone="brand" label={t('signUp.pin.haveInvite')} href="/invite" />;
+  return <TextButton tone="brand" label={t('signUp.pin.haveInvite')} href="/invite" />;
 }
 
 /** In a browser, hands her link to the phone app, where the operator says that there is one. */
@@ -36,8 +36,7 @@ export function PhoneAppLink(): ReactElement | null {
   const link = usePinMemory((memory) => memory.link);
   if (!useLinkedChurch().data?.hasPhoneApp || !link || Platform.OS !== 'web') return null;
   return (
-    <Button
-      variant="plain"
+    <TextButton
       tone="brand"
       label={t('install.openInApp')}
       onPress={() => Linking.openURL(`ministry-records:/${joinPath(link)}`)}

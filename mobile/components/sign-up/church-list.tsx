@@ -1,13 +1,8 @@
 import { countCodePoints, LIMITS, shownName } from '@ministry-records/core';
-import Church from 'lucide-react-native/icons/church';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { ListRow } from '@/components/ui/list-row';
-import { LoadState } from '@/components/ui/load-state';
-import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
+import { ListRow, LoadState, Notice, Text, TextField } from '@/components/ui';
 import { mayHaveMore, rememberChurch, useChurchSearch } from '@/hooks/sign-up/churches';
 import { useAnnouncement } from '@/hooks/ui/announce';
 
@@ -38,7 +33,7 @@ export function ChurchList(): ReactElement {
         {churches?.map((church) => (
           <ListRow
             key={church.id}
-            icon={Church}
+            icon="church"
             title={shownName(church)}
             onPress={() => {
               Keyboard.dismiss();

@@ -1,7 +1,7 @@
 import type { JoinOffer } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '@/components/ui/choice';
+import { Choice } from '@/components/ui';
 
 interface ClassChoicesProps {
   classes: JoinOffer['classes'];

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui';
 import { useMe } from '@/hooks/session/account';
 import { useLinkedChurch } from '@/hooks/sign-up/churches';
 import { chooseDepartment } from '@/stores/preferences';

@@ -1,12 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Gradient } from '@/components/ui/gradient';
+import { Gradient, ScrollBody } from '@/components/ui';
 import { useLayoutFit } from '@/hooks/sign-up/layout-fit';
 import { useColors } from '@/hooks/ui/colors';
-import { useFocusedFieldInView } from '@/hooks/ui/focused-field';
 import { Heading, type HeadingProps } from './heading';
 
 const MARGIN = 12;
@@ -27,9 +26,6 @@ export function Frame({ children, action, links, ...heading }: FrameProps): Reac
   const fit = useLayoutFit();
   const { isCramped, measure } = fit;
   const pinsLinks = Boolean(action) && !isCramped;
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  useFocusedFieldInView(scroller, content);
 
   return (
     // White text needs the dark end: from the middle colour on, its contrast is under 4.5.
@@ -55,24 +51,16 @@ export function Frame({ children, action, links, ...heading }: FrameProps): Reac
             onLayout={measure('screen')}
             className="w-full max-w-form flex-1 self-center overflow-hidden rounded-b-sheet wide:max-h-[860px]"
           >
-            <ScrollView
-              ref={scroller}
-              keyboardShouldPersistTaps="handled"
-              bounces={false}
-              overScrollMode="never"
-              contentContainerClassName="grow"
-            >
-              <View ref={content} collapsable={false} className="grow">
-                <Heading {...heading} fit={fit} />
-                <View
-                  onLayout={measure('card')}
-                  className="gap-3 rounded-t-sheet bg-card px-5 pb-3 pt-5"
-                >
-                  {children}
-                  {!pinsLinks && links}
-                </View>
+            <ScrollBody className="">
+              <Heading {...heading} fit={fit} />
+              <View
+                onLayout={measure('card')}
+                className="gap-3 rounded-t-sheet bg-card px-5 pb-3 pt-5"
+              >
+                {children}
+                {!pinsLinks && links}
               </View>
-            </ScrollView>
+            </ScrollBody>
             {action ? (
               <View
                 onLayout={measure('foot')}

@@ -1,11 +1,15 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { Caption, Text } from '@/components/ui/text';
+import {
+  Button,
+  Caption,
+  Icon,
+  IconButton,
+  Text,
+  TextButton,
+  type IconName,
+} from '@/components/ui';
 import { MembershipContext } from '@/hooks/session/account';
 import type { LayoutFit } from '@/hooks/sign-up/layout-fit';
 
@@ -15,14 +19,14 @@ export interface HeadingProps {
   /** Of the three that Welcome lists. A member who joins another department sees none. */
   step?: 1 | 2 | 3;
   /** Centres the heading under this icon. */
-  emblem?: LucideIcon;
+  emblem?: IconName;
   onBack?: () => void;
   /** Sits in the top corner, opposite Back. */
   corner?: ReactNode;
 }
 
 export function CornerLink(props: ComponentProps<typeof Button>): ReactElement {
-  return <Button capped variant="plain" tone="snow" {...props} />;
+  return <TextButton capped tone="snow" {...props} />;
 }
 
 export function Heading(props: HeadingProps & { fit: LayoutFit }): ReactElement {
@@ -52,7 +56,7 @@ export function Heading(props: HeadingProps & { fit: LayoutFit }): ReactElement 
         className={`flex-row items-center ${hasBar ? 'min-h-14' : 'h-3'}`}
       >
         {onBack && (
-          <IconButton icon={ChevronLeft} tone="snow" label={t('common.back')} onPress={onBack} />
+          <IconButton icon="chevronLeft" tone="snow" label={t('common.back')} onPress={onBack} />
         )}
         <View className={`flex-1 ${onBack ? '' : 'pl-3'}`}>
           {isTitleInBar

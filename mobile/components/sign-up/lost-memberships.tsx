@@ -1,11 +1,8 @@
 import type { LostMembership } from '@ministry-records/core';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Icon, Text, TextButton } from '@/components/ui';
 import { useLostMemberships } from '@/hooks/session/profile';
 import { useAnnouncement } from '@/hooks/ui/announce';
 
@@ -22,15 +19,14 @@ export function LostMemberships(): ReactElement {
         <View key={membership.id} className="rounded-input bg-absent-soft px-3 pt-3">
           <View role="alert" className="flex-row gap-2.5">
             <View className="pt-0.5">
-              <Icon as={Info} tone="absent" size={20} />
+              <Icon as="info" tone="absent" size={20} />
             </View>
             <View className="min-w-0 flex-1 gap-0.5">
               <Text variant="strong">{titleOf(membership)}</Text>
               <Text variant="small">{t(`signUp.lost.${membership.reason}Hint`)}</Text>
             </View>
           </View>
-          <Button
-            variant="plain"
+          <TextButton
             label={t('common.gotIt')}
             onPress={() => dismiss(membership.id)}
             className="self-end"

@@ -1,11 +1,7 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { FailureNotice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
+import { Button, FailureNotice, Icon, Text } from '@/components/ui';
 import { lockEnd, useTimeLeft } from '@/hooks/sign-up/pin-lock';
 
 /** A timer and not an alert, so that a screen reader does not call out every second. */
@@ -13,7 +9,7 @@ export function LockCountdown({ time }: { time: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <View accessible role="timer" className="flex-row items-center justify-center gap-1.5">
-      <Icon as={Lock} tone="danger" size={18} />
+      <Icon as="lock" tone="danger" size={18} />
       <Text
         variant="label"
         tone="danger"

@@ -1,9 +1,7 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Caption, Text } from '@/components/ui/text';
+import { Button, Caption, Text } from '@/components/ui';
 import { isInKakaoTalk, openOutsideKakaoTalk } from '@/lib/web/browser';
 
 /** Inside KakaoTalk, offers the phone's own browser. `link` is where it opens, if not the start. */
@@ -18,7 +16,7 @@ export function OpenInBrowser({ link }: { link?: string }): ReactElement | null 
       <Text variant="small">{t('install.kakaoWhy')}</Text>
       <Button
         tone="brand"
-        icon={ExternalLink}
+        icon="externalLink"
         label={t('install.openInBrowser')}
         onPress={() => openOutsideKakaoTalk(link ?? window.location.origin)}
       />

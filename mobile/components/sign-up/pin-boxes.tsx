@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, Platform, TextInput, View } from 'react-native';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui';
 import { useLostMemberships } from '@/hooks/session/profile';
 import type { PinEntry } from '@/hooks/sign-up/pin-entry';
 import { catchStrayKeys } from '@/lib/web/stray-keys';

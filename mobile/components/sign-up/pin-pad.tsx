@@ -1,11 +1,8 @@
 import { shownName } from '@ministry-records/core';
-import Church from 'lucide-react-native/icons/church';
-import Delete from 'lucide-react-native/icons/delete';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Icon, Text } from '@/components/ui';
 import { rememberChurch, type PinChurch } from '@/hooks/sign-up/churches';
 import { usePinEntry, type PinEntry } from '@/hooks/sign-up/pin-entry';
 import { useAnnouncement } from '@/hooks/ui/announce';
@@ -58,7 +55,7 @@ function Keypad({ entry }: { entry: PinEntry }): ReactElement {
       <View className="flex-row gap-2">
         {retry ? key(t('common.retry'), retryFace, retry) : <View className="flex-1" />}
         {digitKey('0')}
-        {key(t('signUp.pin.delete'), <Icon as={Delete} size={26} />, () =>
+        {key(t('signUp.pin.delete'), <Icon as="delete" size={26} />, () =>
           change(digits.slice(0, -1)),
         )}
       </View>
@@ -72,7 +69,7 @@ function ChurchLine({ name, canChange }: { name: string; canChange: boolean }): 
   const { t } = useTranslation();
   const label = (
     <>
-      <Icon as={Church} tone="brand" size={20} />
+      <Icon as="church" tone="brand" size={20} />
       <Text variant="strong" className="min-w-0 shrink">
         {name}
       </Text>

@@ -6,8 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { Notice, TextButton } from '@/components/ui';
 import { useLocale } from '@/hooks/session/language';
 import { signIn } from '@/hooks/sign-up/credentials';
 import { useFormSubmission } from '@/hooks/sign-up/submission';
@@ -40,19 +39,15 @@ export function SignInForm(): ReactElement {
       action={<MainAction label={t('signUp.welcome.signIn')} {...submission} />}
       links={
         <View className="flex-row flex-wrap justify-center">
-          <Button
-            variant="plain"
+          <TextButton
             tone="brand"
             label={t('signUp.welcome.forgot')}
             onPress={() => open('/reset-password')}
-            className="max-w-full"
           />
-          <Button
-            variant="plain"
+          <TextButton
             tone="brand"
             label={t('signUp.create.title')}
             onPress={() => open('/create-account')}
-            className="max-w-full"
           />
         </View>
       }

@@ -1,8 +1,7 @@
 import { shownName } from '@ministry-records/core';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui';
 import { chooseLocale, useLocale } from '@/hooks/session/language';
 import { useLinkedChurch } from '@/hooks/sign-up/churches';
 import { joinPath, webLink } from '@/lib/links';
@@ -25,7 +24,7 @@ export function WelcomeFrame({ children, ...foot }: WelcomeFrameProps): ReactEle
   return (
     <Frame
       {...foot}
-      emblem={NotebookPen}
+      emblem="notebookPen"
       title={t('common.appName')}
       subtitle={name ? t('signUp.welcome.invited', { name }) : t('signUp.welcome.tagline')}
       corner={

@@ -2,8 +2,7 @@ import { addWeeks } from '@ministry-records/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Caption, Text } from '@/components/ui/text';
+import { Caption, Text, TextButton } from '@/components/ui';
 import { toastDiskFailure, useRecord, useRecords } from '@/hooks/records/records';
 import { useAccount } from '@/hooks/session/account';
 import { useWords } from '@/hooks/ui/dates';
@@ -33,9 +32,9 @@ function FirstLines({ text, lines }: { text: string; lines: number }): ReactElem
         </Text>
       </View>
       {whole > shown + 1 && (
-        <Button
+        <TextButton
           capped
-          variant="plain"
+
           label={t('common.showMore')}
           onPress={Keyboard.dismiss}
           className="-my-2 self-end"

@@ -1,9 +1,7 @@
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { IconButton } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { IconButton, Text } from '@/components/ui';
 import { i18next } from '@/i18n';
 import { splitAtPhoneNumbers } from '@/lib/phone-numbers';
 import { flashMessage } from '@/lib/toast';
@@ -57,5 +55,5 @@ export function CallButton({ name, note }: { name: string; note: string }): Reac
     if (number) dial(number);
   }
 
-  return <IconButton icon={Phone} tone="action" label={label} onPress={call} />;
+  return <IconButton icon="phone" tone="action" label={label} onPress={call} />;
 }

@@ -2,10 +2,7 @@ import { hasText, type MemoText } from '@ministry-records/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { CopyButton } from '@/components/ui/copy-button';
-import { RetryNotice } from '@/components/ui/load-state';
-import { Caption, Text } from '@/components/ui/text';
+import { Caption, CopyButton, RetryNotice, Text, TextButton } from '@/components/ui';
 import { useMayTakeDown, useMemoVersions } from '@/hooks/records/memo-versions';
 import { useRecord } from '@/hooks/records/records';
 import { useAccount } from '@/hooks/session/account';
@@ -47,18 +44,18 @@ function MemoVersions({ target, onPutBack }: MemoVersionsProps): ReactElement {
           </Text>
           <View className="flex-row flex-wrap justify-end">
             {mayDelete(version) && (
-              <Button
+              <TextButton
                 capped
-                variant="plain"
+
                 tone="danger"
                 label={deleteLabel}
                 onPress={() => askToDelete(version)}
               />
             )}
             {onPutBack ? (
-              <Button
+              <TextButton
                 capped
-                variant="plain"
+
                 label={t('student.versions.putBack')}
                 onPress={() => onPutBack(version.memo)}
               />

@@ -1,12 +1,9 @@
 import { hasText } from '@ministry-records/core';
-import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
-import { Notice } from '@/components/ui/notice';
+import { Notice, Text, TextFrame } from '@/components/ui';
 import { View } from '@/components/ui/plain';
-import { Text } from '@/components/ui/text';
-import { TextFrame } from '@/components/ui/text-frame';
 import { useMemoSession, useMemoStatus } from '@/hooks/records/memo-editor';
 import { useRecord } from '@/hooks/records/records';
 import type { RecordTarget } from '@/services/records/write/record-write';
@@ -83,7 +80,7 @@ export function ReadOnlyMemo({ target, label }: MemoProps): ReactElement {
       </Text>
       <MemoByline target={target} />
       <OtherTexts target={target} />
-      <Notice icon={Lock} text={t('records.roster.readOnly')} />
+      <Notice icon="lock" text={t('records.roster.readOnly')} />
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import { LIMITS } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Counter } from '@/components/ui/text-field';
-import { TextFrame } from '@/components/ui/text-frame';
+import { Counter, TextFrame } from '@/components/ui';
 import { useMemoText } from '@/hooks/records/memo-editor';
 import { useAfterPaint } from '@/hooks/ui/after-paint';
 import type { MemoSession } from '@/services/records/write/memo-session';

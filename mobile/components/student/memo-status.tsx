@@ -1,27 +1,21 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
-import { Text, type Tone } from '@/components/ui/text';
+import { Icon, Text, type IconName, type Tone } from '@/components/ui';
 import { useLastMemo } from '@/hooks/records/memo-editor';
 import { useAnnouncement } from '@/hooks/ui/announce';
 import { flashMessage } from '@/lib/toast';
 import type { MemoStatus } from '@/services/records/write/record-editor';
 import { device } from '@/stores/device';
 
-const STATUS_LOOK: Record<MemoStatus, { icon: LucideIcon; tone: Tone }> = {
-  typing: { icon: Pencil, tone: 'quiet' },
-  saving: { icon: CloudUpload, tone: 'quiet' },
-  willSync: { icon: CloudUpload, tone: 'quiet' },
-  saved: { icon: Check, tone: 'present' },
-  refused: { icon: CircleAlert, tone: 'danger' },
-  unsendable: { icon: CircleAlert, tone: 'danger' },
-  diskFailed: { icon: CircleAlert, tone: 'danger' },
+const STATUS_LOOK: Record<MemoStatus, { icon: IconName; tone: Tone }> = {
+  typing: { icon: 'pencil', tone: 'quiet' },
+  saving: { icon: 'cloudUpload', tone: 'quiet' },
+  willSync: { icon: 'cloudUpload', tone: 'quiet' },
+  saved: { icon: 'check', tone: 'present' },
+  refused: { icon: 'circleAlert', tone: 'danger' },
+  unsendable: { icon: 'circleAlert', tone: 'danger' },
+  diskFailed: { icon: 'circleAlert', tone: 'danger' },
 };
 
 const PASSING: (MemoStatus | undefined)[] = ['typing', 'saving'];

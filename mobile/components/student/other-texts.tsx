@@ -2,8 +2,7 @@ import type { MemoText } from '@ministry-records/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { Text, TextButton } from '@/components/ui';
 import { useMayTakeDown } from '@/hooks/records/memo-versions';
 import { useRecords } from '@/hooks/records/records';
 import { useAccount } from '@/hooks/session/account';
@@ -46,12 +45,12 @@ export const OtherTexts = memo(function OtherTexts(props: OtherTextsProps): Reac
       </View>
       <View className="-mt-2 flex-row flex-wrap justify-end">
         {mayHide(text) && (
-          <Button capped variant="plain" label={t('student.hide')} onPress={() => hide(text)} />
+          <TextButton capped label={t('student.hide')} onPress={() => hide(text)} />
         )}
         {onAdd && (
-          <Button
+          <TextButton
             capped
-            variant="plain"
+
             label={t('student.addToMemo')}
             onPress={() => onAdd(text)}
           />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
-import { Caption, Text } from '@/components/ui/text';
+import { Caption, Text } from '@/components/ui';
 import { personName, writerNames } from '@/lib/person-name';
 import type { RecordView } from '@/services/records/read/record-book';
 

@@ -1,13 +1,8 @@
 import { shownName, type WeekKey } from '@ministry-records/core';
 import { useNavigation } from 'expo-router';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { Keyboard, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { Screen } from '@/components/ui/screen';
-import { SecondTapGuard } from '@/components/ui/second-tap-guard';
-import { Segments } from '@/components/ui/segments';
+import { NothingHere, Screen, SecondTapGuard, Segments, TextButton } from '@/components/ui';
 import type { StudentInWeek } from '@/hooks/records/students';
 import { useCurrentWeek } from '@/hooks/records/week';
 import { useWords } from '@/hooks/ui/dates';
@@ -65,7 +60,7 @@ export const StudentPage = memo(function StudentPage(props: StudentPageProps): R
       action={
         isTyping && (
           <>
-            <Button capped variant="plain" label={t('student.done')} onPress={Keyboard.dismiss} />
+            <TextButton capped label={t('student.done')} onPress={Keyboard.dismiss} />
             <View className="max-w-[35%]">
               <Neighbour roster={roster} studentId={student.id} side="next" onOpen={setTypingFor} />
             </View>
@@ -99,7 +94,7 @@ export const StudentPage = memo(function StudentPage(props: StudentPageProps): R
               onFocusChange={setTyping}
             />
           ) : (
-            <NothingHere icon={CalendarOff} title={t('errors.not_on_roster')} />
+            <NothingHere icon="calendarOff" title={t('errors.not_on_roster')} />
           )}
         </View>
         {rosterStudent && !isTyping && <StudentPager roster={roster} studentId={student.id} />}

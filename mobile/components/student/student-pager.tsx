@@ -1,20 +1,17 @@
 import { shownName } from '@ministry-records/core';
 import { router } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
+import { Icon, Text } from '@/components/ui';
 import { Pressable } from '@/components/ui/plain';
-import { Text } from '@/components/ui/text';
 import { weekParams } from '@/lib/navigation';
 import type { ShownRoster } from '@/services/records/read/rosters';
 import { LeftMemoStatus } from './memo-status';
 
 const SIDES = {
-  previous: { step: -1, icon: ChevronLeft, layout: 'flex-row' },
-  next: { step: 1, icon: ChevronRight, layout: 'flex-row-reverse' },
+  previous: { step: -1, icon: 'chevronLeft', layout: 'flex-row' },
+  next: { step: 1, icon: 'chevronRight', layout: 'flex-row-reverse' },
 } as const;
 
 interface PagerProps {

@@ -1,14 +1,9 @@
 import { hasText, type WeekKey } from '@ministry-records/core';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BriefingRow } from '@/components/briefings/briefing-row';
 import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
-import { Card, Section } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { PagedList } from '@/components/ui/paged-list';
+import { Card, Icon, ListRow, NothingHere, PagedList, Section } from '@/components/ui';
 import { useBriefings } from '@/hooks/briefings/briefings';
 import { useTimeline } from '@/hooks/records/students';
 import { useWords } from '@/hooks/ui/dates';
@@ -80,7 +75,7 @@ export function TimelineTab({ student, onOpenWeek }: TimelineTabProps): ReactEle
           </View>
         );
       }}
-      empty={<NothingHere icon={NotebookPen} title={t('student.noRecords')} />}
+      empty={<NothingHere icon="notebookPen" title={t('student.noRecords')} />}
     />
   );
 }

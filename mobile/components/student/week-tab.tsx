@@ -1,11 +1,8 @@
 import { hasText } from '@ministry-records/core';
-import Send from 'lucide-react-native/icons/send';
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AttendanceToggle } from '@/components/roster/attendance-toggle';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Caption, Text } from '@/components/ui/text';
+import { Button, Caption, Card, Text } from '@/components/ui';
 import { useRecord, useRecords } from '@/hooks/records/records';
 import { useCurrentWeek, useIsToCome } from '@/hooks/records/week';
 import { useWords } from '@/hooks/ui/dates';
@@ -85,7 +82,7 @@ export function WeekTab({ roster, student, lines, ...focus }: WeekTabProps): Rea
       {!isCramped && (
         <Button
           variant="outline"
-          icon={Send}
+          icon="send"
           label={t('student.sendBriefing')}
           href={`/briefing/new?studentId=${student.id}&classId=${roster.classId}&week=${roster.weekKey}`}
         />

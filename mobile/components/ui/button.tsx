@@ -1,10 +1,11 @@
 import { createButton } from '@gluestack-ui/core/button/creator';
 import { router, type Href } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View, type PressableProps } from 'react-native';
 import { useColors } from '@/hooks/ui/colors';
-import { Icon } from './icon';
+import { copyText } from '@/lib/clipboard';
+import { Icon, type IconName } from './icon';
 import { Text, type Tone } from './text';
 
 // Written as JSX here, so that NativeWind sees the class names that gluestack passes on.
@@ -29,7 +30,7 @@ interface ButtonProps {
   href?: Href;
   variant?: keyof typeof SHAPES;
   tone?: keyof typeof FILLS;
-  icon?: LucideIcon;
+  icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
   /** For a bar that does not scroll. See Text. */
@@ -48,7 +49,7 @@ export function Button(props: ButtonProps): ReactElement {
       onPress={() => (href ? router.navigate(href) : onPress?.())}
       isDisabled={disabled || busy}
       aria-busy={busy}
-      className={`flex-row items-center justify-center gap-2 active:opacity-70 ${SHAPES[variant]} ${isSolid ? FILLS[tone] : ''} ${disabled ? 'opacity-50' : 'opacity-100'} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 active:opacity-70 ${SHAPES[variant]} ${isSolid ? FILLS[tone] : ''} ${disabled ? 'opacity-50' : 'opacity-100'} ${className}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
@@ -63,7 +64,7 @@ export function Button(props: ButtonProps): ReactElement {
 }
 
 interface IconButtonProps {
-  icon: LucideIcon;
+  icon: IconName;
   label: string;
   onPress: () => void;
   tone?: Tone;
@@ -82,4 +83,13 @@ export function IconButton(props: IconButtonProps): ReactElement {
       <Icon as={icon} tone={tone} size={24} />
     </Base>
   );
+}
+
+export function TextButton(props: ButtonProps): ReactElement {
+  return <Button variant="plain" {...props} />;
+}
+
+export function CopyButton({ text, label }: { text: string; label?: string }): ReactElement {
+  const { t } = useTranslation();
+  return <TextButton label={label ?? t('records.copy')} onPress={() => copyText(text)} />;
 }

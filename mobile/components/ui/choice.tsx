@@ -1,14 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { Caption, Text } from './text';
 
-const MARKS = { radio: [Circle, CircleCheck], checkbox: [Square, SquareCheck] } as const;
+const MARKS = { radio: ['circle', 'circleCheck'], checkbox: ['square', 'squareCheck'] } as const;
 
 const CHOSEN = { action: 'border-action bg-action-soft', brand: 'border-brand bg-brand-soft' };
 
@@ -20,7 +15,7 @@ interface ChoiceProps {
   role?: keyof typeof MARKS;
   tone?: keyof typeof CHOSEN;
   /** Takes the place of the radio or checkbox mark. */
-  icon?: LucideIcon;
+  icon?: IconName;
   disabled?: boolean;
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView } from 'react-native';
 import { dismissDialog, useDialog } from '@/stores/dialog';
-import { Button } from './button';
+import { Button, TextButton } from './button';
 import { Card } from './card';
 import { Text } from './text';
 
@@ -33,7 +33,7 @@ export function DialogHost(): ReactElement | null {
               onPress={() => question.settle(answer)}
             />
           ))}
-          <Button variant="plain" label={t('common.cancel')} onPress={dismissDialog} />
+          <TextButton label={t('common.cancel')} onPress={dismissDialog} />
         </Card>
       </ScrollView>
     </Modal>

@@ -1,17 +1,20 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useColors } from '@/hooks/ui/colors';
+import * as icons from './icons';
 import type { Tone } from './text';
 
+export type IconName = keyof typeof icons;
+
 interface IconProps {
-  as: LucideIcon;
+  as: IconName;
   tone?: Tone;
   size?: number;
 }
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ as: Glyph, tone = 'ink', size = 22 }: IconProps): ReactElement {
+export function Icon({ as, tone = 'ink', size = 22 }: IconProps): ReactElement {
+  const Glyph = icons[as];
   return (
     <View aria-hidden>
       <Glyph color={useColors()[tone]} size={size} />

@@ -1,16 +1,14 @@
 import { router, type Href } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { Caption, Text } from './text';
 
 interface ListRowProps {
   title: string;
   detail?: string;
-  icon?: LucideIcon;
+  icon?: IconName;
   tone?: 'action' | 'danger';
   unread?: boolean;
   /** Takes the chevron's place. In a row with onPress, it must not be a control itself. */
@@ -52,7 +50,7 @@ export function ListRow(props: ListRowProps): ReactElement {
           className="h-2.5 w-2.5 rounded-full bg-action"
         />
       )}
-      {trailing ?? (onPress && !unread && <Icon as={ChevronRight} tone="quiet" size={20} />)}
+      {trailing ?? (onPress && !unread && <Icon as="chevronRight" tone="quiet" size={20} />)}
     </>
   );
   return onPress ? (

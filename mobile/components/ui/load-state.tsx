@@ -1,13 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Lock from 'lucide-react-native/icons/lock';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Loadable } from '@/hooks/session/requests';
 import { failureMessage } from '@/hooks/ui/error-text';
 import { failureCode } from '@/services/api/api-error';
-import { Button } from './button';
+import { Button, TextButton } from './button';
 import { Card } from './card';
 import { NothingHere } from './nothing-here';
 import { FailureNotice, Notice } from './notice';
@@ -35,12 +32,12 @@ export function LoadState({ query, offlineTitle }: LoadStateProps): ReactElement
   if (!query.error) return <Skeleton />;
   const message = failureMessage(query.error);
   const code = failureCode(query.error);
-  const explanation =
+  const explanation: ComponentProps<typeof NothingHere> =
     code === 'offline'
-      ? { icon: WifiOff, title: offlineTitle ?? message, hint: t('common.offlineHint') }
+      ? { icon: 'wifiOff', title: offlineTitle ?? message, hint: t('common.offlineHint') }
       : code === 'no_access'
-        ? { icon: Lock, title: message, hint: t('common.noAccessHint') }
-        : { icon: CircleAlert, title: message };
+        ? { icon: 'lock', title: message, hint: t('common.noAccessHint') }
+        : { icon: 'circleAlert', title: message };
   return (
     <NothingHere {...explanation}>
       <Button variant="outline" label={t('common.retry')} onPress={query.refetch} />
@@ -64,11 +61,11 @@ export function RetryNotice({ query }: { query: Loadable }): ReactElement | null
   return (
     <>
       {failureCode(query.error) === 'offline' ? (
-        <Notice icon={WifiOff} text={t('common.restOffline')} />
+        <Notice icon="wifiOff" text={t('common.restOffline')} />
       ) : (
         <FailureNotice error={query.error} />
       )}
-      <Button variant="plain" label={t('common.retry')} onPress={query.refetch} />
+      <TextButton label={t('common.retry')} onPress={query.refetch} />
     </>
   );
 }

@@ -1,11 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
 interface NothingHereProps {
-  icon: LucideIcon;
+  icon: IconName;
   title: string;
   hint?: string;
   /** What to do next, usually a button. */

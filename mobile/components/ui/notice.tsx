@@ -1,11 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/ui/announce';
 import { failureMessage } from '@/hooks/ui/error-text';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
 const GROUNDS = { action: 'bg-action-soft', absent: 'bg-absent-soft', danger: 'bg-danger-soft' };
@@ -13,7 +10,7 @@ const GROUNDS = { action: 'bg-action-soft', absent: 'bg-absent-soft', danger: 'b
 interface NoticeProps {
   text: string;
   tone?: keyof typeof GROUNDS;
-  icon?: LucideIcon;
+  icon?: IconName;
   capped?: boolean;
 }
 
@@ -26,7 +23,7 @@ export function Notice({ text, tone = 'action', icon, capped }: NoticeProps): Re
       aria-live={isAlert ? 'assertive' : undefined}
       className={`flex-row items-center gap-2.5 rounded-input p-3 ${GROUNDS[tone]}`}
     >
-      <Icon as={icon ?? (isAlert ? CircleAlert : Info)} tone={tone} size={20} />
+      <Icon as={icon ?? (isAlert ? 'circleAlert' : 'info')} tone={tone} size={20} />
       <Text variant="small" capped={capped} className="flex-1">
         {text}
       </Text>

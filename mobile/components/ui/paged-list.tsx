@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Pages } from '@/hooks/session/requests';
-import { Button } from './button';
+import { TextButton } from './button';
 import { LoadState, RetryNotice } from './load-state';
 import { LongList } from './long-list';
 import { usePullToRefresh } from './pull-to-refresh';
@@ -44,8 +44,7 @@ export function PagedList<Item extends Row>(props: PagedListProps<Item>): ReactE
         <View className="gap-2 pt-3">
           {items && <RetryNotice query={query} />}
           {query.hasNextPage && (
-            <Button
-              variant="plain"
+            <TextButton
               label={t('common.showMore')}
               busy={query.isFetching}
               onPress={query.fetchNextPage}

@@ -1,10 +1,34 @@
 import type { Attendance } from '@ministry-records/core';
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { Pressable as NativePressable, View as NativeView } from 'react-native';
 import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
 import { Icon } from './icon';
-import type { PressableProps, TextProps, ViewProps } from './plain-props';
-import { Text as StyledText } from './text';
+import { Text as StyledText, type TextLook } from './text';
+
+interface BoxProps {
+  className?: string;
+  style?: { width?: number; height?: number };
+  children?: ReactNode;
+}
+
+export interface ViewProps extends BoxProps {
+  testID?: string;
+}
+
+export interface PressableProps extends BoxProps {
+  role: 'button' | 'link';
+  onPress: () => void;
+  disabled?: boolean;
+  'aria-label'?: string;
+  'aria-live'?: 'polite';
+  'aria-expanded'?: boolean;
+  accessibilityHint?: string;
+}
+
+export interface TextProps extends TextLook {
+  numberOfLines?: 0 | 1 | 2;
+  children?: ReactNode;
+}
 
 // The parts that a roster draws by the hundred. They are the usual ones here, with only the props
 // that the web twin's bare elements take.

@@ -1,7 +1,7 @@
 import type { Attendance } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { ATTENDANCE_LOOK } from '@/components/roster/attendance-look';
-import type { PressableProps, TextProps, ViewProps } from './plain-props';
+import type { PressableProps, TextProps, ViewProps } from './plain';
 import { quickTap } from './quick-tap';
 import { textClasses } from './text';
 

@@ -1,9 +1,15 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  TextInput,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFocusedFieldInView } from '@/hooks/ui/focused-field';
 import { leaveScreen } from '@/lib/navigation';
 import { IconButton } from './button';
 import { usePullToRefresh } from './pull-to-refresh';
@@ -34,7 +40,7 @@ export function Screen(props: ScreenProps): ReactElement {
           className={`${COLUMN} min-h-14 flex-row items-center py-1.5 pr-2 ${isTab ? 'pl-5' : 'pl-1'}`}
         >
           {!isTab && (
-            <IconButton icon={ChevronLeft} label={t('common.back')} onPress={leaveScreen} />
+            <IconButton icon="chevronLeft" label={t('common.back')} onPress={leaveScreen} />
           )}
           <View className="flex-1">
             <Text capped role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
@@ -59,23 +65,42 @@ export function Screen(props: ScreenProps): ReactElement {
   );
 }
 
+const ROOM_FOR_LABEL = 36;
+
 interface ScrollBodyProps {
+  className?: string;
   children: ReactNode;
   onRefresh?: () => unknown;
 }
 
-export function ScrollBody({ children, onRefresh }: ScrollBodyProps): ReactElement {
+export function ScrollBody(props: ScrollBodyProps): ReactElement {
+  const { children, onRefresh, className = 'gap-3 p-4' } = props;
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  useFocusedFieldInView(scroller, content);
+  // iOS leaves a field where it is when the keyboard shrinks the view around it.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = Keyboard.addListener('keyboardDidShow', () => {
+        if (!content.current) return;
+        TextInput.State.currentlyFocusedInput()?.measureLayout(
+          content.current,
+          (_, y) => scroller.current?.scrollTo({ y: Math.max(0, y - ROOM_FOR_LABEL) }),
+          // A field in the screen's footer is outside the scroller, and in view already.
+          () => undefined,
+        );
+      });
+      return () => subscription.remove();
+    }, []),
+  );
   return (
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
+      bounces={!!onRefresh}
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerClassName="grow"
     >
-      <View ref={content} collapsable={false} className="grow gap-3 p-4">
+      <View ref={content} collapsable={false} className={`grow ${className}`}>
         {children}
       </View>
     </ScrollView>

@@ -1,4 +1,3 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +13,7 @@ export function SendProblem({ error }: { error: unknown }): ReactElement | null 
   const online = useConnection((connection) => connection.online);
   if (!error)
     return online ? null : (
-      <Notice capped tone="absent" icon={WifiOff} text={t('errors.offline')} />
+      <Notice capped tone="absent" icon="wifiOff" text={t('errors.offline')} />
     );
   const code = failureCode(error);
   const explanations: Partial<Record<FailureCode, string>> = {

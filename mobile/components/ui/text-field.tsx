@@ -1,6 +1,4 @@
 import { countCodePoints } from '@ministry-records/core';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo, useState, type ReactElement, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +55,7 @@ export function TextField(props: TextFieldProps): ReactElement {
         />
         {secureTextEntry && (
           <IconButton
-            icon={revealed ? EyeOff : Eye}
+            icon={revealed ? 'eyeOff' : 'eye'}
             tone="quiet"
             label={t(revealed ? 'common.hidePassword' : 'common.showPassword')}
             onPress={() => setRevealed(!revealed)}

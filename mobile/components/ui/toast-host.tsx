@@ -1,18 +1,15 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
 /** A browser reads out only what enters a live region that was there before. */
 const LIVE = Platform.OS === 'web' ? 'polite' : undefined;
 
 function bubble(
-  icon: LucideIcon,
+  icon: IconName,
   { type, text1, isVisible }: ToastConfigParams<unknown>,
 ): ReactElement {
   return (
@@ -34,8 +31,8 @@ function bubble(
 }
 
 const LOOKS: ToastConfig = {
-  success: (toast) => bubble(Check, toast),
-  error: (toast) => bubble(CircleAlert, toast),
+  success: (toast) => bubble('check', toast),
+  error: (toast) => bubble('circleAlert', toast),
 };
 
 export function ToastHost(): ReactElement {

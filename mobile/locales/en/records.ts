@@ -46,6 +46,7 @@ export const records = {
     markLast: 'Mark the rest present',
     isBack: 'Back again',
     firstTime: 'First time here',
+    recorded: '{{recorded}}/{{total}}',
   },
   call: 'Call about {{name}}',
   cannotCall: 'This device cannot make calls',

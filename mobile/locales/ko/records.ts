@@ -48,6 +48,7 @@ export const records: typeof en.records = {
     markLast: '남은 1명 출석',
     isBack: '오랜만에 왔어요',
     firstTime: '처음 왔어요',
+    recorded: '{{recorded}}/{{total}} 기록',
   },
   call: '{{name}} 보호자에게 전화',
   cannotCall: '이 기기에서는 전화를 걸 수 없어요',

@@ -17,7 +17,7 @@ test('the return key adds a name, and a list pasted into Name is previewed and s
   await screen.findByText('Added: 표지안');
   await fill('Name', '이름\t비고\n탁서우\t"두\n줄"\n표지안\t');
   await tap('Add 1 student');
-  await screen.findByText('Added 1 student');
+  await screen.findByText('Saved');
   expect((await call('listStudents', { params: { id }, query: {} })).students).toMatchObject([
     { name: '탁서우', guardianNote: '두\n줄' },
     { name: '표지안' },

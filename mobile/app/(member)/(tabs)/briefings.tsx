@@ -1,13 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BriefingRow } from '@/components/briefings/briefing-row';
 import { DraftRows } from '@/components/briefings/draft-rows';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { PagedList } from '@/components/ui/paged-list';
-import { Screen } from '@/components/ui/screen';
-import { Segments } from '@/components/ui/segments';
+import { NothingHere, PagedList, Screen, Segments } from '@/components/ui';
 import { useBriefings } from '@/hooks/briefings/briefings';
 import { useBriefingDrafts } from '@/hooks/briefings/message-drafts';
 import { useMembership } from '@/hooks/session/account';
@@ -34,7 +30,7 @@ export default function BriefingBoxScreen(): ReactElement {
         {...useBriefings(filter === 'unread' ? { only: filter } : { status: filter })}
         header={hasDrafts && filter === 'open' ? <DraftRows /> : undefined}
         renderItem={(briefing) => <BriefingRow briefing={briefing} />}
-        empty={<NothingHere icon={MessagesSquare} title={t('briefings.box.empty')} hint={hint} />}
+        empty={<NothingHere icon="messagesSquare" title={t('briefings.box.empty')} hint={hint} />}
       />
     </Screen>
   );

@@ -1,12 +1,9 @@
-import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WeekReport } from '@/components/department/week-report';
 import { WeekMemosLink } from '@/components/roster/week-memos-link';
 import { WeekPager } from '@/components/roster/week-pager';
-import { Card } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Card, ListRow, Screen, ScrollBody } from '@/components/ui';
 import { useReportedWeek } from '@/hooks/records/home';
 import { useRosters } from '@/hooks/records/rosters';
 import { useShownWeek } from '@/hooks/records/week';
@@ -32,7 +29,7 @@ export default function DepartmentOverviewScreen(): ReactElement {
           <ScrollBody onRefresh={refresh}>
             <WeekReport weekKey={weekKey} rosters={rosters.data} />
             <Card>
-              <ListRow icon={Search} title={t('admin.find.title')} href="/find-student" />
+              <ListRow icon="search" title={t('admin.find.title')} href="/find-student" />
             </Card>
           </ScrollBody>
         )}

@@ -1,4 +1,3 @@
-import School from 'lucide-react-native/icons/school';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdminRow } from '@/components/admin/minister-prompts';
@@ -7,9 +6,7 @@ import { DepartmentChoices } from '@/components/settings/department-choices';
 import { ClosedDepartmentRows, LeaveRow, SignOutRow } from '@/components/settings/exit-rows';
 import { LanguageChoices } from '@/components/settings/language-choices';
 import { ReminderToggle } from '@/components/settings/reminder-toggle';
-import { Card, Section } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { ScrollScreen } from '@/components/ui/screen';
+import { Card, ListRow, ScrollScreen, Section } from '@/components/ui';
 import { useAccount, useMembership } from '@/hooks/session/account';
 
 export default function SettingsScreen(): ReactElement {
@@ -26,7 +23,7 @@ export default function SettingsScreen(): ReactElement {
           <AdminRow />
         ) : (
           <ListRow
-            icon={School}
+            icon="school"
             title={t('settings.class.title')}
             detail={className ?? t('signUp.pick.noClass')}
             href="/your-class"

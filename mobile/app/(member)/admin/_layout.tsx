@@ -1,10 +1,8 @@
 import { Stack } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnlessArchived } from '@/components/admin/unless-archived';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { ScrollScreen } from '@/components/ui/screen';
+import { NothingHere, ScrollScreen } from '@/components/ui';
 import { useMembership } from '@/hooks/session/account';
 
 function MinistersOnly({ children }: { children: ReactElement }): ReactElement {
@@ -12,7 +10,7 @@ function MinistersOnly({ children }: { children: ReactElement }): ReactElement {
   if (useMembership().role === 'minister') return children;
   return (
     <ScrollScreen title={t('admin.title')}>
-      <NothingHere icon={Lock} title={t('errors.no_access')} hint={t('admin.ministersOnly')} />
+      <NothingHere icon="lock" title={t('errors.no_access')} hint={t('admin.ministersOnly')} />
     </ScrollScreen>
   );
 }

@@ -1,19 +1,10 @@
 import { hasText, type DepartmentClass } from '@ministry-records/core';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArchiveRow } from '@/components/admin/archive-row';
 import { PinState } from '@/components/admin/members/pin-state';
 import { PasteRow } from '@/components/admin/minister-prompts';
-import { Card, Section } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { LoadState } from '@/components/ui/load-state';
-import { ScrollScreen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { Card, ListRow, LoadState, ScrollScreen, Section, Text } from '@/components/ui';
 import { useArchiveDepartment, useClasses, useDepartment } from '@/hooks/admin/department';
 import { useMembership } from '@/hooks/session/account';
 import { useDepartmentRefresh } from '@/hooks/session/requests';
@@ -26,7 +17,7 @@ function AccessRows(): ReactElement {
   const count = department?.pendingCount ?? 0;
   return (
     <Card>
-      <ListRow icon={KeyRound} title={t('members.pin.title')} href="/admin/pin">
+      <ListRow icon="keyRound" title={t('members.pin.title')} href="/admin/pin">
         {department && <PinState department={department} />}
         {department?.pinGuard && (
           <Text variant="label" tone="absent">
@@ -39,7 +30,7 @@ function AccessRows(): ReactElement {
         )}
       </ListRow>
       <ListRow
-        icon={Users}
+        icon="users"
         title={t('members.list.title')}
         detail={count > 0 ? t('members.list.waiting', { count }) : undefined}
         unread={count > 0}
@@ -54,8 +45,8 @@ function DepartmentRows(): ReactElement {
   const { departmentName, departmentArchived } = useMembership();
   return (
     <Section title={t('admin.department.title')}>
-      <ListRow icon={Pencil} title={t('admin.department.rename')} href="/admin/rename" />
-      <ListRow icon={Plus} title={t('admin.department.create')} href="/admin/new-department" />
+      <ListRow icon="pencil" title={t('admin.department.rename')} href="/admin/rename" />
+      <ListRow icon="plus" title={t('admin.department.create')} href="/admin/new-department" />
       <ArchiveRow
         kind="department"
         subject={{ name: departmentName, archived: departmentArchived }}
@@ -84,10 +75,10 @@ function ClassSections(): ReactElement {
     <>
       <Section title={t('admin.students.title')}>
         <PasteRow />
-        <ListRow icon={Search} title={t('admin.find.title')} href="/find-student" />
+        <ListRow icon="search" title={t('admin.find.title')} href="/find-student" />
       </Section>
       <Section title={t('admin.classes.title')}>
-        <ListRow icon={Plus} title={t('admin.classes.add')} href="/admin/new-class" />
+        <ListRow icon="plus" title={t('admin.classes.add')} href="/admin/new-class" />
         {classes.filter(({ archived }) => !archived).map(row)}
       </Section>
       {archivedRows.length > 0 && (

@@ -1,16 +1,8 @@
 import { router } from 'expo-router';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormerMemberRow, MemberRow } from '@/components/admin/members/member-row';
-import { Card } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { PagedList } from '@/components/ui/paged-list';
-import { Screen } from '@/components/ui/screen';
-import { Segments } from '@/components/ui/segments';
-import { Caption } from '@/components/ui/text';
+import { Caption, Card, ListRow, NothingHere, PagedList, Screen, Segments } from '@/components/ui';
 import { useDepartmentPeople } from '@/hooks/admin/department';
 import { useMembership } from '@/hooks/session/account';
 import { usePages, useThisDepartment } from '@/hooks/session/requests';
@@ -25,7 +17,7 @@ function PresentMembers(): ReactElement {
       header={
         <Card>
           <ListRow
-            icon={UserPlus}
+            icon="userPlus"
             title={t('members.ministerInvite.title')}
             href="/admin/invite-minister"
           />
@@ -34,7 +26,7 @@ function PresentMembers(): ReactElement {
       renderItem={(member) => (
         <MemberRow member={member} onPress={() => router.navigate(`/admin/member/${member.id}`)} />
       )}
-      empty={<NothingHere icon={Users} title={t('members.list.empty')} />}
+      empty={<NothingHere icon="users" title={t('members.list.empty')} />}
     />
   );
 }
@@ -46,7 +38,7 @@ function FormerMembers(): ReactElement {
       {...usePages('listFormerMembers', useThisDepartment(), { topic: 'members' })}
       header={<Caption className="px-1">{t('members.former.hint')}</Caption>}
       renderItem={(member) => <FormerMemberRow member={member} />}
-      empty={<NothingHere icon={Users} title={t('members.former.empty')} />}
+      empty={<NothingHere icon="users" title={t('members.former.empty')} />}
     />
   );
 }

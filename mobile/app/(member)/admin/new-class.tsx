@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameForm } from '@/components/ui/name-form';
+import { NameForm } from '@/components/ui';
 import { useTwinClassProblem } from '@/hooks/admin/department';
 import { useAccount, useMembership } from '@/hooks/session/account';
 

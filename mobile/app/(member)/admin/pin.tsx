@@ -1,18 +1,20 @@
 import { shownName, type Department, type ReplyOf } from '@ministry-records/core';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { PinState } from '@/components/admin/members/pin-state';
 import { SecretCard, ShareBar, TextToShare } from '@/components/admin/members/sharing';
-import { Card } from '@/components/ui/card';
-import { CopyButton } from '@/components/ui/copy-button';
-import { LoadingScreen } from '@/components/ui/load-state';
-import { Notice } from '@/components/ui/notice';
-import { ScrollScreen } from '@/components/ui/screen';
-import { SubmitBar } from '@/components/ui/submit-bar';
-import { Caption, Text } from '@/components/ui/text';
+import {
+  Caption,
+  Card,
+  CopyButton,
+  LoadingScreen,
+  Notice,
+  ScrollScreen,
+  SubmitBar,
+  Text,
+} from '@/components/ui';
 import { useDepartment } from '@/hooks/admin/department';
 import { useMembership } from '@/hooks/session/account';
 import { useCall } from '@/hooks/session/requests';
@@ -101,7 +103,7 @@ function PinPanel({ department }: { department: Department }): ReactElement {
       {pinGuard && (
         <Notice
           tone="absent"
-          icon={ShieldAlert}
+          icon="shieldAlert"
           text={t(`members.pin.guards.${invitationGuarded ? pinGuard : 'withoutLink'}`)}
         />
       )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameForm } from '@/components/ui/name-form';
+import { NameForm } from '@/components/ui';
 import { useDepartment } from '@/hooks/admin/department';
 import { useAccount, useMembership } from '@/hooks/session/account';
 import { confirmDepartmentName } from '@/stores/confirm-department-name';

@@ -1,19 +1,20 @@
 import { shownName, type BriefingComment } from '@ministry-records/core';
 import { useLocalSearchParams } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import NotebookText from 'lucide-react-native/icons/notebook-text';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Byline } from '@/components/briefings/byline';
 import { CommentBox } from '@/components/briefings/comment-box';
-import { Button, IconButton } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { LoadingScreen, RetryNotice } from '@/components/ui/load-state';
-import { usePullToRefresh } from '@/components/ui/pull-to-refresh';
-import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import {
+  Button,
+  Card,
+  IconButton,
+  LoadingScreen,
+  RetryNotice,
+  Screen,
+  Text,
+  usePullToRefresh,
+} from '@/components/ui';
 import { useOtherDepartmentName, useThread, type Thread } from '@/hooks/briefings/briefings';
 import { useMe, useMembership } from '@/hooks/session/account';
 import { useCall, type Loadable } from '@/hooks/session/requests';
@@ -42,7 +43,7 @@ function StatusButton({ thread: { id, status } }: { thread: Thread }): ReactElem
   return (
     <Button
       variant="outline"
-      icon={isOpen ? CircleCheck : RotateCcw}
+      icon={isOpen ? 'circleCheck' : 'rotateCcw'}
       label={t(isOpen ? 'briefings.thread.close' : 'briefings.thread.reopen')}
       busy={setStatus.isPending}
       onPress={() => setStatus.mutate({ params: { id }, body }, { onError: toastFailure })}
@@ -69,7 +70,7 @@ function ThreadPage({ thread, query }: { thread: Thread; query: Loadable }): Rea
       subtitle={`${department ?? t('briefings.thread.title')} · ${t(`briefings.status.${thread.status}`)}`}
       action={
         <IconButton
-          icon={NotebookText}
+          icon="notebookText"
           tone="action"
           label={t('briefings.thread.openStudent')}
           onPress={() => openStudent(thread.studentId)}

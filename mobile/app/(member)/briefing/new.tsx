@@ -1,16 +1,9 @@
 import { endpoints, LIMITS, shownName, type Named } from '@ministry-records/core';
 import { useLocalSearchParams } from 'expo-router';
-import BellOff from 'lucide-react-native/icons/bell-off';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Choice } from '@/components/ui/choice';
-import { LoadingScreen } from '@/components/ui/load-state';
-import { Notice } from '@/components/ui/notice';
-import { ScrollScreen } from '@/components/ui/screen';
-import { SubmitBar } from '@/components/ui/submit-bar';
-import { TextField } from '@/components/ui/text-field';
+import { Choice, LoadingScreen, Notice, ScrollScreen, SubmitBar, TextField } from '@/components/ui';
 import { useIsOnlyMinister } from '@/hooks/briefings/briefings';
 import { useBriefingDrafts, useMessageForm } from '@/hooks/briefings/message-drafts';
 import { useStudentInWeek } from '@/hooks/records/students';
@@ -61,8 +54,8 @@ function ComposeForm({ student }: { student: Named }): ReactElement {
         className="h-44"
         editable={!sending.isPending}
       />
-      {!isOnlyMinister && <Notice icon={BellOff} text={t('briefings.compose.noPush')} />}
-      <Notice icon={Lock} text={t('briefings.compose.audience')} />
+      {!isOnlyMinister && <Notice icon="bellOff" text={t('briefings.compose.noPush')} />}
+      <Notice icon="lock" text={t('briefings.compose.audience')} />
     </ScrollScreen>
   );
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StudentPage } from '@/components/student/student-page';
-import { LoadingScreen } from '@/components/ui/load-state';
+import { LoadingScreen } from '@/components/ui';
 import { useStudentInWeek } from '@/hooks/records/students';
 import { useShownWeek } from '@/hooks/records/week';
 

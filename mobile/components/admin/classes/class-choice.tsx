@@ -1,9 +1,7 @@
 import type { DepartmentClass } from '@ministry-records/core';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice, FieldGroup } from '@/components/ui/choice';
-import { Notice } from '@/components/ui/notice';
+import { Choice, FieldGroup, Notice } from '@/components/ui';
 
 interface ClassChoiceProps {
   title: string;
@@ -26,7 +24,7 @@ export function ClassChoice({ title, classes, chosen, onChange }: ClassChoicePro
           title={name}
           detail={t('admin.classes.students', { count: studentCount })}
           checked={id === chosen?.id}
-          icon={isFolded ? ChevronDown : undefined}
+          icon={isFolded ? 'chevronDown' : undefined}
           onPress={() => {
             setReopened(isFolded);
             onChange(id);

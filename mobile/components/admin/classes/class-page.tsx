@@ -1,23 +1,18 @@
 import type { DepartmentClass, StaffChange, Student } from '@ministry-records/core';
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import UserRound from 'lucide-react-native/icons/user-round';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ArchiveRow } from '@/components/admin/archive-row';
 import { useStudentFacts } from '@/components/admin/students/student-facts';
-import { Button } from '@/components/ui/button';
-import { Card, SectionTitle } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { PagedList } from '@/components/ui/paged-list';
-import { Screen } from '@/components/ui/screen';
+import {
+  Button,
+  Card,
+  ListRow,
+  NothingHere,
+  PagedList,
+  Screen,
+  SectionTitle,
+} from '@/components/ui';
 import { useClassStudents } from '@/hooks/admin/class-students';
 import { useDepartmentPeople, useTwinClassProblem } from '@/hooks/admin/department';
 import { useCall } from '@/hooks/session/requests';
@@ -33,7 +28,7 @@ function StaffRow({ linked, duty }: ClassPageProps & { duty: StaffChange['duty']
   const names = staff?.map(({ displayName }) => displayName).join(', ');
   return (
     <ListRow
-      icon={duty === 'teacher' ? UserRound : Users}
+      icon={duty === 'teacher' ? 'userRound' : 'users'}
       title={t(`admin.staff.${duty}UserIds`)}
       detail={userIds.length > 0 ? names : t('admin.staff.nobody')}
       href={`/admin/class/${linked.id}/${duty}s`}
@@ -42,11 +37,11 @@ function StaffRow({ linked, duty }: ClassPageProps & { duty: StaffChange['duty']
 }
 
 export const ACTION_ICONS = {
-  move: ArrowRightLeft,
-  archive: Archive,
-  restore: ArchiveRestore,
-  copy: Copy,
-};
+  move: 'arrowRightLeft',
+  archive: 'archive',
+  restore: 'archiveRestore',
+  copy: 'copy',
+} as const;
 
 function ClassActions({
   linked,
@@ -76,7 +71,7 @@ function ClassActions({
           </>
         )}
         <ListRow
-          icon={Pencil}
+          icon="pencil"
           title={t('admin.classes.rename')}
           href={`/admin/class/${id}/rename`}
         />
@@ -90,7 +85,7 @@ function ClassActions({
       <SectionTitle>{t('admin.students.title')}</SectionTitle>
       {!archived && (
         <Button
-          icon={UserPlus}
+          icon="userPlus"
           label={t('admin.students.add')}
           href={`/admin/class/${id}/add-students`}
         />
@@ -129,7 +124,7 @@ export function ClassPage({ linked }: ClassPageProps): ReactElement {
         renderItem={(student) => (
           <ListRow {...factsOf(student)} href={`/admin/student/${student.id}`} />
         )}
-        empty={<NothingHere icon={Users} title={t('admin.students.empty')} />}
+        empty={<NothingHere icon="users" title={t('admin.students.empty')} />}
       />
     </Screen>
   );

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SundayField } from '@/components/admin/sunday-field';
-import { Choice } from '@/components/ui/choice';
-import { NameForm } from '@/components/ui/name-form';
+import { Choice, NameForm } from '@/components/ui';
 import { useFromWeek } from '@/hooks/admin/class-students';
 import { useTwinClassProblem } from '@/hooks/admin/department';
 import { useAccount } from '@/hooks/session/account';

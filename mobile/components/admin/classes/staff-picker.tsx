@@ -1,14 +1,8 @@
 import type { Member, StaffChange } from '@ministry-records/core';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SundayField } from '@/components/admin/sunday-field';
-import { Choice } from '@/components/ui/choice';
-import { NothingHere } from '@/components/ui/nothing-here';
-import { PagedList } from '@/components/ui/paged-list';
-import { Screen } from '@/components/ui/screen';
-import { SubmitBar } from '@/components/ui/submit-bar';
-import { Text } from '@/components/ui/text';
+import { Choice, NothingHere, PagedList, Screen, SubmitBar, Text } from '@/components/ui';
 import { useFromWeek } from '@/hooks/admin/class-students';
 import { dutyWords, useDepartmentPeople } from '@/hooks/admin/department';
 import { useTicks } from '@/hooks/admin/ticks';
@@ -66,7 +60,7 @@ export function StaffPicker({
             onPress={() => ticks.toggle(member)}
           />
         )}
-        empty={<NothingHere icon={Users} title={t('members.list.empty')} />}
+        empty={<NothingHere icon="users" title={t('members.list.empty')} />}
       />
     </Screen>
   );

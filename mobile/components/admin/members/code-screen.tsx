@@ -1,11 +1,6 @@
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
-import { ScrollScreen } from '@/components/ui/screen';
-import { SubmitBar } from '@/components/ui/submit-bar';
-import { Text } from '@/components/ui/text';
+import { Card, Notice, ScrollScreen, SubmitBar, Text } from '@/components/ui';
 import { useChange } from '@/hooks/session/requests';
 import { SecretCard, ShareBar, TextToShare } from './sharing';
 
@@ -45,7 +40,7 @@ export function CodeScreen({ kind, name, makeCode, messageFor }: CodeScreenProps
           <Text>{t(`members.${kind}.allows`)}</Text>
         </Card>
       )}
-      <Notice tone="absent" icon={ShieldAlert} text={t(`members.${kind}.warning`)} />
+      <Notice tone="absent" icon="shieldAlert" text={t(`members.${kind}.warning`)} />
     </ScrollScreen>
   );
 }

@@ -1,7 +1,6 @@
 import type { FormerMember, Member } from '@ministry-records/core';
 import type { ReactElement } from 'react';
-import { ListRow } from '@/components/ui/list-row';
-import { Caption, Text } from '@/components/ui/text';
+import { Caption, ListRow, Text } from '@/components/ui';
 import { dutyWords } from '@/hooks/admin/department';
 import { useMembership } from '@/hooks/session/account';
 import { useWords } from '@/hooks/ui/dates';

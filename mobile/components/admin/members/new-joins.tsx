@@ -1,11 +1,7 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
+import { Card, ListRow, Text, TextButton } from '@/components/ui';
 import { useDepartment } from '@/hooks/admin/department';
 import { useCall, useThisDepartment } from '@/hooks/session/requests';
 import { toastFailure } from '@/hooks/ui/error-text';
@@ -29,12 +25,12 @@ export function NewJoins(): ReactElement | null {
   });
   return (
     <Card testID="new-joins">
-      <ListRow icon={UserPlus} title={t('members.joins.title', { count: joins.length })}>
+      <ListRow icon="userPlus" title={t('members.joins.title', { count: joins.length })}>
         <Text variant="small">{names.join(', ')}</Text>
       </ListRow>
       <View className="-mt-2 flex-row flex-wrap justify-end px-2 pb-1">
-        <Button variant="plain" label={t('members.joins.open')} href="/admin/members" />
-        <Button variant="plain" label={t('common.gotIt')} onPress={markSeen} />
+        <TextButton label={t('members.joins.open')} href="/admin/members" />
+        <TextButton label={t('common.gotIt')} onPress={markSeen} />
       </View>
     </Card>
   );

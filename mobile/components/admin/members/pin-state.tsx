@@ -1,6 +1,6 @@
 import type { Department } from '@ministry-records/core';
 import type { ReactElement } from 'react';
-import { Caption } from '@/components/ui/text';
+import { Caption } from '@/components/ui';
 import { useWords } from '@/hooks/ui/dates';
 
 export function PinState({ department }: { department: Department }): ReactElement {

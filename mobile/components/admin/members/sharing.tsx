@@ -1,13 +1,8 @@
 import { LIMITS } from '@ministry-records/core';
-import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share, View } from 'react-native';
-import { Card } from '@/components/ui/card';
-import { CopyButton } from '@/components/ui/copy-button';
-import { Notice } from '@/components/ui/notice';
-import { SubmitBar } from '@/components/ui/submit-bar';
-import { Caption, Text } from '@/components/ui/text';
+import { Caption, Card, CopyButton, Notice, SubmitBar, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/ui/announce';
 import { copyText } from '@/lib/clipboard';
 
@@ -77,7 +72,7 @@ export function ShareBar({ label, message }: { label: string; message: string })
 
   return (
     <SubmitBar
-      icon={Share2}
+      icon="share2"
       label={label}
       onPress={() => Share.share({ message }).catch(copyInstead)}
     />

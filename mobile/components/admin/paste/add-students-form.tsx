@@ -1,7 +1,5 @@
 import { isWeekKey, readStudentList, type RequestOf } from '@ministry-records/core';
 import { useLocalSearchParams } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +7,16 @@ import { View } from 'react-native';
 import type { ClassPageProps } from '@/components/admin/classes/class-page';
 import { StudentFields, useDetailsResolver } from '@/components/admin/students/student-fields';
 import { FirstSundayField } from '@/components/admin/sunday-field';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
-import { ScrollScreen } from '@/components/ui/screen';
-import { SendProblem, SubmitBar } from '@/components/ui/submit-bar';
-import { Text } from '@/components/ui/text';
+import {
+  Button,
+  Card,
+  Notice,
+  ScrollScreen,
+  SendProblem,
+  SubmitBar,
+  Text,
+  TextButton,
+} from '@/components/ui';
 import { useCurrentWeek } from '@/hooks/records/week';
 import { useCall } from '@/hooks/session/requests';
 import { useAnnouncement } from '@/hooks/ui/announce';
@@ -94,13 +96,13 @@ export function AddStudentsForm({ linked }: ClassPageProps): ReactElement {
     >
       <Button
         variant="outline"
-        icon={ClipboardList}
+        icon="clipboardList"
         label={t('paste.open')}
         onPress={() => setList(form.getValues('name'))}
       />
       {news && (
         <View role="alert">
-          <Notice icon={Check} text={news} />
+          <Notice icon="check" text={news} />
         </View>
       )}
       {unconfirmed.map(({ student, error }) => (
@@ -114,7 +116,7 @@ export function AddStudentsForm({ linked }: ClassPageProps): ReactElement {
             <>
               <SendProblem error={error} />
               <Button variant="outline" label={t('common.retry')} onPress={() => send(student)} />
-              <Button variant="plain" label={t('common.cancel')} onPress={() => track(student)} />
+              <TextButton label={t('common.cancel')} onPress={() => track(student)} />
             </>
           )}
         </Card>

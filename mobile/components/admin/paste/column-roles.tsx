@@ -1,9 +1,7 @@
 import { COLUMN_ROLES, type ColumnRole, type ListColumn } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
+import { Card, ListRow, Text } from '@/components/ui';
 import { ask } from '@/stores/dialog';
 
 interface ColumnRolesProps {

@@ -1,7 +1,7 @@
 import { LIMITS, type StudentList } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui';
 
 const MOST_NAMED = 8;
 const LONGEST_NAMED = 30;

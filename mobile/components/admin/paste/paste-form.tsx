@@ -6,18 +6,11 @@ import {
   type WeekKey,
 } from '@ministry-records/core';
 import { getStringAsync } from 'expo-clipboard';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ClassChoice } from '@/components/admin/classes/class-choice';
 import { FirstSundayField, SundayField } from '@/components/admin/sunday-field';
-import { Button } from '@/components/ui/button';
-import { LoadState } from '@/components/ui/load-state';
-import { LongList } from '@/components/ui/long-list';
-import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
-import { SubmitBar } from '@/components/ui/submit-bar';
-import { TextField } from '@/components/ui/text-field';
+import { Button, LoadState, LongList, Notice, Screen, SubmitBar, TextField } from '@/components/ui';
 import { useFromWeek, useMarksFrom } from '@/hooks/admin/class-students';
 import { usePastePlan } from '@/hooks/admin/paste-plan';
 import { useMembership } from '@/hooks/session/account';
@@ -93,7 +86,7 @@ export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormPr
         className="h-32"
       />
       {!text && (
-        <Button variant="outline" icon={ClipboardPaste} label={t('paste.paste')} onPress={paste} />
+        <Button variant="outline" icon="clipboardPaste" label={t('paste.paste')} onPress={paste} />
       )}
       <ListNotes list={list} />
       <ColumnRoles

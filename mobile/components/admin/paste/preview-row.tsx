@@ -8,10 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStudentFacts } from '@/components/admin/students/student-facts';
-import { Button } from '@/components/ui/button';
-import { SectionTitle } from '@/components/ui/card';
-import { Choice } from '@/components/ui/choice';
-import { Notice } from '@/components/ui/notice';
+import { Button, Choice, Notice, SectionTitle, TextButton } from '@/components/ui';
 import type { PastePlan } from '@/hooks/admin/paste-plan';
 import { ask } from '@/stores/dialog';
 
@@ -69,8 +66,7 @@ export function PreviewRow({
         onPress={() => plan.ticks.toggle(row)}
       />
       {namesakes.length > 0 && (
-        <Button
-          variant="plain"
+        <TextButton
           className="self-end"
           label={t(child ? 'paste.differentChild' : 'paste.whichChild')}
           onPress={child ? () => plan.answer([[key, null]]) : askWho}

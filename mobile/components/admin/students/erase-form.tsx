@@ -2,14 +2,17 @@ import { nameKey, shownName, type Student } from '@ministry-records/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Choice } from '@/components/ui/choice';
-import { LoadState } from '@/components/ui/load-state';
-import { Notice } from '@/components/ui/notice';
-import { ScrollScreen } from '@/components/ui/screen';
-import { SendProblem } from '@/components/ui/submit-bar';
-import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
+import {
+  Button,
+  Choice,
+  LoadState,
+  Notice,
+  ScrollScreen,
+  SendProblem,
+  Text,
+  TextButton,
+  TextField,
+} from '@/components/ui';
 import { useSameChildElsewhere } from '@/hooks/admin/class-students';
 import { useDepartment } from '@/hooks/admin/department';
 import { useTicks } from '@/hooks/admin/ticks';
@@ -87,7 +90,7 @@ export function EraseForm(props: EraseFormProps): ReactElement {
           disabled={!isConfirmed || !elsewhere.data}
           onPress={() => erase.mutate(ids)}
         />
-        <Button variant="plain" label={t('common.cancel')} onPress={onCancel} />
+        <TextButton label={t('common.cancel')} onPress={onCancel} />
       </View>
     </ScrollScreen>
   );

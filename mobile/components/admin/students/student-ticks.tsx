@@ -2,8 +2,7 @@ import type { Student, WeekKey } from '@ministry-records/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Choice, FieldGroup } from '@/components/ui/choice';
+import { Choice, FieldGroup, TextButton } from '@/components/ui';
 import type { Ticks } from '@/hooks/admin/ticks';
 import { useCurrentWeek } from '@/hooks/records/week';
 import { hasJustArrived, useStudentFacts } from './student-facts';
@@ -24,14 +23,12 @@ export function StudentTicks({ students, ticks, chosenWeek }: StudentTicksProps)
   return (
     <FieldGroup role="group" title={t('admin.students.title')}>
       <View className="flex-row flex-wrap">
-        <Button
-          variant="plain"
+        <TextButton
           label={t(areAllTicked ? 'admin.place.selectNone' : 'admin.place.selectAll')}
           onPress={() => ticks.set(students, () => !areAllTicked)}
         />
         {students.some(isNew) && !students.every(isNew) && (
-          <Button
-            variant="plain"
+          <TextButton
             label={t(areArrivalsTicked ? 'admin.place.selectOthers' : 'admin.place.selectArrivals')}
             onPress={() => ticks.set(students, (student) => isNew(student) !== areArrivalsTicked)}
           />

@@ -1,19 +1,19 @@
 import type { Member, RequestOf } from '@ministry-records/core';
 import { useLocalSearchParams } from 'expo-router';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import UserCheck from 'lucide-react-native/icons/user-check';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeScreen } from '@/components/admin/members/code-screen';
 import { MemberRow } from '@/components/admin/members/member-row';
 import { ClassChoices } from '@/components/sign-up/class-choices';
-import { Card } from '@/components/ui/card';
-import { FieldGroup } from '@/components/ui/choice';
-import { ListRow } from '@/components/ui/list-row';
-import { LoadingScreen, LoadState } from '@/components/ui/load-state';
-import { ScrollScreen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import {
+  Card,
+  FieldGroup,
+  ListRow,
+  LoadingScreen,
+  LoadState,
+  ScrollScreen,
+  Text,
+} from '@/components/ui';
 import { useClasses, useDepartmentPeople } from '@/hooks/admin/department';
 import { useAccount, useMembership } from '@/hooks/session/account';
 import { findById, useCall } from '@/hooks/session/requests';
@@ -68,14 +68,14 @@ function MemberPage({ member }: { member: Member }): ReactElement {
         <MemberRow member={member} />
         {isPending && (
           <ListRow
-            icon={UserCheck}
+            icon="userCheck"
             title={t('members.list.approve')}
             onPress={() => save({ status: 'active' }, t('members.list.approved'))}
           />
         )}
         {!isPending && !isOwn && (
           <ListRow
-            icon={KeyRound}
+            icon="keyRound"
             title={t('members.list.resetCode')}
             {...(canResetPassword
               ? { onPress: () => setResetting(true) }
@@ -84,7 +84,7 @@ function MemberPage({ member }: { member: Member }): ReactElement {
         )}
         {!isOwn && (
           <ListRow
-            icon={UserX}
+            icon="userX"
             tone="danger"
             title={t(`members.list.${ending}`)}
             onPress={askAndEnd}

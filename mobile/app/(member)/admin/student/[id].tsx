@@ -1,7 +1,5 @@
 import { shownName, type Student, type WeekKey } from '@ministry-records/core';
 import { useLocalSearchParams } from 'expo-router';
-import NotebookText from 'lucide-react-native/icons/notebook-text';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +7,7 @@ import { ACTION_ICONS } from '@/components/admin/classes/class-page';
 import { EraseForm } from '@/components/admin/students/erase-form';
 import { StudentFields, useDetailsResolver } from '@/components/admin/students/student-fields';
 import { SundayField } from '@/components/admin/sunday-field';
-import { Card } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { LoadingScreen } from '@/components/ui/load-state';
-import { Notice } from '@/components/ui/notice';
-import { ScrollScreen } from '@/components/ui/screen';
-import { SubmitBar } from '@/components/ui/submit-bar';
+import { Card, ListRow, LoadingScreen, Notice, ScrollScreen, SubmitBar } from '@/components/ui';
 import { useClasses } from '@/hooks/admin/department';
 import { useStudent } from '@/hooks/records/students';
 import { useCurrentWeek } from '@/hooks/records/week';
@@ -86,7 +79,7 @@ function StudentEditor({ student }: { student: Student }): ReactElement {
       )}
       <Card>
         <ListRow
-          icon={NotebookText}
+          icon="notebookText"
           title={t('admin.students.timeline')}
           href={`/student/${id}?tab=timeline`}
         />
@@ -99,7 +92,7 @@ function StudentEditor({ student }: { student: Student }): ReactElement {
           />
         ))}
         <ListRow
-          icon={Trash}
+          icon="trash"
           tone="danger"
           title={t('admin.erase.row')}
           onPress={() => setErasing(true)}

@@ -7,7 +7,7 @@ import { StaffPicker } from '@/components/admin/classes/staff-picker';
 import { AddStudentsForm } from '@/components/admin/paste/add-students-form';
 import { CopyForm } from '@/components/admin/students/copy-form';
 import { PlacementForm } from '@/components/admin/students/placement-form';
-import { LoadingScreen } from '@/components/ui/load-state';
+import { LoadingScreen } from '@/components/ui';
 import { useClasses } from '@/hooks/admin/department';
 import { findById } from '@/hooks/session/requests';
 
