@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { transform } from 'esbuild';
 import { DIST } from './dist';
 import { exportApp, filesIn } from './processes';
 
@@ -17,6 +18,18 @@ function holdToBudget(what: string, files: string[], budget: number): void {
 export function checkWebSize(): void {
   const files = filesIn(path.join(DIST, 'web')).filter((file) => /\.(js|css)\.br$/.test(file));
   holdToBudget('Script and style, in Brotli', files, WEB_KILOBYTES);
+}
+
+/** Syntax that the oldest supported browsers lack. esbuild would rewrite it, so it shows as a change. */
+export async function checkWebSyntax(): Promise<void> {
+  for (const file of filesIn(path.join(DIST, 'web')).filter((name) => name.endsWith('.js'))) {
+    const script = fs.readFileSync(file, 'utf8');
+    const [oldest, newest] = await Promise.all(
+      [['safari15.4', 'chrome97'], ['esnext']].map((target) => transform(script, { target })),
+    );
+    if (oldest?.code !== newest?.code || /\(\?<[=!]/.test(script))
+      throw new Error(`${path.basename(file)} would not run in Safari 15.4 or Chrome 97.`);
+  }
 }
 
 /** These exports also catch imports that only the web accepts. */

@@ -1,5 +1,5 @@
 import { findBrowser } from './browser';
-import { checkPhoneBundles, checkWebSize } from './budgets';
+import { checkPhoneBundles, checkWebSize, checkWebSyntax } from './budgets';
 import { buildDist } from './dist';
 import { EXPO_OPTIONS, MOBILE, runNode, toolOf } from './processes';
 
@@ -13,7 +13,7 @@ const CHECKS: Record<string, () => Promise<unknown>> = {
       await runNode([toolOf('typescript', 'tsc'), '--project', project]);
     }
   },
-  build: () => buildDist().then(checkWebSize),
+  build: () => buildDist().then(checkWebSize).then(checkWebSyntax),
   bundles: checkPhoneBundles,
   vitest: () => runNode([toolOf('vitest'), 'run']),
   jest: () => runNode([toolOf('jest')], { cwd: MOBILE }),

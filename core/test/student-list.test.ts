@@ -287,3 +287,10 @@ describe('for any list', () => {
     fc.assert(property, { seed: 3, numRuns: 1000 });
   });
 });
+
+test.each(['반,학년,이름\n2,1,김하나', '학년,반,이름\n1.0,2.0,김하나'])(
+  '%j is grade 1, class 2',
+  (text) => {
+    expect(readStudentList(text).students).toMatchObject([{ name: '김하나', className: '1-2반' }]);
+  },
+);

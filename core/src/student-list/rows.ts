@@ -43,13 +43,16 @@ function separatorOf(text: string): string {
   return SEPARATORS[uses.indexOf(Math.max(...uses))] ?? '\t';
 }
 
+/** A lone dash is a blank, and some exports write whole numbers as 1.0. */
+const plainCell = (cell: string): string => cell.trim().replace(/^[-–]$|^(\d+)\.0+$/, '$1');
+
 function parse(text: string, delimiter: string, quoteChar: string): [Row[], ListProblem[]] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, quoteChar, newline: '\n' });
   let nextLine = 1;
   const rows = data.map((cells) => {
     const line = nextLine;
     nextLine += cells.join('').split('\n').length;
-    return { line, cells: cells.map((cell) => cell.trim().replace(/^[-–]$/, '')) };
+    return { line, cells: cells.map(plainCell) };
   });
   const broken = errors[0] && rows[errors[0].row ?? 0];
   return [

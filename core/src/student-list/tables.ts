@@ -33,8 +33,11 @@ function joinName(cells: Cell[]): string {
     .join(isKorean ? '' : ' ');
 }
 
+const isGrade = ({ heading }: Cell): boolean => columnOf(heading) === 'grade';
+
 /** Grade 4 and class 1 are "4-1반", or the one class of the department that has those numbers. */
 function joinClass(cells: Cell[], classNames: string[]): string {
+  cells.sort((a, b) => Number(isGrade(b)) - Number(isGrade(a)));
   const parts = cells.map(({ text }) => text.normalize('NFKC'));
   if (!parts.some((part) => /^\d+$/.test(part))) return cells.map(({ text }) => text).join(' ');
   const joined = parts.join('-').replace(/학년|반$/g, '');

@@ -62,7 +62,7 @@ export function WeekPager({ weekKey, onChange, query, children }: WeekPagerProps
           onPress={() => step(1)}
         />
       </View>
-      <Slide page={weekKey}>
+      <Slide value={weekKey}>
         {children ?? (
           <ScrollBody>
             <LoadState query={query} offlineTitle={t('records.week.notOnPhone')} />

@@ -1,35 +1,19 @@
 import { LIMITS } from '@ministry-records/core';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, Platform, TextInput, View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Platform, TextInput, View } from 'react-native';
+import { Shake, Text } from '@/components/ui';
 import { useLostMemberships } from '@/hooks/session/profile';
 import type { PinEntry } from '@/hooks/sign-up/pin-entry';
 import { catchStrayKeys } from '@/lib/web/stray-keys';
 
 const BOXES = Array.from({ length: LIMITS.pinDigits }, (_, index) => index);
-const SWINGS = [-10, 10, -6, 6, 0];
-
-function useShake(refusals: number): Animated.Value {
-  const [offset] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    if (refusals === 0) return;
-    const useNativeDriver = Platform.OS !== 'web';
-    const swings = SWINGS.map((toValue) =>
-      Animated.timing(offset, { toValue, duration: 55, useNativeDriver }),
-    );
-    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
-      if (!isReduced) Animated.sequence(swings).start();
-    });
-  }, [offset, refusals]);
-  return offset;
-}
 
 export function PinBoxes({ entry }: { entry: PinEntry }): ReactElement {
   const { digits, problem, lockedFor, refusals, change } = entry;
   const { t } = useTranslation();
-  const translateX = useShake(refusals);
+
   const field = useRef<TextInput>(null);
   // Taking the focus would scroll a notice above the boxes out of sight.
   const hasNotice = useLostMemberships().lost.length > 0;
@@ -49,8 +33,8 @@ export function PinBoxes({ entry }: { entry: PinEntry }): ReactElement {
 
   return (
     <View className="self-center">
-      <Animated.View aria-hidden testID="pin-boxes" style={{ transform: [{ translateX }] }}>
-        <View className="flex-row gap-2.5">
+      <Shake value={refusals}>
+        <View aria-hidden testID="pin-boxes" className="flex-row gap-2.5">
           {BOXES.map((index) => (
             <View
               key={index}
@@ -60,7 +44,7 @@ export function PinBoxes({ entry }: { entry: PinEntry }): ReactElement {
             </View>
           ))}
         </View>
-      </Animated.View>
+      </Shake>
       {/* Unseen over the boxes, for a hardware keyboard, Paste and screen readers. iOS sends no
           touches to a view that is wholly transparent. */}
       <TextInput

@@ -1,14 +1,16 @@
 import { expect, test } from 'vitest';
 import first from './samples/storage-0.1.json';
 import second from './samples/storage-0.2.json';
+import third from './samples/storage-0.3.json';
 import { tokensOf, WEEK } from './support/fixtures';
 import { MemoryDisk, settle } from './support/memory-storage';
 import { relaunch } from './support/offline-phone';
 
 function diskOf(sample: object) {
+  const [, userId] = Object.keys(sample)[0].split(':');
   const disk = new MemoryDisk();
   disk.values = new Map(Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)]));
-  disk.tokens = tokensOf('hana', 'first');
+  disk.tokens = tokensOf(userId, 'first');
   return disk;
 }
 
@@ -49,4 +51,20 @@ test('what release 0.2 had seen confirmed is queued again for another database',
     value: '할머니 퇴원',
     writerId: 'first-writer',
   });
+});
+
+test('opens what release 0.3 left in a browser, with no signal', async () => {
+  const { outbox, messageDrafts, records } = await relaunch(diskOf(third));
+  const writes = [...outbox.sendable()].map(({ write }) => write);
+  expect(writes).toMatchObject([
+    { value: 'absent' },
+    { value: '다 나아서 왔어요' },
+    { value: '할머니 퇴원\n첫 글', addedMemoIds: [expect.any(String)] },
+    { value: '아직 쓰던 중' },
+  ]);
+  expect(messageDrafts.for(writes[0].studentId).body).toBe('심방이 필요합니다');
+  expect(records.view(writes[2].studentId, WEEK).replacedMemos).toMatchObject([
+    { memo: '교역자의 글' },
+  ]);
+  expect(records.carriedMemo(writes[2].studentId, WEEK)?.memo).toBe('지난주 메모');
 });
