@@ -2,8 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import { build, type Plugin } from 'esbuild';
-import manifest from '../package.json';
 import { createAtomically } from '../backend/src/db/engines/disk';
+import manifest from '../package.json';
 import { ROOT } from './processes';
 
 // The CommonJS packages in the bundle need `require` for Node's own modules.
@@ -86,7 +86,6 @@ export async function bundleServer(dist: string): Promise<string> {
     fs.rmSync(path.join(dist, folder), { recursive: true, force: true });
     fs.cpSync(path.join(ROOT, 'backend', folder), path.join(dist, folder), {
       recursive: true,
-      filter: (file) => !file.endsWith('_snapshot.json'),
     });
   }
   return outfile;

@@ -28,13 +28,19 @@ create type stored_student as (
   "thisWeek" stored_record, "lastWeek" stored_record, earlier stored_record, marks json
 );
 
-create function roster_json(class caller_classes, week date) returns json
+-- At most so many of the class's students, or of those who are chosen.
+create function get_roster(wanted uuid, week date, chosen uuid[], most integer) returns json
 language plpgsql stable as $$
 declare
+  class caller_classes;
   children json;
   authors uuid[];
   teachers uuid[];
 begin
+  select * into class from caller_classes where id = wanted;
+  if not found then perform refuse('no_access'); end if;
+  perform read_only_within(array[class.department_id]), require_begun(week, class.timezone);
+
   select
     json_agg(row(
       s.id, s.name, s.name_tag, s.birth_year, s.guardian_note,
@@ -46,7 +52,10 @@ begin
     array_agg(this_week.memo_by) || array_agg(last_week.memo_by) || array_agg(earlier.memo_by),
     array(select * from teachers_in(class.id, week, class.timezone))
   into children, authors, teachers
-  from placements_in(week) p
+  from (
+    select student_id from placements_in(week)
+    where class_id = class.id and (student_id = any (chosen)) is not false limit most
+  ) p
   -- Each LIMIT holds the planner to one index look-up for each child, whatever the tables' sizes.
   cross join lateral (select * from students where id = p.student_id limit 1) s
   left join lateral (
@@ -62,8 +71,7 @@ begin
     where last_week.has_memo is not true
       and r.student_id = s.id and r.week_key < week - 7 and r.memo <> '' and has_text(r.memo)
     order by r.week_key desc limit 1
-  ) earlier on true
-  where p.class_id = class.id;
+  ) earlier on true;
 
   return json_build_object(
     'classId', class.id, 'className', name_in(class, week), 'departmentId', class.department_id,
@@ -73,16 +81,6 @@ begin
     'teacherIds', teachers, 'students', coalesce(children, '[]'),
     'names', colleague_names(class.department_id, authors || teachers)
   );
-end $$;
-
-create function get_roster(wanted uuid, week date) returns json language plpgsql stable as $$
-declare
-  class caller_classes;
-begin
-  select * into class from caller_classes where id = wanted;
-  if not found then perform refuse('no_access'); end if;
-  perform read_only_within(array[class.department_id]);
-  return roster_json(class, require_begun(week, class.timezone));
 end $$;
 
 -- A class appears from its first child's first week, and once archived only while it had children.

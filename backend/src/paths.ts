@@ -5,6 +5,7 @@ export const MIGRATIONS_FOLDER = fileURLToPath(new URL('../migrations', import.m
 export const ROUTINES_FOLDER = fileURLToPath(new URL('../sql', import.meta.url));
 export const WEB_ROOT = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
-// Only a build has these, beside the bundle.
+// Only a build has the next two, beside the bundle. Tests run the server from its sources.
+export const IS_BUILT = import.meta.url.endsWith('.mjs');
 export const DATABASE_THREAD = fileURLToPath(new URL('database-thread.mjs', import.meta.url));
 export const EMPTY_DATABASE = fileURLToPath(new URL('empty-database.tgz', import.meta.url));

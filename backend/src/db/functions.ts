@@ -20,6 +20,7 @@ import type {
 /** Arguments that are given as text or, within a transaction, as a subquery. */
 type Given<Name extends string> = Record<Name, string | SQL | null>;
 type NewDepartment = Given<'new_id' | 'church' | 'new_name'> & { most: number };
+type Some = { chosen: string[] | null; most: number };
 type Writes = { children: string[]; writes: string };
 
 /** The functions of backend/sql that services call. A test holds each to the database's own. */
@@ -42,7 +43,7 @@ export interface SqlFunctions {
   mark_joins_seen(given: Given<'department' | 'through'>): void;
   count_recipients(given: Given<'department' | 'author'>): number;
 
-  get_roster(given: Given<'wanted' | 'week'>): StoredRoster;
+  get_roster(given: Given<'wanted' | 'week'> & Some): StoredRoster;
   list_classes(given: Given<'department' | 'week'>): (Named & { isHers: boolean })[];
   get_overview(given: Given<'department' | 'week'>): StoredSummary[];
   get_timeline(given: Given<'student' | 'before_week'> & { most: number }): StoredTimeline;

@@ -4,21 +4,15 @@ import { Readable } from 'node:stream';
 const LARGE_CHARACTERS = 64 * 1024;
 const MOST_WAITING_BYTES = 48 * 1024 ** 2;
 
-/** An answer whose text is made only as fast as it is downloaded. */
-export type JsonPieces = AsyncGenerator<string>;
+const streamedList = (answer: object): [string, AsyncIterable<object>] | undefined =>
+  Object.entries(answer).find(([, value]) => value?.[Symbol.asyncIterator]);
 
-/** The fields, and then the list under its name. */
-export async function* jsonInPieces(
-  fields: object,
-  name: string,
-  list: AsyncIterable<object>,
-): JsonPieces {
-  yield JSON.stringify({ ...fields, [name]: [] }).slice(0, -2);
-  let comma = '';
-  for await (const item of list) {
-    yield comma + JSON.stringify(item);
-    comma = ',';
-  }
+async function* jsonInPieces(answer: object, before = ''): AsyncGenerator<string> {
+  const [name = '', list] = streamedList(answer) ?? [];
+  if (!list) return yield before + JSON.stringify(answer);
+  yield `${before}${JSON.stringify({ ...answer, [name]: undefined }).slice(0, -1)},"${name}":[`;
+  let count = 0;
+  for await (const item of list) yield* jsonInPieces(item, count++ > 0 ? ',' : '');
   yield ']}';
 }
 
@@ -28,16 +22,16 @@ export class Downloads {
 
   /** The compiler and the tests check answers. Checking each again would slow every roster. */
   bodyOf(answer: object, response: ServerResponse): string | Buffer | Readable {
-    return Symbol.asyncIterator in answer
-      ? Readable.from(this.holdEach(answer as JsonPieces, response), { objectMode: false })
+    return streamedList(answer)
+      ? Readable.from(this.holdEach(answer, response), { objectMode: false })
       : this.hold(JSON.stringify(answer), response);
   }
 
   private async *holdEach(
-    pieces: JsonPieces,
+    answer: object,
     response: ServerResponse,
   ): AsyncGenerator<string | Buffer> {
-    for await (const piece of pieces) yield this.hold(piece, response);
+    for await (const piece of jsonInPieces(answer)) yield this.hold(piece, response);
   }
 
   private hold(text: string, response: ServerResponse): string | Buffer {

@@ -1,4 +1,4 @@
-import type { EndpointName } from '@ministry-records/core';
+import type { EndpointName, ReplyOf } from '@ministry-records/core';
 import * as accounts from '../services/accounts';
 import * as briefingBox from '../services/briefing-box';
 import * as briefings from '../services/briefings';
@@ -14,16 +14,13 @@ import * as memberships from '../services/memberships';
 import * as notifications from '../services/notifications';
 import * as pins from '../services/pins';
 import * as records from '../services/records';
-import type { Service } from '../services/requests';
+import type { Service, Streamed } from '../services/requests';
 import * as rosters from '../services/rosters';
 import * as signIns from '../services/sign-ins';
 import * as students from '../services/students';
 import { health } from '../services/upkeep';
-import { jsonInPieces, type JsonPieces } from './downloads';
 
-type Handlers = {
-  [Name in EndpointName]: Name extends 'listRosters' ? Service<Name, JsonPieces> : Service<Name>;
-};
+type Handlers = { [Name in EndpointName]: Service<Name, Streamed<ReplyOf<Name>>> };
 
 /** Each endpoint is answered by the service of its name. */
 export const handlers: Handlers = {
@@ -47,8 +44,4 @@ export const handlers: Handlers = {
   ...signIns,
   ...students,
   health,
-  listRosters: async (context, request) => {
-    const { classIds, rosters: items } = await rosters.listRosters(context, request);
-    return jsonInPieces({ classIds }, 'rosters', items);
-  },
 };

@@ -14,6 +14,10 @@ type PartOf<Name extends EndpointName, Part extends string> =
 export type BodyOf<Name extends EndpointName> = PartOf<Name, 'body'>;
 export type QueryOf<Name extends EndpointName> = PartOf<Name, 'query'>;
 
+/** A long list in an answer may be read only as fast as it is downloaded. */
+export type Streamed<Reply> = { [Key in keyof Reply]: Reply[Key] | InPieces<Reply[Key]> };
+type InPieces<List> = List extends (infer Item)[] ? AsyncIterable<Streamed<Item>> : never;
+
 /** Answers one endpoint. Only one that requires sign-in is handed a caller. */
 export type Service<Name extends EndpointName, Reply = ReplyOf<Name>> = (
   context: (typeof endpoints)[Name] extends { open: true } ? Context : CallerContext,

@@ -2,13 +2,16 @@ import {
   addWeeks,
   awayAfter,
   byName,
-  type ParsedRequestOf,
+  type Named,
+  type ReplyOf,
   type Roster,
   type RosterStudent,
 } from '@ministry-records/core';
+import { sql } from 'drizzle-orm';
+import { rowsOf } from '../db/engines/rows';
 import type { Names, StoredRoster, StoredStudent } from '../db/stored';
-import { callFunction, evaluate, underRowSecurity, type CallerContext } from './caller';
-import type { Service } from './requests';
+import { callFunction, evaluate, underRowSecurity } from './caller';
+import type { Service, Streamed } from './requests';
 import { datedRecord, recordState } from './stored-records';
 import { begunWeek } from './sundays';
 
@@ -51,24 +54,41 @@ function arrangeRoster({ students, teacherIds, names, ...heading }: StoredRoster
   };
 }
 
-export const getRoster: Service<'getRoster'> = async (context, { params: { id, weekKey } }) =>
-  arrangeRoster(await callFunction(context, 'get_roster', { wanted: id, week: weekKey }));
+/** A roster with more is read in parts, so that memory grows with neither class nor department. */
+const STUDENTS_AT_ONCE = 40;
 
-/** Each class is read only when it is wanted, so that memory does not grow with the department. */
-export async function listRosters(
-  context: CallerContext,
-  { params: { id, weekKey }, query: { only, mine } }: ParsedRequestOf<'listRosters'>,
-): Promise<{ classIds: string[]; rosters: AsyncIterable<Roster> }> {
-  const classes = await callFunction(context, 'list_classes', { department: id, week: weekKey });
+export const getRoster: Service<'getRoster', Streamed<Roster>> = async (context, { params }) => {
+  const { id: wanted, weekKey: week } = params;
+  const most = STUDENTS_AT_ONCE;
+  const read = async (chosen: string[] | null): Promise<Roster> =>
+    arrangeRoster(await callFunction(context, 'get_roster', { wanted, week, chosen, most }));
+
+  async function* everyone(): AsyncGenerator<RosterStudent> {
+    const query = sql`select s.id, s.name from placements_in(${week}) p
+      join students s on s.id = p.student_id where p.class_id = ${wanted}`;
+    const all = await underRowSecurity(context, (tx) => rowsOf<Named>(tx, query));
+    const ids = all.sort(byName).map(({ id }) => id);
+    while (ids.length > 0) yield* (await read(ids.splice(0, most))).students;
+  }
+
+  const roster = await read(null);
+  return roster.students.length < most ? roster : { ...roster, students: everyone() };
+};
+
+type Rosters = Streamed<ReplyOf<'listRosters'>>;
+
+export const listRosters: Service<'listRosters', Rosters> = async (context, { params, query }) => {
+  const { id: department, weekKey } = params;
+  const classes = await callFunction(context, 'list_classes', { department, week: weekKey });
   classes.sort(byName);
-  async function* rosters(): AsyncGenerator<Roster> {
+  async function* rosters(): AsyncGenerator<Streamed<Roster>> {
     for (const { id, isHers } of classes) {
-      if ((isHers || !mine) && (only?.includes(id) ?? true))
+      if ((isHers || !query.mine) && (query.only?.includes(id) ?? true))
         yield getRoster(context, { params: { id, weekKey } });
     }
   }
   return { classIds: classes.map(({ id }) => id), rosters: rosters() };
-}
+};
 
 export const getOverview: Service<'getOverview'> = async (context, { params: { id, weekKey } }) => {
   const stored = await callFunction(context, 'get_overview', { department: id, week: weekKey });

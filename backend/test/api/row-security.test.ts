@@ -106,7 +106,7 @@ onEachEngine((server) => {
 
     const refused: [Person, string][] = [
       [intruder, `select get_timeline('${studentId}', 'infinity', 12)`],
-      [intruder, `select get_roster('${classId}', '${THIS_WEEK}')`],
+      [intruder, `select get_roster('${classId}', '${THIS_WEEK}', null, 40)`],
       [intruder, insertRecord(department.id)],
       [intruder, insertRecord(outsider.department.id)],
       [intruder, `insert into classes (department_id, name) values ('${department.id}', 'x')`],
