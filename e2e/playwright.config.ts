@@ -9,7 +9,7 @@ export default defineConfig({
   // The report still names a test that needed its second try.
   retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
-  expect: { timeout: Number(process.env.T ?? 15_000) },
+  expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
@@ -17,7 +17,7 @@ export default defineConfig({
     serviceWorkers: 'block',
     locale: 'en-US',
     timezoneId: 'Asia/Seoul',
-    actionTimeout: Number(process.env.T ?? 15_000),
+    actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH, args: ['--disable-gpu'] },
   },

@@ -23,7 +23,7 @@ create table memo_texts (
   added_ids uuid[],
   -- Who replaced or hid it. Empty while it stands.
   replaced_by uuid[] not null
-);
+) with (fillfactor = 90);
 
 insert into memo_texts (
   id, student_id, week_key, department_id, memo, author_id, device, writer_ids, written_at, replaced_by

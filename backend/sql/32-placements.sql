@@ -43,12 +43,12 @@ end $$;
 create function usual_from_week(department uuid) returns date language plpgsql stable as $$
 declare
   zone text := (select timezone from caller_departments where department_id = department);
+  today date := clock_now() at time zone zone;
 begin
   return current_week(zone) + 7 * exists (
     select from students s, lateral (
       select from week_records r
-      where r.student_id = s.id and r.week_key = (clock_now() at time zone zone)::date
-        and r.attendance <> 'unrecorded' limit 1
+      where r.student_id = s.id and r.week_key = today and r.attendance <> 'unrecorded' limit 1
     ) r
     where s.department_id = department
   )::integer;

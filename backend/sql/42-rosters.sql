@@ -76,7 +76,8 @@ begin
   return json_build_object(
     'classId', class.id, 'className', name_in(class, week), 'departmentId', class.department_id,
     'weekKey', week, 'canEdit', may_record(class, week),
-    'duty', class.duty, 'dutyThen', duty_in(class.id, week, class.timezone),
+    'duty', class.duty, 'dutyThen', case when class.duty = 'teacher' and caller_id() = any (teachers)
+      then class.duty else duty_in(class.id, week, class.timezone) end,
     'beginsOn', case when children is null then nullif(greatest(first_week_of(class.id), week), week) end,
     'teacherIds', teachers, 'students', coalesce(children, '[]'),
     'names', colleague_names(class.department_id, authors || teachers)

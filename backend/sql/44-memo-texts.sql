@@ -48,7 +48,9 @@ create function add_text(r week_records, w record_write, stamp timestamptz) retu
 language plpgsql as $$
 declare
   caller constant uuid := caller_id();
-  new_id constant uuid := md5(concat(r.student_id, r.week_key, caller, iso(w.sent), w.memo));
+  -- It begins with the time, so that new ids lie together in their index.
+  new_id constant uuid := to_char(w.sent at time zone 'UTC', 'YYMMDDHH24')
+    || left(md5(concat(r.student_id, r.week_key, caller, iso(w.sent), w.memo)), 24);
   seen memo_texts;
   t memo_texts;
   replaced uuid[];
@@ -81,7 +83,8 @@ begin
 
   if found then
     update memo_texts set replaced_by = replaced_by || caller
-    where id = any (replaced || seen.id) and caller <> all (replaced_by);
+    where student_id = r.student_id and week_key = r.week_key
+      and replaced || seen.id @> array[id] and caller <> all (replaced_by);
   end if;
   if share_words(coalesce(seen.memo, r.memo), w.memo) then
     writers := coalesce(seen.writer_ids, r.memo_writers, array[r.memo_by]) || writers;

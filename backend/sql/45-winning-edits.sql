@@ -1,4 +1,6 @@
 -- Which edit of a field wins.
+-- Attendance and memo each keep their own stamp and writer. `attendance_*` are about the latest tap,
+-- even while a bulk mark gives the attendance. `has_replaced_memos` spares a roster a look-up.
 
 -- The stamp that a write leaves on a field, or null if it loses. A stamp in the future counts as
 -- now and wins, as does any over one left by a server whose clock ran ahead. A tie goes to the

@@ -25,15 +25,12 @@ export interface ApiOptions {
   addressLimits?: boolean;
 }
 
-const SECURITY_POLICY = {
-  contentSecurityPolicy: {
-    directives: {
-      fontSrc: ["'self'", 'data:'],
-      styleSrc: ["'self'", "'unsafe-inline'"],
-      // A church may serve plain HTTP on its own network.
-      upgradeInsecureRequests: null,
-    },
-  },
+// Setting up a stream would cost more than compressing a roster does.
+const COMPRESSION = {
+  encodings: ['gzip' as const],
+  syncThreshold: 65_536,
+  zlibOptions: { level: 2 },
+  globalDecompression: false,
 };
 
 /** Clients name a content type even when they send no body, and Fastify would refuse that. */
@@ -70,7 +67,6 @@ export async function buildApi(
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) => answerError(error, request, addApiHeaders(reply)),
   });
-  await app.register(helmet, SECURITY_POLICY);
 
   await app.register(
     async (api) => {
@@ -86,7 +82,9 @@ export async function buildApi(
 
       acceptEmptyBodies(api);
 
-      await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+      // JSON is never a page, and the plugin would work a content policy out again for each answer.
+      await api.register(helmet, { contentSecurityPolicy: false });
+      await api.register(compress, COMPRESSION);
       if (addressLimits) await api.register(rateLimit, { global: false });
       await api.register(swagger, {
         openapi: {

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
@@ -8,8 +9,20 @@ const HASHED_FOLDERS = ['_expo/static', 'assets'];
 
 const FILES = { preCompressed: true, decorateReply: false, suppressWarning: true };
 
+const SECURITY_POLICY = {
+  contentSecurityPolicy: {
+    directives: {
+      fontSrc: ["'self'", 'data:'],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      // A church may serve plain HTTP on its own network.
+      upgradeInsecureRequests: null,
+    },
+  },
+};
+
 /** Serves the web build. Any path that names no file is one of the app's own screens. */
 export async function serveWeb(app: FastifyInstance, { root }: { root: string }): Promise<void> {
+  await app.register(helmet, SECURITY_POLICY);
   for (const folder of HASHED_FOLDERS) {
     await app.register(fastifyStatic, {
       ...FILES,

@@ -78,15 +78,9 @@ export function WeekReport({ weekKey, rosters }: WeekReportProps): ReactElement 
   }
 
   if (rosters.length === 0) {
-    return isCurrent ? (
-      <NothingHere
-        icon="layoutGrid"
-        title={t('department.empty')}
-        hint={t('department.emptyHint')}
-      />
-    ) : (
-      <NothingHere icon="layoutGrid" title={t('department.notBegun')} />
-    );
+    const title = t(isCurrent ? 'department.empty' : 'department.notBegun');
+    const hint = isCurrent ? t('department.emptyHint') : undefined;
+    return <NothingHere icon="layoutGrid" title={title} hint={hint} />;
   }
   return (
     <>

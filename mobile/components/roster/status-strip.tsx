@@ -1,7 +1,7 @@
 import { progress, shownName, tally, type Tally } from '@ministry-records/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FixedHeight, Icon } from '@/components/ui';
+import { Icon } from '@/components/ui';
 import { Pressable, Text, View } from '@/components/ui/plain';
 import { useRecords } from '@/hooks/records/records';
 import { useIsShown } from '@/hooks/ui/shown';
@@ -40,12 +40,18 @@ function Figures({ counts, unrecorded, isOpen }: FiguresProps): ReactElement {
   );
 }
 
-type WidestProps = { students: StudentOnRoster[]; isOpen: boolean };
-
-/** The most room that this class's figures can need. */
-const Widest = memo(function Widest({ students, isOpen }: WidestProps): ReactElement {
-  const counts = { present: students.length, absent: 0, unrecorded: students.length };
-  return <Figures counts={counts} unrecorded={students} isOpen={isOpen} />;
+/** The most room that this class's figures can need, so that the rows below never move. */
+const Widest = memo(function Widest(props: Omit<FiguresProps, 'counts'>): ReactElement {
+  const counts = {
+    present: props.unrecorded.length,
+    absent: 0,
+    unrecorded: props.unrecorded.length,
+  };
+  return (
+    <View aria-hidden className="opacity-0 web:invisible">
+      <Figures counts={counts} {...props} />
+    </View>
+  );
 });
 
 /** The class's figures. A tap shows every unrecorded name. */
@@ -61,15 +67,15 @@ export function StatusStrip({ roster }: { roster: ShownRoster }): ReactElement {
       onPress={() => setOpen(!isOpen)}
       className="relative rounded-card bg-card px-3 py-2 active:opacity-70"
     >
-      <FixedHeight largest={<Widest students={students} isOpen={isOpen} />}>
-        <View testID="status-strip">
-          <Figures
-            counts={counts}
-            unrecorded={students.filter((_, index) => marks[index] === 'unrecorded')}
-            isOpen={isOpen}
-          />
-        </View>
-      </FixedHeight>
+      <Widest unrecorded={students} isOpen={isOpen} />
+      <View testID="status-strip" className="absolute inset-x-3 inset-y-2 overflow-hidden">
+        <Figures
+          counts={counts}
+          unrecorded={students.filter((_, index) => marks[index] === 'unrecorded')}
+          isOpen={isOpen}
+        />
+      </View>
+
       {(isOpen || counts.unrecorded > 0) && (
         <View className="absolute bottom-2 right-3.5">
           <Icon as={isOpen ? 'chevronUp' : 'chevronDown'} tone="quiet" size={18} />

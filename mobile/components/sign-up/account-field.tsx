@@ -26,13 +26,13 @@ const KINDS = {
   departmentName: {},
 } satisfies Record<string, TextInputProps>;
 
-const HINTS = {
-  name: 'nameHint',
-  newPassword: 'passwordHint',
-  resetCode: 'codeHint',
-  inviteCode: 'codeHint',
-  departmentName: 'departmentHint',
-} as const;
+const HINTS: Partial<Record<keyof typeof KINDS, 'name' | 'password' | 'code' | 'department'>> = {
+  name: 'name',
+  newPassword: 'password',
+  resetCode: 'code',
+  inviteCode: 'code',
+  departmentName: 'department',
+};
 
 interface AccountFieldProps<Values extends FieldValues, Parsed> {
   form: UseFormReturn<Values, unknown, Parsed>;
@@ -50,7 +50,7 @@ export function AccountField<Values extends FieldValues, Parsed>(
 ): ReactElement {
   const { form, kind, next, ...field } = props;
   const { t } = useTranslation();
-  const hint = kind in HINTS ? t(`signUp.fields.${HINTS[kind as keyof typeof HINTS]}`) : undefined;
+  const hint = HINTS[kind] && t(`signUp.fields.${HINTS[kind]}Hint`);
   const onEnter: TextInputProps =
     typeof next === 'function'
       ? { enterKeyHint: 'done', onSubmitEditing: () => next() }

@@ -20,16 +20,8 @@ interface ChoiceProps {
 }
 
 export function Choice(props: ChoiceProps): ReactElement {
-  const {
-    title,
-    detail,
-    checked,
-    onPress,
-    role = 'radio',
-    tone = 'action',
-    icon,
-    disabled,
-  } = props;
+  const { title, detail, checked, onPress, icon, disabled } = props;
+  const { role = 'radio', tone = 'action' } = props;
   return (
     <Pressable
       role={role}

@@ -2,7 +2,6 @@ export * from './button';
 export * from './card';
 export * from './choice';
 export * from './dialog-host';
-export * from './fixed-height';
 export * from './gradient';
 export * from './icon';
 export * from './list-row';

@@ -13,6 +13,7 @@ interface BoxProps {
 
 export interface ViewProps extends BoxProps {
   testID?: string;
+  'aria-hidden'?: boolean;
 }
 
 export interface PressableProps extends BoxProps {

@@ -20,6 +20,7 @@ import {
   type Loadable,
   type Pages,
 } from '@/hooks/session/requests';
+import { useWords } from '@/hooks/ui/dates';
 import { departmentKey } from '@/services/cache/cache-keys';
 
 const TYPING_PAUSE_MS = 200;
@@ -50,13 +51,15 @@ export function useFromWeek(students: Student[] = []): [WeekKey, (week: WeekKey)
 export function useMarksFrom(
   students: Student[],
   from: WeekKey,
-): { count: number; lastWeek: WeekKey; isKnown: boolean } {
+): { warning?: string; lastWeek: WeekKey; isKnown: boolean } {
+  const { t, day } = useWords();
   const request = { ...useThisDepartment(), query: { from } };
   const { data } = useRead('countMarks', request, { enabled: students.length > 0 });
   const ids = new Set(students.map((student) => student.id));
   const marks = data?.marks.filter(({ studentId }) => ids.has(studentId)) ?? [];
+  const count = marks.reduce((sum, hers) => sum + hers.count, 0);
   return {
-    count: marks.reduce((sum, { count }) => sum + count, 0),
+    warning: count > 0 ? t('admin.place.archive.marked', { count, date: day(from) }) : undefined,
     lastWeek: marks.reduce((latest, { lastWeek }) => laterOf(latest, lastWeek), from),
     isKnown: data !== undefined || students.length === 0,
   };

@@ -14,7 +14,6 @@ import { ask } from '@/stores/dialog';
 export function useLeaveGuard(
   hasUnsaved: boolean,
   discardDraft?: () => void,
-  draftWording?: { title: string; message: string },
 ): (navigate?: () => void) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,7 +26,7 @@ export function useLeaveGuard(
         ? {
             title: t('forms.unsentTitle'),
             message: t('forms.unsentHint'),
-            ...draftWording,
+
             choices: [{ answer: 'keep', label: t('forms.keepDraft') }, discard],
           }
         : { title: t('forms.leaveTitle'), message: t('forms.leaveHint'), choices: [discard] },

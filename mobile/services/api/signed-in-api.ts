@@ -1,21 +1,10 @@
 import type { EndpointName, ReplyOf, RequestOf, Tokens } from '@ministry-records/core';
+import type { Device } from '../session/device';
 import { succeeds } from '../session/storage';
 import { ApiError, failureCode } from './api-error';
 import { readClaims } from './claims';
-import type { Transport } from './transport';
 
-export interface TokenVault {
-  read(): Promise<Tokens | null>;
-  write(tokens: Tokens): Promise<void>;
-  clear(): Promise<void>;
-}
-
-interface SignedInOptions {
-  transport: Transport;
-  vault: TokenVault;
-  now: () => number;
-  /** Runs the work while no other tab runs any. */
-  alone: (work: () => Promise<void>) => Promise<void>;
+interface SignedInOptions extends Pick<Device, 'transport' | 'vault' | 'now' | 'alone'> {
   onRefreshRefused: (reason: ApiError['reason']) => void;
   onForbidden: () => void;
 }

@@ -1,5 +1,5 @@
+import type { TokenVault } from '../session/device';
 import { mayHoldEarlierInstall, secretStore } from './secret-store';
-import type { TokenVault } from './signed-in-api';
 
 const KEY = 'tokens';
 

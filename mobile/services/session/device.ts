@@ -1,7 +1,13 @@
-import type { TokenVault } from '../api/signed-in-api';
+import type { Tokens } from '@ministry-records/core';
 import type { Transport } from '../api/transport';
 import type { Schedule } from '../records/sync/sender';
 import type { Storage } from './storage';
+
+export interface TokenVault {
+  read(): Promise<Tokens | null>;
+  write(tokens: Tokens): Promise<void>;
+  clear(): Promise<void>;
+}
 
 /** What the phone lends an account. Tests hand in one that fails in every way. */
 export interface Device {

@@ -1,4 +1,5 @@
-import { bigint, boolean, date, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { ATTENDANCE_STATES } from '@ministry-records/core';
+import { bigint, boolean, date, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 export const EVERY_EARLIER_WEEK = '-infinity';
@@ -26,4 +27,10 @@ export const placements = pgTable('placements', {
   lastWeek: date('last_week').notNull().default('infinity'),
   classId: uuid('class_id').notNull(),
   departmentId: uuid('department_id').notNull(),
+});
+
+export const weekRecords = pgTable('week_records', {
+  studentId: uuid('student_id').notNull(),
+  weekKey: date('week_key').notNull(),
+  attendance: pgEnum('attendance', ATTENDANCE_STATES)('attendance').notNull(),
 });

@@ -18,7 +18,7 @@ function AccessRows(): ReactElement {
   return (
     <Card>
       <ListRow icon="keyRound" title={t('members.pin.title')} href="/admin/pin">
-        {department && <PinState department={department} />}
+        {department && <PinState {...department} />}
         {department?.pinGuard && (
           <Text variant="label" tone="absent">
             {t(

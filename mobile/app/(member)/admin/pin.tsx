@@ -98,7 +98,7 @@ function PinPanel({ department }: { department: Department }): ReactElement {
       {/* A keyboard can scroll only what holds something to focus. */}
       <Card tabIndex={0} className="gap-1 p-4">
         <Text>{t('members.pin.explanation')}</Text>
-        <PinState department={department} />
+        <PinState {...department} />
       </Card>
       {pinGuard && (
         <Notice

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Caption } from '@/components/ui';
 import { useWords } from '@/hooks/ui/dates';
 
-export function PinState({ department }: { department: Department }): ReactElement {
+export function PinState({ pinUpdatedAt }: Department): ReactElement {
   const { t, day } = useWords();
-  const { pinUpdatedAt } = department;
+
   return (
     <Caption>
       {pinUpdatedAt ? t('members.pin.issued', { date: day(pinUpdatedAt) }) : t('members.pin.none')}

@@ -7,6 +7,7 @@ import {
 } from '@ministry-records/core';
 import { getStringAsync } from 'expo-clipboard';
 import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClassChoice } from '@/components/admin/classes/class-choice';
 import { FirstSundayField, SundayField } from '@/components/admin/sunday-field';
@@ -15,7 +16,6 @@ import { useFromWeek, useMarksFrom } from '@/hooks/admin/class-students';
 import { usePastePlan } from '@/hooks/admin/paste-plan';
 import { useMembership } from '@/hooks/session/account';
 import { useCall } from '@/hooks/session/requests';
-import { useWords } from '@/hooks/ui/dates';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import { leaveAsSaved } from '@/lib/navigation';
 import { flashMessage } from '@/lib/toast';
@@ -32,7 +32,7 @@ interface PasteFormProps {
 
 /** Previews a pasted list, and saves nothing until it is confirmed. */
 export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormProps): ReactElement {
-  const { t, day } = useWords();
+  const { t } = useTranslation();
   const { departmentId, departmentName } = useMembership();
   const create = useCall('createStudents');
   const [text, setText] = useState(initialText);
@@ -139,16 +139,7 @@ export function PasteForm({ linked, initialText = '', initialWeek }: PasteFormPr
             disabled={steps.length === 0 || obstacle !== undefined || !dropped.isKnown}
             onPress={submit}
           >
-            {dropped.count > 0 && (
-              <Notice
-                capped
-                tone="absent"
-                text={t('admin.place.archive.marked', {
-                  count: dropped.count,
-                  date: day(fromWeek),
-                })}
-              />
-            )}
+            {dropped.warning && <Notice capped tone="absent" text={dropped.warning} />}
           </SubmitBar>
         )
       }

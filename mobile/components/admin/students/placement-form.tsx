@@ -99,18 +99,18 @@ export function PlacementForm({
     undoing && action !== 'archive'
       ? { week: undoing, label: t(`admin.place.${action}.offer`, { date: day(undoing) }) }
       : undefined;
-  const footer =
-    dropped.count > 0 ? (
-      <SubmitBar
-        label={t('admin.place.archive.afterLastMark')}
-        change={move}
-        onPress={() => submit(addWeeks(dropped.lastWeek, 1))}
-      >
-        <Notice
-          capped
-          tone="absent"
-          text={t('admin.place.archive.marked', { count: dropped.count, date: day(week) })}
-        />
+  const dropsMarks = !!dropped.warning;
+  const footer = (
+    <SubmitBar
+      label={t(dropsMarks ? 'admin.place.archive.afterLastMark' : `admin.place.${action}.submit`, {
+        count,
+      })}
+      change={move}
+      disabled={!isClassKnown || count === 0 || !dropped.isKnown}
+      onPress={() => submit(dropsMarks ? addWeeks(dropped.lastWeek, 1) : week)}
+    >
+      {dropped.warning && <Notice capped tone="absent" text={dropped.warning} />}
+      {dropsMarks && (
         <Button
           capped
           variant="outline"
@@ -118,15 +118,9 @@ export function PlacementForm({
           label={t('admin.place.archive.from', { date: day(week) })}
           onPress={() => submit(week)}
         />
-      </SubmitBar>
-    ) : (
-      <SubmitBar
-        label={t(`admin.place.${action}.submit`, { count })}
-        change={move}
-        disabled={!isClassKnown || count === 0 || !dropped.isKnown}
-        onPress={() => submit(week)}
-      />
-    );
+      )}
+    </SubmitBar>
+  );
   const marked =
     action === 'move' && week <= thisWeek ? chosen.filter((one) => one.markedThisWeek).length : 0;
   return (

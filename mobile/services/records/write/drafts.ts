@@ -43,10 +43,6 @@ export class Drafts {
     }
   }
 
-  get size(): number {
-    return this.drafts.size;
-  }
-
   for(address: RecordAddress): Draft | undefined {
     return this.drafts.get(idOf(address));
   }

@@ -1,5 +1,5 @@
 import type { Tokens } from '@ministry-records/core';
-import type { TokenVault } from '../../../services/api/signed-in-api';
+import type { TokenVault } from '@/services/session/device';
 import type { Storage } from '../../../services/session/storage';
 
 export type Operation = 'read' | 'write' | 'remove';
