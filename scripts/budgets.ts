@@ -22,10 +22,17 @@ export function checkWebSize(): void {
 
 /** Syntax that the oldest supported browsers lack. esbuild would rewrite it, so it shows as a change. */
 export async function checkWebSyntax(): Promise<void> {
+  // Both browsers read these. esbuild rewrites them for rare cases, such as new Unicode scripts.
+  const supported = {
+    'regexp-unicode-property-escapes': true,
+    'function-or-class-property-access': true,
+  };
   for (const file of filesIn(path.join(DIST, 'web')).filter((name) => name.endsWith('.js'))) {
     const script = fs.readFileSync(file, 'utf8');
     const [oldest, newest] = await Promise.all(
-      [['safari15.4', 'chrome97'], ['esnext']].map((target) => transform(script, { target })),
+      [['safari15.4', 'chrome97'], ['esnext']].map((target) =>
+        transform(script, { target, supported }),
+      ),
     );
     if (oldest?.code !== newest?.code || /\(\?<[=!]/.test(script))
       throw new Error(`${path.basename(file)} would not run in Safari 15.4 or Chrome 97.`);

@@ -141,12 +141,19 @@ onEachEngine((server) => {
   describe('everything is stale', () => {
     test('once the log has been pruned past the cursor', async () => {
       const { teacher, minister, studentId } = await newClassroom(server);
-      const hear = await follow(teacher);
+      const { cursor } = await teacher.ok('getChanges', {});
       await minister.write(studentId, { memo: 'x' });
-      await pruneChanges(server.context);
-      server.now += 60 * MINUTE;
-      await pruneChanges(server.context);
-      expect(await hear()).toMatchObject({ stale: TOPICS, records: [] });
+      // Pruning waits for every open transaction, other tests' too.
+      await expect
+        .poll(
+          async () => {
+            server.now += 60 * MINUTE;
+            await pruneChanges(server.context);
+            return teacher.ok('getChanges', { query: { cursor } });
+          },
+          { timeout: 60_000, interval: 200 },
+        )
+        .toMatchObject({ stale: TOPICS, records: [] });
     });
 
     test.each(['0123456789ab.1', 'nonsense'])('for the foreign cursor %s', async (cursor) => {

@@ -66,6 +66,13 @@ test.each(['/', '/class/12?week=2027-01-10', '/student/1?from=a.b'])(
   },
 );
 
+test('pages run only their own scripts, and work over plain HTTP', async () => {
+  const page = await get('/');
+  expect(page['x-content-type-options']).toBe('nosniff');
+  expect(page['content-security-policy']).toContain("script-src 'self';");
+  expect(page['content-security-policy']).not.toMatch(/upgrade-insecure|https:/);
+});
+
 test('hashed files come compressed, and are cached for good', async () => {
   const forGood = { 'cache-control': 'public, max-age=31536000, immutable' };
   expect(await get(SCRIPT)).toMatchObject({
