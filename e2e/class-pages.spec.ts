@@ -81,14 +81,18 @@ test('a large class scrolls to its end and keeps its place, and motion obeys the
 
   const movesOnTap = () =>
     toggle(page, '하늘 80').evaluate(async (target) => {
-      document.getAnimations().forEach((animation) => animation.finish());
+      let moved = false;
+      new MutationObserver(() => (moved = true)).observe(target.parentElement, {
+        attributes: true,
+      });
       target.click();
-      await Promise.resolve();
-      return target.parentElement.getAnimations().length;
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      return moved;
     });
-  expect(await movesOnTap()).toBe(1);
+  expect(await movesOnTap()).toBe(true);
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  expect(await movesOnTap()).toBe(0);
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  expect(await movesOnTap()).toBe(false);
   await expect(toggle(page, '하늘 80')).toHaveText('Absent');
 });
 

@@ -136,7 +136,7 @@ test('the keypad, a hardware keyboard and paste all fill the same boxes', async 
   await page.goBack();
   await expect(heading(page, 'Enter your PIN')).toBeVisible();
   await page.evaluate(() => {
-    const boxes = document.querySelector('[data-testid=pin-boxes]');
+    const boxes = document.querySelector('[data-testid=pin-boxes]').parentElement;
     new MutationObserver(() => (window.shook = true)).observe(boxes, { attributes: true });
   });
   await enterWrongPin(page);

@@ -187,13 +187,11 @@ test('a double tap on a name does nothing on her page, and a curved scroll turns
     await send('touchMove', { x, y });
   await send('touchEnd');
   await expect(shownWeek(page)).toContainText('Jan 10');
-  await touch.send('Input.synthesizePinchGesture', {
-    x: 150,
-    y: 400,
-    scaleFactor: 2,
-    gestureSourceType: 'touch',
-  });
-  expect(await page.evaluate(() => visualViewport.scale)).toBeGreaterThan(1.2);
+  const fingers = (apart) => [-1, 1].map((side, id) => ({ id, x: 150, y: 400 + side * apart }));
+  await send('touchStart', ...fingers(60));
+  for (let apart = 70; apart <= 200; apart += 10) await send('touchMove', ...fingers(apart));
+  await send('touchEnd');
+  await expect.poll(() => page.evaluate(() => visualViewport.scale)).toBeGreaterThan(1.2);
   await touch.send('Emulation.resetPageScaleFactor');
 
   const underSecondTap = await row(page, '박서준').evaluate(async (link) => {

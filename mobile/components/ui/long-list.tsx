@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import { Freeze } from 'react-freeze';
 import { Platform, View, type ViewProps } from 'react-native';
 
 /**
@@ -26,23 +27,19 @@ function ListCell({
   );
 }
 
-const AT_ONCE = { minimumViewTime: 0 };
-
-export function LongList<Item>(props: FlashListProps<Item>): ReactElement | null {
-  const [topRow, setTopRow] = useState(0);
+export function LongList<Item>(props: FlashListProps<Item>): ReactElement {
   // A browser gives a covered screen no size, so the list would draw every row and lose her place.
-  if (!useIsFocused() && Platform.OS === 'web') return null;
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <FlashList
-      tabIndex={0}
-      CellRendererComponent={ListCell}
-      contentContainerStyle={{ padding: 16 }}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      initialScrollIndex={topRow > 0 && props.data?.[topRow] ? topRow : undefined}
-      onViewableItemsChanged={({ viewableItems }) => setTopRow(viewableItems[0]?.index ?? 0)}
-      viewabilityConfig={AT_ONCE}
-      {...props}
-    />
+    <Freeze freeze={isCovered}>
+      <FlashList
+        tabIndex={0}
+        CellRendererComponent={ListCell}
+        contentContainerStyle={{ padding: 16 }}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
+      />
+    </Freeze>
   );
 }
