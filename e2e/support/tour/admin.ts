@@ -22,7 +22,7 @@ export async function visitAdmin(page, server, { common, admin, paste }, stop) {
   await visit('find-student', admin.find.title, rowTitled(page, '강수아'));
   await visit('admin-paste', paste.open, button(page, paste.paste), async () => {
     await field(page, paste.label).fill(LIST);
-    await stop('admin-columns', field(page, paste.label));
+    await stop('admin-columns', page.getByRole('checkbox').first());
     await page.getByRole('checkbox').first().scrollIntoViewIfNeeded();
     await stop('admin-preview', page.getByRole('checkbox').first());
     await field(page, paste.label).fill('');
