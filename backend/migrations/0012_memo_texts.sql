@@ -2,7 +2,7 @@
 
 create table memo_texts (
   -- Made from the edit, so that it is the same when that is sent again after a restore.
-  id uuid primary key,
+  id uuid not null,
   -- The order of arrival, which settles equal stamps.
   position bigint generated always as identity,
   student_id uuid not null,
@@ -42,6 +42,7 @@ from week_records where memo_at is not null and memo_by is not null;
 
 create index memo_texts_by_record on memo_texts (student_id, week_key);
 alter table memo_texts
+  add primary key (id),
   add constraint memo_texts_student foreign key (student_id, department_id)
     references students (id, department_id) on delete cascade,
   enable row level security;

@@ -19,16 +19,19 @@ const TABLES = `
   ) as columns
   from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace order by 1`;
 
-// Rows arrive in no useful order and are already complete, so keys and triggers wait for the end.
+// Rows arrive in no useful order and are already complete, so checks and indexes wait for the end.
 const CHECKS_TO_SUSPEND = `
   select format('alter table %s drop constraint %I', conrelid::regclass, conname) as suspend,
     format('alter table %s add constraint %I %s',
-      conrelid::regclass, conname, pg_get_constraintdef(oid)) as resume
-  from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace
+      conrelid::regclass, conname, pg_get_constraintdef(oid)) as resume, contype = 'f' as is_dependent
+  from pg_constraint where contype in ('f', 'p') and connamespace = 'public'::regnamespace
+  union all
+  select format('drop index %I', indexname), indexdef, false
+  from pg_indexes where schemaname = 'public' and indexdef like 'CREATE INDEX%'
   union all
   select format('alter table %I disable trigger user', tablename),
-    format('alter table %I enable trigger user', tablename)
-  from pg_tables where schemaname = 'public'`;
+    format('alter table %I enable trigger user', tablename), false
+  from pg_tables where schemaname = 'public' order by is_dependent desc`;
 
 const SEQUENCE_CATCH_UPS = `
   select format('select setval(%L, max(%I)) from %I', sequence, column_name, table_name) as command
@@ -81,7 +84,7 @@ export async function importRows(tx: Transaction, batches: AsyncIterable<Batch>)
       select ${sql.raw(columns)}
       from json_populate_recordset(null::public.${sql.identifier(table)}, ${rows}::json)`);
   }
-  for (const { resume } of checks) await rowsOf(tx, resume);
+  for (const { resume } of checks.reverse()) await rowsOf(tx, resume);
   for (const { command } of await rowsOf<{ command: string }>(tx, SEQUENCE_CATCH_UPS)) {
     await rowsOf(tx, command);
   }
