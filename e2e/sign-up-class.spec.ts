@@ -152,10 +152,10 @@ test('a guarded PIN waits, can be withdrawn or declined, and moves on once appro
   await withdraw();
   await expect(shown(page, 'Needs connection').first()).toBeVisible();
   await regainSignal(page);
-  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await withdraw();
   await expect(heading(page, 'Enter your PIN')).toBeVisible();
-  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(page.getByRole('alert')).toHaveCount(0);
 
   await askToJoin();
   await page.goto('/api/health');

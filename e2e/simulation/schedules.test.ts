@@ -30,6 +30,10 @@ test(
   },
 );
 
+test('a draft that a full disk left behind is sent before her later edit', async () => {
+  await expect(new Schedule(church, 2187).run()).resolves.toBeUndefined();
+});
+
 test('a seed tells the same story every time', async () => {
   const stories = [];
   for (const seed of [7, 8, 7]) {

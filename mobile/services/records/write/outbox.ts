@@ -44,7 +44,6 @@ export class Outbox {
     for (const queued of await this.disk.readAll()) this.put(entryOf(queued, 'disk'));
   }
 
-  /** Returns a way to stop. */
   subscribe(listener: () => void): () => void {
     return this.versions.subscribe(({ outbox }) => outbox, listener);
   }
@@ -141,8 +140,10 @@ export class Outbox {
   }
 
   /** Follows the stamps, so that writes of two tabs or two launches fall into one order. */
-  private nextOrder({ updatedAt }: RecordWrite): number {
-    return Math.max(this.waiting.lastOrder + 1, Date.parse(updatedAt));
+  private nextOrder(write: RecordWrite): number {
+    const later = this.writesTo(write, write.field).find((one) => byStamp(one.write, write) > 0);
+    if (later) return later.order - 1;
+    return Math.max(this.waiting.lastOrder + 1, Date.parse(write.updatedAt));
   }
 
   private enqueue(entry: OutboxEntry): Promise<boolean> {
