@@ -1,4 +1,4 @@
-import { shownName } from '@ministry-records/core';
+import { byShownName, shownName } from '@ministry-records/core';
 import {
   button,
   comeToForeground,
@@ -35,6 +35,8 @@ test('eight memos take eight taps, and a syllable being composed stays with its 
   server,
 }) => {
   const { classId, students } = await rosterOf(server, '소망반');
+  // The server orders namesakes by id.
+  students.sort(byShownName);
   await openAs(page, server, TEACHER, `/class/${classId}`);
   await row(page, students[0].name).click();
   await memoField(page).click();
