@@ -62,7 +62,10 @@ test('eight memos take eight taps, and a syllable being composed stays with its 
   await expect(lastWeekMemo(page)).toBeInViewport({ ratio: 1 });
   await expect
     .poll(async () =>
-      (await rosterOf(server, '소망반')).students.slice(0, 9).map(({ record }) => record.memo),
+      (await rosterOf(server, '소망반')).students
+        .sort(byShownName)
+        .slice(0, 9)
+        .map(({ record }) => record.memo),
     )
     .toEqual([...Array.from({ length: 8 }, (_, index) => `메모 ${index}번`), '']);
 });
