@@ -88,3 +88,15 @@ test('putting a version back sends what was being typed first', async () => {
     'earlier',
   ]);
 });
+
+test.each([
+  ['a short text', 'hers'],
+  ['a text over the limit', '가'.repeat(2001)],
+])('adding %s to the memo says whether the disk has taken it', async (_, text) => {
+  const { disk, field } = await openField();
+  disk.failing.add('write');
+  expect(await field.append({ id: 'first', memo: text })).toBe(false);
+  disk.failing.clear();
+  expect(await field.append({ id: 'second', memo: 'another' })).toBe(true);
+  expect([...disk.values.values()].join()).toContain(`${text}\\nanother`);
+});

@@ -2,7 +2,7 @@ import { hasText, type MemoText } from '@ministry-records/core';
 import type { MemoBase, MemoStatus, RecordEditor } from './record-editor';
 import type { RecordTarget } from './record-write';
 
-/** The state of one open memo field. */
+/** The state of one open memo field. An edit resolves to whether it reached the phone's disk. */
 export class MemoSession {
   private isFocused = false;
   /** From her first key until she leaves, so that no answer can move her text or break Hangul. */
@@ -26,19 +26,9 @@ export class MemoSession {
     this.isFocused = true;
   };
 
-  /** Resolves to whether the text reached the phone's disk. */
-  readonly type = (text: string, addedId?: string): Promise<boolean> => {
-    const { editor, target } = this;
-    const base = { ...(this.held?.base ?? editor.memoBase(target)) };
-    // With no draft, whatever the field showed has been queued already.
-    if (!editor.hasDraft(target)) base.memo = this.text;
-    if (addedId) base.addedMemoIds = [...(base.addedMemoIds ?? []), addedId];
-    if (this.isFocused) this.held = { text, base };
-    const kept = editor.type(target, base, text);
-    // A keyboard may commit its last syllable after the blur.
-    if (!this.isFocused) void this.queue();
-    return kept;
-  };
+  /** A keyboard may commit its last syllable after the blur. */
+  readonly type = (text: string): Promise<boolean> =>
+    this.isFocused ? this.draft(text) : this.save(text);
 
   /** Sends what has been typed so far. The field may keep its focus. */
   readonly queue = async (): Promise<boolean> => {
@@ -56,14 +46,28 @@ export class MemoSession {
   /** What was being typed is sent first, so that it too can be had back. */
   readonly putBack = (text: string): void => {
     void this.queue();
-    void this.type(text);
-    void this.queue();
+    void this.save(text);
   };
 
   /** "Add to the memo". Over the limit, the whole stays a draft. */
   readonly append = ({ id, memo }: MemoText): Promise<boolean> => {
     if (this.text.includes(memo.trim())) return this.queue();
-    void this.type([this.text.trimEnd(), memo.trim()].filter(hasText).join('\n'), id);
-    return this.queue();
+    return this.save([this.text.trimEnd(), memo.trim()].filter(hasText).join('\n'), id);
   };
+
+  private draft(text: string, addedId?: string): Promise<boolean> {
+    const { editor, target } = this;
+    const base = { ...(this.held?.base ?? editor.memoBase(target)) };
+    // With no draft, whatever the field showed has been queued already.
+    if (!editor.hasDraft(target)) base.memo = this.text;
+    if (addedId) base.addedMemoIds = [...(base.addedMemoIds ?? []), addedId];
+    if (this.isFocused) this.held = { text, base };
+    return editor.type(target, base, text);
+  }
+
+  private save(text: string, addedId?: string): Promise<boolean> {
+    const drafted = this.draft(text, addedId);
+    const queued = this.queue();
+    return this.editor.hasDraft(this.target) ? drafted : queued;
+  }
 }
