@@ -165,6 +165,18 @@ test('a server fault and a full disk are both said aloud, and neither loses the 
   expect((await recordOf(server, HAEUN)).memo).toBe('그래도 남는 글');
 });
 
+test('a network that drops only writes is not tried without a pause', async ({ page, server }) => {
+  await openJoyRoster(page, server);
+  let tries = 0;
+  await page.route('**/api/records/**', (route) => ((tries += 1), route.abort()));
+  await toggle(page, HAEUN).click();
+  await expect(shown(page, BANNER)).toBeVisible();
+  await comeToForeground(page);
+  await expect.poll(() => tries).toBeGreaterThan(1);
+  await page.waitForTimeout(1500);
+  expect(tries).toBeLessThan(8);
+});
+
 test('removal empties the open screen and the cache on coming to the foreground', async ({
   page,
   server,

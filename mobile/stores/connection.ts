@@ -12,8 +12,14 @@ export function setOnline(online: boolean): void {
   if (online !== useConnection.getState().online) useConnection.setState({ online });
 }
 
+/** Not twice in quick succession: where only writes fail, each answer would set off another try. */
 export function onReconnect(handler: () => void): () => void {
-  return useConnection.subscribe(({ online }) => online && handler());
+  let lastAt = -Infinity;
+  return useConnection.subscribe(({ online }) => {
+    if (!online || performance.now() - lastAt < PROBE_EVERY_MS / 2) return;
+    lastAt = performance.now();
+    handler();
+  });
 }
 
 /** `probe` asks our server for anything; the answer, or its absence, comes through `setOnline`. */
