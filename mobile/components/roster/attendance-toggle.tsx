@@ -20,12 +20,12 @@ interface AttendanceToggleProps {
 
 export function AttendanceToggle({ roster, student, words }: AttendanceToggleProps): ReactElement {
   const { t, locale } = words;
-  const [attendance, cycle] = useCycleMark(roster, student);
+  const { attendance, stored, cycle } = useCycleMark(roster, student);
   const { tone, frame } = ATTENDANCE_LOOK[attendance];
   const state = t(`records.attendance.${attendance}`);
 
   return (
-    <Pop value={attendance}>
+    <Pop value={stored}>
       <Pressable
         role="button"
         aria-label={t('records.toggleLabel', { name: shownName(student), state })}

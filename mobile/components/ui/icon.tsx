@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useColors } from '@/hooks/ui/colors';
 import * as icons from './icons';
@@ -13,11 +13,11 @@ interface IconProps {
 }
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ as, tone = 'ink', size = 22 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ as, tone = 'ink', size = 22 }: IconProps): ReactElement {
   const Glyph = icons[as];
   return (
     <View aria-hidden>
       <Glyph color={useColors()[tone]} size={size} />
     </View>
   );
-}
+});

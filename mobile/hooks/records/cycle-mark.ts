@@ -5,11 +5,11 @@ import type { ShownRoster, StudentOnRoster } from '@/services/records/read/roste
 import { targetOf } from '@/services/records/write/record-editor';
 import { tellIfFailed, useRecords } from './records';
 
-/** A student's attendance, and a way to move it on to the next state. */
+/** A student's attendance, and a way to move it on. `stored` follows a tap a frame later. */
 export function useCycleMark(
   roster: ShownRoster,
   student: StudentOnRoster,
-): [Attendance, () => void] {
+): { attendance: Attendance; stored: Attendance; cycle: () => void } {
   const { records, editor } = useAccount();
   const read = (): Attendance => records.view(student.id, roster.weekKey).attendance;
   const stored = useRecords(read);
@@ -29,5 +29,5 @@ export function useCycleMark(
     });
   }
 
-  return [tapped ?? stored, cycle];
+  return { attendance: tapped ?? stored, stored, cycle };
 }

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAccount } from '@/hooks/session/account';
 import { useWatched } from '@/hooks/session/watched';
@@ -15,9 +15,10 @@ const MEMO_PARTS: Part[] = ['answers', 'outbox', 'drafts'];
 export function useMemoSession(target: RecordTarget): MemoSession {
   const { editor } = useAccount();
   const [field] = useState(() => new MemoSession(editor, target, toastDiskFailure));
-
+  const navigation = useNavigation();
   // Blur does not fire on going back, on changing tab or student, or on Android's Back key.
-  useFocusEffect(useCallback(() => () => void field.queue(), [field]));
+  useEffect(() => navigation.addListener('blur', field.queue), [field, navigation]);
+  useEffect(() => () => void field.queue(), [field]);
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidHide', field.queue);
     return () => subscription.remove();
