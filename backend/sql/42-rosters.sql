@@ -3,13 +3,14 @@
 -- A child's latest two marks before a week, and her latest present one, in no order.
 create function earlier_marks(student uuid, before_week date)
 returns table (week_key date, attendance attendance) language sql stable as $$
-  (
+  with latest as (
     select week_key, attendance from week_records
     where student_id = student and week_key < before_week and attendance <> 'unrecorded'
     order by week_key desc limit 2
-  ) union all (
+  ) table latest union all (
     select week_key, attendance from week_records
     where student_id = student and week_key < before_week and attendance = 'present'
+      and not exists (select from latest where attendance = 'present')
     order by week_key desc limit 1
   )
 $$;
