@@ -39,7 +39,6 @@ function GuardedScreens(): ReactElement {
           <Stack.Screen name="(auth)/invite" />
           <Stack.Screen name="account" />
         </Stack.Protected>
-
         <Stack.Protected guard={account === null}>
           <Stack.Screen name="(auth)/welcome" />
           <Stack.Screen name="(auth)/create-account" />

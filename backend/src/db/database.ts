@@ -34,7 +34,6 @@ export interface Database {
   asOwnerBypassingRowSecurity<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   /** Runs one statement in the restricted role. */
   call(statement: PreparedCall, parameters: unknown[]): Promise<string | null>;
-
   /** Other work goes on meanwhile. */
   readSnapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;

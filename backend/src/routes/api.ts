@@ -71,7 +71,6 @@ export async function buildApi(
   await app.register(
     async (api) => {
       api.setValidatorCompiler(validatorCompiler);
-
       api.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
       api.setErrorHandler(answerError);
       api.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
@@ -79,7 +78,6 @@ export async function buildApi(
         addApiHeaders(reply);
         done();
       });
-
       acceptEmptyBodies(api);
 
       // JSON is never a page, and the plugin would work a content policy out again for each answer.

@@ -52,15 +52,12 @@ function schemaOf(name: EndpointName, endpoint: Endpoint): FastifySchema {
 
 function deviceIdOf(request: FastifyRequest): string {
   const { data, error } = deviceIdField.safeParse(request.headers[DEVICE_ID_HEADER] ?? '');
-  if (error) {
-    throw badInput(`X-Device-Id: ${error.issues[0]?.message}`);
-  }
+  if (error) throw badInput(`X-Device-Id: ${error.issues[0]?.message}`);
   return data;
 }
 
 export function registerEndpoints(api: FastifyInstance, context: Context): void {
   const readAccessToken = accessTokenReader(context);
-
   const downloads = new Downloads();
   api.decorateRequest('callerContext', null);
 

@@ -12,7 +12,6 @@ export interface AccountListing {
     Record<'churchId' | 'churchName' | 'departmentName', string>)[];
 }
 
-/** For the operator: everyone whose name or email holds the text. */
 // An erased account keeps its row, without a name.
 const ACCOUNTS = `
   select id, display_name as "displayName", email, array(

@@ -5,6 +5,8 @@ import { classStaff, staffTerms } from '../db/tables';
 import { memberDetails } from '../db/views';
 import { badInput, holdToLimit } from './refusal';
 
+type TermWeeks = { firstWeek: WeekKey } | { lastWeek: WeekKey };
+
 /** Touches only the rows that differ, since each removal is kept as the end of an assignment. */
 export async function setStaff(
   tx: Transaction,
@@ -26,20 +28,15 @@ export async function setStaff(
   if (members.length !== wantedIds.length) {
     throw badInput(`${post.duty}UserIds: must all be approved members of the department`);
   }
-  const dateTerms = (
-    weeks: { firstWeek?: WeekKey; lastWeek?: WeekKey },
-    whose: SQL,
-  ): Promise<unknown> => {
-    const ofPost = and(eq(staffTerms.classId, post.classId), eq(staffTerms.duty, post.duty));
-    return tx
-      .update(staffTerms)
-      .set(weeks)
-      .where(and(ofPost, isNull(staffTerms.endedAt), whose));
-  };
+  const ofPost = (table: typeof classStaff | typeof staffTerms): SQL | undefined =>
+    and(eq(table.classId, post.classId), eq(table.duty, post.duty));
+  const isOpenTerm = and(ofPost(staffTerms), isNull(staffTerms.endedAt));
+  const dateTerms = (weeks: TermWeeks, whose: SQL): Promise<unknown> =>
+    tx.update(staffTerms).set(weeks).where(and(isOpenTerm, whose));
   if (fromWeek)
     await dateTerms({ lastWeek: addWeeks(fromWeek, -1) }, notInArray(staffTerms.userId, wantedIds));
-  const ofPost = and(eq(classStaff.classId, post.classId), eq(classStaff.duty, post.duty));
-  await tx.delete(classStaff).where(and(ofPost, notInArray(classStaff.userId, wantedIds)));
+  const isUnwanted = and(ofPost(classStaff), notInArray(classStaff.userId, wantedIds));
+  await tx.delete(classStaff).where(isUnwanted);
   if (members.length === 0) return;
   const rows = members.map((member) => ({ ...post, ...member }));
   const added = await tx.insert(classStaff).values(rows).onConflictDoNothing().returning();

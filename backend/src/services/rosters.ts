@@ -94,7 +94,6 @@ export const getOverview: Service<'getOverview'> = async (context, { params: { i
   const stored = await callFunction(context, 'get_overview', { department: id, week: weekKey });
   const classes = stored.sort(byName).map(({ teacherNames, ...summary }) => ({
     ...summary,
-
     teachers: teachersByName(Object.keys(teacherNames), teacherNames),
   }));
   return { classes };

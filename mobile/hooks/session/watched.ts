@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useStore } from 'zustand';
-import { Account } from '@/services/session/account';
+import type { Account } from '@/services/session/account';
 import type { Part } from '@/services/session/versions';
 import { useAccount } from './account';
 

@@ -48,7 +48,6 @@ export async function wipeCaches(storage: Storage, exceptUserId?: string): Promi
 /** Copies of the server's answers, within a bound. A failure here costs only a copy. */
 export class DiskCache {
   private readonly kept = new Map<string, { queryKey: QueryKey; bytes: number }>();
-  private readonly due = new Set<string>();
   private totalBytes = 0;
   /** Settles once everything so far has been offered to the disk. */
   settled: Promise<unknown> = Promise.resolve();

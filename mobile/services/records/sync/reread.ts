@@ -2,7 +2,7 @@ import type { Topic } from '@ministry-records/core';
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { parseKey } from '@/services/cache/cache-keys';
 import { succeeds } from '@/services/session/storage';
-import { RecordSync } from './record-sync';
+import type { RecordSync } from './record-sync';
 
 /** Rereads the queries on screen that have one of the topics, and the others when next shown. */
 export async function reread(

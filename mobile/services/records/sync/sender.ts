@@ -24,7 +24,6 @@ export class Sender {
   private pauseMs = FIRST_PAUSE_MS;
   private mostWrites: number = LIMITS.writesPerBatch;
   private cancelPause: (() => void) | undefined;
-
   private readonly stopWatching: () => void;
 
   constructor(

@@ -13,13 +13,12 @@ import {
 
 export interface Draft {
   write: MemoWrite;
-  isSendable: boolean;
   diskFailed: boolean;
   /** A draft from the disk may be one that another tab is still typing. */
   origin: 'here' | 'disk';
 }
 
-const isSendable = (write: MemoWrite): boolean => memoField.safeParse(write.value).success;
+export const isSendable = (write: MemoWrite): boolean => memoField.safeParse(write.value).success;
 
 /** Memos still being typed. Each keystroke goes to disk, in case the app never gets another. */
 export class Drafts {
@@ -53,16 +52,14 @@ export class Drafts {
 
   /** Drafts that the server would refuse, such as one over the limit. They wait to be mended. */
   unsendable(): MemoWrite[] {
-    return this.all().filter(
-      (write) => this.outbox.isVisible(write) && !this.for(write)?.isSendable,
-    );
+    return this.all().filter((write) => this.outbox.isVisible(write) && !isSendable(write));
   }
 
   /** Resolves to whether the text reached the phone's disk. */
   async keep(write: MemoWrite): Promise<boolean> {
     const before = this.for(write);
     const diskFailed = before?.diskFailed ?? false;
-    const draft: Draft = { write, isSendable: isSendable(write), diskFailed, origin: 'here' };
+    const draft: Draft = { write, diskFailed, origin: 'here' };
     this.drafts.set(idOf(write), draft);
     announce(this.versions, 'drafts');
     const written = await succeeds(this.storage.setItem(this.keyOf(write), JSON.stringify(write)));
@@ -77,7 +74,7 @@ export class Drafts {
 
   async queue(address: RecordAddress): Promise<'stored' | 'diskFailed' | 'nothingToSend'> {
     const draft = this.for(address);
-    if (!draft?.isSendable) return 'nothingToSend';
+    if (!draft || !isSendable(draft.write)) return 'nothingToSend';
     const stored = this.handOver(draft.write, draft.origin);
     this.drafts.delete(idOf(address));
     announce(this.versions, 'drafts');
@@ -107,7 +104,7 @@ export class Drafts {
   /** Two tabs may each have left one. The server will refuse the older, which lists it in "Not saved". */
   private async holdUnsendable(write: MemoWrite): Promise<void> {
     const older = this.for(write);
-    this.drafts.set(idOf(write), { write, isSendable: false, diskFailed: false, origin: 'disk' });
+    this.drafts.set(idOf(write), { write, diskFailed: false, origin: 'disk' });
     if (older) await this.handOver(older.write, 'disk');
   }
 

@@ -139,7 +139,7 @@ export class Outbox {
     await Promise.all(failed.map((entry) => this.store(entry)));
   }
 
-  /** Follows the stamps, so that writes of two tabs or two launches fall into one order. */
+  /** Follows the stamps, so that two tabs, or a draft found late, keep the order of the edits. */
   private nextOrder(write: RecordWrite): number {
     const later = this.writesTo(write, write.field).find((one) => byStamp(one.write, write) > 0);
     if (later) return later.order - 1;

@@ -3,6 +3,7 @@ import { announce } from '@/services/session/versions';
 import type { KnownRecords } from '../read/known-records';
 import type { RecordBook } from '../read/record-book';
 import type { ShownRoster, StudentOnRoster } from '../read/rosters';
+import { isSendable } from './drafts';
 import {
   stampAfter,
   stampOf,
@@ -101,8 +102,8 @@ export class RecordEditor {
 
   async queueMemo(target: RecordTarget): Promise<boolean> {
     const { work, now } = this.options;
-    const draft = work.drafts.for(target);
-    if (draft?.isSendable) this.lastMemo = { target, text: draft.write.value, at: now() };
+    const typed = work.drafts.for(target)?.write;
+    if (typed && isSendable(typed)) this.lastMemo = { target, text: typed.value, at: now() };
     const queued = work.drafts.queue(target);
     // A field that she has left follows the record again, even if nothing was queued.
     announce(work.versions, 'drafts');
@@ -114,7 +115,7 @@ export class RecordEditor {
     const { records, work, userId } = this.options;
     const draft = work.drafts.for(target);
     if (draft?.diskFailed) return 'diskFailed';
-    if (draft) return draft.isSendable ? 'typing' : 'unsendable';
+    if (draft) return isSendable(draft.write) ? 'typing' : 'unsendable';
     const view = records.view(target.studentId, target.weekKey);
     const { memo, memoDisk, memoUpdatedAt } = view;
     if (memoDisk) return QUEUED_STATUS[memoDisk];
