@@ -76,7 +76,9 @@ export async function openChurch(studentCount: number) {
     body: { departmentId, name: 'Lambs' },
   });
   for (let index = 1; index <= studentCount; index += 1) {
-    await call('minister', 'createStudent', { body: { classId, name: `학생 ${index}` } });
+    // A poll lists records in the order of these ids.
+    const id = `00000000-0000-4000-9000-${String(index).padStart(12, '0')}`;
+    await call('minister', 'createStudent', { body: { id, classId, name: `학생 ${index}` } });
   }
   const { pin } = await call('minister', 'regeneratePin', { params: { id: departmentId } });
 
