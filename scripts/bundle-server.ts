@@ -1,9 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
 import { build, type Plugin } from 'esbuild';
-import { createAtomically } from '../backend/src/db/engines/disk';
 import manifest from '../package.json';
+import { emptyDatabase } from './empty-database';
 import { ROOT } from './processes';
 
 // The CommonJS packages in the bundle need `require` for Node's own modules.
@@ -32,20 +31,6 @@ function noticesFor(inputs: string[]): string {
       return [`== ${name} ${version} (${license})`, ...texts.map(read)].join('\n\n');
     })
     .join('\n\n');
-}
-
-/** An archive of a new embedded database. Making one takes seconds, so it is kept for later builds. */
-async function emptyDatabase(): Promise<string> {
-  const version = manifest.dependencies['@electric-sql/pglite'];
-  const file = path.join(ROOT, `node_modules/.cache/empty-database-${version}.tgz`);
-  if (fs.existsSync(file)) return file;
-  const pglite = await PGlite.create();
-  const archive = Buffer.from(await (await pglite.dumpDataDir('gzip')).arrayBuffer());
-  await pglite.close();
-  fs.mkdirSync(path.dirname(file), { recursive: true });
-  const draft = `${file}.${process.pid}.partial`;
-  await createAtomically(file, () => fs.promises.writeFile(draft, archive), draft);
-  return file;
 }
 
 /** Writes the command and its SQL into a folder, and gives the command's path. */

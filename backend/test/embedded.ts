@@ -1,8 +1,17 @@
+import { openAsBlob } from 'node:fs';
 import { PGlite } from '@electric-sql/pglite';
+import { emptyDatabase } from '../../scripts/empty-database';
 import { connectFolder, connectSession } from '../src/db/engines/embedded';
 import { openUnderLock } from '../src/db/engines/folder-lock';
 import { migrated } from '../src/db/engines/pooled';
 import { sessionOnThisThread } from '../src/db/engines/sessions';
+
+/** In memory, with no tables yet. */
+export async function newPglite() {
+  return PGlite.create({
+    loadDataDir: await openAsBlob(await emptyDatabase(), { type: 'application/gzip' }),
+  });
+}
 
 /** Migrates a running PGlite, and takes over closing it. */
 export async function adoptPglite(pglite: PGlite, migrations?: number) {
@@ -11,6 +20,6 @@ export async function adoptPglite(pglite: PGlite, migrations?: number) {
 
 /** Without a folder, the database is kept in memory. */
 export async function openEmbedded({ dataDir }: { dataDir?: string }) {
-  if (dataDir === undefined) return adoptPglite(await PGlite.create());
+  if (dataDir === undefined) return adoptPglite(await newPglite());
   return openUnderLock(dataDir, async () => migrated(await connectFolder(dataDir)));
 }

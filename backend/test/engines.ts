@@ -1,9 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import { migrated, type PooledDatabase } from '../src/db/engines/pooled';
 import { connectPostgres } from '../src/db/engines/postgres';
-import { adoptPglite } from './embedded';
+import { openEmbedded } from './embedded';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
@@ -17,33 +16,18 @@ export async function runSql(url: string | undefined, text: string) {
   }
 }
 
+export const scratchPrefix = () => `ministry_test_${process.env.TEST_RUN ?? ''}_`;
+
 /** An empty database, or a copy of another, on the PostgreSQL that TEST_DATABASE_URL names. */
 export async function createScratchDatabase(template = 'template1') {
-  const name = `ministry_test_${randomBytes(6).toString('hex')}`;
+  const name = scratchPrefix() + randomBytes(6).toString('hex');
   await runSql(POSTGRES_URL, `create database ${name} template ${template}`);
   const url = new URL(POSTGRES_URL ?? '');
   url.pathname = name;
   return { name, url: url.href, drop: () => runSql(POSTGRES_URL, `drop database ${name} (force)`) };
 }
 
-async function migratedImage() {
-  const pglite = await PGlite.create();
-  const database = await adoptPglite(pglite);
-  const image = await pglite.dumpDataDir('none');
-  await database.close();
-  return image;
-}
-
-// Loading an image takes a fraction of the time that a first boot does.
-let image: Promise<Blob> | undefined;
-
-const embedded = {
-  name: 'embedded',
-  async open() {
-    image ??= migratedImage();
-    return adoptPglite(await PGlite.create({ loadDataDir: await image }));
-  },
-};
+const embedded = { name: 'embedded', open: () => openEmbedded({}) };
 
 const postgres = {
   name: 'PostgreSQL',

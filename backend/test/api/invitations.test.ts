@@ -189,6 +189,9 @@ onEachEngine((server) => {
       },
     );
     const vanishing = ['join', 'write', 'leave', 'join', 'leave'].map((name) => [name, 0]);
-    await fc.assert(property, { seed: 17, numRuns: 12, examples: [[vanishing]] });
+    await fc.assert(property, {
+      ...server.shareOf({ seed: 17, numRuns: 12 }),
+      examples: [[vanishing]],
+    });
   });
 });

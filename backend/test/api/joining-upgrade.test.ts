@@ -1,14 +1,14 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
 import { expect, onTestFinished, test } from 'vitest';
+import { newPglite } from '../embedded';
 
 const folder = path.join(import.meta.dirname, '../../migrations');
 const script = (name: string) => fs.readFileSync(path.join(folder, name), 'utf8');
 const id = (label: string) => `md5('${label}')::uuid`;
 
 test("an upgrade tells those already shut out, and knows whose request used today's PIN", async () => {
-  const db = await PGlite.create();
+  const db = await newPglite();
   onTestFinished(() => db.close());
   await db.exec(script('0000_tables.sql'));
   await db.exec(`

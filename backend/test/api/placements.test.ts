@@ -298,6 +298,6 @@ onEachEngine((server) => {
         }
       },
     );
-    await fc.assert(property, { seed: 11, numRuns: 15 });
+    await fc.assert(property, server.shareOf({ seed: 11, numRuns: 15 }));
   });
 });

@@ -1,12 +1,12 @@
 import { PGlite } from '@electric-sql/pglite';
 import { expect, onTestFinished, test } from 'vitest';
 import { rowsOf } from '../../src/db/engines/rows';
-import { adoptPglite } from '../embedded';
+import { adoptPglite, newPglite } from '../embedded';
 
 const MIGRATIONS_IN_FIRST_RELEASE = 7;
 
 test('upgrading tells apart the namesakes who are already stored', async () => {
-  const pglite = await PGlite.create();
+  const pglite = await newPglite();
   const old = await adoptPglite(pglite, MIGRATIONS_IN_FIRST_RELEASE);
   await old.asOwnerBypassingRowSecurity((tx) =>
     rowsOf(

@@ -99,7 +99,7 @@ onEachEngine((server) => {
         ).toMatchObject(weeks);
       },
     );
-    await fc.assert(property, { seed: 18, numRuns: 12 });
+    await fc.assert(property, server.shareOf({ seed: 18, numRuns: 12 }));
   });
 
   test('after the last service, new names and teachers hold from next Sunday, and both teachers can write', async () => {

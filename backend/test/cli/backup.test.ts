@@ -32,8 +32,8 @@ async function backUp(installation: Installation) {
 
 async function backUpWhileWriting() {
   const source = sandbox.install();
-  const { api, stop } = await source.start();
-  const room = await setUpClassroom(source, api, 2);
+  const { api } = await source.start();
+  const room = await setUpClassroom(source, api, 3);
   await api.ok('putRecord', room.memoWrite(0, AWKWARD_MEMO), room.token);
   const briefing = { studentId: room.students[0], priority: 'urgent', body: '심방 요청' } as const;
   const { id } = await api.ok('createBriefing', { body: briefing }, room.token);
@@ -50,12 +50,15 @@ async function backUpWhileWriting() {
   const databaseIdAt = async (server) =>
     (await server.ok('getChanges', { query: {} }, room.token)).databaseId;
   const sourceId = await databaseIdAt(api);
-  await stop();
 
   async function expectEverythingIn(target: Installation) {
     expect(rowsIn(await backUp(target))).toEqual(rowsIn(await backingUp));
     const restored = (await target.start()).api;
-    expect(await room.memos(restored)).toEqual([AWKWARD_MEMO, expect.stringMatching(/^memo \d+$/)]);
+    expect(await room.memos(restored)).toEqual([
+      AWKWARD_MEMO,
+      expect.stringMatching(/^memo \d+$/),
+      '',
+    ]);
     expect(await databaseIdAt(restored), 'phones must notice the restore').not.toBe(sourceId);
     expect(await restored.status('signIn', { body: MINISTER })).toBe(200);
     const newcomer = await signUp(restored, 'new@example.org');
@@ -67,11 +70,31 @@ async function backUpWhileWriting() {
     const { comments } = await restored.ok('getBriefing', { params: { id } }, room.token);
     expect(comments.map(({ body }) => body)).toEqual(['first', 'second', 'third']);
   }
-  return { source, file, expectEverythingIn };
+  return { source, api, room, file, expectEverythingIn };
 }
 
+// Its server lasts only as long as the test that first asks. The folder and the file serve them all.
+let shared: ReturnType<typeof backUpWhileWriting> | undefined;
+const backedUpChurch = () => (shared ??= backUpWhileWriting());
+
+test('a backup says what it holds, and of two with one name one is refused', async () => {
+  const { source, api, room } = await backedUpChurch();
+  const { memoUpdatedAt } = await api.ok('putRecord', room.memoWrite(1, '메모'), room.token);
+  const folder = sandbox.newPath('backups');
+  fs.mkdirSync(folder);
+  const file = path.join(folder, 'one');
+  const both = await Promise.all([1, 2].map(() => source.run(['backup', file, '--json'])));
+  const [made, refused] = both.sort((a, b) => a.code - b.code);
+  expect(refused).toEqual(refusal(/already exists/));
+  const counts = { churches: 1, accounts: 1, students: 3, records: 2 };
+  const summary = { counts, latestRecordAt: memoUpdatedAt };
+  expect(JSON.parse(made.stdout)).toEqual({ file, source: source.variables.DATA_DIR, ...summary });
+  expect(await checkBackup(file)).toEqual(summary);
+  expect(fs.readdirSync(folder)).toEqual(['one']);
+});
+
 test('a backup made while serving restores whole, and a damaged one not at all', async () => {
-  const { source, file, expectEverythingIn } = await backUpWhileWriting();
+  const { source, file, expectEverythingIn } = await backedUpChurch();
   expect(fs.statSync(file).mode & 0o777).toBe(0o600);
   expect(await source.run(['backup', file])).toEqual(refusal(/already exists/));
   expect(await source.run(['backup', `${file}-folder/file`])).toEqual(refusal(/no folder/));
@@ -99,28 +122,10 @@ test('a backup made while serving restores whole, and a damaged one not at all',
   await expectEverythingIn(target);
 });
 
-test('a backup says what it holds, and of two with one name one is refused', async () => {
-  const source = sandbox.install();
-  const { api } = await source.start();
-  const room = await setUpClassroom(source, api, 3);
-  const { memoUpdatedAt } = await api.ok('putRecord', room.memoWrite(0, '메모'), room.token);
-  const folder = sandbox.newPath('backups');
-  fs.mkdirSync(folder);
-  const file = path.join(folder, 'one');
-  const both = await Promise.all([1, 2].map(() => source.run(['backup', file, '--json'])));
-  const [made, refused] = both.sort((a, b) => a.code - b.code);
-  expect(refused).toEqual(refusal(/already exists/));
-  const counts = { churches: 1, accounts: 1, students: 3, records: 1 };
-  const summary = { counts, latestRecordAt: memoUpdatedAt };
-  expect(JSON.parse(made.stdout)).toEqual({ file, source: source.variables.DATA_DIR, ...summary });
-  expect(await checkBackup(file)).toEqual(summary);
-  expect(fs.readdirSync(folder)).toEqual(['one']);
-});
-
 test.skipIf(!POSTGRES_URL)(
   'a backup moves a church to PostgreSQL, under an ordinary owner',
   async () => {
-    const { source, file, expectEverythingIn } = await backUpWhileWriting();
+    const { source, file, expectEverythingIn } = await backedUpChurch();
     const { name, url, drop } = await createScratchDatabase();
     onTestFinished(async () => {
       await drop();

@@ -5,6 +5,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect } from 'vitest';
 import type { Context } from '../../src/context';
 import { buildApi } from '../../src/routes/api';
 import { ENGINES } from '../engines';
+import { emptyTables } from './tables';
 
 export { DAY, MINUTE } from '../../src/services/time';
 
@@ -18,6 +19,13 @@ export class Server {
   now = START;
   context!: Context;
   api!: FastifyInstance;
+
+  constructor(readonly engineNumber = 0) {}
+
+  /** This engine's share of a property's cases. The SQL is the same, so none is tried twice. */
+  shareOf({ seed, numRuns }: { seed: number; numRuns: number }) {
+    return { seed: seed + 100 * this.engineNumber, numRuns: Math.ceil(numRuns / ENGINES.length) };
+  }
 
   /** The clock as ISO 8601, moved by some milliseconds. */
   time(offset = 0) {
@@ -71,20 +79,25 @@ export class Client {
   }
 }
 
+// A worker's files run one after another, so they take turns at one server for each engine.
+const servers = new Map(ENGINES.map((engine, number) => [engine, new Server(number)]));
+
 /** Runs the tests once on each engine. They share one database, so each makes its own church. */
 export function onEachEngine(defineTests: (server: Server) => void) {
   describe.each(ENGINES)('on $name', (engine) => {
-    const server = new Server();
+    const server = servers.get(engine) as Server;
     beforeAll(async () => {
-      server.context = { db: await engine.open(), clock: () => server.now, secret: 'test secret' };
-      server.api = await buildApi(server.context, { addressLimits: false });
+      server.now = START;
+      server.context ??= {
+        db: await engine.open(),
+        clock: () => server.now,
+        secret: 'test secret',
+      };
+      server.api ??= await buildApi(server.context, { addressLimits: false });
+      await emptyTables(server.context.db);
     });
     beforeEach(() => {
       server.now = START;
-    });
-    afterAll(async () => {
-      await server.api.close();
-      await server.context.db.close();
     });
     defineTests(server);
   });
