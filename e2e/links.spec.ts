@@ -5,6 +5,7 @@ import {
   MINISTER,
   openAs,
   shown,
+  signInQuietly,
   storedText,
   TEACHER,
   YOUTH_MINISTER,
@@ -28,12 +29,6 @@ const EMAIL = 'visitor@example.org';
 
 const register = (server) =>
   server.call('register', { body: { displayName: '손님', email: EMAIL, password: DEMO.password } });
-
-async function openSignedIn(page, server) {
-  const { tokens } = await server.as(EMAIL);
-  await page.goto('/api/health');
-  await page.evaluate((text) => localStorage.setItem('tokens', text), JSON.stringify(tokens));
-}
 
 async function waitInYouth(server) {
   const { id } = await joinByApi(server, '잠깐', 'brief@example.org', DEMO.youthPin);
@@ -82,7 +77,7 @@ for (const [who, { prepare, enter, isIn }] of Object.entries(PEOPLE)) {
     for (const [turn, [link, landmark]] of links.entries()) {
       page = await newPhone();
       page.on('request', (request) => referrers.push(request.headers().referer));
-      if (!enter) await openSignedIn(page, server);
+      if (!enter) await signInQuietly(page, server, EMAIL);
       await page.goto(link);
       if (enter && turn > 0) {
         await expect(page).toHaveURL('/welcome');
@@ -90,6 +85,7 @@ for (const [who, { prepare, enter, isIn }] of Object.entries(PEOPLE)) {
         await enter(page, turn);
       }
       await expect(landmark(page)).toBeVisible();
+      await expect(page).not.toHaveURL(/connecting|welcome|create-account/);
       await page.reload();
       await expect(landmark(page)).toBeVisible();
     }

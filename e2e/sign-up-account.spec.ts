@@ -26,9 +26,10 @@ import {
 } from './support/sign-up';
 import { expect, test } from './support/test';
 
-test('check 1: a new user signs in, enters 4821, picks a class and sees 0/5', async ({
+test('check 1: a new user enters 4821, picks a class and sees 0/5, and her first memo outlives a restart', async ({
   page,
   server,
+  newPhone,
 }) => {
   const { name, email, password } = NEWCOMER;
   await server.call('register', { body: { displayName: name, email, password } });
@@ -58,20 +59,12 @@ test('check 1: a new user signs in, enters 4821, picks a class and sees 0/5', as
   });
   await page.goBack();
   expect(page.url()).toBe('about:blank');
-});
 
-test('a memo written minutes after creating an account survives a server restart', async ({
-  page,
-  server,
-  newPhone,
-}) => {
   const openStudent = async (phone) => {
     await button(phone, 'Continue recording').click();
     await shown(phone, '김하은').click();
   };
-  await createAccount(page);
-  await enterPin(page);
-  await joinClass(page);
+  await page.goForward();
   await openStudent(page);
   await expect(shown(page, 'Grandma in hospital')).toBeVisible();
   await button(page, '김하은: Unrecorded').click();

@@ -36,6 +36,7 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/test/native/support/set-up.js',
   globalTeardown: '<rootDir>/test/native/support/tear-down.js',
-  maxWorkers: 2,
+  // A second worker would compile the same files beside the first.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };

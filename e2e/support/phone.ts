@@ -5,17 +5,22 @@ export const TEACHER = 'teacher@example.org';
 export const SUBSTITUTE = 'substitute@example.org';
 export const YOUTH_MINISTER = 'youth@example.org';
 
-/** Opens the app already signed in, for tests that are not about signing in. */
-export async function openAs(page, server, email, path = '/') {
+/** Leaves in the browser what signing in does: the tokens, and who she is. */
+export async function signInQuietly(page, server, email) {
   const person = await server.as(email);
   await page.goto('/api/health');
-  await page.evaluate(
-    (tokens) => localStorage.setItem('tokens', tokens),
-    JSON.stringify(person.tokens),
-  );
-  await page.goto('/');
-  await expect(page.getByRole('tab')).toHaveCount(4);
-  if (path !== '/') await page.goto(path);
+  await page.evaluate((stored) => void Object.assign(localStorage, stored), {
+    tokens: JSON.stringify(person.tokens),
+    [`cache:${person.me.id}:["me"]`]: JSON.stringify({ queryKey: ['me'], data: person.me }),
+  });
+  return person;
+}
+
+/** Opens the app already signed in, for tests that are not about signing in. */
+export async function openAs(page, server, email, path = '/') {
+  const person = await signInQuietly(page, server, email);
+  await Promise.all([page.waitForResponse('**/api/me'), page.goto(path)]);
+  await expect(page.getByRole('heading').first()).toBeVisible();
   return person;
 }
 

@@ -1,7 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { endpoints, fillPath } from '@ministry-records/core';
-import { DEMO } from '../../backend/src/cli/demo-data';
+import { eq } from 'drizzle-orm';
 import { startServer } from '../../backend/src/cli/start-server';
+import { users } from '../../backend/src/db/tables';
+import { startSignIn } from '../../backend/src/services/sign-ins';
 
 /** Sunday 10 January 2027, 11:00 in Seoul. Browsers keep the real time, so the app must correct it. */
 export const START = Date.parse('2027-01-10T02:00:00Z');
@@ -46,9 +48,19 @@ export async function launchServer(db, start = START) {
     return reply;
   }
 
+  /** Skips the password, whose hashing takes longer than most steps of a test. */
+  async function tokensOf(email) {
+    const [{ id, passwordVersion }] = await db.asOwnerBypassingRowSecurity((tx) =>
+      tx.select().from(users).where(eq(users.email, email)),
+    );
+    return startSignIn(running.context, { userId: id, passwordVersion });
+  }
+
   /** A person at the API. Sign in again after moving the clock past the token's 15 minutes. */
-  async function as(email, password = DEMO.password) {
-    const tokens = await call('signIn', { body: { email, password } });
+  async function as(email, password?) {
+    const tokens = await (password
+      ? call('signIn', { body: { email, password } })
+      : tokensOf(email));
     const callAs = (name, request?) => call(name, request, tokens.accessToken);
     const me = await callAs('getMe');
     return { call: callAs, tokens, me, membership: me.memberships[0] };

@@ -2,30 +2,21 @@ import { expect, test as base } from '@playwright/test';
 import { seedDemo } from '../../backend/src/cli/demo-data';
 import { rowsOf } from '../../backend/src/db/engines/rows';
 import { openEmbedded } from '../../backend/test/embedded';
-import { TABLE_NAMES } from '../../backend/test/support/tables';
+import { emptyTables, onEachTable } from '../../backend/test/support/tables';
 import { launchServer, SECRET, START } from './server';
-
-const forEachTable = (statement) =>
-  TABLE_NAMES.filter((name) => !name.includes('.'))
-    .map(statement)
-    .join(';');
 
 /** One database, in which the demo church is seeded once for each time, and then copied back. */
 async function reusableDatabase() {
   const db = await openEmbedded({});
-  const run = (text) =>
-    db.asOwnerBypassingRowSecurity((tx) =>
-      rowsOf(tx, `set local session_replication_role = replica; ${text}`),
-    );
+  const run = (text) => db.asOwnerBypassingRowSecurity((tx) => rowsOf(tx, text));
   const seeded = new Set();
   async function reset(time?) {
-    await run(forEachTable((name) => `delete from ${name}`));
+    await emptyTables(db);
     if (!time) return;
     if (seeded.has(time))
-      return run(forEachTable((name) => `select demo_${time}.put_back('${name}')`));
+      return onEachTable(db, (name) => `select demo_${time}.put_back('${name}')`);
     await seedDemo({ db, clock: () => time, secret: SECRET });
     await run(`create schema demo_${time};
-      ${forEachTable((name) => `create table demo_${time}.${name} as table ${name}`)};
       create function demo_${time}.put_back(name text) returns void language plpgsql as $$ begin
         execute (
           select format('insert into %1$I (%2$s) overriding system value select %2$s from demo_${time}.%1$I',
@@ -34,6 +25,7 @@ async function reusableDatabase() {
           where attrelid = name::regclass and attnum > 0 and not attisdropped and attgenerated = ''
         );
       end $$`);
+    await onEachTable(db, (name) => `create table demo_${time}.${name} as table ${name}`);
     seeded.add(time);
   }
   return { db, reset };
