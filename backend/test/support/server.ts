@@ -1,7 +1,7 @@
 import { API_ROOT, endpoints, ERRORS, errorBody, fillPath } from '@ministry-records/core';
 import type { Endpoint, EndpointName, ReplyOf, RequestOf } from '@ministry-records/core';
 import type { FastifyInstance } from 'fastify';
-import { afterAll, beforeAll, beforeEach, describe, expect } from 'vitest';
+import { beforeAll, beforeEach, describe, expect } from 'vitest';
 import type { Context } from '../../src/context';
 import { buildApi } from '../../src/routes/api';
 import { ENGINES } from '../engines';
