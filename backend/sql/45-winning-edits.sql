@@ -66,14 +66,19 @@ end $$;
 create function with_memo(stored week_records, w record_write, caller uuid, present timestamptz)
 returns week_records language plpgsql as $$
 declare
-  stamp timestamptz := winning_stamp(
-    w.stamp, caller || w.device, stored.memo_at, stored.memo_by || stored.memo_device, present
-  );
+  stamp timestamptz;
   r week_records := stored;
   shown_before uuid[];
   shown uuid[];
   text_count integer;
 begin
+  -- A named writer's stamps always grow, so they order her texts even when her clock is ahead.
+  if w.stamp > present and w.device like '%/%' then
+    select least(w.stamp, min(written_at) - interval '1 millisecond') into w.stamp from memo_texts
+    where (student_id, week_key, author_id, device) = (w.student, w.week, caller, w.device)
+      and sent_at > w.sent;
+  end if;
+  stamp := winning_stamp(w.stamp, caller || w.device, r.memo_at, r.memo_by || r.memo_device, present);
   if stamp is null then
     shown_before := array(select id from texts_beside(r));
     perform add_text(stored, w, w.stamp);

@@ -158,6 +158,16 @@ onEachEngine((server) => {
     await fc.assert(property, server.shareOf({ seed: 16, numRuns: 40 }));
   });
 
+  test('from a clock that is ahead, a writer’s earlier text loses even if it arrives last', async () => {
+    const { teacher, studentId } = await newClassroom(server);
+    const write = (memo, ahead) =>
+      teacher.write(studentId, { memo, writerId: 'tab', updatedAt: minutesAgo(-ahead) });
+    await write('corrected', 61);
+    server.now += 1000;
+    expect(await write('mistaken', 60)).toMatchObject({ memo: 'corrected', replacedMemos: [] });
+    expect(await write('latest', 62)).toMatchObject({ memo: 'latest', replacedMemos: [] });
+  });
+
   describe('a collision', () => {
     test("is not a person's own sentence that her later text contains", async () => {
       const { teacher, minister, studentId } = await newClassroom(server);
