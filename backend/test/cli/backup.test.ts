@@ -32,7 +32,7 @@ async function backUp(installation: Installation) {
 
 async function backUpWhileWriting() {
   const source = sandbox.install();
-  const { api } = await source.start();
+  const { api, stop } = await source.start();
   const room = await setUpClassroom(source, api, 3);
   await api.ok('putRecord', room.memoWrite(0, AWKWARD_MEMO), room.token);
   const briefing = { studentId: room.students[0], priority: 'urgent', body: '심방 요청' } as const;
@@ -50,6 +50,7 @@ async function backUpWhileWriting() {
   const databaseIdAt = async (server) =>
     (await server.ok('getChanges', { query: {} }, room.token)).databaseId;
   const sourceId = await databaseIdAt(api);
+  await stop();
 
   async function expectEverythingIn(target: Installation) {
     expect(rowsIn(await backUp(target))).toEqual(rowsIn(await backingUp));
@@ -70,15 +71,15 @@ async function backUpWhileWriting() {
     const { comments } = await restored.ok('getBriefing', { params: { id } }, room.token);
     expect(comments.map(({ body }) => body)).toEqual(['first', 'second', 'third']);
   }
-  return { source, api, room, file, expectEverythingIn };
+  return { source, room, file, expectEverythingIn };
 }
 
-// Its server lasts only as long as the test that first asks. The folder and the file serve them all.
 let shared: ReturnType<typeof backUpWhileWriting> | undefined;
 const backedUpChurch = () => (shared ??= backUpWhileWriting());
 
 test('a backup says what it holds, and of two with one name one is refused', async () => {
-  const { source, api, room } = await backedUpChurch();
+  const { source, room } = await backedUpChurch();
+  const { api } = await source.start();
   const { memoUpdatedAt } = await api.ok('putRecord', room.memoWrite(1, '메모'), room.token);
   const folder = sandbox.newPath('backups');
   fs.mkdirSync(folder);

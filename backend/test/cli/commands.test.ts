@@ -115,26 +115,34 @@ test('every command works through a running server, and after it has stopped', a
   );
 });
 
-test('a backup that fails is logged, and root may ask a server but not open its folder', async () => {
+test.runIf(process.getuid?.() === 0)(
+  "root may ask a user's server, but not open her folder",
+  async () => {
+    const installation = sandbox.install();
+    const database = path.join(installation.variables.DATA_DIR, 'database');
+    await installation.json('church', 'add', '한빛교회', '--timezone', 'UTC');
+    const server = await installation.start();
+    fs.chownSync(database, 1, 1);
+    expect((await installation.json('backup', sandbox.newPath('backup'))).counts.churches).toBe(1);
+    await server.stop();
+    for (const command of [['backup', sandbox.newPath('backup')], ['serve']]) {
+      expect(await installation.run(command)).toEqual(refusal(/belongs to the user \w+/));
+    }
+  },
+);
+
+test('a backup that fails is logged, and serving goes on', async () => {
   const installation = sandbox.install({ BACKUP_DIR: sandbox.newPath('backups') });
-  const { BACKUP_DIR, DATA_DIR } = installation.variables;
   await installation.json('church', 'add', '한빛교회', '--timezone', 'UTC');
-  fs.writeFileSync(BACKUP_DIR, 'not a folder');
+  fs.writeFileSync(installation.variables.BACKUP_DIR, 'not a folder');
   const { api, printed, stop } = await installation.start();
   await vi.waitFor(() => expect(printed.stderr).toMatch(/"job":"backup".*job failed/), 30_000);
   await api.ok('health', {});
   await stop();
 
-  fs.rmSync(BACKUP_DIR);
-  const server = await installation.start();
-  const isRoot = process.getuid?.() === 0;
-  if (isRoot) fs.chownSync(path.join(DATA_DIR, 'database'), 1, 1);
-  expect((await installation.json('backup', sandbox.newPath('backup'))).counts.churches).toBe(1);
-  await server.stop();
-  expect(fs.readdirSync(BACKUP_DIR)).toHaveLength(1);
-  for (const command of isRoot ? [['backup', sandbox.newPath('backup')], ['serve']] : []) {
-    expect(await installation.run(command)).toEqual(refusal(/belongs to the user \w+/));
-  }
+  fs.rmSync(installation.variables.BACKUP_DIR);
+  await (await installation.start()).stop();
+  expect(fs.readdirSync(installation.variables.BACKUP_DIR)).toHaveLength(1);
 });
 
 test('the demo keeps its data, and stays apart from a real server', async () => {
